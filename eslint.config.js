@@ -1,0 +1,72 @@
+const expoConfig = require("eslint-config-expo/flat");
+const { defineConfig, globalIgnores } = require("eslint/config");
+
+const LAYERS = [
+  "app",
+  "src/hooks",
+  "src/context",
+  "src/services",
+  "src/logic",
+  "src/types",
+  "protocol"
+];
+
+const importsRunOneWay = LAYERS.slice(1).map((target, index) => ({
+  target,
+  from: [...LAYERS.slice(0, index + 1), "server", ...(index > 0 ? ["src/components"] : [])]
+}));
+
+module.exports = defineConfig([
+  globalIgnores(["build", "dist", "data", ".expo", "test-results", "ios", "android"]),
+  expoConfig,
+  {
+    settings: { "import/resolver": { typescript: true } },
+    rules: {
+      // tsc checks these, in a fraction of the time.
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            ...importsRunOneWay,
+            { target: ["src/components", "src/constants"], from: LAYERS.slice(0, 4) },
+            { target: "server", from: ["app", "src"] },
+            { target: ["app", "src/components"], from: "server" }
+          ]
+        }
+      ]
+    }
+  },
+  {
+    files: ["app/**", "src/**", "protocol/**"],
+    rules: { "no-console": "error" }
+  },
+  {
+    files: ["src/**", "protocol/**", "server/**"],
+    ignores: ["**/*.d.ts"],
+    rules: { "import/no-default-export": "error" }
+  },
+  {
+    files: ["src/logic/**", "src/types/**", "protocol/**"],
+    rules: {
+      "import/no-nodejs-modules": "error",
+      "no-restricted-imports": ["error", { patterns: ["react*", "expo*", "@expo*", "@react*"] }]
+    }
+  },
+  {
+    files: ["*.config.js", "plugins/**", "scripts/**"],
+    languageOptions: { globals: { __dirname: "readonly" } }
+  },
+  {
+    // The peers are installed only by `npm run bench`.
+    files: ["bench/**"],
+    rules: { "import/no-unresolved": "off" }
+  },
+  {
+    // Playwright's `use` is not a hook, and Jest's mock factories can only `require`.
+    files: ["tests/**"],
+    rules: { "react-hooks/rules-of-hooks": "off", "@typescript-eslint/no-require-imports": "off" }
+  }
+]);
