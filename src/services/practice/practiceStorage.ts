@@ -1,0 +1,22 @@
+import { z } from "zod";
+
+/** Read afresh on every call, so that an outside test can change it while the app runs. */
+export function readPractice<Value>(key: string, schema: z.ZodType<Value>): Value | undefined {
+  const text = localStorage.getItem(`practice.${key}`);
+  return text === null ? undefined : schema.parse(JSON.parse(text));
+}
+
+export function writePractice(key: string, value: unknown): void {
+  localStorage.setItem(`practice.${key}`, JSON.stringify(value));
+}
+
+const deviceSchema = z.object({
+  platform: z.enum(["ios", "android"]).default("ios"),
+  contactsAccess: z.enum(["undetermined", "granted", "limited", "denied"]).default("undetermined"),
+  canText: z.boolean().default(true),
+  region: z.string().default("US")
+});
+
+export function readPracticeDevice(): z.output<typeof deviceSchema> {
+  return readPractice("device", deviceSchema) ?? deviceSchema.parse({});
+}

@@ -1,0 +1,109 @@
+import { z } from "zod";
+import { RECORD_KINDS, type RecordKind, type RecordOf } from "@protocol/records";
+import type { ScopedStorage } from "@/services/storage/scopedStorage";
+import type { RecordDraft, RecordEdits, RecordEntry } from "@/types/recordEdits";
+import { openRecordTables } from "./recordTables";
+
+export interface RecordChange<Kind extends RecordKind> {
+  before: RecordOf<Kind> | undefined;
+  after: RecordOf<Kind> | undefined;
+}
+
+type ChangeLists = { [Kind in RecordKind]: RecordChange<Kind>[] };
+
+/** The lists are empty when only push states changed. */
+export type RecordEvent = ChangeLists & { origin: "local" | "sync" };
+
+export type EntryUpdates = {
+  [Kind in RecordKind]?: { put: readonly RecordEntry<Kind>[]; drop?: readonly string[] };
+};
+
+/** One account's synced records. Every change shows at once and is stored in the background. */
+export interface RecordStore {
+  userId: string;
+  /** Whether stored records were set aside while opening. */
+  damaged: boolean;
+  /** By id, soft deletes included. Changes in place. */
+  entries<Kind extends RecordKind>(kind: Kind): ReadonlyMap<string, RecordEntry<Kind>>;
+  live<Kind extends RecordKind>(kind: Kind): RecordOf<Kind>[];
+  /** Stamps and queues the user's edits, and returns the edits that undo them. */
+  commit(edits: RecordEdits): RecordEdits;
+  /** Stores entries exactly as given. For sync only. */
+  applyFromSync(updates: EntryUpdates): void;
+  subscribe(listener: (event: RecordEvent) => void): () => void;
+  /** The server's time, as far as this phone knows it. */
+  now(): string;
+  setClockOffset(milliseconds: number): void;
+}
+
+export function openRecordStore(
+  storage: ScopedStorage,
+  userId: string,
+  phoneClock: () => number = Date.now
+): RecordStore {
+  const tables = openRecordTables(storage, userId);
+  const listeners = new Set<(event: RecordEvent) => void>();
+  let clockOffset = storage.read("clockOffset", z.int()) ?? 0;
+
+  const now = () => new Date(phoneClock() + clockOffset).toISOString();
+
+  function store<Kind extends RecordKind>(kind: Kind, updates: EntryUpdates, into: ChangeLists) {
+    const table = tables[kind];
+    const { put = [], drop = [] } = updates[kind] ?? {};
+    const note = (id: string, after: RecordOf<Kind> | undefined) => {
+      const before = table.rows.get(id)?.record;
+      if (before !== after) into[kind].push({ before, after });
+    };
+    for (const id of drop) note(id, undefined);
+    for (const { record } of put) note(record.id, record);
+    table.update(put, drop);
+  }
+
+  function apply(updates: EntryUpdates, origin: RecordEvent["origin"]) {
+    const event: RecordEvent = { origin, tags: [], contactTags: [], categories: [], templates: [] };
+    for (const kind of RECORD_KINDS) store(kind, updates, event);
+    for (const listener of [...listeners]) listener(event);
+  }
+
+  function stamp<Kind extends RecordKind>(kind: Kind, drafts: readonly RecordDraft<Kind>[]) {
+    const time = now();
+    const put: RecordEntry<Kind>[] = [];
+    const undo: RecordDraft<Kind>[] = [];
+    const lastDrafts = new Map(drafts.map((draft) => [(draft as { id?: string }).id ?? "", draft]));
+    for (const [id, draft] of lastDrafts) {
+      const before = tables[kind].rows.get(id)?.record;
+      const updatedAt =
+        before && before.updatedAt >= time
+          ? new Date(Date.parse(before.updatedAt) + 1).toISOString()
+          : time;
+      put.push({ record: { ...draft, userId, updatedAt } as RecordOf<Kind>, pushState: "queued" });
+      undo.push(before ?? { ...draft, deleted: true });
+    }
+    return { put, undo };
+  }
+
+  return {
+    userId,
+    damaged: RECORD_KINDS.some((kind) => tables[kind].damaged),
+    now,
+    entries: (kind) => tables[kind].rows,
+    live: (kind) =>
+      Array.from(tables[kind].rows.values(), (entry) => entry.record).filter(
+        (record) => !record.deleted
+      ),
+    commit(edits) {
+      const stamped = RECORD_KINDS.map((kind) => [kind, stamp(kind, edits[kind] ?? [])] as const);
+      apply(Object.fromEntries(stamped), "local");
+      return Object.fromEntries(stamped.map(([kind, { undo }]) => [kind, undo]));
+    },
+    applyFromSync: (updates) => apply(updates, "sync"),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setClockOffset(milliseconds) {
+      clockOffset = Math.round(milliseconds);
+      storage.write("clockOffset", clockOffset);
+    }
+  };
+}

@@ -1,0 +1,18 @@
+import type { RecordKind, RecordOf } from "@protocol/records";
+
+/** A record as logic writes it; the store adds the owner and the stamp. */
+export type RecordDraft<Kind extends RecordKind> = Omit<RecordOf<Kind>, "userId" | "updatedAt">;
+
+export type RecordEdits = { [Kind in RecordKind]?: readonly RecordDraft<Kind>[] };
+
+/** What a rule answers: the edits to make, or why not, in words for the user. */
+export type Ruling<Extra = unknown> =
+  ({ ok: true; edits: RecordEdits } & Extra) | { ok: false; message: string };
+
+export type PushState = "pushed" | "queued" | { refused: string };
+
+/** A record and its place in the sync queue, always stored together. */
+export interface RecordEntry<Kind extends RecordKind> {
+  record: RecordOf<Kind>;
+  pushState: PushState;
+}
