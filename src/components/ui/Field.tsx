@@ -1,0 +1,69 @@
+import type { Ref } from "react";
+import { Platform, TextInput, View, type TextInputProps, type TextStyle } from "react-native";
+import { CORNER, FONT, SPACE, TEXT_SIZE } from "@/constants/tokens";
+import { AppText } from "./AppText";
+import { LiveText } from "./LiveText";
+import { themedStyles, usePalette } from "./themedStyles";
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  /** Keeps the label for screen readers only, where a heading or placeholder already says it. */
+  hideLabel?: boolean;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+// A phone's multiline input grows with its text by itself.
+const growWithText = Platform.select({ web: { fieldSizing: "content" } as TextStyle });
+
+export function Field({ label, hideLabel, error, style, ...input }: FieldProps) {
+  const styles = useStyles();
+  const palette = usePalette();
+
+  return (
+    <View style={styles.field}>
+      {!hideLabel && (
+        <AppText aria-hidden strong size="secondary" tone="muted">
+          {label}
+        </AppText>
+      )}
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={palette.muted}
+        cursorColor={palette.accent}
+        {...input}
+        style={[
+          styles.input,
+          input.multiline && [styles.multiline, growWithText],
+          Boolean(error) && styles.invalid,
+          style
+        ]}
+      />
+      {error ? (
+        <LiveText urgent size="secondary" tone="danger">
+          {error}
+        </LiveText>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  field: { gap: SPACE.xs },
+  input: {
+    minHeight: SPACE.xxl,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: CORNER.md,
+    borderWidth: 1,
+    borderColor: palette.field,
+    backgroundColor: palette.field,
+    color: palette.text,
+    outlineColor: palette.accent,
+    fontFamily: FONT.regular,
+    fontSize: TEXT_SIZE.body
+  },
+  multiline: { minHeight: 2 * SPACE.xxl, textAlignVertical: "top" },
+  invalid: { borderColor: palette.danger }
+}));

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from "react-native";
+import { SPACE, TOUCH_TARGET } from "@/constants/tokens";
+import { Field } from "./Field";
+import { Glyph } from "./Glyph";
+import { IconAction } from "./IconAction";
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+  return (
+    <View>
+      <Field
+        {...{ label, value, onChangeText }}
+        hideLabel
+        placeholder={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      <View style={[styles.side, styles.start]}>
+        <Glyph name="magnify" tone="muted" />
+      </View>
+      {value !== "" && (
+        <IconAction
+          icon="close"
+          tone="muted"
+          label="Clear search"
+          onPress={() => onChangeText("")}
+          style={[styles.side, styles.end]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { paddingHorizontal: TOUCH_TARGET },
+  side: { position: "absolute", top: 0, bottom: 0, justifyContent: "center" },
+  start: { start: SPACE.md - 2, pointerEvents: "none" },
+  end: { end: 0 }
+});
