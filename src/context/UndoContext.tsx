@@ -1,5 +1,48 @@
-import type { PropsWithChildren } from "react";
+import { useState, type PropsWithChildren } from "react";
+import { createStore, useStore, type StoreApi } from "zustand";
+import { planUndo, type UndoStep } from "@/logic/tags/undoRules";
+import { showNotice } from "@/services/notices";
+import type { RecordEdits } from "@/types/recordEdits";
+import { useRecordStore } from "./RecordsContext";
+import { requiredContext } from "./requiredContext";
+
+interface UndoState {
+  offer?: { message: string; step: UndoStep };
+}
+
+const [UndoContext, useUndoStore] = requiredContext<StoreApi<UndoState>>("UndoProvider");
 
 export function UndoProvider({ children }: PropsWithChildren) {
-  return children;
+  const [store] = useState(() => createStore<UndoState>(() => ({})));
+  return <UndoContext value={store}>{children}</UndoContext>;
+}
+
+/** Commits edits and offers to undo them. `message` says what was done. */
+export function useUndoableCommit(): (message: string, edits: RecordEdits) => void {
+  const store = useUndoStore();
+  const records = useRecordStore();
+  return (message, made) => {
+    const tagsBefore = records.live("tags");
+    const step = { made, previous: records.commit(made), tagsBefore };
+    store.setState({ offer: { message, step } });
+  };
+}
+
+/** The props of `UndoBar`. The offer has no time limit: it ends when taken, closed or replaced. */
+export function useUndoOffer() {
+  const store = useUndoStore();
+  const records = useRecordStore();
+  const offer = useStore(store, (state) => state.offer);
+  const onDismiss = () => store.setState({ offer: undefined });
+
+  function onUndo() {
+    const step = store.getState().offer?.step;
+    if (!step) return;
+    onDismiss();
+    const { edits, notes } = planUndo(step, records);
+    records.commit(edits);
+    showNotice(["Undone.", ...notes.slice(0, 3)].join(" "));
+  }
+
+  return offer && { message: offer.message, onUndo, onDismiss };
 }

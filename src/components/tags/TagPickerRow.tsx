@@ -1,0 +1,77 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { layout } from "@/components/ui/Layout";
+import { Tappable } from "@/components/ui/Tappable";
+import { Tick } from "@/components/ui/Tick";
+import { SPACE } from "@/constants/tokens";
+import type { TreeRow } from "@/logic/tags/treeRows";
+import { levelNote, TreeIndent } from "./TreeIndent";
+
+/** What one tag's row shows and does. */
+export interface TagChoice {
+  onPress: () => void;
+  /** Makes the row a checkbox. Without it the row is a button. */
+  checked?: boolean | "mixed";
+  /** Replaces the tick's picture. */
+  mark?: ReactNode;
+  /** A second line, which is spoken too. */
+  detail?: string;
+  disabled?: boolean;
+  /** A further control, beside the row. */
+  end?: ReactNode;
+}
+
+interface TagPickerRowProps {
+  row: TreeRow;
+  /** The name, with enough of its path to be unique. */
+  label: string;
+  choice: TagChoice;
+  onToggle: () => void;
+}
+
+export function TagPickerRow({ row, label, choice, onToggle }: TagPickerRowProps) {
+  const { name, depth, children } = row.node;
+  const { checked, mark, detail, disabled, end, onPress } = choice;
+  const note = [levelNote(depth), detail].filter(Boolean).join(" · ");
+  const spoken = [label, depth > 0 && `level ${depth + 1}`, detail];
+
+  return (
+    <View style={layout.row}>
+      <TreeIndent name={label} depth={depth} open={row.open} onToggle={onToggle} />
+      <Tappable
+        role={checked === undefined ? "button" : "checkbox"}
+        label={spoken.filter(Boolean).join(", ")}
+        aria-checked={checked}
+        disabled={disabled}
+        onPress={onPress}
+        style={styles.choice}
+      >
+        <View style={layout.fill}>
+          <AppText strong={children.length > 0} tone={row.isContext ? "muted" : "text"}>
+            {name}
+          </AppText>
+          {note !== "" && (
+            <AppText size="pill" tone="muted">
+              {note}
+            </AppText>
+          )}
+        </View>
+        {mark ?? (checked !== undefined && <Tick checked={checked} />)}
+      </Tappable>
+      {end}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.xs,
+    minHeight: SPACE.xxl,
+    paddingVertical: 4,
+    paddingEnd: SPACE.sm
+  }
+});

@@ -1,0 +1,103 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { cleanName, nameKey } from "@protocol/text";
+import { AppText } from "@/components/ui/AppText";
+import { Callout } from "@/components/ui/Callout";
+import { MenuRow } from "@/components/ui/MenuRow";
+import { SearchField } from "@/components/ui/SearchField";
+import { Sheet } from "@/components/ui/Sheet";
+import { SPACE } from "@/constants/tokens";
+import { quoted } from "@/logic/tags/tagNames";
+import { ancestorsOf, tagLabel, type TagNode, type TagTree } from "@/logic/tags/tagTree";
+import { TagMatchCount } from "./TagMatchCount";
+import { TagPickerRow, type TagChoice } from "./TagPickerRow";
+import { toggled, useTreeRows } from "./useTreeRows";
+
+/** A bigger tree starts closed, since scrolling all of it would be slower than opening it. */
+const MOST_TAGS_SHOWN_OPEN = 80;
+
+interface TagPickerSheetProps {
+  title: string;
+  tree: TagTree;
+  choiceFor: (node: TagNode) => TagChoice;
+  onClose: () => void;
+  /** Left out, with its subtree. */
+  hiddenId?: string;
+  /** Tags whose ancestors start open. */
+  revealIds?: readonly string[];
+  /** Rows above the tree, such as "Top level". They make way for a search. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  error?: string;
+  /** Offers to create the searched name at the top level. */
+  onCreate?: (name: string) => void;
+}
+
+/** The one searchable tree picker. Its caller says what each row shows and does. */
+export function TagPickerSheet(props: TagPickerSheetProps) {
+  const { title, tree, choiceFor, onClose, hiddenId, header, footer, error, onCreate } = props;
+  const [startsOpen] = useState(tree.order.length <= MOST_TAGS_SHOWN_OPEN);
+  const [flipped, setFlipped] = useState(() =>
+    ancestorIds(tree, startsOpen ? [] : props.revealIds)
+  );
+  const { query, setQuery, matchCount, rows, toggle } = useTreeRows(
+    tree,
+    {
+      isOpen: (node) => startsOpen !== flipped.has(node.id),
+      toggle: (node) => setFlipped(toggled(flipped, node.id))
+    },
+    hiddenId === undefined ? undefined : tree.nodes.get(hiddenId)
+  );
+  const newName = cleanName(query);
+  const newKey = nameKey(query);
+  const canCreate = onCreate && newName !== "" && !tree.roots.some((node) => node.key === newKey);
+
+  return (
+    <Sheet list title={title} onClose={onClose} footer={footer}>
+      <SearchField
+        label={onCreate ? "Search or create a tag" : "Search tags"}
+        value={query}
+        onChangeText={setQuery}
+      />
+      {error ? <Callout tone="danger" message={error} /> : null}
+      {matchCount === undefined ? header : <TagMatchCount count={matchCount} />}
+      {canCreate && (
+        <MenuRow
+          icon="plus"
+          label={`Create ${quoted(newName)}`}
+          onPress={() => onCreate(newName)}
+        />
+      )}
+      {rows.length === 0 && matchCount === undefined && (
+        <AppText tone="muted">
+          {onCreate ? "Type a name to create your first tag." : "There are no tags to choose from."}
+        </AppText>
+      )}
+      <View style={styles.list}>
+        <FlashList
+          key={matchCount === undefined ? "all" : "found"}
+          data={rows}
+          keyExtractor={(row) => row.node.id}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => (
+            <TagPickerRow
+              row={item}
+              label={tagLabel(tree, item.node.id)}
+              choice={choiceFor(item.node)}
+              onToggle={() => toggle(item.node)}
+            />
+          )}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+function ancestorIds(tree: TagTree, ids: readonly string[] = []): ReadonlySet<string> {
+  const nodes = ids.flatMap((id) => tree.nodes.get(id) ?? []);
+  return new Set(nodes.flatMap((node) => ancestorsOf(tree, node)).map((node) => node.id));
+}
+
+const styles = StyleSheet.create({ list: { flex: 1, marginHorizontal: -SPACE.sm } });

@@ -1,0 +1,57 @@
+import { View } from "react-native";
+import { Glyph } from "@/components/ui/Glyph";
+import { IconAction } from "@/components/ui/IconAction";
+import { themedStyles } from "@/components/ui/themedStyles";
+import { SPACE, TOUCH_TARGET } from "@/constants/tokens";
+
+export const INDENT_STEP = SPACE.md;
+
+/** Deeper rows are indented no further and show their level instead, so their names keep room. */
+export const DEEPEST_INDENT = 4;
+
+export function indentOf(depth: number): number {
+  return Math.min(depth, DEEPEST_INDENT) * INDENT_STEP;
+}
+
+/** "Level 7", for a row whose indent no longer says it. */
+export function levelNote(depth: number): string | undefined {
+  return depth > DEEPEST_INDENT ? `Level ${depth + 1}` : undefined;
+}
+
+interface TreeIndentProps {
+  name: string;
+  depth: number;
+  /** Undefined for a tag with nothing inside. */
+  open: boolean | undefined;
+  onToggle: () => void;
+}
+
+/** The start of a tree row: a guide line for each level above, then the arrow that opens it. */
+export function TreeIndent({ name, depth, open, onToggle }: TreeIndentProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.start, { paddingStart: indentOf(depth) }]}>
+      {Array.from({ length: Math.min(depth, DEEPEST_INDENT) }, (_, level) => (
+        <View key={level} style={[styles.guide, { start: TOUCH_TARGET / 2 + indentOf(level) }]} />
+      ))}
+      {open === undefined ? (
+        <View style={styles.leaf}>
+          <Glyph name="circle-small" size={24} tone="muted" />
+        </View>
+      ) : (
+        <IconAction
+          icon={open ? "chevron-down" : "chevron-right"}
+          label={`Tags inside ${name}`}
+          aria-expanded={open}
+          onPress={onToggle}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  start: { alignSelf: "stretch", flexDirection: "row" },
+  guide: { position: "absolute", top: 0, bottom: 0, width: 1, backgroundColor: palette.hairline },
+  leaf: { width: TOUCH_TARGET, alignItems: "center", justifyContent: "center" }
+}));

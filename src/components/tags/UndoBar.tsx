@@ -1,0 +1,38 @@
+import { ActionButton } from "@/components/ui/ActionButton";
+import { IconAction } from "@/components/ui/IconAction";
+import { Row } from "@/components/ui/Layout";
+import { LiveText } from "@/components/ui/LiveText";
+import { themedStyles } from "@/components/ui/themedStyles";
+import { CORNER, SPACE } from "@/constants/tokens";
+
+interface UndoBarProps {
+  message: string;
+  onUndo: () => void;
+  onDismiss: () => void;
+}
+
+export function UndoBar({ message, onUndo, onDismiss }: UndoBarProps) {
+  const styles = useStyles();
+  return (
+    <Row role="region" aria-label="Last change" gap="xs" style={styles.bar}>
+      <LiveText urgent size="secondary" style={styles.message}>
+        {message}
+      </LiveText>
+      <ActionButton kind="link" label="Undo" onPress={onUndo} />
+      <IconAction icon="close" tone="muted" label="Dismiss" onPress={onDismiss} />
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    marginHorizontal: SPACE.md,
+    marginVertical: SPACE.xs,
+    paddingStart: SPACE.md,
+    borderRadius: CORNER.md,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.field
+  },
+  message: { flex: 1, paddingVertical: SPACE.xs }
+}));

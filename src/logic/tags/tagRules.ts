@@ -1,0 +1,89 @@
+import { tagNameSchema } from "@protocol/records";
+import { cleanName, nameKey } from "@protocol/text";
+import { placeAmong } from "@/logic/ordering";
+import type { Ruling } from "@/types/recordEdits";
+import { quoted } from "./tagNames";
+import { childrenOf, isWithin, type TagNode, type TagTree } from "./tagTree";
+import { siblingsBesides, TAG_IS_GONE, treeEdits, type TagDraft } from "./treeEdits";
+
+export interface Place {
+  parentId: string | null;
+  /** Among the parent's other children. Last when left out. */
+  position?: number;
+}
+
+interface NewTag {
+  id: string;
+  name: string;
+  parentId: string | null;
+  now: string;
+}
+
+export function createTag(tree: TagTree, { id, name, parentId, now }: NewTag): Ruling {
+  const parsed = tagNameSchema.safeParse(name);
+  if (!parsed.success) return { ok: false, message: parsed.error.issues[0]!.message };
+  const draft = { id, name: parsed.data, parentId, sortIndex: 0, createdAt: now, deleted: false };
+  return put(tree, draft, { parentId });
+}
+
+/** Changes the name, the parent or both. A tag that keeps its parent keeps its place. */
+export function editTag(
+  tree: TagTree,
+  id: string,
+  { name, parentId }: { name: string; parentId: string | null }
+): Ruling {
+  const node = tree.nodes.get(id);
+  if (!node) return TAG_IS_GONE;
+  const staysPut = parentId === node.parentId;
+  if (staysPut && cleanName(name) === node.name) return { ok: true, edits: {} };
+
+  const parsed = tagNameSchema.safeParse(name);
+  if (!parsed.success) return { ok: false, message: parsed.error.issues[0]!.message };
+  const draft = { ...node.tag, name: parsed.data };
+  if (!staysPut) return put(tree, draft, { parentId });
+  const message = nameRefusal(tree, draft, parentId);
+  return message ? { ok: false, message } : { ok: true, edits: treeEdits(tree, [draft]) };
+}
+
+/** The subtree goes with the tag. */
+export function moveTag(tree: TagTree, id: string, place: Place): Ruling {
+  const node = tree.nodes.get(id);
+  return node ? put(tree, node.tag, place) : TAG_IS_GONE;
+}
+
+/** Why the tag can't go inside `parentId`, if it can't. */
+export function placeRefusal(tree: TagTree, tag: TagDraft, parentId: string | null) {
+  const node = tree.nodes.get(tag.id);
+  const parent = parentId === null ? undefined : tree.nodes.get(parentId);
+  if (parentId !== null && !parent) return "The tag it was to go inside has been deleted.";
+  if (node && parent === node) return `${quoted(node.name)} can't go inside itself.`;
+  if (node && parent && isWithin(parent, node)) {
+    const [outer, inner] = [quoted(node.name), quoted(parent.name)];
+    return `${outer} can't go inside ${inner}, because ${inner} is inside ${outer}.`;
+  }
+  return node?.parentId === parentId ? undefined : nameRefusal(tree, tag, parentId);
+}
+
+/** Where the tag stands now. */
+export function placeOf(tree: TagTree, node: TagNode): Required<Place> {
+  return { parentId: node.parentId, position: childrenOf(tree, node.parentId).indexOf(node) };
+}
+
+function put(tree: TagTree, tag: TagDraft, { parentId, position }: Place): Ruling {
+  const message = placeRefusal(tree, tag, parentId);
+  if (message) return { ok: false, message };
+  const siblings: TagDraft[] = siblingsBesides(tree, parentId, tag.id).map((node) => node.tag);
+  const at = Math.max(0, Math.min(position ?? siblings.length, siblings.length));
+  return { ok: true, edits: treeEdits(tree, placeAmong(siblings, [{ ...tag, parentId }], at)) };
+}
+
+function nameRefusal(tree: TagTree, tag: TagDraft, parentId: string | null): string | undefined {
+  const key = nameKey(tag.name);
+  const namesake = childrenOf(tree, parentId).find(
+    (node) => node.key === key && node.id !== tag.id
+  );
+  if (!namesake) return undefined;
+  const parent = parentId === null ? undefined : tree.nodes.get(parentId);
+  const where = parent ? `inside ${quoted(parent.name)}` : "at the top level";
+  return `There is already a tag named ${quoted(namesake.name)} ${where}.`;
+}

@@ -1,0 +1,63 @@
+import { placeAmong } from "@/logic/ordering";
+import type { RecordDraft, RecordEdits } from "@/types/recordEdits";
+import { claimNumberedName, keysInUse } from "./tagNames";
+import { childrenOf, type TagNode, type TagTree } from "./tagTree";
+
+export type TagDraft = RecordDraft<"tags">;
+
+export interface Renaming {
+  from: string;
+  to: string;
+}
+
+export const TAG_IS_GONE = { ok: false, message: "That tag has been deleted." } as const;
+
+export function siblingsBesides(tree: TagTree, parentId: string | null, id: string): TagNode[] {
+  return childrenOf(tree, parentId).filter((node) => node.id !== id);
+}
+
+/** Tags that show at the top level only because the repair cut their cycle there. */
+export function cycleCuts(tree: TagTree): TagNode[] {
+  return tree.roots.filter(({ tag }) => tag.parentId !== null && tree.nodes.has(tag.parentId));
+}
+
+/**
+ * Every change to the tree leaves through here. It also stores where a cycle was cut, or else
+ * moving one tag of the cycle would make another jump back to its stored parent.
+ */
+export function treeEdits(tree: TagTree, drafts: readonly TagDraft[]): RecordEdits {
+  const byId = new Map<string, TagDraft>(drafts.map((draft) => [draft.id, draft]));
+  for (const { id, tag } of cycleCuts(tree)) {
+    const draft = byId.get(id) ?? tag;
+    if (draft.parentId === tag.parentId && !draft.deleted)
+      byId.set(id, { ...draft, parentId: null });
+  }
+  return { tags: [...byId.values()] };
+}
+
+/** Puts `moved` among `siblings` inside `parentId`, numbering any whose name is in use there. */
+export function adopt(
+  parentId: string | null,
+  siblings: readonly TagNode[],
+  moved: readonly TagNode[],
+  position?: number
+): { drafts: TagDraft[]; renamings: Renaming[] } {
+  if (moved.length === 0) return { drafts: [], renamings: [] };
+  const inUse = keysInUse(siblings);
+  const taken = new Set([...inUse, ...moved.filter(hasOwnName).map((node) => node.key)]);
+  const renamings: Renaming[] = [];
+
+  const arrivals = moved.map((node) => {
+    if (hasOwnName(node) && !inUse.has(node.key)) return { ...node.tag, parentId };
+    const name = claimNumberedName(node.tag.name, taken);
+    if (name !== node.name) renamings.push({ from: node.name, to: name });
+    return { ...node.tag, parentId, name };
+  });
+  const settled = siblings.map((node) => node.tag);
+  return { drafts: placeAmong(settled, arrivals, position), renamings };
+}
+
+/** False for a tag that the repair shows as "Name (2)". */
+export function hasOwnName(node: TagNode): boolean {
+  return node.name === node.tag.name;
+}

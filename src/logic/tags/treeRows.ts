@@ -1,0 +1,74 @@
+import type { Tag } from "@protocol/records";
+import { foldText } from "@/logic/foldText";
+import { isWithin, parentOf, type TagNode, type TagTree } from "./tagTree";
+
+export interface TreeRow {
+  node: TagNode;
+  /** Undefined when there is nothing inside to show. */
+  open: boolean | undefined;
+  /** Shown only because a search matches something inside it. */
+  isContext: boolean;
+}
+
+export interface TreeSearch {
+  matches: ReadonlySet<TagNode>;
+  /** Every tag with a match inside it. */
+  ancestors: ReadonlySet<TagNode>;
+}
+
+interface RowOptions {
+  isOpen: (node: TagNode) => boolean;
+  search?: TreeSearch;
+  /** Left out, with its subtree. */
+  hidden?: TagNode;
+}
+
+const foldedNames = new WeakMap<Tag, string>();
+
+function foldedName({ name, tag }: TagNode): string {
+  if (name !== tag.name) return foldText(name);
+  let folded = foldedNames.get(tag);
+  if (folded === undefined) foldedNames.set(tag, (folded = foldText(name)));
+  return folded;
+}
+
+/** Tags whose name holds every word of the query. Undefined for a blank query. */
+export function searchTree(tree: TagTree, query: string, hidden?: TagNode): TreeSearch | undefined {
+  const words = foldText(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return undefined;
+
+  const matches = new Set<TagNode>();
+  const ancestors = new Set<TagNode>();
+  for (const node of tree.order) {
+    const name = foldedName(node);
+    if (!words.every((word) => name.includes(word)) || (hidden && isWithin(node, hidden))) continue;
+    matches.add(node);
+    for (let up = parentOf(tree, node); up && !ancestors.has(up); up = parentOf(tree, up)) {
+      ancestors.add(up);
+    }
+  }
+  return { matches, ancestors };
+}
+
+/** The rows on show, top to bottom. Closed subtrees are stepped over, so they cost nothing. */
+export function visibleRows(tree: TagTree, { isOpen, search, hidden }: RowOptions): TreeRow[] {
+  const rows: TreeRow[] = [];
+  for (let node = tree.order[0]; node;) {
+    const shown: boolean = node !== hidden && (!search || survives(tree, node, search));
+    const hasRows: boolean = node.children.length > (hidden?.parentId === node.id ? 1 : 0);
+    const open: boolean | undefined = shown && hasRows ? isOpen(node) : undefined;
+    const isContext =
+      search !== undefined && search.ancestors.has(node) && !search.matches.has(node);
+    if (shown) rows.push({ node, open, isContext });
+    node = tree.order[open ? node.index + 1 : node.end];
+  }
+  return rows;
+}
+
+/** A search thins out only the levels that lead to a match; a match opens to all its children. */
+function survives(tree: TagTree, node: TagNode, { matches, ancestors }: TreeSearch): boolean {
+  const parent = parentOf(tree, node);
+  return (
+    matches.has(node) || ancestors.has(node) || (parent !== undefined && !ancestors.has(parent))
+  );
+}
