@@ -1,0 +1,7 @@
+import { startThrowawayPreview } from "../../../scripts/previewProcess";
+
+export default async function servePreview() {
+  const preview = await startThrowawayPreview();
+  process.env.PREVIEW_URL = preview.url;
+  return preview.stop;
+}

@@ -1,0 +1,1 @@
+export const setBackgroundColorAsync = jest.fn(async () => {});

@@ -1,0 +1,73 @@
+import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
+import { ExpoRoot } from "expo-router";
+import { getMockContext } from "expo-router/build/testing-library/mock-config";
+import { createElement } from "react";
+import { openRecordStore } from "@/services/records/recordStore";
+import { openAccountStorage } from "@/services/storage/phoneStorage";
+import { storeSession } from "./signIn";
+
+configure({ asyncUtilTimeout: 5000 });
+
+export const TEST_USER = { id: "0b0e7f0e-5d0c-4c57-9f3b-1a2b3c4d5e6f", email: "rae@example.com" };
+
+/** Lets promises and timers run, as if that much time had passed. */
+export async function settle(milliseconds = 100) {
+  for (let round = 0; round < 3; round += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(milliseconds / 3));
+  }
+}
+
+/**
+ * Starts the whole app at `route`, on fake timers. Call it again to restart the app with what it
+ * stored. Set the fake address book first.
+ */
+export async function launchApp(route = "/", { records = undefined, signedIn = true } = {}) {
+  jest.useFakeTimers();
+  if (running) screen.unmount();
+  if (signedIn) await storeSession(TEST_USER);
+  if (records) {
+    const storage = await openAccountStorage(TEST_USER.id);
+    openRecordStore(storage, TEST_USER.id).commit(records);
+    await storage.flush();
+  }
+  render(createElement(ExpoRoot, { context: getMockContext("./app"), location: route }));
+  running = true;
+  await settle();
+}
+
+/** The records that a restart would find. */
+export async function storedRecords(kind) {
+  await settle();
+  return openRecordStore(await openAccountStorage(TEST_USER.id), TEST_USER.id).live(kind);
+}
+
+/** Presses a control, after checking that all on screen can be used with a screen reader. */
+export async function press(name, role = "button") {
+  const control = await screen.findByRole(role, { name });
+  expectNamedControls();
+  fireEvent.press(control);
+  await settle();
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await settle();
+}
+
+export function expectNamedControls() {
+  const isControl = ({ type, props }) =>
+    type === "TextInput" || (typeof type === "string" && (props.onClick || props.onPress));
+  const lacksNameOrRole = ({ type, props }) =>
+    !(props["aria-label"] ?? props.accessibilityLabel) ||
+    !(type === "TextInput" || props.role || props.accessibilityRole);
+  const unnamed = screen.UNSAFE_root.findAll(isControl)
+    // Toastify wraps each notice in a pressable, which the app makes untouchable.
+    .filter((control) => control.props.testID !== "toast-container")
+    .filter(lacksNameOrRole);
+  expect(unnamed.map(({ type, props }) => `${type} ${Object.keys(props)}`)).toEqual([]);
+}
+
+let running = false;
+afterEach(() => {
+  running = false;
+});
