@@ -1,0 +1,18 @@
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { layout } from "@/components/ui/Layout";
+import { themedStyles } from "@/components/ui/themedStyles";
+
+export function BuildLabel() {
+  return (
+    <View role="banner" style={useStyles().label}>
+      <AppText size="caption" tone="muted" style={layout.centredText}>
+        Practice mode: no real texts are sent
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  label: { paddingVertical: 3, backgroundColor: palette.field }
+}));
