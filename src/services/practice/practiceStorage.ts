@@ -1,4 +1,6 @@
 import { z } from "zod";
+import type { Contact } from "@/types/contact";
+import { PRACTICE_PEOPLE } from "./practicePeople";
 
 /** Read afresh on every call, so that an outside test can change it while the app runs. */
 export function readPractice<Value>(key: string, schema: z.ZodType<Value>): Value | undefined {
@@ -19,4 +21,15 @@ const deviceSchema = z.object({
 
 export function readPracticeDevice(): z.output<typeof deviceSchema> {
   return readPractice("device", deviceSchema) ?? deviceSchema.parse({});
+}
+
+export function grantPracticeAccess(): void {
+  writePractice("device", { ...readPracticeDevice(), contactsAccess: "granted" });
+}
+
+// Checking every field of a large address book would distort the start-up benchmark.
+const addressBookSchema = z.custom<readonly Contact[]>(Array.isArray);
+
+export function readPracticeContacts(): readonly Contact[] {
+  return readPractice("addressBook", addressBookSchema) ?? PRACTICE_PEOPLE;
 }

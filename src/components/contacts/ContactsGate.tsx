@@ -1,0 +1,65 @@
+import { StyleSheet } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Column, layout } from "@/components/ui/Layout";
+import { LiveText } from "@/components/ui/LiveText";
+
+export interface ContactsGateProps {
+  reason: "loading" | "undetermined" | "denied" | "failed";
+  onAllow: () => void;
+  onOpenSettings: () => void;
+  onRetry: () => void;
+}
+
+/** Stands in for a screen's content until the address book can be read. It scrolls by itself. */
+export function ContactsGate({ reason, onAllow, onOpenSettings, onRetry }: ContactsGateProps) {
+  switch (reason) {
+    case "loading":
+      return (
+        <Column gap="md" style={styles.waiting}>
+          <ActivityIndicator aria-hidden />
+          <LiveText tone="muted">Reading your contacts…</LiveText>
+        </Column>
+      );
+    case "undetermined":
+      return (
+        <EmptyState
+          icon="account-multiple-outline"
+          title="Bring in your people"
+          message="Group Texting works straight from your address book, so it needs access to show, tag and text your contacts."
+        >
+          <ActionButton label="Allow access to contacts" onPress={onAllow} />
+          <AppText size="secondary" tone="muted" style={layout.centredText}>
+            Names, companies and emails stay on this phone. Only the numbers of people you tag are
+            saved to your account, so that your tags can follow you to a new phone.
+          </AppText>
+        </EmptyState>
+      );
+    case "denied":
+      return (
+        <EmptyState
+          icon="account-lock-outline"
+          title="Access to contacts is off"
+          message="Turn it on in Settings to tag and text people. Tags and Templates work without it."
+        >
+          <ActionButton label="Open Settings" onPress={onOpenSettings} />
+        </EmptyState>
+      );
+    case "failed":
+      return (
+        <EmptyState
+          icon="alert-circle-outline"
+          title="Couldn't read your contacts"
+          message="The address book didn't answer. Your contacts and their tags are unchanged."
+        >
+          <ActionButton label="Try again" onPress={onRetry} />
+        </EmptyState>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  waiting: { flex: 1, alignItems: "center", justifyContent: "center" }
+});
