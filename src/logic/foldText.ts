@@ -1,12 +1,18 @@
 import removeAccents from "remove-accents";
 
 const BEYOND_ASCII = /[^ -~]/;
-const ACCENTS = /[\u0300-\u036f]/g;
-const APOSTROPHES = /[‘’ʼ]/g;
+// Accents, Hebrew and Arabic vowel points, and the invisible marks that come with pasted text.
+const MARKS =
+  /[\u0300-\u036f\u05b0-\u05bc\u064b-\u065f\ufe0f]|[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+const VARIANT_LETTERS = /[\u00df-\u024fς‘’ʼ]/g;
+const PLAIN_FORMS: Record<string, string> = { ß: "ss", ς: "σ", "‘": "'", "’": "'", ʼ: "'" };
 
 /** Lower case, without accents, and with one kind of apostrophe: for searching and sorting. */
 export function foldText(text: string): string {
-  const lower = text.toLowerCase();
-  if (!BEYOND_ASCII.test(lower)) return lower;
-  return removeAccents(lower.normalize("NFKD").replace(ACCENTS, "")).replace(APOSTROPHES, "'");
+  if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
+  return text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(MARKS, "")
+    .replace(VARIANT_LETTERS, (letter) => PLAIN_FORMS[letter] ?? removeAccents(letter));
 }
