@@ -3,6 +3,8 @@ import { displayName } from "./names";
 import type { Contact } from "@/types/contact";
 
 const LAST = "\uffff";
+/** Opens the key of every name that starts with no letter. */
+export const NO_LETTER = LAST;
 const LEADING_SYMBOLS = /^[^\p{L}\p{N}]+/u;
 const STARTS_WITH_LETTER = /^\p{L}/u;
 
@@ -27,8 +29,8 @@ const STRAY_LETTERS = new RegExp(`[${Object.keys(PLACED_AFTER).join("")}]`, "g")
  */
 export function sortKey(contact: Contact): string {
   const folded = foldText(displayName(contact));
-  const name = folded >= "a" && folded < "{" ? folded : folded.replace(LEADING_SYMBOLS, "");
-  if (name >= "a" && name < "{") return name;
-  if (!STARTS_WITH_LETTER.test(name)) return LAST + folded;
+  if (folded >= "a" && folded < "{") return folded;
+  const name = folded.replace(LEADING_SYMBOLS, "");
+  if (!STARTS_WITH_LETTER.test(name)) return NO_LETTER + folded;
   return name.replace(STRAY_LETTERS, (letter) => PLACED_AFTER[letter] + LAST);
 }

@@ -1,4 +1,4 @@
-import type { Directory } from "@/types/contact";
+import type { Contact, Directory } from "@/types/contact";
 
 /** The people of `ordered` who are also in `wanted`, in the same order. */
 export function keepOnly(
@@ -27,6 +27,10 @@ export function newestFirst({ contacts }: Directory, addedAt: ReadonlyMap<string
     .concat(undated);
 }
 
-export function contactIdsAt({ contacts }: Directory, positions: readonly number[]): string[] {
-  return positions.flatMap((position) => contacts[position]?.deviceContactId ?? []);
+export function contactsAt({ contacts }: Directory, positions: readonly number[]): Contact[] {
+  return positions.flatMap((position) => contacts[position] ?? []);
+}
+
+export function contactIdsAt(directory: Directory, positions: readonly number[]): string[] {
+  return contactsAt(directory, positions).map((contact) => contact.deviceContactId);
 }

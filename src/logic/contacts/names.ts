@@ -1,6 +1,8 @@
 import { primaryPhone } from "./phoneNumbers";
 import type { Contact } from "@/types/contact";
 
+const FIRST_LETTER = /\p{L}/u;
+
 export function personalName({ firstName = "", lastName = "" }: Contact): string {
   return `${firstName.trim()} ${lastName.trim()}`.trim();
 }
@@ -14,4 +16,9 @@ export function displayName(contact: Contact): string {
     contact.emails[0] ||
     "No name"
   );
+}
+
+export function initialsOf({ firstName, lastName, company }: Contact): string {
+  const initial = (name = "") => FIRST_LETTER.exec(name)?.[0] ?? "";
+  return (initial(firstName) + initial(lastName) || initial(company)).toUpperCase();
 }

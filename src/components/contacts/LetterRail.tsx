@@ -1,0 +1,137 @@
+import { useRef, useState, type KeyboardEvent } from "react";
+import { Platform, View, type GestureResponderEvent } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { themedStyles } from "@/components/ui/themedStyles";
+import { CORNER, SPACE, TOUCH_TARGET } from "@/constants/tokens";
+import type { RailStop } from "@/logic/contacts/railStops";
+
+interface LetterRailProps {
+  stops: readonly RailStop[];
+  onJump: (stop: RailStop) => void;
+}
+
+const WIDTH = 32;
+const LETTER_HEIGHT = 12;
+const BUBBLE = 56;
+// A phone measures a touch from the letter under it; a browser already measures from the rail.
+const TOUCH_THE_RAIL_ITSELF = Platform.select({ native: "box-only" as const });
+const ADJUSTMENTS = [{ name: "increment" }, { name: "decrement" }];
+const KEY_STEPS: Record<string, number> = {
+  ArrowDown: 1,
+  ArrowRight: 1,
+  ArrowUp: -1,
+  ArrowLeft: -1,
+  Home: -Infinity,
+  End: Infinity
+};
+
+/** Follows a finger. To a screen reader or a keyboard it is a slider that steps by letter. */
+export function LetterRail({ stops, onJump }: LetterRailProps) {
+  const styles = useStyles();
+  const top = useRef(0);
+  const [height, setHeight] = useState(0);
+  const [chosen, setChosen] = useState(0);
+  const [held, setHeld] = useState(false);
+  const current = Math.min(chosen, stops.length - 1);
+  const letter = stops[current]?.letter;
+  const slotHeight = height / stops.length;
+  const shownEvery = height > 0 ? Math.ceil(LETTER_HEIGHT / slotHeight) : 1;
+
+  function goTo(wanted: number) {
+    const index = Math.max(0, Math.min(wanted, stops.length - 1));
+    setChosen(index);
+    if (stops[index]) onJump(stops[index]);
+  }
+
+  function follow({ nativeEvent }: GestureResponderEvent) {
+    goTo(Math.floor((nativeEvent.pageY - top.current) / slotHeight));
+  }
+
+  function hold(event: GestureResponderEvent) {
+    // On Android `locationY` goes wrong once the finger leaves the rail, so it is read only here.
+    top.current = event.nativeEvent.pageY - event.nativeEvent.locationY;
+    setHeld(true);
+    follow(event);
+  }
+
+  const keyboard = {
+    onKeyDown(event: KeyboardEvent) {
+      const typed = stops.findIndex((stop) => stop.letter === event.key.toUpperCase());
+      const step = typed >= 0 ? typed - current : KEY_STEPS[event.key];
+      if (step === undefined || event.ctrlKey || event.metaKey || event.altKey) return;
+      event.preventDefault();
+      goTo(current + step);
+    }
+  };
+
+  return (
+    <View style={styles.lane}>
+      <View
+        accessible
+        tabIndex={0}
+        role="slider"
+        aria-label="Jump to letter"
+        aria-valuemin={0}
+        aria-valuemax={stops.length - 1}
+        aria-valuenow={current}
+        aria-valuetext={letter}
+        accessibilityActions={ADJUSTMENTS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          goTo(current + (nativeEvent.actionName === "increment" ? 1 : -1))
+        }
+        {...keyboard}
+        pointerEvents={TOUCH_THE_RAIL_ITSELF}
+        hitSlop={{ left: TOUCH_TARGET - WIDTH }}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        onStartShouldSetResponder={() => true}
+        onResponderTerminationRequest={() => false}
+        onResponderGrant={hold}
+        onResponderMove={follow}
+        onResponderRelease={() => setHeld(false)}
+        onResponderTerminate={() => setHeld(false)}
+        style={[styles.rail, { maxHeight: stops.length * SPACE.lg }, held && styles.held]}
+      >
+        {stops.map((stop, index) => (
+          <View key={stop.letter} style={styles.slot}>
+            {index % shownEvery === 0 && (
+              <AppText strong tone="accent" allowFontScaling={false} style={styles.letter}>
+                {stop.letter}
+              </AppText>
+            )}
+          </View>
+        ))}
+        {held && (
+          <View style={[styles.bubble, { top: (current + 0.5) * slotHeight - BUBBLE / 2 }]}>
+            <AppText strong size="title" tone="onAccent" allowFontScaling={false}>
+              {letter}
+            </AppText>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  lane: { justifyContent: "center", paddingVertical: SPACE.xs },
+  rail: {
+    flex: 1,
+    width: WIDTH,
+    borderRadius: CORNER.full,
+    touchAction: "none",
+    userSelect: "none"
+  },
+  held: { backgroundColor: palette.tint },
+  slot: { flex: 1, alignItems: "center", justifyContent: "center" },
+  letter: { fontSize: 11, lineHeight: LETTER_HEIGHT, height: LETTER_HEIGHT },
+  bubble: {
+    position: "absolute",
+    end: WIDTH + SPACE.lg,
+    width: BUBBLE,
+    height: BUBBLE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: CORNER.full,
+    backgroundColor: palette.accent
+  }
+}));

@@ -1,0 +1,34 @@
+import { useEffect } from "react";
+import { useAddressBook } from "@/context/AddressBookContext";
+import { createContactSearch, type ContactSearch } from "@/logic/contacts/search";
+import type { Directory } from "@/types/contact";
+
+const AFTER_FIRST_PAINT_MS = 300;
+const PEOPLE_PER_TURN = 150;
+
+// One index serves every screen, and goes when its directory does.
+const searches = new WeakMap<Directory, { region: string; search: ContactSearch }>();
+
+function searchOf(directory: Directory, region: string): ContactSearch {
+  const known = searches.get(directory);
+  if (known?.region === region) return known.search;
+  const search = createContactSearch(directory, region);
+  searches.set(directory, { region, search });
+  return search;
+}
+
+/** Positions in A–Z order, or undefined for a blank query. The index builds in idle moments. */
+export function useContactSearch(query: string): readonly number[] | undefined {
+  const directory = useAddressBook((book) => book.directory);
+  const region = useAddressBook((book) => book.region);
+  const search = searchOf(directory, region);
+
+  useEffect(() => {
+    let timer = setTimeout(function indexSome() {
+      if (search.indexMore(PEOPLE_PER_TURN)) timer = setTimeout(indexSome, 1);
+    }, AFTER_FIRST_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, [search]);
+
+  return search.find(query);
+}

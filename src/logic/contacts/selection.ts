@@ -1,0 +1,44 @@
+import { displayName } from "./names";
+import { primaryPhone } from "./phoneNumbers";
+import type { Contact, Directory } from "@/types/contact";
+
+/** By id, each person as they were when the user chose them. */
+export type Selection = ReadonlyMap<string, Contact>;
+
+export const NOBODY_SELECTED: Selection = new Map();
+
+/** Android hands old ids to strangers, so the name or the number must still agree too. */
+export function isSelected(selection: Selection, contact: Contact): boolean {
+  const chosen = selection.get(contact.deviceContactId);
+  if (!chosen) return false;
+  if (chosen === contact || displayName(chosen) === displayName(contact)) return true;
+  const number = primaryPhone(chosen)?.number;
+  return number !== undefined && number === primaryPhone(contact)?.number;
+}
+
+export function withSelected(
+  selection: Selection,
+  contacts: readonly Contact[],
+  selected: boolean
+): Selection {
+  const next = new Map(selection);
+  for (const contact of contacts) {
+    if (selected) next.set(contact.deviceContactId, contact);
+    else next.delete(contact.deviceContactId);
+  }
+  return next;
+}
+
+/** Where the chosen people are now, in A–Z order. Anyone who left the address book is absent. */
+export function selectedPositions(
+  selection: Selection,
+  { contacts, positionOf }: Directory
+): number[] {
+  const positions: number[] = [];
+  for (const id of selection.keys()) {
+    const position = positionOf.get(id) ?? -1;
+    const contact = contacts[position];
+    if (contact && isSelected(selection, contact)) positions.push(position);
+  }
+  return positions.sort((a, b) => a - b);
+}
