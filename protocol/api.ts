@@ -56,5 +56,10 @@ export type SessionReply = z.output<typeof sessionReplySchema>;
 export type PushReply = z.output<typeof pushReplySchema>;
 export type PullReply = z.output<typeof pullReplySchema>;
 
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
 /** What a mailed link or code proves: that the caller reads that address's mail. */
 export type MailProof = { token: string } | { email: string; code: string };
