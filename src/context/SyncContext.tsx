@@ -1,5 +1,40 @@
-import type { PropsWithChildren } from "react";
+import { useEffect, useMemo, type PropsWithChildren } from "react";
+import { useStore } from "zustand";
+import { httpSyncApi } from "@/services/sync/httpSyncApi";
+import { createSyncEngine, type SyncEngine } from "@/services/sync/syncEngine";
+import { keepInSync } from "@/services/sync/syncTriggers";
+import type { SyncStatus } from "@/types/syncStatus";
+import { useAccountStorage, useRecordStore } from "./RecordsContext";
+import { requiredContext } from "./requiredContext";
+import { clientFor, useSession, useSessionStore } from "./SessionContext";
+
+const [SyncContext, useSyncEngine] = requiredContext<SyncEngine>("SyncProvider");
+
+export { useSyncEngine };
 
 export function SyncProvider({ children }: PropsWithChildren) {
-  return children;
+  const sessions = useSessionStore();
+  const current = useSession();
+  const records = useRecordStore();
+  const storage = useAccountStorage();
+  // These records must never travel under another account's token, even for one render.
+  const session = current?.user.id === records.userId ? current : undefined;
+
+  const engine = useMemo(
+    () =>
+      createSyncEngine({
+        api: httpSyncApi(clientFor(sessions, session)),
+        records,
+        storage,
+        settleBeforePush: () => {}
+      }),
+    [sessions, session, records, storage]
+  );
+  useEffect(() => session && keepInSync(engine), [session, engine]);
+
+  return <SyncContext value={engine}>{children}</SyncContext>;
+}
+
+export function useSyncStatus<Slice>(select: (status: SyncStatus) => Slice): Slice {
+  return useStore(useSyncEngine().status, select);
 }

@@ -2,7 +2,10 @@ import { z } from "zod";
 import { RECORD_KINDS, type RecordKind, type RecordOf } from "@protocol/records";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
 import type { RecordDraft, RecordEdits, RecordEntry } from "@/types/recordEdits";
+import type { Refusal } from "@/types/syncStatus";
 import { openRecordTables } from "./recordTables";
+import { openSyncCursor, type SyncCursor } from "./syncCursor";
+import { indexUnsent, type UnsentIndexes } from "./unsentIndex";
 
 export interface RecordChange<Kind extends RecordKind> {
   before: RecordOf<Kind> | undefined;
@@ -33,7 +36,12 @@ export interface RecordStore {
   subscribe(listener: (event: RecordEvent) => void): () => void;
   /** The server's time, as far as this phone knows it. */
   now(): string;
-  setClockOffset(milliseconds: number): void;
+  setServerTime(serverTime: string): void;
+  cursor: SyncCursor;
+  queued<Kind extends RecordKind>(kind: Kind): RecordOf<Kind>[];
+  refused(): Refusal[];
+  countUnsent(): { queued: number; refused: number };
+  requeueRefused(): void;
 }
 
 export function openRecordStore(
@@ -42,6 +50,10 @@ export function openRecordStore(
   phoneClock: () => number = Date.now
 ): RecordStore {
   const tables = openRecordTables(storage, userId);
+  const damaged = RECORD_KINDS.some((kind) => tables[kind].damaged);
+  const unsent = Object.fromEntries(
+    RECORD_KINDS.map((kind) => [kind, indexUnsent<RecordKind>(tables[kind].rows.values())])
+  ) as UnsentIndexes;
   const listeners = new Set<(event: RecordEvent) => void>();
   let clockOffset = storage.read("clockOffset", z.int()) ?? 0;
 
@@ -57,6 +69,7 @@ export function openRecordStore(
     for (const id of drop) note(id, undefined);
     for (const { record } of put) note(record.id, record);
     table.update(put, drop);
+    unsent[kind].update(put, drop);
   }
 
   function apply(updates: EntryUpdates, origin: RecordEvent["origin"]) {
@@ -82,9 +95,15 @@ export function openRecordStore(
     return { put, undo };
   }
 
+  const refusalsOf = <Kind extends RecordKind>(kind: Kind) =>
+    Array.from(unsent[kind].refused.values(), (refusal) => ({ kind, ...refusal }));
+  const count = (state: "queued" | "refused") =>
+    RECORD_KINDS.reduce((sum, kind) => sum + unsent[kind][state].size, 0);
+
   return {
     userId,
-    damaged: RECORD_KINDS.some((kind) => tables[kind].damaged),
+    damaged,
+    cursor: openSyncCursor(storage, damaged),
     now,
     entries: (kind) => tables[kind].rows,
     live: (kind) =>
@@ -101,9 +120,18 @@ export function openRecordStore(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    setClockOffset(milliseconds) {
-      clockOffset = Math.round(milliseconds);
+    setServerTime(serverTime) {
+      clockOffset = Date.parse(serverTime) - phoneClock();
       storage.write("clockOffset", clockOffset);
+    },
+    queued: (kind) => [...unsent[kind].queued.values()],
+    refused: () => RECORD_KINDS.flatMap(refusalsOf) as Refusal[],
+    countUnsent: () => ({ queued: count("queued"), refused: count("refused") }),
+    requeueRefused() {
+      for (const kind of RECORD_KINDS) {
+        const put = refusalsOf(kind).map(({ record }) => ({ record, pushState: "queued" }));
+        apply({ [kind]: { put } }, "sync");
+      }
     }
   };
 }

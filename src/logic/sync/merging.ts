@@ -1,0 +1,65 @@
+import { SOFT_DELETE_LIFETIME_MS } from "@protocol/limits";
+import type { RecordKind, RecordOf } from "@protocol/records";
+import type { RecordEntry } from "@/types/recordEdits";
+
+export type Entries<Kind extends RecordKind> = ReadonlyMap<string, RecordEntry<Kind>>;
+
+const SLICE_SIZE = 1000;
+
+function isSameRecord<Item extends object>(a: Item, b: Item): boolean {
+  for (const field in a) if (a[field] !== b[field]) return false;
+  return true;
+}
+
+/** The server's version replaces a record, unless that has an unsent edit or is the same. */
+export function takenFromServer<Kind extends RecordKind>(
+  entries: Entries<Kind>,
+  arrived: readonly RecordOf<Kind>[]
+): RecordEntry<Kind>[] {
+  return arrived
+    .filter((record) => {
+      const mine = entries.get(record.id);
+      return !mine || (mine.pushState === "pushed" && !isSameRecord(record, mine.record));
+    })
+    .map((record) => ({ record, pushState: "pushed" }));
+}
+
+/** The ids of pushed records that the server no longer has: deleted elsewhere, then purged. */
+export function absentFromServer<Kind extends RecordKind>(
+  entries: Entries<Kind>,
+  onServer: ReadonlyMap<string, unknown>
+): string[] {
+  return [...entries.values()]
+    .filter(({ record, pushState }) => pushState === "pushed" && !onServer.has(record.id))
+    .map(({ record }) => record.id);
+}
+
+export function expiredDeletes(entries: Iterable<RecordEntry<RecordKind>>, now: string): string[] {
+  const cutoff = new Date(Date.parse(now) - SOFT_DELETE_LIFETIME_MS).toISOString();
+  return [...entries]
+    .filter(({ record }) => record.deleted && record.updatedAt < cutoff)
+    .filter(({ pushState }) => pushState === "pushed")
+    .map(({ record }) => record.id);
+}
+
+/**
+ * Slices small enough to store between two frames or so. One person's links stay together: they
+ * share a stored chunk, and in the server's order every slice would rewrite every chunk.
+ */
+export function inSlices<Item extends RecordOf<RecordKind>>(records: readonly Item[]): Item[][] {
+  const groups = new Map<string, Item[]>();
+  for (const record of records) {
+    const key = "contactKey" in record ? record.contactKey : record.id;
+    const group = groups.get(key);
+    if (group) group.push(record);
+    else groups.set(key, [record]);
+  }
+
+  const slices: Item[][] = [];
+  for (const group of groups.values()) {
+    const slice = slices.at(-1);
+    if (slice && slice.length < SLICE_SIZE) slice.push(...group);
+    else slices.push(group);
+  }
+  return slices;
+}

@@ -1,0 +1,34 @@
+import type { RecordKind, RecordOf } from "@protocol/records";
+import type { RecordEntry } from "@/types/recordEdits";
+
+/** One table's entries that the server does not have, kept apart so that no edit scans the table. */
+export function indexUnsent<Kind extends RecordKind>(entries: Iterable<RecordEntry<Kind>>) {
+  const queued = new Map<string, RecordOf<Kind>>();
+  const refused = new Map<string, { record: RecordOf<Kind>; reason: string }>();
+
+  function add({ record, pushState }: RecordEntry<Kind>) {
+    if (pushState === "queued") queued.set(record.id, record);
+    else if (pushState !== "pushed") refused.set(record.id, { record, reason: pushState.refused });
+  }
+
+  function remove(id: string) {
+    queued.delete(id);
+    refused.delete(id);
+  }
+
+  for (const entry of entries) add(entry);
+
+  return {
+    queued,
+    refused,
+    update(put: readonly RecordEntry<Kind>[], drop: readonly string[]) {
+      drop.forEach(remove);
+      for (const entry of put) {
+        remove(entry.record.id);
+        add(entry);
+      }
+    }
+  };
+}
+
+export type UnsentIndexes = { [Kind in RecordKind]: ReturnType<typeof indexUnsent<Kind>> };

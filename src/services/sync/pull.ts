@@ -1,0 +1,80 @@
+import type { PullReply } from "@protocol/api";
+import { RECORD_KINDS, type RecordKind, type RecordOf } from "@protocol/records";
+import { absentFromServer, inSlices, takenFromServer } from "@/logic/sync/merging";
+import type { SyncRun } from "./syncRun";
+
+interface Download {
+  pages: PullReply[];
+  last: PullReply;
+  /** Whether the pages hold all that the server has, and not only changes. */
+  isWhole: boolean;
+}
+
+async function download(run: SyncRun, since?: string, epoch?: string): Promise<Download> {
+  const first = await run.api.pull({ since });
+  if (since !== undefined && first.epoch !== epoch) return download(run);
+
+  const pages = [first];
+  let last = first;
+  while (last.nextPage !== null) {
+    last = await run.api.pull({ since, page: last.nextPage });
+    // A restore or a purge between two pages leaves a gap behind the pages already read.
+    if (last.epoch !== first.epoch || (last.reset && !first.reset)) return download(run);
+    pages.push(last);
+  }
+  return { pages, last, isWhole: since === undefined || first.reset };
+}
+
+async function merge<Kind extends RecordKind>(run: SyncRun, kind: Kind, pulled: Download) {
+  const entries = run.records.entries(kind);
+  // A record that changed while the pages were read comes twice, and the second is the newer.
+  const arrived = new Map<string, RecordOf<Kind>>();
+  for (const page of pulled.pages) {
+    for (const record of page[kind] as RecordOf<Kind>[]) arrived.set(record.id, record);
+  }
+
+  for (const slice of inSlices([...arrived.values()])) {
+    const put = takenFromServer(entries, slice);
+    if (put.length === 0) continue;
+    run.records.applyFromSync({ [kind]: { put } });
+    await run.breathe();
+  }
+  const drop = pulled.isWhole ? absentFromServer(entries, arrived) : [];
+  if (drop.length > 0) run.records.applyFromSync({ [kind]: { put: [], drop } });
+}
+
+async function queueEverything<Kind extends RecordKind>(run: SyncRun, kind: Kind) {
+  const entries = run.records.entries(kind);
+  for (const slice of inSlices(Array.from(entries.values(), (entry) => entry.record))) {
+    const put = slice
+      .filter((record) => entries.get(record.id)?.record === record)
+      .map((record) => ({ record, pushState: "queued" }));
+    run.records.applyFromSync({ [kind]: { put } });
+    await run.breathe();
+  }
+}
+
+function lowerFutureStamps<Kind extends RecordKind>(run: SyncRun, kind: Kind, serverTime: string) {
+  const put = run.records
+    .queued(kind)
+    .filter((record) => record.updatedAt > serverTime)
+    .map((record) => ({ record: { ...record, updatedAt: serverTime }, pushState: "queued" }));
+  if (put.length > 0) run.records.applyFromSync({ [kind]: { put } });
+}
+
+/** Brings in what changed on the server, and leaves every unsent edit as it is. */
+export async function pull(run: SyncRun): Promise<void> {
+  const { records } = run;
+  const { since, epoch } = records.cursor.getState();
+  const pulled = await download(run, since, epoch);
+  const { last } = pulled;
+
+  records.setServerTime(last.serverTime);
+  for (const kind of RECORD_KINDS) lowerFutureStamps(run, kind, last.serverTime);
+  for (const kind of RECORD_KINDS) {
+    // A restored server may lack anything, so nothing here counts as pushed any more.
+    if (last.epoch !== epoch) await queueEverything(run, kind);
+    await merge(run, kind, pulled);
+  }
+  if (await run.flush()) records.cursor.setState({ since: last.lastSyncAt, epoch: last.epoch });
+}

@@ -1,0 +1,134 @@
+import { createStore } from "zustand/vanilla";
+import type { RecordStore } from "@/services/records/recordStore";
+import { explainFailure, RequestFailure } from "@/services/session/requestFailure";
+import type { ScopedStorage } from "@/services/storage/scopedStorage";
+import type { SyncStatus } from "@/types/syncStatus";
+import type { SyncApi } from "./syncApi";
+import { syncOnce } from "./syncOnce";
+import type { SyncRun } from "./syncRun";
+
+const AFTER_EDIT_MS = 500;
+const RETRY_MS = { first: 3_000, longest: 5 * 60_000 };
+
+interface SyncParts {
+  api: SyncApi;
+  records: RecordStore;
+  storage: Pick<ScopedStorage, "flush">;
+  /** Called between a complete pull and its push. */
+  settleBeforePush(): void;
+  breathe?(): Promise<void>;
+}
+
+const nextTask = () => new Promise<void>((resolve) => setTimeout(resolve));
+
+/** Decides when one session syncs: one sync at a time, with retries, and never after it stops. */
+export function createSyncEngine(parts: SyncParts) {
+  const { api, records, storage, settleBeforePush, breathe = nextTask } = parts;
+  const status = createStore<SyncStatus>(() => ({
+    isSyncing: false,
+    isOffline: false,
+    ...records.countUnsent()
+  }));
+  let isStopped = false;
+  let isConnected = true;
+  let running: Promise<void> | undefined;
+  let isWantedAgain = false;
+  let retryMs = RETRY_MS.first;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  // Every wait goes through this, so a reply for a session that has ended changes nothing.
+  async function unlessStopped<Value>(waiting: Promise<Value>): Promise<Value> {
+    const value = await waiting;
+    if (isStopped) throw new Error("The session has ended");
+    return value;
+  }
+
+  const run: SyncRun = {
+    records,
+    api: {
+      pull: (position) => unlessStopped(api.pull(position)),
+      push: (batch) => unlessStopped(api.push(batch))
+    },
+    breathe: () => unlessStopped(breathe()),
+    flush: () =>
+      unlessStopped(
+        storage.flush().then(
+          () => true,
+          () => false
+        )
+      )
+  };
+
+  function syncIn(milliseconds: number) {
+    clearTimeout(timer);
+    timer = setTimeout(sync, milliseconds);
+  }
+
+  function reportFailure(error: unknown) {
+    const failure = error instanceof RequestFailure ? error : undefined;
+    status.setState({ isOffline: true, problem: explainFailure(error) });
+    syncIn(Math.max(retryMs, failure?.retryAfterMs ?? 0));
+    retryMs = Math.min(retryMs * 2, RETRY_MS.longest);
+  }
+
+  async function syncWhileWanted() {
+    status.setState({ isSyncing: true });
+    do {
+      isWantedAgain = false;
+      clearTimeout(timer);
+      try {
+        await syncOnce(run, settleBeforePush);
+        status.setState({ isOffline: false, problem: undefined });
+        retryMs = RETRY_MS.first;
+        if (records.countUnsent().queued === 0) clearTimeout(timer);
+      } catch (error) {
+        if (!isStopped) reportFailure(error);
+      }
+    } while (isWantedAgain && !isStopped);
+    running = undefined;
+    status.setState({ isSyncing: false });
+  }
+
+  /** Resolves after a sync that began after the call. A failure shows in `status`. */
+  function sync(): Promise<void> {
+    if (isStopped) return Promise.resolve();
+    isWantedAgain = true;
+    return (running ??= syncWhileWanted());
+  }
+
+  return {
+    status,
+    sync,
+
+    /** Syncs now and after each edit. Returns the function that stops it. */
+    start(): () => void {
+      isStopped = false;
+      status.setState(records.countUnsent());
+      const unsubscribe = records.subscribe(({ origin }) => {
+        const unsent = records.countUnsent();
+        status.setState(unsent);
+        if (origin === "local" && unsent.queued > 0) syncIn(AFTER_EDIT_MS);
+      });
+      void sync();
+      return () => {
+        isStopped = true;
+        clearTimeout(timer);
+        unsubscribe();
+      };
+    },
+
+    setConnected(isNowConnected: boolean) {
+      if (isNowConnected === isConnected) return;
+      isConnected = isNowConnected;
+      if (isConnected) void sync();
+      else status.setState({ isOffline: true });
+    },
+
+    retryRefused(): Promise<void> {
+      records.requeueRefused();
+      return sync();
+    }
+  };
+}
+
+export type SyncEngine = ReturnType<typeof createSyncEngine>;
