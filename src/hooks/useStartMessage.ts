@@ -1,0 +1,38 @@
+import { useRouter } from "expo-router";
+import type { Template } from "@protocol/records";
+import { useAddressBookStore } from "@/context/AddressBookContext";
+import { useComposer } from "@/context/ComposerContext";
+import { contactsWithIds } from "@/logic/sending/audience";
+import { pickOnly } from "@/logic/sending/draft";
+import { isEmptyFilter } from "@/logic/filter/matchFilter";
+import type { TagFilter } from "@/types/tagFilter";
+import { useOfferTemplate } from "./useOfferTemplate";
+
+/** Ways into Send. Each sets one part of the draft and keeps the rest. */
+export function useStartMessage() {
+  const router = useRouter();
+  const { draft } = useComposer();
+  const addressBook = useAddressBookStore();
+  const offerTemplate = useOfferTemplate();
+
+  function openSend() {
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate("/send");
+  }
+
+  return {
+    /** An empty filter means everyone, as it does on Contacts. */
+    textFilter(filter: TagFilter) {
+      draft.setState({ filter, source: isEmptyFilter(filter) ? "everyone" : "filter" });
+      openSend();
+    },
+    textPeople(contactIds: Iterable<string>) {
+      draft.setState(pickOnly(contactsWithIds(addressBook.getState().directory, contactIds)));
+      openSend();
+    },
+    textTemplate(template: Template) {
+      offerTemplate(template);
+      openSend();
+    }
+  };
+}

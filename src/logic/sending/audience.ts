@@ -1,0 +1,36 @@
+import { matchFilter, isEmptyFilter } from "@/logic/filter/matchFilter";
+import type { TagIndex } from "@/logic/filter/tagIndex";
+import type { Contact, Directory } from "@/types/contact";
+import type { Draft } from "@/types/draft";
+import { locateMarks } from "./personMarks";
+
+export interface Audience {
+  people: readonly Contact[];
+  /** How many picked people are no longer in the address book. */
+  lost: number;
+}
+
+export function contactsAt({ contacts }: Directory, positions: Iterable<number>): Contact[] {
+  return [...positions].flatMap((position) => contacts[position] ?? []);
+}
+
+export function contactsWithIds(directory: Directory, ids: Iterable<string>): Contact[] {
+  const positions = [...ids].flatMap((id) => directory.positionOf.get(id) ?? []);
+  return contactsAt(directory, positions);
+}
+
+/** Who the draft is for right now, in A–Z order. */
+export function resolveAudience(
+  index: TagIndex,
+  { source, filter, picks }: Pick<Draft, "source" | "filter" | "picks">
+): Audience {
+  const { directory } = index;
+  if (source === "everyone") return { people: directory.contacts, lost: 0 };
+  if (source === "filter") {
+    const positions = isEmptyFilter(filter) ? [] : matchFilter(index, filter);
+    return { people: contactsAt(directory, positions), lost: 0 };
+  }
+  const { found, lost } = locateMarks(directory, picks.keys());
+  const positions = [...found.keys()].sort((a, b) => a - b);
+  return { people: contactsAt(directory, positions), lost };
+}
