@@ -1,0 +1,30 @@
+import { randomBytes, scrypt, timingSafeEqual } from "node:crypto";
+
+/** One of OWASP's equivalent scrypt settings; it takes 32 MB a hash where N = 2^17 takes 128. */
+const COST = { N: 2 ** 15, r: 8, p: 3 };
+
+function deriveKey(password: string, salt: string, cost: typeof COST): Promise<Buffer> {
+  return new Promise((resolve, reject) => {
+    // Keyboards differ in how they compose accents.
+    const text = password.normalize("NFKC");
+    scrypt(text, salt, 32, { ...cost, maxmem: 256 * cost.N * cost.r }, (error, key) =>
+      error ? reject(error) : resolve(key)
+    );
+  });
+}
+
+/** The result names its cost, so that the cost can be raised later. */
+export async function hashPassword(password: string): Promise<string> {
+  const salt = randomBytes(16).toString("base64url");
+  const key = await deriveKey(password, salt, COST);
+  return ["scrypt", COST.N, COST.r, COST.p, salt, key.toString("base64url")].join("$");
+}
+
+/** Takes as long with no hash as with one, so the wait says nothing about the account. */
+export async function passwordMatches(password: string, hash?: string | null): Promise<boolean> {
+  if (!hash) return hashPassword(password).then(() => false);
+
+  const [, N, r, p, salt = "", expected = ""] = hash.split("$");
+  const key = await deriveKey(password, salt, { N: Number(N), r: Number(r), p: Number(p) });
+  return timingSafeEqual(key, Buffer.from(expected, "base64url"));
+}

@@ -1,0 +1,62 @@
+import { sql } from "kysely";
+import { notSignedIn } from "../accounts/sessions";
+import type { User } from "../accounts/users";
+import type { Database } from "../database/tables";
+import { encodePosition, type PagePosition } from "./pagePosition";
+import { replyJson } from "./replyJson";
+
+export const RECORDS_PER_PAGE = 2000;
+
+interface PullRequest {
+  since?: number;
+  after?: PagePosition;
+}
+
+/**
+ * One page of what the account received after `since`, as JSON.
+ * `user` was read before the records, so all up to its last receipt have been committed.
+ */
+export async function readPage(db: Database, user: User, request: PullRequest): Promise<string> {
+  const { since, after } = request;
+  const missedPurge = (purgedReceipt: number) => since !== undefined && since < purgedReceipt;
+  const reset = after?.reset ?? missedPurge(user.purged_receipt);
+  const from = reset ? 0 : (since ?? 0);
+
+  const rows = from < user.last_receipt ? await readRows(db, user, from, after) : [];
+  const page = rows.slice(0, RECORDS_PER_PAGE);
+  const last = rows.length > page.length ? page.at(-1) : undefined;
+
+  const latest = await db
+    .selectFrom(["users", "epoch"])
+    .select(["purged_receipt", "epoch.value as epoch"])
+    .where("id", "=", user.id)
+    .executeTakeFirst();
+  if (!latest) throw notSignedIn();
+
+  // If a purge overtook this pull, the cursor stays where it was, and the next pull resets.
+  const complete = !last && (reset || !missedPurge(latest.purged_receipt));
+  return replyJson(page, {
+    nextPage: last ? encodePosition({ ...last, reset }) : null,
+    lastSyncAt: new Date(complete ? user.last_receipt : (since ?? 0)).toISOString(),
+    reset,
+    epoch: latest.epoch,
+    serverTime: new Date().toISOString()
+  });
+}
+
+function readRows(db: Database, user: User, from: number, after: PagePosition | undefined) {
+  return db
+    .selectFrom("records")
+    .select(["receipt", "kind", "id", "body"])
+    .where("user_id", "=", user.id)
+    .where(
+      after
+        ? sql<boolean>`(receipt, kind, id) > (${after.receipt}, ${after.kind}, ${after.id})`
+        : sql<boolean>`receipt > ${from}`
+    )
+    .orderBy("receipt")
+    .orderBy("kind")
+    .orderBy("id")
+    .limit(RECORDS_PER_PAGE + 1)
+    .execute();
+}

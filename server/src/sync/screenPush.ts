@@ -1,0 +1,54 @@
+import type { PushReply } from "@protocol/api";
+import { MAX_RECORDS_PER_PUSH } from "@protocol/limits";
+import { RECORD_KINDS, RECORD_SCHEMAS, type RecordKind, type RecordOf } from "@protocol/records";
+import { Refusal } from "../refusal";
+
+export type RawPush = Partial<Record<RecordKind, unknown[]>>;
+
+export interface ScreenedPush {
+  valid: { kind: RecordKind; records: RecordOf<RecordKind>[] }[];
+  refused: PushReply["refused"];
+}
+
+// The text limits leave out padding, so these bound what is really stored.
+// PostgreSQL cannot index a key much longer than the first.
+const MAX_ID_BYTES = 2000;
+const MAX_FIELD_LENGTH = 8000;
+
+function isOversized(record: RecordOf<RecordKind>): boolean {
+  return (
+    Buffer.byteLength(record.id) > MAX_ID_BYTES ||
+    Object.values(record).some(
+      (field) => typeof field === "string" && field.length > MAX_FIELD_LENGTH
+    )
+  );
+}
+
+function claimedId(raw: unknown): string {
+  const id = (raw as { id?: unknown } | null)?.id;
+  return typeof id === "string" ? id : "";
+}
+
+/** Sorts a push into good records and refused ones, so that one bad record holds up no other. */
+export function screenPush(push: RawPush): ScreenedPush {
+  const total = RECORD_KINDS.reduce((sum, kind) => sum + (push[kind]?.length ?? 0), 0);
+  if (total > MAX_RECORDS_PER_PUSH) {
+    throw new Refusal(413, `Push at most ${MAX_RECORDS_PER_PUSH} records at a time.`);
+  }
+
+  const screened: ScreenedPush = { valid: [], refused: [] };
+  for (const kind of RECORD_KINDS) {
+    const records: RecordOf<RecordKind>[] = [];
+    for (const raw of push[kind] ?? []) {
+      const { data, error } = RECORD_SCHEMAS[kind].safeParse(raw);
+      if (data && !isOversized(data)) {
+        records.push(data);
+      } else {
+        const message = error?.issues[0]?.message ?? "This record is too large.";
+        screened.refused.push({ kind, id: claimedId(raw), status: error ? 422 : 413, message });
+      }
+    }
+    if (records.length > 0) screened.valid.push({ kind, records });
+  }
+  return screened;
+}
