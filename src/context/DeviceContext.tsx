@@ -15,7 +15,7 @@ export type Preferences = z.output<typeof preferencesSchema>;
 
 async function openDevice() {
   const storage = await openDeviceStorage();
-  const preferences = openStoredState(storage, "settings", preferencesSchema, {
+  const preferences = openStoredState<Preferences>(storage, "settings", preferencesSchema, {
     theme: "auto",
     sortMode: "az"
   });

@@ -23,6 +23,6 @@ export function useLeaveGuard(hasUnsavedChanges: boolean) {
       held && !allowed
         ? { onStay: () => setHeld(undefined), onLeave: () => setAllowed(held) }
         : undefined,
-    leave: (go: () => void) => setAllowed({ go })
+    leave: (go: () => void) => setAllowed((first) => first ?? { go })
   };
 }

@@ -34,13 +34,13 @@ export function Pill({ label, selected, icon, endIcon, tone = "accent", small }:
 
 type PillButtonProps = PillProps & TappableProps & { spokenLabel?: string };
 
-/** A button, or a checkbox when given that role. */
+/** A button, or a checkbox or radio button when given that role. */
 export function PillButton(props: PillButtonProps) {
   const { label, spokenLabel, selected, icon, endIcon, tone, small, ...control } = props;
   return (
     <Tappable
       label={spokenLabel ?? label}
-      aria-checked={control.role === "checkbox" ? Boolean(selected) : undefined}
+      aria-checked={control.role && control.role !== "button" ? Boolean(selected) : undefined}
       style={buttonStyles.withinRow}
       {...control}
     >

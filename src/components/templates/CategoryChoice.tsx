@@ -1,0 +1,35 @@
+import { AppText } from "@/components/ui/AppText";
+import { Column, Row } from "@/components/ui/Layout";
+import { PillButton } from "@/components/ui/Pill";
+import type { TemplateGroup } from "@/logic/templates/templateGroups";
+
+interface CategoryChoiceProps {
+  groups: readonly TemplateGroup[];
+  categoryId: string | null;
+  onChange: (categoryId: string | null) => void;
+  onCreate: () => void;
+}
+
+export function CategoryChoice({ groups, categoryId, onChange, onCreate }: CategoryChoiceProps) {
+  const chosen = groups.find((group) => group.categoryId === categoryId) ?? groups.at(-1);
+
+  return (
+    <Column gap="xs">
+      <AppText aria-hidden strong size="secondary" tone="muted">
+        Category
+      </AppText>
+      <Row wrap gap="xs" role="radiogroup" aria-label="Category">
+        {groups.map((group) => (
+          <PillButton
+            key={group.categoryId}
+            role="radio"
+            label={group.name}
+            selected={group === chosen}
+            onPress={() => onChange(group.categoryId)}
+          />
+        ))}
+        <PillButton icon="plus" label="New category" onPress={onCreate} />
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState } from "react";
+import { useLiveRecords } from "@/context/RecordsContext";
+import type { TemplateForm, TemplateFormErrors } from "@/logic/templates/templateRules";
+import { newId } from "@/services/newId";
+import { showNotice } from "@/services/notices";
+import { useCategories } from "./useCategories";
+import { useGoBack } from "./useGoBack";
+import { useLeaveGuard } from "./useLeaveGuard";
+import { useTemplateActions } from "./useTemplateActions";
+import { useTemplateGroups } from "./useTemplateGroups";
+
+/** Edits the template with this id, or a new one that starts with `startingBody`. */
+export function useTemplateEditor(id: string | undefined, startingBody = "") {
+  const goBack = useGoBack("/templates");
+  const groups = useTemplateGroups();
+  const actions = useTemplateActions(groups);
+  const categories = useCategories();
+  const template = useLiveRecords("templates").find((one) => one.id === id);
+  const [idIfNew] = useState(newId);
+  const [changes, setChanges] = useState<Partial<TemplateForm>>({});
+  const [errors, setErrors] = useState<TemplateFormErrors>({});
+
+  // Fields that were not touched follow the stored template, so saving keeps what synced meanwhile.
+  const stored = template ?? { title: "", body: startingBody, categoryId: null };
+  const form = { ...stored, ...changes };
+  const guard = useLeaveGuard(
+    form.title !== stored.title ||
+      form.body !== stored.body ||
+      form.categoryId !== stored.categoryId
+  );
+
+  function change(fields: Partial<TemplateForm>) {
+    setChanges({ ...changes, ...fields });
+    setErrors({});
+  }
+
+  return {
+    exists: template !== undefined,
+    groups,
+    form,
+    errors,
+    change,
+    goBack,
+    leaveQuestion: guard.question,
+    save() {
+      const refused = actions.save(template?.id ?? idIfNew, form);
+      if (refused) return setErrors(refused);
+      showNotice("Template saved");
+      guard.leave(goBack);
+    },
+    remove() {
+      if (template) actions.remove(template);
+      guard.leave(goBack);
+    },
+    fileUnderNewCategory(name: string) {
+      const named = categories.name(name);
+      if (named.id) change({ categoryId: named.id });
+      return named.refusal;
+    }
+  };
+}
