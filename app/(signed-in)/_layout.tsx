@@ -1,0 +1,48 @@
+import { Redirect, Stack } from "expo-router";
+import { SyncBanner } from "@/components/account/SyncBanner";
+import { StorageWarnings } from "@/components/shell/StorageWarnings";
+import { AddressBookProvider } from "@/context/AddressBookContext";
+import { ComposerProvider } from "@/context/ComposerContext";
+import { RecordsProvider, useAccountStorage } from "@/context/RecordsContext";
+import { useSessionUser } from "@/context/SessionContext";
+import { SyncProvider } from "@/context/SyncContext";
+import { TaggingProvider } from "@/context/TaggingContext";
+import { UndoProvider } from "@/context/UndoContext";
+import { useStackOptions } from "@/hooks/useStackOptions";
+import { useStorageWarnings } from "@/hooks/useStorageWarnings";
+import { useSyncBanner } from "@/hooks/useSyncBanner";
+
+export default function SignedInLayout() {
+  const user = useSessionUser();
+  const stackOptions = useStackOptions();
+  if (!user) return <Redirect href="/sign-in" />;
+
+  return (
+    <RecordsProvider key={user.id} userId={user.id}>
+      <AddressBookProvider>
+        <TaggingProvider>
+          <SyncProvider>
+            <UndoProvider>
+              <ComposerProvider>
+                <AccountAlerts />
+                <Stack screenOptions={stackOptions} />
+              </ComposerProvider>
+            </UndoProvider>
+          </SyncProvider>
+        </TaggingProvider>
+      </AddressBookProvider>
+    </RecordsProvider>
+  );
+}
+
+function AccountAlerts() {
+  const syncBanner = useSyncBanner();
+  const storageWarnings = useStorageWarnings(useAccountStorage());
+
+  return (
+    <>
+      <SyncBanner {...syncBanner} />
+      <StorageWarnings {...storageWarnings} />
+    </>
+  );
+}
