@@ -21,7 +21,7 @@ export function TemplateCard({ template, onGrab, onEdit, onUse, onMenu }: Templa
   return (
     <OutlinedCard style={styles.card}>
       <DragHandle onGrab={onGrab} testID={`drag-${title}`} />
-      <Tappable label={`Edit ${title}`} onPress={onEdit} style={styles.summary}>
+      <Tappable label={`Edit ${title}: ${template.body}`} onPress={onEdit} style={styles.summary}>
         <TemplateSummary template={template} />
       </Tappable>
       <ActionButton kind="link" label="Use" spokenLabel={`Use ${title}`} onPress={onUse} />

@@ -29,7 +29,11 @@ export function TemplatePickerSheet({ groups, onPick, onClose }: TemplatePickerS
           getItemType={(row) => (row.template ? "template" : "heading")}
           renderItem={({ item: { group, template } }) =>
             template ? (
-              <Tappable label={template.title} onPress={() => onPick(template)} style={styles.row}>
+              <Tappable
+                label={`${template.title}: ${template.body}`}
+                onPress={() => onPick(template)}
+                style={styles.row}
+              >
                 <TemplateSummary template={template} />
               </Tappable>
             ) : (
