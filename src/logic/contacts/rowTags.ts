@@ -1,4 +1,4 @@
-import { tagLabel, type TagTree } from "../tags/tagTree";
+import { isWithin, tagLabel, type TagTree } from "../tags/tagTree";
 
 export interface RowTag {
   label: string;
@@ -6,7 +6,7 @@ export interface RowTag {
   matched: boolean;
 }
 
-/** A person's tags in tree order, those that the filter asked for first. */
+/** A person's tags, those that the filter asked for first. */
 export function rowTags(
   tree: TagTree,
   tagIds: readonly string[],
@@ -15,12 +15,11 @@ export function rowTags(
   const wanted = wantedIds.flatMap((id) => tree.nodes.get(id) ?? []);
   return tagIds
     .flatMap((id) => tree.nodes.get(id) ?? [])
-    .map(({ id, index }) => ({
-      index,
-      label: tagLabel(tree, id),
-      matched: wanted.some((top) => top.index <= index && index < top.end)
+    .map((node) => ({
+      label: tagLabel(tree, node.id),
+      matched: wanted.some((top) => isWithin(node, top))
     }))
-    .sort((a, b) => Number(b.matched) - Number(a.matched) || a.index - b.index);
+    .sort((a, b) => Number(b.matched) - Number(a.matched));
 }
 
 /** How many pills fit a line of about `room` letters. One always shows, cut short if it must be. */

@@ -1,0 +1,39 @@
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { BoxSwitch } from "@/components/ui/BoxSwitch";
+import { Row } from "@/components/ui/Layout";
+import { LiveText } from "@/components/ui/LiveText";
+import { countOf } from "@/logic/counting";
+
+const SORT_MODES = [
+  { value: "az", label: "A–Z" },
+  { value: "added", label: "Date added" }
+] as const;
+const SWITCH_WIDTH = 204;
+
+type SortMode = (typeof SORT_MODES)[number]["value"];
+
+interface ListSummaryProps {
+  count: number;
+  sortMode: SortMode;
+  onSort: (sortMode: SortMode) => void;
+}
+
+export function ListSummary({ count, sortMode, onSort }: ListSummaryProps) {
+  const width = SWITCH_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <Row wrap gap="xs">
+      <LiveText testID="match-count" strong size="secondary" tone="muted" style={styles.count}>
+        {countOf(count, "contact")}
+      </LiveText>
+      <BoxSwitch
+        label="Sort by"
+        options={SORT_MODES}
+        value={sortMode}
+        onChange={onSort}
+        style={{ width, maxWidth: "100%" }}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ count: { flexGrow: 1, flexShrink: 1, flexBasis: 60 } });

@@ -1,0 +1,81 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { BoxSwitch } from "@/components/ui/BoxSwitch";
+import { Callout } from "@/components/ui/Callout";
+import { IconAction } from "@/components/ui/IconAction";
+import { Row } from "@/components/ui/Layout";
+import { LiveText } from "@/components/ui/LiveText";
+import { hasChoiceOfMatch } from "@/logic/contacts/filterEditing";
+import { describeFilter } from "@/logic/filter/describeFilter";
+import { isEmptyFilter, missingTagIds } from "@/logic/filter/matchFilter";
+import type { TagTree } from "@/logic/tags/tagTree";
+import { NO_FILTER, type TagFilter } from "@/types/tagFilter";
+import { FilterPickerSheet } from "./FilterPickerSheet";
+import { FilterPills } from "./FilterPills";
+
+interface TagFilterBarProps {
+  tree: TagTree;
+  filter: TagFilter;
+  onChange: (filter: TagFilter) => void;
+  /** People in each tag's subtree, for the picker. */
+  counts?: ReadonlyMap<string, number>;
+  /** For the picker, which covers the screen's own count. */
+  matchCount?: number;
+}
+
+const MATCHES = [
+  { value: "all", label: "All" },
+  { value: "any", label: "Any" }
+] as const;
+
+export function TagFilterBar({ tree, filter, onChange, counts, matchCount }: TagFilterBarProps) {
+  const [picking, setPicking] = useState(false);
+  if (tree.order.length === 0 && isEmptyFilter(filter)) return null;
+
+  return (
+    <View role="group" aria-label="Tag filter">
+      <FilterPills {...{ tree, filter, onChange }} onOpenPicker={() => setPicking(true)} />
+      {!isEmptyFilter(filter) && (
+        <Row wrap gap="xs" style={styles.summary}>
+          <LiveText size="secondary" style={styles.sentence}>
+            {describeFilter(tree, filter)}
+          </LiveText>
+          {hasChoiceOfMatch(filter) && (
+            <BoxSwitch
+              label="Tags to match"
+              options={MATCHES}
+              value={filter.match}
+              onChange={(match) => onChange({ ...filter, match })}
+              style={styles.match}
+            />
+          )}
+          <IconAction
+            icon="close"
+            tone="muted"
+            label="Remove the tag filter"
+            onPress={() => onChange(NO_FILTER)}
+          />
+        </Row>
+      )}
+      {missingTagIds(tree, filter).length > 0 && (
+        <Callout
+          urgent
+          tone="warning"
+          message="A tag in this filter has been deleted. Tap its pill to take it out."
+        />
+      )}
+      {picking && (
+        <FilterPickerSheet
+          {...{ tree, filter, onChange, counts, matchCount }}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { justifyContent: "flex-end" },
+  sentence: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  match: { minWidth: 108 }
+});

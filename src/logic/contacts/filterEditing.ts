@@ -1,0 +1,36 @@
+import type { TagFilter } from "@/types/tagFilter";
+import type { TagTree } from "../tags/tagTree";
+
+export type TagStance = "included" | "leftOut" | "ignored";
+
+const MOST_QUICK_TAGS = 12;
+
+export function stanceOf(filter: TagFilter, tagId: string): TagStance {
+  if (filter.withoutIds.includes(tagId)) return "leftOut";
+  return filter.tagIds.includes(tagId) ? "included" : "ignored";
+}
+
+/** Gives the tag that stance, or takes it out of the filter if it has it already. */
+export function toggleStance(filter: TagFilter, tagId: string, stance: TagStance): TagFilter {
+  const next = stanceOf(filter, tagId) === stance ? "ignored" : stance;
+  const listed = (ids: readonly string[], wanted: TagStance) =>
+    ids.filter((id) => id !== tagId).concat(next === wanted ? tagId : []);
+  return {
+    ...filter,
+    tagIds: listed(filter.tagIds, "included"),
+    withoutIds: listed(filter.withoutIds, "leftOut")
+  };
+}
+
+/** All and Any differ only with two conditions or more. */
+export function hasChoiceOfMatch({ tagIds, untagged }: TagFilter): boolean {
+  return tagIds.length + Number(untagged) > 1;
+}
+
+/** The tags offered as pills: the top level first, then deeper levels while there is room. */
+export function quickTagIds(tree: TagTree): string[] {
+  const chosen = tree.roots.slice(0, MOST_QUICK_TAGS);
+  for (const node of chosen)
+    chosen.push(...node.children.slice(0, MOST_QUICK_TAGS - chosen.length));
+  return chosen.map((node) => node.id);
+}
