@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from "react";
 import { useStore } from "zustand";
+import { httpAccountApi } from "@/services/session/accountApi";
 import { apiAddress } from "@/services/session/apiAddress";
-import { createApiClient } from "@/services/session/apiClient";
-import { openSessionStore, type Session, type SessionStore } from "@/services/session/sessionStore";
+import { openSessionStore, type SessionStore } from "@/services/session/sessionStore";
 import { tokenVault } from "@/services/session/tokenVault";
 import { useDeviceStorage } from "./DeviceContext";
 import { requiredContext } from "./requiredContext";
@@ -14,7 +14,7 @@ export { useSessionStore };
 
 export function SessionProvider({ children }: PropsWithChildren) {
   const storage = useDeviceStorage();
-  const sessions = useOpened(() => openSessionStore(storage, tokenVault));
+  const sessions = useOpened(() => openSessionStore(storage, tokenVault, apiAddress));
   return sessions ? <SessionContext value={sessions}>{children}</SessionContext> : null;
 }
 
@@ -26,10 +26,12 @@ export function useSessionUser() {
   return useSession()?.user;
 }
 
-/** A client that speaks as `session`, which a 401 then ends, or as nobody. */
-export function clientFor(sessions: SessionStore, session?: Session) {
-  return createApiClient(
-    apiAddress,
-    session && { token: session.token, onExpired: () => void sessions.expire(session) }
-  );
+/** Whose session the server ended, for as long as nobody is signed in. */
+export function useExpiredEmail() {
+  return useStore(useSessionStore().state, (state) => state.expiredEmail);
+}
+
+/** The routes that need no session. */
+export function useSignInApi() {
+  return httpAccountApi(useSessionStore().clientFor());
 }

@@ -6,7 +6,7 @@ import { keepInSync } from "@/services/sync/syncTriggers";
 import type { SyncStatus } from "@/types/syncStatus";
 import { useAccountStorage, useRecordStore } from "./RecordsContext";
 import { requiredContext } from "./requiredContext";
-import { clientFor, useSession, useSessionStore } from "./SessionContext";
+import { useSession, useSessionStore } from "./SessionContext";
 
 const [SyncContext, useSyncEngine] = requiredContext<SyncEngine>("SyncProvider");
 
@@ -23,7 +23,7 @@ export function SyncProvider({ children }: PropsWithChildren) {
   const engine = useMemo(
     () =>
       createSyncEngine({
-        api: httpSyncApi(clientFor(sessions, session)),
+        api: httpSyncApi(sessions.clientFor(session)),
         records,
         storage,
         settleBeforePush: () => {}

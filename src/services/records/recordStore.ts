@@ -2,10 +2,10 @@ import { z } from "zod";
 import { RECORD_KINDS, type RecordKind, type RecordOf } from "@protocol/records";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
 import type { RecordDraft, RecordEdits, RecordEntry } from "@/types/recordEdits";
-import type { Refusal } from "@/types/syncStatus";
+import type { UnsentSummary } from "@/types/syncStatus";
 import { openRecordTables } from "./recordTables";
 import { openSyncCursor, type SyncCursor } from "./syncCursor";
-import { indexUnsent, type UnsentIndexes } from "./unsentIndex";
+import { indexUnsent, summariseUnsent, type UnsentIndexes } from "./unsentIndex";
 
 export interface RecordChange<Kind extends RecordKind> {
   before: RecordOf<Kind> | undefined;
@@ -39,8 +39,7 @@ export interface RecordStore {
   setServerTime(serverTime: string): void;
   cursor: SyncCursor;
   queued<Kind extends RecordKind>(kind: Kind): RecordOf<Kind>[];
-  refused(): Refusal[];
-  countUnsent(): { queued: number; refused: number };
+  unsent(): UnsentSummary;
   requeueRefused(): void;
 }
 
@@ -95,11 +94,6 @@ export function openRecordStore(
     return { put, undo };
   }
 
-  const refusalsOf = <Kind extends RecordKind>(kind: Kind) =>
-    Array.from(unsent[kind].refused.values(), (refusal) => ({ kind, ...refusal }));
-  const count = (state: "queued" | "refused") =>
-    RECORD_KINDS.reduce((sum, kind) => sum + unsent[kind][state].size, 0);
-
   return {
     userId,
     damaged,
@@ -125,11 +119,13 @@ export function openRecordStore(
       storage.write("clockOffset", clockOffset);
     },
     queued: (kind) => [...unsent[kind].queued.values()],
-    refused: () => RECORD_KINDS.flatMap(refusalsOf) as Refusal[],
-    countUnsent: () => ({ queued: count("queued"), refused: count("refused") }),
+    unsent: () => summariseUnsent(unsent),
     requeueRefused() {
       for (const kind of RECORD_KINDS) {
-        const put = refusalsOf(kind).map(({ record }) => ({ record, pushState: "queued" }));
+        const put = [...unsent[kind].refused.values()].map(({ record }) => ({
+          record,
+          pushState: "queued"
+        }));
         apply({ [kind]: { put } }, "sync");
       }
     }

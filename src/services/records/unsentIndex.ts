@@ -1,5 +1,8 @@
-import type { RecordKind, RecordOf } from "@protocol/records";
+import { RECORD_KINDS, type RecordKind, type RecordOf } from "@protocol/records";
 import type { RecordEntry } from "@/types/recordEdits";
+import type { Refusal, UnsentSummary } from "@/types/syncStatus";
+
+const REFUSALS_LISTED = 20;
 
 /** One table's entries that the server does not have, kept apart so that no edit scans the table. */
 export function indexUnsent<Kind extends RecordKind>(entries: Iterable<RecordEntry<Kind>>) {
@@ -32,3 +35,17 @@ export function indexUnsent<Kind extends RecordKind>(entries: Iterable<RecordEnt
 }
 
 export type UnsentIndexes = { [Kind in RecordKind]: ReturnType<typeof indexUnsent<Kind>> };
+
+export function summariseUnsent(indexes: UnsentIndexes): UnsentSummary {
+  const summary: UnsentSummary = { queued: 0, refused: 0, firstRefusals: [] };
+  for (const kind of RECORD_KINDS) {
+    const { queued, refused } = indexes[kind];
+    summary.queued += queued.size;
+    summary.refused += refused.size;
+    for (const refusal of refused.values()) {
+      if (summary.firstRefusals.length === REFUSALS_LISTED) break;
+      summary.firstRefusals.push({ kind, ...refusal } as Refusal);
+    }
+  }
+  return summary;
+}

@@ -2,6 +2,8 @@ import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { sessionReplySchema, type SessionReply } from "@protocol/api";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
+import { httpAccountApi } from "./accountApi";
+import { createApiClient } from "./apiClient";
 
 export type Session = Pick<SessionReply, "token" | "user">;
 
@@ -32,40 +34,62 @@ async function readStored(storage: ScopedStorage, vault: TokenVault): Promise<Se
   return token === null ? { expiredEmail: marker.user.email } : { session: { token, ...marker } };
 }
 
-export async function openSessionStore(storage: ScopedStorage, vault: TokenVault) {
+export async function openSessionStore(
+  storage: ScopedStorage,
+  vault: TokenVault,
+  address: () => string
+) {
   const stored = await readStored(storage, vault);
   const state = createStore<SessionState>(() => stored);
 
   let lastChange: Promise<unknown> = Promise.resolve();
-  function inTurn(change: () => Promise<void>): Promise<void> {
-    const done = lastChange.then(change);
+  function inTurn(change: (current?: Session) => Promise<void>): Promise<void> {
+    const done = lastChange.then(() => change(state.getState().session));
     lastChange = done.catch(() => {});
     return done;
   }
 
+  const expire = (session: Session) =>
+    inTurn(async (current) => {
+      if (current?.token !== session.token) return;
+      state.setState({ expiredEmail: session.user.email }, true);
+      // A dead token that stays behind is turned down again at the next launch.
+      await vault.clear().catch(() => {});
+    });
+
+  /** A client that speaks as `session`, which a 401 then ends, or as nobody. */
+  const clientFor = (session?: Session) =>
+    createApiClient(
+      address,
+      session && { token: session.token, onExpired: () => void expire(session) }
+    );
+
+  /** Ends a session on the server without waiting. Offline, it lapses there by itself. */
+  function discard(session?: Session) {
+    if (!session) return;
+    httpAccountApi(clientFor(session))
+      .logout()
+      .catch(() => {});
+  }
+
   return {
     state,
+    clientFor,
+    discard,
 
     /** The old marker goes first, so that a crash never pairs one user with another's token. */
     begin: ({ token, user }: Session) =>
-      inTurn(async () => {
+      inTurn(async (replaced) => {
         storage.remove(INSTALL_MARKER);
         await storage.flush();
         await vault.write(token);
         storage.write(INSTALL_MARKER, { user });
         await storage.flush();
         state.setState({ session: { token, user } }, true);
+        discard(replaced);
       }),
 
-    /** The server turned this session's token down. Ignored for any but the current session. */
-    expire: (session: Session) =>
-      inTurn(async () => {
-        if (state.getState().session?.token !== session.token) return;
-        state.setState({ expiredEmail: session.user.email }, true);
-        // A dead token that stays behind is turned down again at the next launch.
-        await vault.clear().catch(() => {});
-      }),
-
+    /** Forgets the session on this phone. Records stay. */
     end: () =>
       inTurn(async () => {
         await vault.clear();

@@ -71,10 +71,12 @@ export async function pull(run: SyncRun): Promise<void> {
 
   records.setServerTime(last.serverTime);
   for (const kind of RECORD_KINDS) lowerFutureStamps(run, kind, last.serverTime);
-  for (const kind of RECORD_KINDS) {
+  if (last.epoch !== epoch) {
     // A restored server may lack anything, so nothing here counts as pushed any more.
-    if (last.epoch !== epoch) await queueEverything(run, kind);
-    await merge(run, kind, pulled);
+    for (const kind of RECORD_KINDS) await queueEverything(run, kind);
+    if (await run.flush()) records.cursor.setState({ since: undefined, epoch: last.epoch });
   }
+  for (const kind of RECORD_KINDS) await merge(run, kind, pulled);
+  // On a full disk the cursor stays put, and the push still rescues the user's edits.
   if (await run.flush()) records.cursor.setState({ since: last.lastSyncAt, epoch: last.epoch });
 }

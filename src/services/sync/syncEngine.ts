@@ -27,7 +27,7 @@ export function createSyncEngine(parts: SyncParts) {
   const status = createStore<SyncStatus>(() => ({
     isSyncing: false,
     isOffline: false,
-    ...records.countUnsent()
+    ...records.unsent()
   }));
   let isStopped = false;
   let isConnected = true;
@@ -80,7 +80,7 @@ export function createSyncEngine(parts: SyncParts) {
         await syncOnce(run, settleBeforePush);
         status.setState({ isOffline: false, problem: undefined });
         retryMs = RETRY_MS.first;
-        if (records.countUnsent().queued === 0) clearTimeout(timer);
+        if (records.unsent().queued === 0) clearTimeout(timer);
       } catch (error) {
         if (!isStopped) reportFailure(error);
       }
@@ -103,9 +103,9 @@ export function createSyncEngine(parts: SyncParts) {
     /** Syncs now and after each edit. Returns the function that stops it. */
     start(): () => void {
       isStopped = false;
-      status.setState(records.countUnsent());
+      status.setState(records.unsent());
       const unsubscribe = records.subscribe(({ origin }) => {
-        const unsent = records.countUnsent();
+        const unsent = records.unsent();
         status.setState(unsent);
         if (origin === "local" && unsent.queued > 0) syncIn(AFTER_EDIT_MS);
       });

@@ -1,0 +1,12 @@
+import { Stack } from "expo-router";
+import { TypedEmailProvider } from "@/context/TypedEmailContext";
+import { useStackOptions } from "@/hooks/useStackOptions";
+
+export default function SignInLayout() {
+  const stackOptions = useStackOptions();
+  return (
+    <TypedEmailProvider>
+      <Stack screenOptions={stackOptions} />
+    </TypedEmailProvider>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { useAccountStorage } from "@/context/RecordsContext";
+import { useSession, useSessionStore } from "@/context/SessionContext";
+import { useSyncStatus } from "@/context/SyncContext";
+import { showNotice } from "@/services/notices";
+import { httpAccountApi } from "@/services/session/accountApi";
+import { useRequest } from "./useRequest";
+
+/** Signing out and deleting the account, and the questions that come first. */
+export function useAccountExits() {
+  const sessions = useSessionStore();
+  const session = useSession();
+  const storage = useAccountStorage();
+  const unsentCount = useSyncStatus((status) => status.queued + status.refused);
+  const { busy, failure, run, clearFailure } = useRequest();
+  const [asking, setAsking] = useState<"signOut" | "delete">();
+
+  const signOut = () =>
+    void run(async () => {
+      await sessions.end();
+      sessions.discard(session);
+    });
+
+  const deleteAccount = () =>
+    void run(async () => {
+      await httpAccountApi(sessions.clientFor(session)).deleteAccount();
+      await storage.erase().finally(sessions.end);
+      showNotice("Your account is deleted. Your contacts are as they were.");
+    });
+
+  function ask(question: typeof asking) {
+    clearFailure();
+    setAsking(question);
+  }
+
+  const question = { busy, failure, onClose: () => ask(undefined) };
+  return {
+    failure: asking ? undefined : failure,
+    onSignOut: () => (unsentCount > 0 ? ask("signOut") : signOut()),
+    onDelete: () => ask("delete"),
+    signOutQuestion: asking === "signOut" && { ...question, unsentCount, onConfirm: signOut },
+    deleteQuestion: asking === "delete" && { ...question, onConfirm: deleteAccount }
+  };
+}
