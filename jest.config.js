@@ -26,6 +26,8 @@ function projectFor(platform) {
     moduleNameMapper: {
       ...Object.fromEntries(fakes),
       ...preset.moduleNameMapper,
+      // The source, as Metro uses it.
+      "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src",
       "^@/(.*)$": "<rootDir>/src/$1",
       "^@protocol/(.*)$": "<rootDir>/protocol/$1"
     }

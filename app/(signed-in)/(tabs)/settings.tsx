@@ -1,5 +1,64 @@
+import { useRouter } from "expo-router";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { BoxSwitch } from "@/components/ui/BoxSwitch";
+import { Callout } from "@/components/ui/Callout";
+import { Heading } from "@/components/ui/Heading";
+import { Column } from "@/components/ui/Layout";
+import { MenuRow } from "@/components/ui/MenuRow";
 import { Page } from "@/components/ui/Page";
+import { usePreference } from "@/context/DeviceContext";
+import { useSessionUser } from "@/context/SessionContext";
+import { useFeedback } from "@/hooks/useFeedback";
+
+const THEME_CHOICES = [
+  { value: "light", label: "Light" },
+  { value: "dark", label: "Dark" },
+  { value: "auto", label: "Auto" }
+] as const;
 
 export default function SettingsRoute() {
-  return <Page title="Settings" />;
+  const router = useRouter();
+  const user = useSessionUser();
+  const [theme, setTheme] = usePreference("theme");
+  const feedback = useFeedback();
+
+  return (
+    <Page title="Settings">
+      <Column>
+        <Heading>Theme</Heading>
+        <BoxSwitch label="Theme" options={THEME_CHOICES} value={theme} onChange={setTheme} />
+      </Column>
+      <Column gap="xs">
+        <Heading>Your account</Heading>
+        <MenuRow
+          icon="account-circle-outline"
+          endIcon="chevron-right"
+          label="Account and sync"
+          detail={user?.email}
+          onPress={() => router.push("/settings/account")}
+        />
+      </Column>
+      <Column gap="xs">
+        <Heading>Help</Heading>
+        <MenuRow
+          icon="play-circle-outline"
+          endIcon="chevron-right"
+          label="How-to videos"
+          onPress={() => router.push("/settings/videos")}
+        />
+        <MenuRow icon="email-outline" label="Send feedback" onPress={feedback.compose} />
+        {feedback.mailIsMissing && (
+          <Callout urgent message="No mail app is set up on this phone.">
+            {feedback.address !== "" && (
+              <ActionButton
+                kind="link"
+                label={`Copy ${feedback.address}`}
+                onPress={feedback.copyAddress}
+              />
+            )}
+          </Callout>
+        )}
+      </Column>
+    </Page>
+  );
 }
