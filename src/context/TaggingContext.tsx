@@ -1,5 +1,36 @@
-import type { PropsWithChildren } from "react";
+import { useLayoutEffect, useState, type PropsWithChildren } from "react";
+import { useStore } from "zustand";
+import type { TagIndex } from "@/logic/filter/tagIndex";
+import type { TagTree } from "@/logic/tags/tagTree";
+import { openTaggingEngine, type TaggingEngine } from "@/services/tagging/taggingEngine";
+import { useAddressBookStore } from "./AddressBookContext";
+import { useAccountStorage, useRecordStore } from "./RecordsContext";
+import { requiredContext } from "./requiredContext";
+
+const [TaggingContext, useTaggingEngine] = requiredContext<TaggingEngine>("TaggingProvider");
+
+export { useTaggingEngine };
 
 export function TaggingProvider({ children }: PropsWithChildren) {
-  return children;
+  const records = useRecordStore();
+  const storage = useAccountStorage();
+  const addressBook = useAddressBookStore();
+  const [engine] = useState(() => openTaggingEngine(records, storage, addressBook));
+  // A layout effect runs before the effects of the screens, which may change records.
+  useLayoutEffect(() => engine.start(), [engine]);
+  return <TaggingContext value={engine}>{children}</TaggingContext>;
+}
+
+export function useTagTree(): TagTree {
+  return useStore(useTaggingEngine().store, (state) => state.index.tree);
+}
+
+/** A new object after any change to the tags, the links or the address book. */
+export function useTagIndex(): TagIndex {
+  return useStore(useTaggingEngine().store, (state) => state.index);
+}
+
+/** Tagged people who have no contact on this phone. */
+export function useUnmatchedCount(): number {
+  return useStore(useTaggingEngine().store, (state) => state.unmatchedCount);
 }

@@ -1,0 +1,72 @@
+import { liveLinks, type Claim, type LastMatch } from "./claim";
+import type { ClaimIndex } from "./claimIndex";
+import { matchOf, planLink, type LinkPlan } from "./linkEdits";
+import type { People } from "./people";
+
+// Each repair answers a change seen in this phone's address book, and is made once. A link that
+// merely differs from what this phone would write is left alone, so phones never take turns at it.
+
+/** What to remember of a claim, as the address book stands. `last` itself if nothing is new. */
+export function observe(
+  claim: Claim,
+  last: LastMatch | undefined,
+  people: People,
+  isWholeBook: boolean
+): LastMatch | undefined {
+  const { kind, person } = claim.resolution;
+  const hasTags = claim.links.some((link) => !link.deleted);
+  // Another phone has removed the links. If it puts them back, they must stay.
+  if (kind === "gone" && last?.excused === false && !hasTags) return { ...last, excused: true };
+  if (kind !== "matched") return last;
+
+  const seen = matchOf(people, person, claim.number);
+  if (!last) return hasTags ? seen : undefined;
+  const hasSameName = seen.name === last.name;
+  if (last.removed && (hasSameName || !hasTags)) return last;
+
+  seen.shared ||= last.shared && !isWholeBook;
+  seen.followed = last.followed && hasOldNumber(claim, people, person);
+  seen.renamed =
+    (last.renamed || !hasSameName) && claim.nameHint !== null && claim.nameHint !== seen.name;
+  const fields = Object.keys(seen) as (keyof LastMatch)[];
+  return fields.every((field) => seen[field] === last[field]) && !last.removed ? last : seen;
+}
+
+export function repairFor(claim: Claim, last: LastMatch, people: People) {
+  const { kind, person } = claim.resolution;
+  if (kind !== "matched" || last.followed || claim.links.every((link) => link.deleted)) {
+    return undefined;
+  }
+  if (hasOldNumber(claim, people, person)) return "follow";
+  // The phone that made the link may still have the old name, and needs the old hint.
+  if (last.renamed) return claim.deviceId === people.idOf(person) ? "hint" : "follow";
+  return last.shared && claim.nameHint === null ? "hint" : undefined;
+}
+
+export function planRepair(claims: ClaimIndex, claim: Claim, last: LastMatch, plan: LinkPlan) {
+  const people = claims.people();
+  const repair = repairFor(claim, last, people);
+  const { person } = claim.resolution;
+  if (repair === undefined || person === undefined) return;
+
+  const followed = repair === "follow";
+  const nameHint = followed ? (claim.nameHint ?? last.name) : last.name;
+  const links = liveLinks(claim);
+  if (nameHint !== claim.nameHint) plan.links.push(...links.map((link) => ({ ...link, nameHint })));
+  const identity = { contactKey: claim.contactKey, nameHint };
+  plan.matches.push([identity, { ...last, renamed: false, followed }]);
+  if (!followed) return;
+
+  const isCurrent = (other: Claim) =>
+    other.resolution.kind === "matched" &&
+    !hasOldNumber(other, people, person) &&
+    (other.nameHint === null || other.nameHint === last.name);
+  const current = claims.claimsOf(person).filter(isCurrent).flatMap(liveLinks);
+  const held = new Set(current.map((link) => link.tagId));
+  for (const { tagId } of links) if (!held.has(tagId)) planLink(claims, person, tagId, plan);
+}
+
+function hasOldNumber({ deviceId, number }: Claim, people: People, person: number): boolean {
+  if (number !== "") return !people.holds(person, number);
+  return deviceId === people.idOf(person) && people.primaryNumberOf(person) !== "";
+}

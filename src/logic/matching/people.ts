@@ -1,0 +1,60 @@
+import { primaryPhone } from "@/logic/contacts/phoneNumbers";
+import type { Contact, Directory } from "@/types/contact";
+import { shortHash } from "./digests";
+import { groupBy } from "./groupBy";
+
+const NOBODY: readonly number[] = [];
+
+export type People = ReturnType<typeof peopleIn>;
+
+/**
+ * What matching asks of the address book, by position in the directory. Nothing is worked out
+ * until it is asked for, since an ordinary start needs very little of it.
+ */
+export function peopleIn(
+  directory: Directory,
+  readNumber: (number: string) => string,
+  digestName: (contact: Contact) => string
+) {
+  const contactAt = (person: number) => directory.contacts[person] as Contact;
+
+  function forEachPerson<Value>(work: (contact: Contact) => Value) {
+    const values = new Array<Value | undefined>(directory.contacts.length);
+    return (person: number) => (values[person] ??= work(contactAt(person)));
+  }
+
+  function lookUpBy(keysOf: (person: number) => readonly string[]) {
+    let groups: Map<string, number[]> | undefined;
+    return (key: string): readonly number[] =>
+      (groups ??= groupBy(directory.contacts.keys(), keysOf)).get(key) ?? NOBODY;
+  }
+
+  const numbersOf = forEachPerson(({ phones }) => phones.map(({ number }) => readNumber(number)));
+  const nameOf = forEachPerson(digestName);
+  const idHashOf = forEachPerson((contact) => shortHash(contact.deviceContactId));
+  const holdersOf = lookUpBy(numbersOf);
+  const named = lookUpBy((person) => [nameOf(person)]);
+
+  return {
+    directory,
+    /** The digest of the name. */
+    nameOf,
+    named,
+    idHashOf,
+    withIdHash: lookUpBy((person) => [idHashOf(person)]),
+    holdersOf,
+    idOf: (person: number) => contactAt(person).deviceContactId,
+    holds: (person: number, number: string) => numbersOf(person).includes(number),
+    primaryNumberOf(person: number): string {
+      const phone = primaryPhone(contactAt(person));
+      return phone ? readNumber(phone.number) : "";
+    },
+    /** Whether someone else has this number or, given no number, this person's name. */
+    isShared(person: number, number: string): boolean {
+      if (number === "") return named(nameOf(person)).length > 1;
+      return holdersOf(number).some(
+        (other) => other !== person && nameOf(other) !== nameOf(person)
+      );
+    }
+  };
+}

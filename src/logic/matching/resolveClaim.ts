@@ -1,0 +1,84 @@
+import { UNKNOWN, type Claim, type LastMatch, type Resolution } from "./claim";
+import type { People } from "./people";
+
+const GONE: Resolution = { kind: "gone" };
+
+/**
+ * Decides whose links these are. Any doubt leaves them unmatched, because a tag on the wrong
+ * person is worse than no tag. `recall` is called only when the key alone does not settle it.
+ */
+export function resolveClaim(
+  claim: Claim,
+  people: People,
+  recall: (claim: Claim) => LastMatch | undefined
+): Resolution {
+  if (people.directory.contacts.length === 0) return UNKNOWN;
+  const keyed = byKey(claim, people);
+  if (keyed !== undefined) return { kind: "matched", person: keyed };
+
+  const last = recall(claim);
+  const person = (claim.number === "" ? byName : byNumber)(claim, people, last);
+  if (person !== undefined) return { kind: "matched", person };
+  return last ? traceOf(claim, people, last) : UNKNOWN;
+}
+
+/** A hint still has to agree: on another phone, Bob may have both Ana's id and her landline. */
+function byKey({ deviceId, number, nameHint }: Claim, people: People): number | undefined {
+  const person = people.directory.positionOf.get(deviceId);
+  if (person === undefined || number === "" || !people.holds(person, number)) return undefined;
+  return nameHint === null || nameHint === people.nameOf(person) ? person : undefined;
+}
+
+function byNumber({ number, nameHint }: Claim, people: People, last: LastMatch | undefined) {
+  const holders = people.holdersOf(number);
+  const sameId = last && holders.find((person) => people.idHashOf(person) === last.idHash);
+  // A number that was seen to be shared needs the name, even before its links have their hint.
+  const hint = nameHint ?? (last?.shared ? last.name : null);
+  // Entries with the same name and number are one person, whose tags show on one of them.
+  const holderNamed = (name: string) =>
+    sameId !== undefined && people.nameOf(sameId) === name
+      ? sameId
+      : holders.find((person) => people.nameOf(person) === name);
+
+  if (hint === null && sameId !== undefined && holders.length === 1) return sameId;
+  const hinted = hint === null ? undefined : holderNamed(hint);
+  if (hinted !== undefined) return hinted;
+
+  if (last && !last.followed) {
+    // In turn: the id changed, the number was edited, the name was edited.
+    const remembered = holderNamed(last.name) ?? withSameIdAndName(people, last) ?? sameId;
+    if (remembered !== undefined) return remembered;
+  }
+
+  const [first] = holders;
+  return hint !== null || first === undefined || people.isShared(first, number) ? undefined : first;
+}
+
+function byName({ nameHint }: Claim, people: People, last: LastMatch | undefined) {
+  if (nameHint === null || last?.followed) return undefined;
+  const remembered = last && withSameIdAndName(people, last);
+  // Being the only one left with a name that was shared proves nothing.
+  return remembered !== undefined || last?.shared ? remembered : onlyOne(people.named(nameHint));
+}
+
+function traceOf({ number, nameHint }: Claim, people: People, last: LastMatch): Resolution {
+  const [withId] = people.withIdHash(last.idHash);
+  if (last.followed) {
+    const person = withSameIdAndName(people, last) ?? onlyOne(people.named(last.name)) ?? withId;
+    return person === undefined ? GONE : { kind: "former", person };
+  }
+
+  const mayBeHere =
+    number === ""
+      ? people.named(last.name).length > 0
+      : nameHint === null && !last.shared && people.holdersOf(number).length > 0;
+  return withId !== undefined || mayBeHere ? UNKNOWN : GONE;
+}
+
+function withSameIdAndName(people: People, last: LastMatch): number | undefined {
+  return people.withIdHash(last.idHash).find((person) => people.nameOf(person) === last.name);
+}
+
+function onlyOne(candidates: readonly number[]): number | undefined {
+  return candidates.length === 1 ? candidates[0] : undefined;
+}
