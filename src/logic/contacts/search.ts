@@ -12,27 +12,25 @@ export interface ContactSearch {
 /** Who has each short piece of text, in list order. */
 type Postings = Map<string, number[]>;
 
-const PIECE_LENGTH = 3;
+const WORD_START = 3;
+const DIGIT_RUN = 2;
 const NOBODY: readonly number[] = [];
 
-function post(postings: Postings, text: string, start: number, position: number) {
-  const last = Math.min(start + PIECE_LENGTH, text.length);
-  for (let end = start + 1; end <= last; end++) {
-    const piece = text.slice(start, end);
-    const people = postings.get(piece);
-    if (!people) postings.set(piece, [position]);
-    else if (people[people.length - 1] !== position) people.push(position);
-  }
+function post(postings: Postings, piece: string, position: number) {
+  const people = postings.get(piece);
+  if (!people) postings.set(piece, [position]);
+  else if (people[people.length - 1] !== position) people.push(position);
 }
 
 /**
- * Lists people under the first three letters of each word and under every three digits of each
- * number. A query starts from its rarest piece, and checks only those people's text.
+ * Lists people under the first one, two and three letters of each word, and under each pair of
+ * digits in each number. A query starts from its rarest piece, and checks only those people's text.
  */
 export function createContactSearch({ contacts }: Directory, region: string): ContactSearch {
   const home = homePrefixesOf(region);
   const byWordStart: Postings = new Map();
   const byDigits: Postings = new Map();
+  const everyone: number[] = [];
   const wordsAt: string[] = [];
   const numbersAt: string[] = [];
 
@@ -40,10 +38,17 @@ export function createContactSearch({ contacts }: Directory, region: string): Co
     for (const contact of contacts.slice(wordsAt.length, wordsAt.length + count)) {
       const position = wordsAt.length;
       const { words, numbers } = termsOfContact(contact, home);
-      for (const word of words) post(byWordStart, word, 0, position);
-      for (const number of numbers) {
-        for (let start = 0; start < number.length; start++) post(byDigits, number, start, position);
+      for (const word of words) {
+        for (let end = Math.min(word.length, WORD_START); end > 0; end--) {
+          post(byWordStart, word.slice(0, end), position);
+        }
       }
+      for (const number of numbers) {
+        for (let end = number.length; end >= DIGIT_RUN; end--) {
+          post(byDigits, number.slice(end - DIGIT_RUN, end), position);
+        }
+      }
+      everyone.push(position);
       wordsAt.push(["", ...words].join(" "));
       numbersAt.push(numbers.join(" "));
     }
@@ -51,17 +56,17 @@ export function createContactSearch({ contacts }: Directory, region: string): Co
   }
 
   function wordLookup(word: string) {
-    const people = byWordStart.get(word.slice(0, PIECE_LENGTH)) ?? NOBODY;
-    return { people, exact: word.length <= PIECE_LENGTH, texts: wordsAt, needle: ` ${word}` };
+    const people = byWordStart.get(word.slice(0, WORD_START)) ?? NOBODY;
+    return { people, exact: word.length <= WORD_START, texts: wordsAt, needle: ` ${word}` };
   }
 
   function numberLookup(digits: string) {
-    let people = byDigits.get(digits.slice(0, PIECE_LENGTH)) ?? NOBODY;
-    for (let start = 1; start + PIECE_LENGTH <= digits.length; start++) {
-      const others = byDigits.get(digits.slice(start, start + PIECE_LENGTH)) ?? NOBODY;
+    let people: readonly number[] = everyone;
+    for (let end = digits.length; end >= DIGIT_RUN; end--) {
+      const others = byDigits.get(digits.slice(end - DIGIT_RUN, end)) ?? NOBODY;
       if (others.length < people.length) people = others;
     }
-    return { people, exact: digits.length <= PIECE_LENGTH, texts: numbersAt, needle: digits };
+    return { people, exact: digits.length === DIGIT_RUN, texts: numbersAt, needle: digits };
   }
 
   function find(query: string) {
@@ -69,9 +74,8 @@ export function createContactSearch({ contacts }: Directory, region: string): Co
     if (words.length + numbers.length === 0) return undefined;
     indexMore(Infinity);
 
-    const lookups = [...[...new Set(words)].map(wordLookup), ...numbers.map(numberLookup)].sort(
-      (a, b) => a.people.length - b.people.length
-    );
+    const lookups = [...new Set(words)].map(wordLookup).concat(numbers.map(numberLookup));
+    lookups.sort((a, b) => a.people.length - b.people.length);
     let found = lookups[0]?.people ?? NOBODY;
     for (const { people, exact, texts, needle } of lookups) {
       if (exact && people === found) continue;
