@@ -17,18 +17,20 @@ function searchOf(directory: Directory, region: string): ContactSearch {
   return search;
 }
 
+/** Returns how to stop. */
+function indexInTurns(search: ContactSearch) {
+  let timer = setTimeout(function indexSome() {
+    if (search.indexMore(PEOPLE_PER_TURN)) timer = setTimeout(indexSome, 1);
+  }, AFTER_FIRST_PAINT_MS);
+  return () => clearTimeout(timer);
+}
+
 /** Positions in A–Z order, or undefined for a blank query. The index builds in idle moments. */
 export function useContactSearch(query: string): readonly number[] | undefined {
   const directory = useAddressBook((book) => book.directory);
   const region = useAddressBook((book) => book.region);
   const search = searchOf(directory, region);
 
-  useEffect(() => {
-    let timer = setTimeout(function indexSome() {
-      if (search.indexMore(PEOPLE_PER_TURN)) timer = setTimeout(indexSome, 1);
-    }, AFTER_FIRST_PAINT_MS);
-    return () => clearTimeout(timer);
-  }, [search]);
-
+  useEffect(() => indexInTurns(search), [search]);
   return search.find(query);
 }

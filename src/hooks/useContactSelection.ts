@@ -17,9 +17,6 @@ const NOBODY: readonly number[] = [];
 export function useContactSelection(directory: Directory, listed: readonly number[]) {
   const [selection, setSelection] = useState<Selection>();
   const selecting = selection !== undefined;
-  const chosen = selection ? selectedPositions(selection, directory) : NOBODY;
-  const inView = selection ? keepOnly(chosen, listed, directory) : NOBODY;
-  const allInView = listed.length > 0 && inView.length === listed.length;
 
   useFocusEffect(() => {
     if (!selecting || Platform.OS !== "android") return;
@@ -29,6 +26,10 @@ export function useContactSelection(directory: Directory, listed: readonly numbe
     });
     return () => back.remove();
   });
+
+  const chosen = selection ? selectedPositions(selection, directory) : NOBODY;
+  const inView = selection ? keepOnly(chosen, listed, directory) : NOBODY;
+  const allInView = listed.length > 0 && inView.length === listed.length;
 
   return {
     selection,
