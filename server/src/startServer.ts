@@ -36,6 +36,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
 
   const runPurge = () => purge(db, Date.now()).catch((error) => logFailure("The purge", error));
   let purging = runPurge();
+  await purging;
   const purgeTimer = setInterval(() => (purging = purging.then(runPurge)), HOUR);
 
   return {

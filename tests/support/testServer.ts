@@ -1,10 +1,10 @@
+import { createThrowawayDatabase } from "../../scripts/throwawayDatabase";
 import { readSettings } from "../../server/src/settings";
 import { startServer } from "../../server/src/startServer";
-import { createTestDatabase } from "./testDatabase";
 
 /** The real server, in this process, on a free port and an empty database. */
 export async function startTestServer(env = {}) {
-  const database = await createTestDatabase();
+  const database = await createThrowawayDatabase(process.env.TEST_DATABASE_URL);
   const settings = readSettings({
     PORT: "0",
     AUTH_TRIES_PER_HOUR: "100000",

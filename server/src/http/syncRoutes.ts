@@ -1,4 +1,5 @@
 import { Hono } from "hono";
+import { compress } from "hono/compress";
 import { z } from "zod";
 import type { Database } from "../database/tables";
 import type { Settings } from "../settings";
@@ -28,7 +29,7 @@ const sinceSchema = z.iso
 
 export function syncRoutes(db: Database, settings: Settings, signedIn: SignedInGuard) {
   return new Hono()
-    .get("/sync", signedIn, async (c) => {
+    .get("/sync", signedIn, compress(), async (c) => {
       const { since, page } = c.req.query();
       const reply = await readPage(db, c.var.user, {
         since: since ? parseInput(sinceSchema, since) : undefined,

@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import pg from "pg";
 
-export async function onPostgres(url, statement) {
+export async function onPostgres(url: string, statement: string) {
   const client = new pg.Client(url);
   await client.connect();
   try {
@@ -15,7 +15,7 @@ export async function onPostgres(url, statement) {
 }
 
 /** Settings for an empty database: on PostgreSQL if a cluster's address is given, else SQLite. */
-export async function createTestDatabase(clusterUrl = process.env.TEST_DATABASE_URL) {
+export async function createThrowawayDatabase(clusterUrl: string | undefined) {
   const DATA_DIR = mkdtempSync(join(tmpdir(), "group-texting-"));
   const removeFolder = () => rmSync(DATA_DIR, { recursive: true, force: true });
   if (!clusterUrl)
