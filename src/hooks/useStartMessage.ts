@@ -4,16 +4,15 @@ import { useAddressBookStore } from "@/context/AddressBookContext";
 import { useComposer } from "@/context/ComposerContext";
 import { contactsWithIds } from "@/logic/sending/audience";
 import { pickOnly } from "@/logic/sending/draft";
-import { isEmptyFilter } from "@/logic/filter/matchFilter";
 import type { TagFilter } from "@/types/tagFilter";
-import { useOfferTemplate } from "./useOfferTemplate";
+import { useTemplateInComposer } from "./useTemplateInComposer";
 
 /** Ways into Send. Each sets one part of the draft and keeps the rest. */
 export function useStartMessage() {
   const router = useRouter();
   const { draft } = useComposer();
   const addressBook = useAddressBookStore();
-  const offerTemplate = useOfferTemplate();
+  const offerTemplate = useTemplateInComposer();
 
   function openSend() {
     if (router.canDismiss()) router.dismissAll();
@@ -21,9 +20,8 @@ export function useStartMessage() {
   }
 
   return {
-    /** An empty filter means everyone, as it does on Contacts. */
     textFilter(filter: TagFilter) {
-      draft.setState({ filter, source: isEmptyFilter(filter) ? "everyone" : "filter" });
+      draft.setState({ filter, source: "filter" });
       openSend();
     },
     textPeople(contactIds: Iterable<string>) {

@@ -12,8 +12,8 @@ export interface CardChange {
 
 /** The message being written. */
 export interface Draft {
-  /** "everyone" is only ever asked for, so that an emptied filter reaches nobody. */
-  source: "filter" | "everyone" | "picked";
+  source: "filter" | "picked";
+  /** Here an empty filter means nobody, so taking its last tag away never reaches everyone. */
   filter: TagFilter;
   picks: ReadonlyMap<PersonMark, true>;
   body: string;
@@ -25,3 +25,5 @@ export interface Draft {
   /** The body that the hand edits were made from, or last kept for. */
   editedFrom: string;
 }
+
+export type Wording = Pick<Draft, "mode" | "body" | "groupText">;

@@ -37,3 +37,6 @@ export type ItemContent = Pick<SendItem, "contactKey" | "phone" | "renderedText"
 export type SheetOutcome = "sent" | "cancelled" | "failed" | "unknown" | "busy" | "unavailable";
 
 export type PauseCause = "busy" | "unavailable" | "notStored" | "unreadable";
+
+/** What the user says of a sheet that gave no result. "keep" leaves it to be opened again. */
+export type SheetAnswer = "sent" | "cancelled" | "keep";

@@ -1,5 +1,121 @@
+import { useRouter } from "expo-router";
+import { useState } from "react";
+import { ContactsGate } from "@/components/contacts/ContactsGate";
+import { LimitedAccessNote } from "@/components/contacts/LimitedAccessNote";
+import { CannotTextNote } from "@/components/sending/CannotTextNote";
+import { DraftProblems } from "@/components/sending/DraftProblems";
+import { MessageStep } from "@/components/sending/MessageStep";
+import { ModeStep } from "@/components/sending/ModeStep";
+import { PickPeopleSheet } from "@/components/sending/PickPeopleSheet";
+import { RecipientsStep } from "@/components/sending/RecipientsStep";
+import { TemplateOfferSheet } from "@/components/sending/TemplateOfferSheet";
+import { WaitingBatchNote } from "@/components/sending/WaitingBatchNote";
+import { TemplatePickerSheet } from "@/components/templates/TemplatePickerSheet";
+import { ActionButton } from "@/components/ui/ActionButton";
 import { Page } from "@/components/ui/Page";
+import { useBatches } from "@/context/ComposerContext";
+import { useCanText } from "@/hooks/useCanText";
+import { useComposing } from "@/hooks/useComposing";
+import { useContactSearch } from "@/hooks/useContactSearch";
+import { useContactsGate } from "@/hooks/useContactsGate";
+import { useDraftActions } from "@/hooks/useDraftActions";
+import { useDraftProblems } from "@/hooks/useDraftProblems";
+import { useOpenBatch } from "@/hooks/useOpenBatch";
+import { useTemplateGroups } from "@/hooks/useTemplateGroups";
+import { useTemplateInComposer } from "@/hooks/useTemplateInComposer";
+import { useTemplateOffer } from "@/hooks/useTemplateOffer";
+import { useWhileFocused } from "@/hooks/useWhileFocused";
+import { isUnfinished } from "@/logic/sending/batchSummary";
+import { copyText } from "@/services/clipboard";
 
 export default function SendRoute() {
-  return <Page title="Send" />;
+  const router = useRouter();
+  const { gate, limited } = useContactsGate();
+  const composing = useComposing();
+  const { draft, people, directory } = composing;
+  const actions = useDraftActions();
+  const problems = useDraftProblems(composing);
+  const canText = useCanText();
+  const waiting = useWhileFocused(useBatches((batches) => batches.find(isUnfinished)));
+  const openBatch = useOpenBatch();
+  const templateGroups = useTemplateGroups();
+  const offerTemplate = useTemplateInComposer();
+  const offer = useTemplateOffer();
+  const [picking, setPicking] = useState<"people" | "template">();
+  const [query, setQuery] = useState("");
+  const found = useContactSearch(query);
+
+  function closePicker() {
+    setPicking(undefined);
+    setQuery("");
+  }
+
+  const history = (
+    <ActionButton
+      kind="link"
+      icon="history"
+      label="History"
+      onPress={() => router.navigate("/send/history")}
+    />
+  );
+  if (gate) {
+    return (
+      <Page list title="Send" actions={history}>
+        <ContactsGate {...gate} />
+      </Page>
+    );
+  }
+
+  return (
+    <Page
+      title="Send"
+      actions={history}
+      footer={<ActionButton label="Preview" onPress={composing.openPreview} />}
+    >
+      {waiting && <WaitingBatchNote batch={waiting} onOpen={openBatch} />}
+      {!canText && <CannotTextNote onCopy={() => copyText(draft.body)} />}
+      {limited && <LimitedAccessNote {...limited} />}
+      <RecipientsStep
+        source={draft.source}
+        filter={draft.filter}
+        tree={composing.tree}
+        memberCounts={composing.memberCounts}
+        people={people}
+        error={composing.peopleError}
+        onSource={actions.setSource}
+        onFilter={actions.setFilter}
+        onChoosePeople={() => setPicking("people")}
+      />
+      <MessageStep
+        body={draft.body}
+        error={composing.messageError}
+        onChange={actions.setBody}
+        onChooseTemplate={() => setPicking("template")}
+        onSaveAsTemplate={composing.saveAsTemplate}
+      />
+      <ModeStep mode={draft.mode} onChange={actions.setMode} />
+      <DraftProblems {...problems} />
+
+      {picking === "people" && (
+        <PickPeopleSheet
+          {...{ directory, query, found }}
+          picked={people}
+          onQuery={setQuery}
+          onPick={actions.pick}
+          onClose={closePicker}
+        />
+      )}
+      {picking === "template" && (
+        <TemplatePickerSheet
+          groups={templateGroups}
+          onPick={(template) => {
+            closePicker();
+            offerTemplate(template);
+          }}
+          onClose={closePicker}
+        />
+      )}
+      {offer && <TemplateOfferSheet {...offer} />}
+    </Page>
+  );
 }

@@ -1,3 +1,4 @@
+import { contactsAt } from "@/logic/contacts/listOrder";
 import { matchFilter, isEmptyFilter } from "@/logic/filter/matchFilter";
 import type { TagIndex } from "@/logic/filter/tagIndex";
 import type { Contact, Directory } from "@/types/contact";
@@ -8,10 +9,6 @@ export interface Audience {
   people: readonly Contact[];
   /** How many picked people are no longer in the address book. */
   lost: number;
-}
-
-export function contactsAt({ contacts }: Directory, positions: Iterable<number>): Contact[] {
-  return [...positions].flatMap((position) => contacts[position] ?? []);
 }
 
 export function contactsWithIds(directory: Directory, ids: Iterable<string>): Contact[] {
@@ -25,7 +22,6 @@ export function resolveAudience(
   { source, filter, picks }: Pick<Draft, "source" | "filter" | "picks">
 ): Audience {
   const { directory } = index;
-  if (source === "everyone") return { people: directory.contacts, lost: 0 };
   if (source === "filter") {
     const positions = isEmptyFilter(filter) ? [] : matchFilter(index, filter);
     return { people: contactsAt(directory, positions), lost: 0 };

@@ -45,3 +45,12 @@ export function isUnfinished({ status }: QueueState): boolean {
 export function describeStart({ createdAt }: SendBatch): string {
   return new Date(createdAt).toLocaleString("en-US", { dateStyle: "medium", timeStyle: "short" });
 }
+
+/** "asking" follows a sheet that gave no result; "pausedAsking" also follows a stop or a restart. */
+export type QueuePhase = "waiting" | "asking" | "pausedAsking" | "paused" | "done";
+
+export function phaseOf({ status, sheetOpened }: QueueState, isSheetAwaited: boolean): QueuePhase {
+  if (status === "done") return "done";
+  if (status === "paused") return sheetOpened ? "pausedAsking" : "paused";
+  return sheetOpened && !isSheetAwaited ? "asking" : "waiting";
+}

@@ -1,20 +1,13 @@
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { readPractice, writePractice } from "@/services/practice/practiceStorage";
+import type { PracticeAction, PracticeSheetProps } from "@/types/practiceSheet";
 
-type PracticeAction = "send" | "cancel";
-
-export interface ShownSheet {
-  numbers: string[];
-  body: string;
-  onClose(action: PracticeAction): void;
-}
-
-export const practiceSheet = createStore<{ shown?: ShownSheet }>(() => ({}));
+export const practiceSheet = createStore<{ shown?: PracticeSheetProps }>(() => ({}));
 
 export function showPracticeSheet(numbers: string[], body: string): Promise<PracticeAction> {
   return new Promise((resolve) => {
-    const shown: ShownSheet = {
+    const shown: PracticeSheetProps = {
       numbers,
       body,
       onClose(action) {

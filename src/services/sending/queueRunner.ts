@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import { currentPosition, sheetPositions } from "@/logic/sending/queue";
-import type { PauseCause, SheetOutcome } from "@/types/sendBatch";
+import type { PauseCause, SheetAnswer, SheetOutcome } from "@/types/sendBatch";
 import type { BatchStore } from "./batchStore";
 
 interface QueuePorts {
@@ -15,11 +15,6 @@ interface RunnerState {
   awaited?: { batchId: string };
   problem?: { batchId: string; cause: PauseCause };
 }
-
-/** What the user says of a sheet that gave no result. "keep" leaves it to be opened again. */
-export type SheetAnswer = "sent" | "cancelled" | "keep";
-
-export type QueueRunner = ReturnType<typeof createQueueRunner>;
 
 /** Drives the queue's state machine with real sheets, one at a time. */
 export function createQueueRunner({ batches, flush, openSheet }: QueuePorts) {

@@ -4,7 +4,7 @@ import { useRecordStore } from "@/context/RecordsContext";
 import { adoptTemplate, atStakeFor } from "@/logic/sending/draft";
 
 /** Puts a template's text in the composer, or has Send ask first if that would lose anything. */
-export function useOfferTemplate(): (template: Template) => void {
+export function useTemplateInComposer(): (template: Template) => void {
   const { draft, offered } = useComposer();
   const records = useRecordStore();
 

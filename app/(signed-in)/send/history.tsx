@@ -1,0 +1,41 @@
+import { FlatList } from "react-native";
+import { BatchRow } from "@/components/sending/BatchRow";
+import { CARD_LIST } from "@/components/sending/cardList";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Page } from "@/components/ui/Page";
+import { useBatches } from "@/context/ComposerContext";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useOpenBatch } from "@/hooks/useOpenBatch";
+import { useWhileFocused } from "@/hooks/useWhileFocused";
+import { isUnfinished } from "@/logic/sending/batchSummary";
+
+export default function SendHistoryRoute() {
+  const goBack = useGoBack("/send");
+  const openBatch = useOpenBatch();
+  const batches = useWhileFocused(useBatches((all) => all));
+  const waitingFirst = [
+    ...batches.filter(isUnfinished),
+    ...batches.filter((batch) => !isUnfinished(batch))
+  ];
+
+  return (
+    <Page list title="Send history" onBack={goBack}>
+      {batches.length === 0 ? (
+        <EmptyState
+          icon="history"
+          title="Nothing sent yet"
+          message="Each batch you send is listed here, with what came of every text."
+        >
+          <ActionButton label="Write a message" onPress={goBack} />
+        </EmptyState>
+      ) : (
+        <FlatList
+          {...CARD_LIST}
+          data={waitingFirst}
+          renderItem={({ item }) => <BatchRow batch={item} onOpen={openBatch} />}
+        />
+      )}
+    </Page>
+  );
+}

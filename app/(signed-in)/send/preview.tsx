@@ -1,0 +1,90 @@
+import { ContactsGate } from "@/components/contacts/ContactsGate";
+import { CannotTextNote } from "@/components/sending/CannotTextNote";
+import { DiscardEditsSheet } from "@/components/sending/DiscardEditsSheet";
+import { DraftProblems } from "@/components/sending/DraftProblems";
+import { GroupTextCard } from "@/components/sending/GroupTextCard";
+import { PreviewList } from "@/components/sending/PreviewList";
+import { PreviewSummary } from "@/components/sending/PreviewSummary";
+import { SendButton } from "@/components/sending/SendButton";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Callout } from "@/components/ui/Callout";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Page } from "@/components/ui/Page";
+import { useContactsGate } from "@/hooks/useContactsGate";
+import { useDraftActions } from "@/hooks/useDraftActions";
+import { useDraftProblems } from "@/hooks/useDraftProblems";
+import { useGoBack } from "@/hooks/useGoBack";
+import { usePreview } from "@/hooks/usePreview";
+import { countHandEdits, editsAreBehind } from "@/logic/sending/draft";
+import { copyText } from "@/services/clipboard";
+import { sheetPlatform } from "@/services/messageSheet/messageSheet";
+
+export default function PreviewRoute() {
+  const goBack = useGoBack("/send");
+  const { gate } = useContactsGate();
+  const preview = usePreview();
+  const { draft, cards, numberless, sentence, obstacle, canText, catchUp } = preview;
+  const actions = useDraftActions();
+  const problems = useDraftProblems(preview);
+  const counted = { mode: draft.mode, recipientCount: preview.included.length };
+  const onCopy = canText ? undefined : copyText;
+
+  if (gate || preview.isEmpty) {
+    return (
+      <Page list title="Preview" onBack={goBack}>
+        {gate ? (
+          <ContactsGate {...gate} />
+        ) : (
+          <EmptyState
+            icon="message-text-outline"
+            title="Nothing to preview"
+            message="Choose some people and write to them first."
+          >
+            <ActionButton label="Write a message" onPress={goBack} />
+          </EmptyState>
+        )}
+      </Page>
+    );
+  }
+
+  const footer = catchUp ? (
+    <>
+      <Callout urgent tone="warning" message="The recipients changed while you were looking." />
+      <ActionButton label="Show the new list" onPress={catchUp} />
+    </>
+  ) : (
+    <SendButton {...counted} obstacle={obstacle} onPress={preview.send} />
+  );
+
+  return (
+    <Page list title="Preview" onBack={goBack} footer={footer}>
+      <PreviewList
+        cards={cards}
+        wording={draft}
+        onEdit={actions.editCard}
+        onExclude={actions.setExcluded}
+        onCopy={onCopy}
+      >
+        {!canText && <CannotTextNote />}
+        <PreviewSummary {...counted} sentence={sentence} numberless={numberless} />
+        <DraftProblems {...problems} />
+        {draft.mode === "group" && (
+          <GroupTextCard
+            wording={draft}
+            isAndroid={sheetPlatform() === "android"}
+            onEdit={actions.editGroupText}
+            onCopy={onCopy}
+          />
+        )}
+      </PreviewList>
+      {editsAreBehind(draft) && (
+        <DiscardEditsSheet
+          editCount={countHandEdits(draft)}
+          onKeep={actions.keepEdits}
+          onDiscard={actions.discardEdits}
+          onClose={actions.keepEdits}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,38 @@
+import { AppText } from "@/components/ui/AppText";
+import { Glyph } from "@/components/ui/Glyph";
+import { Column, layout, OutlinedCard, Row } from "@/components/ui/Layout";
+import { Pill } from "@/components/ui/Pill";
+import { Tappable } from "@/components/ui/Tappable";
+import { describeResults, describeStart, isUnfinished } from "@/logic/sending/batchSummary";
+import type { SendBatch } from "@/types/sendBatch";
+
+export function BatchRow({ batch, onOpen }: { batch: SendBatch; onOpen(id: string): void }) {
+  const results = describeResults(batch);
+  const when = `${describeStart(batch)} · ${batch.mode === "group" ? "Group" : "Individual"}`;
+  const isWaiting = isUnfinished(batch);
+
+  return (
+    <Tappable
+      label={`${isWaiting ? "Paused, " : ""}${results}, ${batch.excerpt}, ${when}`}
+      onPress={() => onOpen(batch.id)}
+    >
+      <OutlinedCard>
+        <Row>
+          <Column gap="xs" style={layout.fill}>
+            <Row wrap>
+              {isWaiting && <Pill small selected tone="warning" icon="pause" label="Paused" />}
+              <AppText strong>{results}</AppText>
+            </Row>
+            <AppText size="secondary" numberOfLines={2}>
+              {batch.excerpt}
+            </AppText>
+            <AppText size="caption" tone="muted">
+              {when}
+            </AppText>
+          </Column>
+          <Glyph name="chevron-right" tone="muted" />
+        </Row>
+      </OutlinedCard>
+    </Tappable>
+  );
+}

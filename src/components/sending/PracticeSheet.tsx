@@ -1,0 +1,6 @@
+import type { PracticeSheetProps } from "@/types/practiceSheet";
+
+/** A phone has a message sheet of its own. */
+export function PracticeSheet(_: PracticeSheetProps) {
+  return null;
+}

@@ -1,0 +1,40 @@
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Column } from "@/components/ui/Layout";
+import { LiveText } from "@/components/ui/LiveText";
+import { themedStyles } from "@/components/ui/themedStyles";
+import { CORNER, SPACE } from "@/constants/tokens";
+import {
+  countIncluded,
+  describeResults,
+  describeStart,
+  describeTurn,
+  tallyResults
+} from "@/logic/sending/batchSummary";
+import type { SendBatch } from "@/types/sendBatch";
+
+export function QueueProgress({ batch }: { batch: SendBatch }) {
+  const styles = useStyles();
+  const isDone = batch.status === "done";
+  const handled = 1 - tallyResults(batch.results).pending / countIncluded(batch.results);
+
+  return (
+    <Column gap="xs" style={styles.progress}>
+      <LiveText testID="queue-progress" strong size="title">
+        {isDone ? describeResults(batch) : describeTurn(batch)}
+      </LiveText>
+      <View aria-hidden style={styles.track}>
+        <View style={[styles.filled, { width: `${100 * handled}%` }]} />
+      </View>
+      <AppText size="secondary" tone="muted">
+        {isDone ? describeStart(batch) : describeResults(batch)}
+      </AppText>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  progress: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
+  track: { borderRadius: CORNER.full, backgroundColor: palette.tint },
+  filled: { height: SPACE.xs, borderRadius: CORNER.full, backgroundColor: palette.accent }
+}));

@@ -1,0 +1,65 @@
+import { TagFilterBar } from "@/components/filter/TagFilterBar";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { BoxSwitch } from "@/components/ui/BoxSwitch";
+import { Heading } from "@/components/ui/Heading";
+import { Column, layout, Row } from "@/components/ui/Layout";
+import { LiveText } from "@/components/ui/LiveText";
+import { countPeople } from "@/logic/counting";
+import { listNames } from "@/logic/sending/nameList";
+import type { TagTree } from "@/logic/tags/tagTree";
+import type { Contact } from "@/types/contact";
+import type { Draft } from "@/types/draft";
+import type { TagFilter } from "@/types/tagFilter";
+
+const SOURCES = [
+  { value: "filter", label: "By tag" },
+  { value: "picked", label: "By name" }
+] as const;
+
+interface RecipientsStepProps {
+  source: Draft["source"];
+  filter: TagFilter;
+  tree: TagTree;
+  memberCounts: ReadonlyMap<string, number>;
+  people: readonly Contact[];
+  error?: string;
+  onSource: (source: Draft["source"]) => void;
+  onFilter: (filter: TagFilter) => void;
+  onChoosePeople: () => void;
+}
+
+export function RecipientsStep(props: RecipientsStepProps) {
+  const { source, filter, tree, memberCounts, people, error } = props;
+  const isForNobody = people.length === 0;
+
+  return (
+    <Column>
+      <Heading>Who is this for?</Heading>
+      <BoxSwitch label="Recipients" options={SOURCES} value={source} onChange={props.onSource} />
+      {source === "filter" && (
+        <TagFilterBar tree={tree} filter={filter} counts={memberCounts} onChange={props.onFilter} />
+      )}
+      <Row>
+        <Column gap="xs" style={layout.fill}>
+          <LiveText
+            testID="recipient-count"
+            strong={!isForNobody}
+            size="secondary"
+            tone={error ? "danger" : isForNobody ? "muted" : "text"}
+          >
+            {error ?? (isForNobody ? "Nobody yet" : countPeople(people.length))}
+          </LiveText>
+          {!isForNobody && (
+            <AppText size="secondary" tone="muted" numberOfLines={2}>
+              {listNames(people, 3)}
+            </AppText>
+          )}
+        </Column>
+        {(source === "picked" || !isForNobody) && (
+          <ActionButton kind="link" label="Choose people" onPress={props.onChoosePeople} />
+        )}
+      </Row>
+    </Column>
+  );
+}

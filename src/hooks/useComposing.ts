@@ -1,0 +1,47 @@
+import { useRouter } from "expo-router";
+import { useMemo, useState } from "react";
+import { useDraft } from "@/context/ComposerContext";
+import { countMembers } from "@/logic/filter/tagIndex";
+import { lengthError } from "@/logic/sending/messageLength";
+import { buildCards, includedCards } from "@/logic/sending/previewCards";
+import { listRecipients } from "@/logic/sending/recipients";
+import { bodyError } from "@/logic/sending/sendRules";
+import { useAudience } from "./useAudience";
+import { useWhileFocused } from "./useWhileFocused";
+
+/** The Send tab's view of the draft. */
+export function useComposing() {
+  const router = useRouter();
+  const draft = useWhileFocused(useDraft((whole) => whole));
+  const { people, lost, index } = useAudience(draft);
+  const { body, cardChanges } = draft;
+  const [wasRefused, setWasRefused] = useState(false);
+
+  const included = useMemo(() => {
+    const { recipients } = listRecipients(people);
+    // Who is included doesn't depend on the wording, and there may be thousands of them.
+    return includedCards(
+      buildCards(index.directory, recipients, { mode: "group", body: "", cardChanges })
+    );
+  }, [people, index, cardChanges]);
+  const memberCounts = useMemo(() => countMembers(index), [index]);
+
+  const isForNobody = people.length === 0;
+  return {
+    draft,
+    people,
+    lost,
+    included,
+    memberCounts,
+    tree: index.tree,
+    directory: index.directory,
+    peopleError: wasRefused && isForNobody ? "Choose at least one person first." : undefined,
+    messageError: wasRefused ? bodyError(body) : lengthError(body),
+    openPreview() {
+      const isReady = !isForNobody && bodyError(body) === undefined;
+      setWasRefused(!isReady);
+      if (isReady) router.navigate("/send/preview");
+    },
+    saveAsTemplate: () => router.navigate({ pathname: "/template/edit", params: { body } })
+  };
+}

@@ -1,0 +1,6 @@
+import type { PracticeSheetProps } from "@/types/practiceSheet";
+
+/** A phone has a message sheet of its own. */
+export function usePracticeSheet(): PracticeSheetProps | undefined {
+  return undefined;
+}
