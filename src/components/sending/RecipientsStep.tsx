@@ -38,7 +38,18 @@ export function RecipientsStep(props: RecipientsStepProps) {
       <Heading>Who is this for?</Heading>
       <BoxSwitch label="Recipients" options={SOURCES} value={source} onChange={props.onSource} />
       {source === "filter" && (
-        <TagFilterBar tree={tree} filter={filter} counts={memberCounts} onChange={props.onFilter} />
+        <TagFilterBar
+          tree={tree}
+          filter={filter}
+          counts={memberCounts}
+          matchCount={people.length}
+          onChange={props.onFilter}
+        />
+      )}
+      {source === "filter" && tree.order.length === 0 && (
+        <AppText size="secondary" tone="muted">
+          Once you have tags, you can text everyone in one at a stroke.
+        </AppText>
       )}
       <Row>
         <Column gap="xs" style={layout.fill}>
@@ -56,9 +67,7 @@ export function RecipientsStep(props: RecipientsStepProps) {
             </AppText>
           )}
         </Column>
-        {(source === "picked" || !isForNobody) && (
-          <ActionButton kind="link" label="Choose people" onPress={props.onChoosePeople} />
-        )}
+        <ActionButton kind="link" label="Choose people" onPress={props.onChoosePeople} />
       </Row>
     </Column>
   );
