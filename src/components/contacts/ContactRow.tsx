@@ -43,12 +43,15 @@ export function ContactRow({
   const company = contact.company?.trim() === name ? "" : contact.company?.trim();
   const room = (Math.min(width, COLUMN_WIDTH) - BESIDE_PILLS) / (PILL_LETTER_WIDTH * fontScale);
   const shown = pillsThatFit(tags, room);
-  const spokenTags = tags.length > 0 && `tagged ${tags.map((tag) => tag.label).join(", ")}`;
+  const more = shown < tags.length && `+${tags.length - shown}`;
+  const spokenTags = tags.map(({ label }, place) =>
+    place === shown ? `${more}: ${label}` : label
+  );
 
   return (
     <Tappable
       testID="contact-row"
-      label={[name, company, spokenTags].filter(Boolean).join(", ")}
+      label={[name, company, ...spokenTags].filter(Boolean).join(", ")}
       role={selected === undefined ? "button" : "checkbox"}
       aria-checked={selected}
       onPress={() => onPress(contact)}
@@ -74,8 +77,10 @@ export function ContactRow({
             {tags.slice(0, shown).map((tag, place) => (
               <Pill key={place} small label={tag.label} selected={tag.matched} />
             ))}
-            {shown < tags.length && (
-              <AppText strong size="caption" tone="muted">{`+${tags.length - shown}`}</AppText>
+            {more && (
+              <AppText strong size="caption" tone="muted">
+                {more}
+              </AppText>
             )}
           </View>
         )}
