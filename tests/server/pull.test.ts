@@ -115,7 +115,7 @@ describe("the purge", () => {
     await account.push({ tags: [aTag("Gone", { deleted: true })] });
 
     vi.setSystemTime(Date.now() + 30 * DAY);
-    vi.advanceTimersByTime(HOUR);
+    await vi.advanceTimersByTimeAsync(HOUR);
     vi.useRealTimers();
     const expired = () => db.selectFrom("try_counts").selectAll().execute();
     await expect.poll(expired, { timeout: 20_000 }).toEqual([]);

@@ -1,16 +1,22 @@
-import { randomBytes, scrypt, timingSafeEqual } from "node:crypto";
+import { randomBytes, scrypt, timingSafeEqual, type ScryptOptions } from "node:crypto";
+import { promisify } from "node:util";
+
+const scryptAsync = promisify<string, string, number, ScryptOptions, Buffer>(scrypt);
 
 /** One of OWASP's equivalent scrypt settings; it takes 32 MB a hash where N = 2^17 takes 128. */
 const COST = { N: 2 ** 15, r: 8, p: 3 };
 
+// Hashes take turns in two of Node's four worker threads. With all four, a rush of sign-ins
+// would stall compression, files and new database connections, which use the same threads.
+const lanes: Promise<unknown>[] = [Promise.resolve(), Promise.resolve()];
+
 function deriveKey(password: string, salt: string, cost: typeof COST): Promise<Buffer> {
-  return new Promise((resolve, reject) => {
-    // Keyboards differ in how they compose accents.
-    const text = password.normalize("NFKC");
-    scrypt(text, salt, 32, { ...cost, maxmem: 256 * cost.N * cost.r }, (error, key) =>
-      error ? reject(error) : resolve(key)
-    );
-  });
+  // Keyboards differ in how they compose accents.
+  const text = password.normalize("NFKC");
+  const options = { ...cost, maxmem: 256 * cost.N * cost.r };
+  const key = Promise.resolve(lanes.shift()).then(() => scryptAsync(text, salt, 32, options));
+  lanes.push(key.catch(() => {}));
+  return key;
 }
 
 /** The result names its cost, so that the cost can be raised later. */
