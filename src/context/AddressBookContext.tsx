@@ -4,25 +4,30 @@ import { useStore } from "zustand";
 import {
   canRead,
   openAddressBook,
-  type AddressBook,
   type AddressBookState
 } from "@/services/addressBook/addressBookStore";
+import { contactSaver } from "@/services/addressBook/contactSaver";
 import { deviceContacts } from "@/services/addressBook/deviceContacts";
 import { openFirstSeenTimes } from "@/services/addressBook/firstSeenTimes";
+import type { ScopedStorage } from "@/services/storage/scopedStorage";
 import { useDeviceStorage } from "./DeviceContext";
 import { requiredContext } from "./requiredContext";
 
 // One change can be reported twice, and an account's sync reports hundreds.
 const QUIET_MS = 400;
 
+function openDeviceBook(storage: ScopedStorage) {
+  const firstSeen = openFirstSeenTimes(storage);
+  const book = openAddressBook(deviceContacts, firstSeen, Date.now);
+  return { ...book, save: contactSaver(deviceContacts, book, firstSeen, Date.now) };
+}
+
 const [AddressBookContext, useOpenAddressBook] =
-  requiredContext<AddressBook>("AddressBookProvider");
+  requiredContext<ReturnType<typeof openDeviceBook>>("AddressBookProvider");
 
 export function AddressBookProvider({ children }: PropsWithChildren) {
   const storage = useDeviceStorage();
-  const [book] = useState(() =>
-    openAddressBook(deviceContacts, openFirstSeenTimes(storage), Date.now)
-  );
+  const [book] = useState(() => openDeviceBook(storage));
   const readable = useStore(book.store, (state) => canRead(state.access));
 
   useEffect(() => {
@@ -57,6 +62,7 @@ export function useAddressBook<Slice>(selector: (state: AddressBookState) => Sli
   return useStore(useAddressBookStore(), selector);
 }
 
-export function useAddressBookActions(): Omit<AddressBook, "store"> {
-  return useOpenAddressBook();
+export function useAddressBookActions() {
+  const { refresh, save } = useOpenAddressBook();
+  return { refresh, save };
 }

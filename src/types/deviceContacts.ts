@@ -1,4 +1,7 @@
 import type { Contact, ContactsAccess } from "./contact";
+import type { ContactEdit } from "./contactEdit";
+
+export type PhonePlatform = "ios" | "android";
 
 /** The phone's address book, or the practice one in a browser. */
 export interface DeviceContacts {
@@ -10,6 +13,10 @@ export interface DeviceContacts {
   shareMore(): Promise<void>;
   openSettings(): Promise<void>;
   readAll(): Promise<Contact[]>;
+  /** Resolves to the new contact's id. */
+  create(edit: ContactEdit): Promise<string>;
+  /** Reads one contact afresh, with the way to change what was read. Rejects if it is gone. */
+  reread(contactId: string): Promise<{ current: Contact; apply(edit: ContactEdit): Promise<void> }>;
   /** Needs access. Returns the way to stop. */
   watch(onChange: () => void): () => void;
 }

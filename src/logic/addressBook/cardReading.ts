@@ -1,7 +1,7 @@
 import type { Contact } from "@/types/contact";
 import type { ContactCard } from "@/types/contactCard";
 import { handleInLink, instagramHandle } from "./instagram";
-import { distinctEmails, distinctPhones, type NumberKey } from "./repeats";
+import { distinctEmails, distinctPhones, type EntryKey } from "./repeats";
 
 type Profile = NonNullable<ContactCard["socialProfiles"]>[number];
 type Link = ContactCard["urlAddresses"][number];
@@ -19,8 +19,15 @@ export function handleOfLink({ label, url }: Link): string | undefined {
   return (namesInstagram(label) ? instagramHandle : handleInLink)(url ?? "");
 }
 
+export function handleOnCard(card: Pick<ContactCard, "socialProfiles" | "urlAddresses">) {
+  return (
+    card.socialProfiles?.map(handleOfProfile).find(Boolean) ??
+    card.urlAddresses.map(handleOfLink).find(Boolean)
+  );
+}
+
 /** What the app shows of a card. It runs for every contact at start-up, so it parses no numbers. */
-export function contactOnCard(card: ContactCard, keyOf: NumberKey): Contact {
+export function contactOnCard(card: ContactCard, keyOf: EntryKey): Contact {
   const phones = card.phones.map(({ label, number }) => ({
     label: label ?? "",
     number: number ?? ""
@@ -32,8 +39,6 @@ export function contactOnCard(card: ContactCard, keyOf: NumberKey): Contact {
     company: card.company || undefined,
     phones: distinctPhones(phones, keyOf),
     emails: distinctEmails(card.emails.map(({ address }) => address ?? "")),
-    instagram:
-      card.socialProfiles?.map(handleOfProfile).find(Boolean) ??
-      card.urlAddresses.map(handleOfLink).find(Boolean)
+    instagram: handleOnCard(card)
   };
 }

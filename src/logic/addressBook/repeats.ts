@@ -1,34 +1,16 @@
-import { getCountryCallingCode, isSupportedCountry, parseDigits } from "libphonenumber-js/min";
+import { digitsOf, homePrefixesOf, numberForms } from "@/logic/contacts/numberForms";
 import { isMobile } from "@/logic/contacts/phoneNumbers";
 import type { Phone } from "@/types/contact";
 
-export type NumberKey = (number: string) => string;
+/** Equal for two ways of writing one number, or one address. */
+export type EntryKey = (text: string) => string;
 
-const NOT_DIGITS = /\D/g;
 const DIGIT = /\d/;
-const INTERNATIONAL = /^\D*\+/;
-const SHORTEST_FULL_NUMBER = 8;
 
-export function hasDigit(number: string): boolean {
-  return DIGIT.test(number) || parseDigits(number) !== "";
-}
-
-/**
- * Gives "+1 202-555-0143" and "(202) 555-0143" one key on a US phone. It only compares the numbers
- * of one contact, where parsing each would slow the start of the app.
- */
-export function numberKeyIn(region: string): NumberKey {
-  const homeCode = isSupportedCountry(region) ? getCountryCallingCode(region) : undefined;
-  const trunkPrefix = homeCode === "1" ? /^1/ : /^0/;
-
-  return (number) => {
-    let digits = number.replace(NOT_DIGITS, "") || parseDigits(number);
-    if (INTERNATIONAL.test(number)) {
-      if (!homeCode || !digits.startsWith(homeCode)) return `+${digits}`;
-      digits = digits.slice(homeCode.length);
-    }
-    return digits.length < SHORTEST_FULL_NUMBER ? digits : digits.replace(trunkPrefix, "");
-  };
+/** For comparing one contact's numbers, where parsing each would slow the start of the app. */
+export function numberKeyIn(region: string): EntryKey {
+  const prefixes = homePrefixesOf(region);
+  return (number) => numberForms(number, prefixes)[0] ?? "";
 }
 
 export function emailKey(address: string): string {
@@ -36,8 +18,8 @@ export function emailKey(address: string): string {
 }
 
 /** Each number once. Of its repeats the first mobile stays, so the number to text is the same. */
-export function distinctPhones(phones: Phone[], keyOf: NumberKey): Phone[] {
-  const dialable = phones.filter((phone) => hasDigit(phone.number));
+export function distinctPhones(phones: Phone[], keyOf: EntryKey): Phone[] {
+  const dialable = phones.filter(({ number }) => DIGIT.test(number) || digitsOf(number) !== "");
   if (dialable.length < 2) return dialable;
 
   const shown = new Map<string, Phone>();

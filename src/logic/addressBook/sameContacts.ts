@@ -1,6 +1,6 @@
 import type { Contact, Directory, Phone } from "@/types/contact";
 
-export function isSamePhone(a: Phone, b: Phone | undefined): boolean {
+function isSamePhone(a: Phone, b: Phone | undefined): boolean {
   return a.number === b?.number && a.label === b.label;
 }
 

@@ -1,29 +1,44 @@
+import { BLANK_CONTACT } from "@/logic/addressBook/contactForm";
+import { editedContact } from "@/logic/addressBook/editedContact";
 import { instagramHandle } from "@/logic/addressBook/instagram";
-import { distinctEmails, distinctPhones, numberKeyIn } from "@/logic/addressBook/repeats";
+import {
+  distinctEmails,
+  distinctPhones,
+  numberKeyIn,
+  type EntryKey
+} from "@/logic/addressBook/repeats";
+import { newId } from "@/services/newId";
 import { showNotice } from "@/services/notices";
 import {
   grantPracticeAccess,
   readPracticeContacts,
-  readPracticeDevice
+  readPracticeDevice,
+  writePractice
 } from "@/services/practice/practiceStorage";
 import type { Contact } from "@/types/contact";
 import type { DeviceContacts } from "@/types/deviceContacts";
+import { canRead } from "./addressBookStore";
 
 function region(): string {
   return readPracticeDevice().region;
 }
 
-function shownOf(stored: readonly Contact[]): Contact[] {
-  const keyOf = numberKeyIn(region());
-  return stored.map(({ phones = [], emails = [], instagram, ...contact }) => ({
-    deviceContactId: contact.deviceContactId,
-    firstName: contact.firstName || undefined,
-    lastName: contact.lastName || undefined,
-    company: contact.company || undefined,
+function shownOf(stored: Contact, keyOf: EntryKey): Contact {
+  const { deviceContactId, firstName, lastName, company, phones, emails, instagram } = stored;
+  return {
+    deviceContactId,
+    firstName: firstName || undefined,
+    lastName: lastName || undefined,
+    company: company || undefined,
     phones: distinctPhones(phones, keyOf),
     emails: distinctEmails(emails),
     instagram: instagram ? (instagramHandle(instagram) ?? instagram) : undefined
-  }));
+  };
+}
+
+function writeContacts(contacts: readonly Contact[]) {
+  if (!canRead(readPracticeDevice().contactsAccess)) throw new Error("Access to contacts is off");
+  writePractice("addressBook", contacts);
 }
 
 async function grantWithNotice() {
@@ -37,7 +52,31 @@ export const deviceContacts: DeviceContacts = {
   askForAccess: async () => grantPracticeAccess(),
   shareMore: grantWithNotice,
   openSettings: grantWithNotice,
-  readAll: async () => shownOf(readPracticeContacts()),
+
+  async readAll() {
+    const keyOf = numberKeyIn(region());
+    return readPracticeContacts().map((stored) => shownOf(stored, keyOf));
+  },
+
+  async create(edit) {
+    const blank = { ...BLANK_CONTACT, deviceContactId: newId() };
+    writeContacts([...readPracticeContacts(), editedContact(blank, edit, numberKeyIn(region()))]);
+    return blank.deviceContactId;
+  },
+
+  async reread(contactId) {
+    const keyOf = numberKeyIn(region());
+    const everyone = readPracticeContacts();
+    const stored = everyone.find((contact) => contact.deviceContactId === contactId);
+    if (!stored) throw new Error("The contact is gone");
+    return {
+      current: shownOf(stored, keyOf),
+      apply: async (edit) =>
+        writeContacts(
+          everyone.map((one) => (one === stored ? editedContact(one, edit, keyOf) : one))
+        )
+    };
+  },
 
   watch(onChange) {
     const onStorage = ({ key }: StorageEvent) => {

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Heading } from "@/components/ui/Heading";
+import { Column, OutlinedCard } from "@/components/ui/Layout";
+import { phoneLabelText } from "@/logic/addressBook/phoneLabels";
+import { primaryPhone } from "@/logic/contacts/phoneNumbers";
+import type { Contact } from "@/types/contact";
+
+export function ContactFields({ contact }: { contact: Contact }) {
+  const { phones, emails, instagram } = contact;
+  const texted = phones.length > 1 ? primaryPhone(contact) : undefined;
+  const fields = [
+    ...phones.map((phone) => ({
+      label: phoneLabelText(phone.label) + (phone === texted ? " · Send uses this one" : ""),
+      value: phone.number
+    })),
+    ...emails.map((value) => ({ label: "Email", value })),
+    ...(instagram ? [{ label: "Instagram", value: `@${instagram}` }] : [])
+  ];
+
+  return (
+    <Column>
+      <Heading>Details</Heading>
+      {phones.length === 0 && (
+        <AppText tone="muted">No number yet. Tap Edit to add one, so you can text them.</AppText>
+      )}
+      {fields.length > 0 && (
+        <OutlinedCard gap="md">
+          {fields.map(({ label, value }, index) => (
+            <View key={index} accessible>
+              <AppText size="secondary" tone="muted">
+                {label}
+              </AppText>
+              <AppText selectable style={styles.value}>
+                {value}
+              </AppText>
+            </View>
+          ))}
+        </OutlinedCard>
+      )}
+    </Column>
+  );
+}
+
+// Keeps the groups of a number in order on a right-to-left phone.
+const styles = StyleSheet.create({ value: { writingDirection: "ltr" } });

@@ -1,0 +1,119 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Field } from "@/components/ui/Field";
+import { Heading } from "@/components/ui/Heading";
+import { IconAction } from "@/components/ui/IconAction";
+import { Column, layout } from "@/components/ui/Layout";
+import { MenuSheet } from "@/components/ui/MenuSheet";
+import { PillButton } from "@/components/ui/Pill";
+import { SPACE } from "@/constants/tokens";
+import { blankRow, type FormRow } from "@/logic/addressBook/contactForm";
+import type { FormErrors } from "@/logic/addressBook/formReading";
+import { PHONE_LABELS, phoneLabelText } from "@/logic/addressBook/phoneLabels";
+import type { ListField } from "@/types/contactEdit";
+
+const LOOKS = {
+  phones: { heading: "Phones", noun: "Phone", inputMode: "tel" },
+  emails: { heading: "Emails", noun: "Email", inputMode: "email" }
+} as const;
+
+interface EntryRowsProps {
+  field: ListField;
+  rows: readonly FormRow[];
+  errors: FormErrors;
+  onChange: (rows: readonly FormRow[]) => void;
+}
+
+export function EntryRows({ field, rows, errors, onChange }: EntryRowsProps) {
+  const { heading, noun, inputMode } = LOOKS[field];
+  const [addedCount, setAddedCount] = useState(0);
+  const [relabelled, setRelabelled] = useState<FormRow>();
+  const addedKey = (count: number) => `${field}-added-${count}`;
+
+  function change({ key }: FormRow, changes: Partial<FormRow>) {
+    onChange(rows.map((row) => (row.key === key ? { ...row, ...changes } : row)));
+  }
+
+  function add() {
+    setAddedCount(addedCount + 1);
+    onChange([...rows, blankRow(field, addedKey(addedCount + 1))]);
+  }
+
+  return (
+    <Column gap="xs">
+      <Heading>{heading}</Heading>
+      {rows.map((row, index) => {
+        const name = index === 0 ? noun : `${noun} ${index + 1}`;
+        return (
+          <View key={row.key} style={styles.row}>
+            {field === "phones" && (
+              <PillButton
+                label={phoneLabelText(row.label)}
+                spokenLabel={`${phoneLabelText(row.label)}, change the label of number ${index + 1}`}
+                endIcon="chevron-down"
+                onPress={() => setRelabelled(row)}
+                style={styles.label}
+              />
+            )}
+            <View style={styles.entry}>
+              <View style={layout.fill}>
+                <Field
+                  hideLabel
+                  label={name}
+                  placeholder={noun}
+                  value={row.text}
+                  error={errors[row.key]}
+                  inputMode={inputMode}
+                  autoCapitalize="none"
+                  autoComplete="off"
+                  autoCorrect={false}
+                  autoFocus={row.key === addedKey(addedCount)}
+                  onChangeText={(text) => change(row, { text })}
+                />
+              </View>
+              <IconAction
+                icon="minus-circle-outline"
+                tone="muted"
+                label={`Remove ${noun.toLowerCase()} ${index + 1}`}
+                onPress={() => onChange(rows.filter((other) => other !== row))}
+                style={styles.remove}
+              />
+            </View>
+          </View>
+        );
+      })}
+      <ActionButton
+        kind="link"
+        icon="plus"
+        label={`Add ${noun.toLowerCase()}`}
+        onPress={add}
+        style={styles.add}
+      />
+      {relabelled && (
+        <MenuSheet
+          title="Kind of number"
+          items={[...new Set([...PHONE_LABELS, relabelled.saved?.label ?? "mobile"])].map(
+            (label) => ({
+              label: phoneLabelText(label),
+              role: "radio",
+              "aria-checked": label === relabelled.label,
+              endIcon: label === relabelled.label ? "check" : undefined,
+              onPress: () => change(relabelled, { label })
+            })
+          )}
+          onClose={() => setRelabelled(undefined)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", columnGap: SPACE.xs },
+  label: { minWidth: 96, maxWidth: "100%", minHeight: SPACE.xxl },
+  // On a narrow screen, or with large text, the field drops below its label.
+  entry: { flexDirection: "row", alignItems: "flex-start", flexGrow: 1, flexBasis: 210 },
+  remove: { minHeight: SPACE.xxl },
+  add: { alignSelf: "flex-start" }
+});

@@ -1,0 +1,9 @@
+import { useAddressBook } from "@/context/AddressBookContext";
+import { contactWithId } from "@/logic/addressBook/sameContacts";
+import type { Contact } from "@/types/contact";
+
+export function useContact(contactId: string | undefined): Contact | undefined {
+  return useAddressBook(({ directory }) =>
+    contactId === undefined ? undefined : contactWithId(directory, contactId)
+  );
+}

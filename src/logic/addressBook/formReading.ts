@@ -1,0 +1,77 @@
+import type { Contact } from "@/types/contact";
+import type { ContactEdit, EntryChange, ListField, TextField } from "@/types/contactEdit";
+import { entriesOf, isSameEntry, TEXT_FIELDS, type ContactForm } from "./contactForm";
+import { FIELD_RULES } from "./fieldRules";
+import { emailKey, type EntryKey } from "./repeats";
+
+/** By field name, or by a row's key. */
+export type FormErrors = Readonly<Record<string, string>>;
+
+type FormReading =
+  { ok: true; edit: ContactEdit } | { ok: false; message: string; errors: FormErrors };
+
+const REPEATED = {
+  phones: "This contact already has that number.",
+  emails: "This contact already has that address."
+};
+
+/** What the user changed. Untouched fields are neither checked nor tidied, however odd they are. */
+export function readContactForm(
+  opened: Contact,
+  form: ContactForm,
+  numberKey: EntryKey
+): FormReading {
+  const errors: Record<string, string> = {};
+
+  function cleaned(field: TextField | ListField, text: string, errorKey: string): string {
+    if (text.trim() === "") return "";
+    const { data, error } = FIELD_RULES[field].safeParse(text);
+    if (error?.issues[0]) errors[errorKey] = error.issues[0].message;
+    return data ?? text;
+  }
+
+  function changesTo(field: ListField, keyOf: EntryKey): EntryChange[] {
+    const rows = form[field].filter((row) => row.text.trim() !== "");
+    const changes: EntryChange[] = entriesOf(opened, field)
+      .filter((entry) => !rows.some((row) => isSameEntry(entry, row.saved)))
+      .map((from) => ({ from }));
+    const taken = new Set(
+      rows.filter((row) => row.text === row.saved?.text).map((row) => keyOf(row.text))
+    );
+
+    for (const { key, label, text, saved } of rows) {
+      const to = { label, text };
+      if (text !== saved?.text) {
+        to.text = cleaned(field, text, key);
+        if (taken.has(keyOf(to.text))) errors[key] ??= REPEATED[field];
+        taken.add(keyOf(to.text));
+      }
+      if (!isSameEntry(to, saved)) changes.push({ from: saved, to });
+    }
+    return changes;
+  }
+
+  const texts: ContactEdit["texts"] = {};
+  for (const field of TEXT_FIELDS) {
+    const before = opened[field] ?? "";
+    const after = form[field] === before ? before : cleaned(field, form[field], field);
+    if (after !== before) texts[field] = after;
+  }
+  const edit = {
+    texts,
+    phones: changesTo("phones", numberKey),
+    emails: changesTo("emails", emailKey)
+  };
+
+  if (isBlank(form)) {
+    return { ok: false, errors, message: "Enter a name, a company, a number or an email." };
+  }
+  return Object.keys(errors).length > 0
+    ? { ok: false, errors, message: "Not saved yet. Check the fields marked above." }
+    : { ok: true, edit };
+}
+
+function isBlank({ firstName, lastName, company, phones, emails }: ContactForm): boolean {
+  const rowTexts = [...phones, ...emails].map((row) => row.text);
+  return [firstName, lastName, company, ...rowTexts].every((text) => text.trim() === "");
+}

@@ -1,0 +1,161 @@
+import { act, screen } from "@testing-library/react-native";
+import { AppState, Platform } from "react-native";
+import { aContact } from "../support/builders";
+import { fakeAddressBook } from "./fakes/expo-contacts";
+import { fakeLinks } from "./fakes/expo-linking";
+import { launchApp, press, settle, type } from "./support/launchApp";
+
+const isIos = Platform.OS === "ios";
+const ANA = aContact("Ana Diaz", "(202) 555-0101");
+const BOB = aContact("Bob Reed", "(202) 555-0102");
+
+async function returnToApp() {
+  act(() => {
+    for (const [event, listener] of AppState.addEventListener.mock.calls) {
+      if (event === "change") listener("active");
+    }
+  });
+  await settle();
+}
+
+beforeEach(() => AppState.addEventListener.mockClear());
+
+describe("access to contacts", () => {
+  it("is asked for only after the explanation, and a refusal leads to Settings", async () => {
+    fakeAddressBook.set([ANA], "undetermined");
+    fakeAddressBook.answer = "denied";
+    await launchApp("/contacts");
+    expect(fakeAddressBook.calls).toEqual([]);
+
+    await press("Allow access to contacts");
+    await press("Open Settings");
+    expect(fakeLinks.settingsOpened).toBe(1);
+    expect(fakeAddressBook.reads).toBe(0);
+
+    fakeAddressBook.access = "granted";
+    await returnToApp();
+    expect(screen.getByText("Ana Diaz")).toBeOnTheScreen();
+  });
+
+  it("reads once for a burst of change events, and recovers from a failed read", async () => {
+    fakeAddressBook.set([ANA]);
+    await launchApp("/contacts");
+    fakeAddressBook.set([]);
+    fakeAddressBook.set([ANA, BOB]);
+    await settle(1000);
+    expect(screen.getByText("Bob Reed")).toBeOnTheScreen();
+    expect(fakeAddressBook.reads).toBe(2);
+
+    fakeAddressBook.failReads = true;
+    await returnToApp();
+    fakeAddressBook.failReads = false;
+    await press("Try again");
+    expect(screen.getByText("Bob Reed")).toBeOnTheScreen();
+  });
+
+  if (isIos) {
+    it("offers the system's picker when only some contacts are shared", async () => {
+      fakeAddressBook.set([ANA], "limited");
+      await launchApp("/contacts");
+      await press("Choose more contacts");
+      expect(fakeAddressBook.calls).toEqual([["presentAccessPicker"]]);
+    });
+  }
+});
+
+describe("the contact editor", () => {
+  it("creates a contact, and keeps the form while the phone refuses", async () => {
+    await launchApp("/contact/edit");
+    await type("First name", "Lee");
+    await type("Last name", "Park");
+    await type("Phone", "(202) 555-0177");
+    await type("Email", "lee@example.com");
+    await type("Instagram", "@lee");
+    fakeAddressBook.failWrites = true;
+    await press("Save");
+    expect(screen.getByText(/refused the change/)).toBeOnTheScreen();
+
+    Object.assign(fakeAddressBook, { failWrites: false, calls: [] });
+    await press("Save");
+    const link = { label: "Instagram", url: "https://www.instagram.com/lee/" };
+    expect(fakeAddressBook.calls).toEqual([
+      [
+        "create",
+        {
+          givenName: "Lee",
+          familyName: "Park",
+          phones: [{ label: "mobile", number: "(202) 555-0177" }],
+          emails: [{ label: "other", address: "lee@example.com" }],
+          ...(isIos
+            ? { socialProfiles: [{ ...link, service: "Instagram", username: "lee" }] }
+            : { urlAddresses: [link] })
+        }
+      ]
+    ]);
+    expect(screen.getByText("@lee")).toBeOnTheScreen();
+  });
+
+  it("patches a contact with a photo, notes and repeated numbers, and harms none", async () => {
+    fakeAddressBook.setCards([
+      {
+        id: "7",
+        givenName: "Ana",
+        middleName: "Sol",
+        familyName: "Diaz",
+        company: "Acme",
+        jobTitle: "Buyer",
+        note: "Met at the fair",
+        image: "file:///ana.png",
+        phones: [
+          { id: "p1", label: "mobile", number: "(202) 555-0101" },
+          { id: "p2", label: null, number: "+12025550101" },
+          { id: "p3", label: "work", number: "202-555-0150" }
+        ],
+        emails: [{ id: "e1", label: "work", address: "ana@example.com" }],
+        addresses: [{ street: "1 Elm St" }],
+        dates: [{ label: "birthday", date: { month: 5, day: 4 } }],
+        urlAddresses: [{ id: "u1", label: "blog", url: "https://example.com" }],
+        socialProfiles: [{ id: "s1", service: "Twitter", username: "ana" }]
+      }
+    ]);
+    const before = fakeAddressBook.cards.get("7");
+    await launchApp("/contact/7");
+    await press("Edit");
+    expect(screen.queryByLabelText("Phone 3")).toBeNull();
+    await type("Company", "");
+    await type("Phone 2", "202-555-0151");
+    await press("Remove email 1");
+    await type("Instagram", "ana");
+    await press("Save");
+
+    const link = { label: "Instagram", url: "https://www.instagram.com/ana/" };
+    const profile = { ...link, service: "Instagram", username: "ana" };
+    expect(fakeAddressBook.calls).toEqual([
+      [
+        "patch",
+        "7",
+        {
+          company: "",
+          phones: [
+            { id: "p1", number: "(202) 555-0101" },
+            { id: "p2", number: "+12025550101" },
+            { id: "p3", number: "202-555-0151" }
+          ],
+          emails: [],
+          ...(isIos
+            ? { socialProfiles: [{ id: "s1" }, profile] }
+            : { urlAddresses: [{ id: "u1", url: "https://example.com" }, link] })
+        }
+      ]
+    ]);
+    const list = isIos ? "socialProfiles" : "urlAddresses";
+    expect(fakeAddressBook.cards.get("7")).toEqual({
+      ...before,
+      company: null,
+      phones: before.phones.with(2, { id: "p3", label: "work", number: "202-555-0151" }),
+      emails: [],
+      [list]: [...before[list], expect.objectContaining(link)]
+    });
+    expect(screen.getByText("202-555-0151")).toBeOnTheScreen();
+  });
+});
