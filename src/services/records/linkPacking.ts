@@ -13,7 +13,7 @@ const QUEUED = 2;
  */
 export const packedLinksSchema = z.object({
   texts: z.array(z.string()),
-  rows: z.array(z.string().regex(/^\w+,\w+,\w+,[0-3](,\w*,\w*)?$/))
+  rows: z.array(z.string().regex(/^\w+,\w+,-?\w+,[0-3](,\w*,\w*)?$/))
 });
 
 type PackedLinks = z.output<typeof packedLinksSchema>;

@@ -35,6 +35,7 @@ export function createSyncEngine(parts: SyncParts) {
   let isWantedAgain = false;
   let retryMs = RETRY_MS.first;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let unsubscribe: (() => void) | undefined;
 
   // Every wait goes through this, so a reply for a session that has ended changes nothing.
   async function unlessStopped<Value>(waiting: Promise<Value>): Promise<Value> {
@@ -100,21 +101,22 @@ export function createSyncEngine(parts: SyncParts) {
     status,
     sync,
 
-    /** Syncs now and after each edit. Returns the function that stops it. */
-    start(): () => void {
+    /** Syncs now and after each edit. */
+    start() {
       isStopped = false;
       status.setState(records.unsent());
-      const unsubscribe = records.subscribe(({ origin }) => {
+      unsubscribe = records.subscribe(({ origin }) => {
         const unsent = records.unsent();
         status.setState(unsent);
         if (origin === "local" && unsent.queued > 0) syncIn(AFTER_EDIT_MS);
       });
       void sync();
-      return () => {
-        isStopped = true;
-        clearTimeout(timer);
-        unsubscribe();
-      };
+    },
+
+    stop() {
+      isStopped = true;
+      clearTimeout(timer);
+      unsubscribe?.();
     },
 
     setConnected(isNowConnected: boolean) {

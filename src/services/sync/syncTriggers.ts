@@ -4,7 +4,7 @@ import type { SyncEngine } from "./syncEngine";
 
 /** Syncs at launch, on foreground, on reconnect and after edits, until told to stop. */
 export function keepInSync(engine: SyncEngine): () => void {
-  const stopEngine = engine.start();
+  engine.start();
   const stopWatching = watchConnection(engine.setConnected);
   const appState = AppState.addEventListener("change", (state) => {
     const isLeavingWithEdits = state === "background" && engine.status.getState().queued > 0;
@@ -14,6 +14,6 @@ export function keepInSync(engine: SyncEngine): () => void {
   return () => {
     appState.remove();
     stopWatching();
-    stopEngine();
+    engine.stop();
   };
 }
