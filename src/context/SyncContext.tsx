@@ -7,6 +7,7 @@ import type { SyncStatus } from "@/types/syncStatus";
 import { useAccountStorage, useRecordStore } from "./RecordsContext";
 import { requiredContext } from "./requiredContext";
 import { useSession, useSessionStore } from "./SessionContext";
+import { useTaggingEngine } from "./TaggingContext";
 
 const [SyncContext, useSyncEngine] = requiredContext<SyncEngine>("SyncProvider");
 
@@ -17,6 +18,7 @@ export function SyncProvider({ children }: PropsWithChildren) {
   const current = useSession();
   const records = useRecordStore();
   const storage = useAccountStorage();
+  const tagging = useTaggingEngine();
   // These records must never travel under another account's token, even for one render.
   const session = current?.user.id === records.userId ? current : undefined;
 
@@ -26,11 +28,12 @@ export function SyncProvider({ children }: PropsWithChildren) {
         api: httpSyncApi(sessions.clientFor(session)),
         records,
         storage,
-        settleBeforePush: () => {}
+        settleBeforePush: () => tagging.settleBeforePush()
       }),
-    [sessions, session, records, storage]
+    [sessions, session, records, storage, tagging]
   );
   useEffect(() => session && keepInSync(engine), [session, engine]);
+  useEffect(() => session && tagging.onSettleDue(engine.sync), [session, tagging, engine]);
 
   return <SyncContext value={engine}>{children}</SyncContext>;
 }

@@ -1,0 +1,47 @@
+import { DeleteAccountSheet, SignOutSheet } from "@/components/account/ExitSheets";
+import { RefusedChanges } from "@/components/account/RefusedChanges";
+import { SyncSummary } from "@/components/account/SyncSummary";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { Callout } from "@/components/ui/Callout";
+import { Heading } from "@/components/ui/Heading";
+import { Column } from "@/components/ui/Layout";
+import { Page } from "@/components/ui/Page";
+import { useSessionUser } from "@/context/SessionContext";
+import { useUnmatchedCount } from "@/context/TaggingContext";
+import { useAccountExits } from "@/hooks/useAccountExits";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useSyncDetails } from "@/hooks/useSyncDetails";
+import { describeUnmatched } from "@/logic/sync/wording";
+
+export default function AccountRoute() {
+  const goBack = useGoBack("/settings");
+  const email = useSessionUser()?.email ?? "";
+  const unmatchedCount = useUnmatchedCount();
+  const sync = useSyncDetails();
+  const exits = useAccountExits();
+
+  return (
+    <Page title="Account" onBack={goBack}>
+      <Column gap="xs">
+        <Heading>Signed in as</Heading>
+        <AppText selectable>{email}</AppText>
+      </Column>
+      <Column>
+        <Heading>Sync</Heading>
+        <SyncSummary {...sync.summary} />
+        {unmatchedCount > 0 && (
+          <Callout icon="account-question-outline" message={describeUnmatched(unmatchedCount)} />
+        )}
+      </Column>
+      <RefusedChanges {...sync.refused} />
+      <Column>
+        {exits.failure ? <Callout tone="danger" message={exits.failure} /> : null}
+        <ActionButton kind="second" label="Sign out" onPress={exits.onSignOut} />
+        <ActionButton kind="danger" label="Delete account" onPress={exits.onDelete} />
+      </Column>
+      {exits.signOutQuestion && <SignOutSheet {...exits.signOutQuestion} />}
+      {exits.deleteQuestion && <DeleteAccountSheet {...exits.deleteQuestion} email={email} />}
+    </Page>
+  );
+}
