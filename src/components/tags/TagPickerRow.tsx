@@ -33,8 +33,8 @@ interface TagPickerRowProps {
 export function TagPickerRow({ row, label, choice, onToggle }: TagPickerRowProps) {
   const { name, depth, children } = row.node;
   const { checked, mark, detail, disabled, end, onPress } = choice;
-  const note = [levelNote(depth), detail].filter(Boolean).join(" · ");
-  const spoken = [label, depth > 0 && `level ${depth + 1}`, detail];
+  const note = [detail, levelNote(depth)].filter(Boolean).join(" · ");
+  const spoken = [label, detail, depth > 0 && `level ${depth + 1}`];
 
   return (
     <View style={layout.row}>

@@ -9,7 +9,9 @@ import { SearchField } from "@/components/ui/SearchField";
 import { Sheet } from "@/components/ui/Sheet";
 import { SPACE } from "@/constants/tokens";
 import { quoted } from "@/logic/tags/tagNames";
+import { placeRefusal } from "@/logic/tags/tagRules";
 import { ancestorsOf, tagLabel, type TagNode, type TagTree } from "@/logic/tags/tagTree";
+import { searchTree } from "@/logic/tags/treeRows";
 import { TagMatchCount } from "./TagMatchCount";
 import { TagPickerRow, type TagChoice } from "./TagPickerRow";
 import { toggled, useTreeRows } from "./useTreeRows";
@@ -22,7 +24,7 @@ interface TagPickerSheetProps {
   tree: TagTree;
   choiceFor: (node: TagNode) => TagChoice;
   onClose: () => void;
-  /** Left out, with its subtree. */
+  /** A tag that is being given a parent: it is left out, with its subtree. */
   hiddenId?: string;
   /** Tags whose ancestors start open. */
   revealIds?: readonly string[];
@@ -37,6 +39,7 @@ interface TagPickerSheetProps {
 /** The one searchable tree picker. Its caller says what each row shows and does. */
 export function TagPickerSheet(props: TagPickerSheetProps) {
   const { title, tree, choiceFor, onClose, hiddenId, header, footer, error, onCreate } = props;
+  const hidden = hiddenId === undefined ? undefined : tree.nodes.get(hiddenId);
   const [startsOpen] = useState(tree.order.length <= MOST_TAGS_SHOWN_OPEN);
   const [flipped, setFlipped] = useState(() =>
     ancestorIds(tree, startsOpen ? [] : props.revealIds)
@@ -47,7 +50,7 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
       isOpen: (node) => startsOpen !== flipped.has(node.id),
       toggle: (node) => setFlipped(toggled(flipped, node.id))
     },
-    hiddenId === undefined ? undefined : tree.nodes.get(hiddenId)
+    hidden
   );
   const newName = cleanName(query);
   const newKey = nameKey(query);
@@ -62,6 +65,7 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
       />
       {error ? <Callout tone="danger" message={error} /> : null}
       {matchCount === undefined ? header : <TagMatchCount count={matchCount} />}
+      {hidden && matchCount === 0 && <HiddenMatchNote {...{ tree, hidden, query }} />}
       {canCreate && (
         <MenuRow
           icon="plus"
@@ -93,6 +97,21 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
       </View>
     </Sheet>
   );
+}
+
+/** Says why a tag that the search would have found is not offered. */
+function HiddenMatchNote({
+  tree,
+  hidden,
+  query
+}: {
+  tree: TagTree;
+  hidden: TagNode;
+  query: string;
+}) {
+  const [match] = searchTree(tree, query)?.matches ?? [];
+  const message = match && placeRefusal(tree, hidden.tag, match.id);
+  return message ? <Callout urgent message={message} /> : null;
 }
 
 function ancestorIds(tree: TagTree, ids: readonly string[] = []): ReadonlySet<string> {

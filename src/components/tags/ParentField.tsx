@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { AppText } from "@/components/ui/AppText";
+import { Glyph } from "@/components/ui/Glyph";
+import { Column, layout } from "@/components/ui/Layout";
+import { Tappable } from "@/components/ui/Tappable";
+import { themedStyles } from "@/components/ui/themedStyles";
+import { CORNER, SPACE } from "@/constants/tokens";
+import { tagLabel, type TagTree } from "@/logic/tags/tagTree";
+import { ParentPickerSheet } from "./ParentPickerSheet";
+
+interface ParentFieldProps {
+  tree: TagTree;
+  /** The tag being edited, which is not offered, nor is anything inside it. */
+  tagId: string | undefined;
+  parentId: string | null;
+  onChange: (parentId: string | null) => void;
+}
+
+export function ParentField({ tree, tagId, parentId, onChange }: ParentFieldProps) {
+  const styles = useStyles();
+  const [isPicking, setIsPicking] = useState(false);
+  const parent = parentId === null ? "Top level" : tagLabel(tree, parentId);
+
+  return (
+    <Column gap="xs">
+      <AppText aria-hidden strong size="secondary" tone="muted">
+        Parent
+      </AppText>
+      <Tappable label={`Parent: ${parent}`} onPress={() => setIsPicking(true)} style={styles.box}>
+        <AppText style={layout.fill}>{parent}</AppText>
+        <Glyph name="chevron-down" tone="muted" />
+      </Tappable>
+      <AppText size="secondary" tone="muted">
+        Filtering by a parent also finds the people in every tag inside it.
+      </AppText>
+      {isPicking && (
+        <ParentPickerSheet
+          title="Choose a parent"
+          tree={tree}
+          parentId={parentId}
+          hiddenId={tagId}
+          onPick={(picked) => {
+            onChange(picked);
+            setIsPicking(false);
+          }}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: SPACE.xxl,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: CORNER.md,
+    backgroundColor: palette.field
+  }
+}));

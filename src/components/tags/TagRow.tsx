@@ -1,0 +1,72 @@
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { DragHandle } from "@/components/ui/DragHandle";
+import { IconAction } from "@/components/ui/IconAction";
+import { Tappable } from "@/components/ui/Tappable";
+import { countOf, countPeople } from "@/logic/counting";
+import { commandsFor, TAG_COMMANDS, type Reach, type TagCommand } from "@/logic/tags/tagCommands";
+import { levelNote, TreeIndent } from "./TreeIndent";
+
+export const TAG_ROW_HEIGHT = 56;
+
+export type TagRowAction = TagCommand | "toggle" | "showPeople" | "openMenu";
+
+export interface TagRowProps extends Reach {
+  id: string;
+  name: string;
+  /** The name, with enough of its path to be unique. */
+  label: string;
+  depth: number;
+  childCount: number;
+  peopleCount: number | undefined;
+  open: boolean | undefined;
+  isContext: boolean;
+  onAction: (action: TagRowAction, id: string) => void;
+  onGrab: () => void;
+}
+
+export function TagRow(props: TagRowProps) {
+  const { id, name, label, depth, childCount, peopleCount, open, isContext, onAction } = props;
+  const people = peopleCount !== undefined && countPeople(peopleCount);
+  const tags = childCount > 0 && countOf(childCount, "tag");
+  const detail = [people, tags, levelNote(depth)].filter(Boolean).join(" · ");
+  const state = open !== undefined && (open ? "open" : "closed");
+  const spoken = [label, people, tags, `level ${depth + 1}`, state];
+  const actions = commandsFor(props).map((name) => ({ name, label: TAG_COMMANDS[name] }));
+
+  return (
+    <View style={styles.row}>
+      <TreeIndent name={label} depth={depth} open={open} onToggle={() => onAction("toggle", id)} />
+      <Tappable
+        label={spoken.filter(Boolean).join(", ")}
+        accessibilityHint="Shows its people in Contacts"
+        accessibilityActions={actions}
+        onAccessibilityAction={(event) => onAction(event.nativeEvent.actionName as TagCommand, id)}
+        onPress={() => onAction("showPeople", id)}
+        onLongPress={() => onAction("openMenu", id)}
+        style={styles.words}
+      >
+        <AppText strong={childCount > 0 || depth === 0} tone={isContext ? "muted" : "text"}>
+          {name}
+        </AppText>
+        {detail !== "" && (
+          <AppText size="pill" tone="muted">
+            {detail}
+          </AppText>
+        )}
+      </Tappable>
+      <IconAction
+        icon="dots-horizontal"
+        tone="muted"
+        label={`Actions for ${label}`}
+        onPress={() => onAction("openMenu", id)}
+      />
+      <DragHandle testID={`drag-${id}`} onGrab={props.onGrab} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", minHeight: TAG_ROW_HEIGHT },
+  words: { flex: 1, paddingVertical: 4 }
+});

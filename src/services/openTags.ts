@@ -1,0 +1,47 @@
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+import { ancestorsOf, type TagNode, type TagTree } from "@/logic/tags/tagTree";
+import type { ScopedStorage } from "@/services/storage/scopedStorage";
+import { openStoredState } from "@/services/storage/storedState";
+
+const schema = z.object({ openByDefault: z.boolean(), exceptions: z.array(z.string()) });
+
+/** Which tags are open on the Tags tab, and which one it should bring into view. */
+function createOpenTags(storage: ScopedStorage) {
+  const state = openStoredState(storage, "openTags", schema, {
+    openByDefault: true,
+    exceptions: []
+  });
+  const spotlight = createStore<{ tagId?: string }>(() => ({}));
+
+  function setOpen(nodes: readonly TagNode[], open: boolean) {
+    const { openByDefault, exceptions } = state.getState();
+    const next = new Set(exceptions);
+    for (const { id } of nodes) {
+      if (open === openByDefault) next.delete(id);
+      else next.add(id);
+    }
+    if (next.size !== exceptions.length) state.setState({ exceptions: [...next] });
+  }
+
+  return {
+    state,
+    spotlight,
+    setOpen,
+    setAllOpen: (open: boolean) => state.setState({ openByDefault: open, exceptions: [] }),
+    /** For a tag that has just been put inside `parentId`. */
+    reveal(tree: TagTree, tagId: string, parentId: string | null) {
+      const parent = parentId === null ? undefined : tree.nodes.get(parentId);
+      if (parent) setOpen([parent, ...ancestorsOf(tree, parent)], true);
+      spotlight.setState({ tagId });
+    }
+  };
+}
+
+const byStorage = new WeakMap<ScopedStorage, ReturnType<typeof createOpenTags>>();
+
+/** One for each account, shared by the Tags tab and the Tag editor. */
+export function openTagsOf(storage: ScopedStorage) {
+  if (!byStorage.has(storage)) byStorage.set(storage, createOpenTags(storage));
+  return byStorage.get(storage)!;
+}
