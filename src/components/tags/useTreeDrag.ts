@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import type { View } from "react-native";
 import type { DraggableFlatListProps } from "react-native-draggable-flatlist";
-import { useAnimatedReaction } from "react-native-reanimated";
+import { useAnimatedReaction, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { placeForDrop, spotUnder, type DropSpot } from "@/logic/tags/tagDrop";
 import { placeRefusal, type Place } from "@/logic/tags/tagRules";
@@ -12,7 +12,14 @@ import { useSteadyCallback } from "./useSteadyCallback";
 
 type ListProps = DraggableFlatListProps<TreeRow>;
 
-export type DragValues = Parameters<NonNullable<ListProps["onAnimValInit"]>>[0];
+type ListValues = Parameters<NonNullable<ListProps["onAnimValInit"]>>[0];
+
+/** The list's typings date from before shared values had `get` and `set`. */
+export type DragValues = {
+  [Name in keyof ListValues]: ListValues[Name] extends { value: infer Value }
+    ? SharedValue<Value>
+    : never;
+};
 
 interface Drag {
   from: number;
@@ -101,7 +108,7 @@ export function useTreeDrag(
   }
 
   const listProps = {
-    onAnimValInit: setValues,
+    onAnimValInit: (listValues) => setValues(listValues as DragValues),
     // On a phone a dragged cell keeps its last offset until it is laid out, so it gets a new key.
     keyExtractor: ({ node: { id } }) => (id === lastDrag.id ? `${id}:${lastDrag.count}` : id),
     onDragBegin: (index) => setDrag({ from: index, spot: { index, zone: "inside" }, rows }),

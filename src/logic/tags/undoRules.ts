@@ -1,6 +1,6 @@
 import type { RecordKind, RecordOf, Tag } from "@protocol/records";
 import { nameKey } from "@protocol/text";
-import type { RecordDraft, RecordEdits } from "@/types/recordEdits";
+import type { RecordEdits } from "@/types/recordEdits";
 import { claimNumberedName, keysInUse, quoted } from "./tagNames";
 import { buildTagTree, childrenOf, type TagTree } from "./tagTree";
 import { cycleCuts, hasOwnName } from "./treeEdits";
@@ -37,7 +37,9 @@ export function planUndo(
 ): { edits: RecordEdits; notes: string[] } {
   const notes: string[] = [];
   const links = takeBack("contactTags", step, records);
-  const tags = new Map(takeBack("tags", step, records).map((tag) => [tag.id, tag]));
+  const noteKept = ({ name }: Tag) =>
+    notes.push(`${quoted(name)} has been changed since, and stays as it is.`);
+  const tags = new Map(takeBack("tags", step, records, noteKept).map((tag) => [tag.id, tag]));
 
   keepTagsInUse(tags, links, records, notes);
   if (tags.size > 0) {
@@ -63,22 +65,29 @@ function isLive(record: { deleted: boolean } | undefined): boolean {
   return record !== undefined && !record.deleted;
 }
 
-function takeBack<Kind extends RecordKind>(kind: Kind, step: UndoStep, records: CurrentRecords) {
-  const listed = (edits: RecordEdits) =>
-    (edits[kind] ?? []) as readonly RecordDraft<Kind>[] as readonly RecordOf<Kind>[];
+function takeBack<Kind extends RecordKind>(
+  kind: Kind,
+  step: UndoStep,
+  records: CurrentRecords,
+  onKept?: (record: RecordOf<Kind>) => void
+) {
+  type Item = RecordOf<Kind>;
+  const listed = (edits: RecordEdits) => (edits[kind] ?? []) as readonly unknown[] as Item[];
   const made = new Map(listed(step.made).map((record) => [record.id, record]));
-  const groups: (keyof RecordOf<Kind>)[][] = UNDONE_TOGETHER[kind];
+  const groups: (keyof Item)[][] = UNDONE_TOGETHER[kind];
 
   return listed(step.previous).flatMap((before) => {
     const after = made.get(before.id)!;
     const current = records.entries(kind).get(before.id)?.record ?? { ...after, deleted: true };
-    const fields = groups
-      .filter((group) => group.every((field) => current[field] === after[field]))
-      .flat()
-      .filter((field) => before[field] !== after[field]);
+    const differs = (from: Item) => (field: keyof Item) => from[field] !== after[field];
+    const changed = groups.filter((group) => group.some(differs(before)));
+    const undone = changed.filter((group) => !group.some(differs(current)));
+
     const restored = { ...current };
-    for (const field of fields) restored[field] = before[field];
-    return fields.length > 0 && (isLive(current) || isLive(restored)) ? [restored] : [];
+    for (const field of undone.flat()) restored[field] = before[field];
+    if (undone.length > 0 && (isLive(current) || isLive(restored))) return [restored];
+    if (changed.length > 0) onKept?.(current);
+    return [];
   });
 }
 

@@ -1,0 +1,252 @@
+import { describe, expect, test } from "vitest";
+import { describeDeletion } from "@/logic/tags/tagWording";
+import { aContact, aLink, aTag, idOf, someTags } from "../../support/builders";
+import { openTagAccount } from "./tagAccount";
+
+const ana = aContact("Ana", "+12025550101");
+const bob = aContact("Bob", "+12025550102");
+const cy = aContact("Cy", "+12025550103");
+const onAnotherPhone = aContact("Zed", "+12025550199");
+
+/** `links` pairs a tag's path with a contact. */
+const open = (paths, links = []) =>
+  openTagAccount({
+    tags: someTags(...paths),
+    links: links.map(([path, contact]) => aLink(path, contact)),
+    contacts: [ana, bob, cy]
+  });
+const peopleIn = (account, path) => account.matching({ tagIds: [idOf(path)] });
+
+describe("moving", () => {
+  test("a tag can't go inside its own subtree, and the refusal names both tags", async () => {
+    const account = await open(["A", "A>B", "A>B>C"]);
+    const before = account.snapshot();
+    const message = "“A” can't go inside “C”, because “C” is inside “A”.";
+
+    expect(account.move(idOf("A"), idOf("A>B>C"))).toEqual({ ok: false, message });
+    expect(account.edit(idOf("A"), "A", idOf("A>B>C"))).toEqual({ ok: false, message });
+    expect(account.move(idOf("A"), idOf("A")).message).toBe("“A” can't go inside itself.");
+    expect(account.snapshot()).toEqual(before);
+  });
+
+  test("clearing a parent takes the subtree and its people to the top level", async () => {
+    const account = await open(
+      ["Clients", "Clients>Hot", "Clients>Hot>Today"],
+      [
+        ["Clients>Hot", ana],
+        ["Clients>Hot>Today", bob]
+      ]
+    );
+    account.move(idOf("Clients>Hot"), null);
+
+    expect(account.outline()).toBe("Clients, Hot(Today)");
+    expect(peopleIn(account, "Clients>Hot")).toEqual(["Ana", "Bob"]);
+    expect(peopleIn(account, "Clients")).toEqual([]);
+  });
+
+  test("a move rewrites only the moved tag", async () => {
+    const account = await open(["A", "B", "C", "C>D"]);
+    expect(account.move(idOf("C"), null, 1).edits.tags.map((tag) => tag.name)).toEqual(["C"]);
+    expect(account.outline()).toBe("A, C(D), B");
+  });
+
+  test("a move next to a namesake, or into a deleted tag, is refused", async () => {
+    const account = await open(["Clients", "Clients>Hot", "hot"]);
+    expect(account.move(idOf("hot"), idOf("Clients")).message).toBe(
+      "There is already a tag named “Hot” inside “Clients”."
+    );
+    expect(account.move(idOf("hot"), idOf("Gone")).message).toMatch(/has been deleted/);
+  });
+});
+
+describe("naming", () => {
+  test("renaming keeps children and people, and may change only the case", async () => {
+    const account = await open(["Clients", "Clients>Hot", "vip"], [["Clients>Hot", ana]]);
+    account.edit(idOf("Clients"), "Buyers");
+    account.edit(idOf("vip"), "VIP");
+
+    expect(account.outline()).toBe("Buyers(Hot), VIP");
+    expect(peopleIn(account, "Clients")).toEqual(["Ana"]);
+  });
+
+  test.each([" café ", "CAFE\u0301"])("%j is the same name as Café", async (name) => {
+    const account = await open(["Café", "Other"]);
+    const message = "There is already a tag named “Café” at the top level.";
+
+    expect(account.create(idOf("new"), name)).toEqual({ ok: false, message });
+    expect(account.edit(idOf("Other"), name)).toEqual({ ok: false, message });
+    expect(account.create(idOf("new"), name, idOf("Other")).ok).toBe(true);
+  });
+
+  test("a name has 1 to 40 characters, however many bytes they take", async () => {
+    const account = await open([]);
+    expect(account.create(idOf("1"), "🎉".repeat(40)).ok).toBe(true);
+    expect(account.create(idOf("2"), "a".repeat(41)).message).toMatch(/at most 40/);
+    expect(account.create(idOf("3"), "   ").message).toMatch(/can't be empty/);
+  });
+});
+
+describe("deleting", () => {
+  test("with its children removes every tag and link, and Undo brings all back", async () => {
+    const account = await open(
+      ["A", "A>B", "A>B>C", "D"],
+      [
+        ["A", ana],
+        ["A>B", bob],
+        ["A>B>C", onAnotherPhone],
+        ["D", ana]
+      ]
+    );
+    const before = account.snapshot();
+    const { undo } = account.remove(idOf("A"), "delete");
+
+    expect(account.outline()).toBe("D");
+    expect(account.linkIds()).toEqual([aLink("D", ana).id]);
+    expect(undo()).toEqual([]);
+    expect(account.snapshot()).toEqual(before);
+  });
+
+  test("children that move up take the deleted tag's place", async () => {
+    const account = await open(["A", "B", "B>X", "B>Y", "B>B", "C"]);
+    account.remove(idOf("B"), "moveUp");
+    expect(account.outline()).toBe("A, X, Y, B, C");
+  });
+
+  test("a child that meets a namesake is numbered, keeps its people, and is reported", async () => {
+    const account = await open(
+      ["Clients", "Clients>Hot", "Hot"],
+      [
+        ["Clients>Hot", ana],
+        ["Hot", bob]
+      ]
+    );
+    const clients = account.tree().nodes.get(idOf("Clients"));
+    const { renamings } = account.remove(clients.id, "moveUp");
+
+    expect(account.outline()).toBe("Hot (2), Hot");
+    expect(peopleIn(account, "Clients>Hot")).toEqual(["Ana"]);
+    expect(peopleIn(account, "Hot")).toEqual(["Bob"]);
+    expect(describeDeletion(clients, 0, renamings)).toBe(
+      "Deleted “Clients”. The name “Hot” was taken, so that tag is now “Hot (2)”."
+    );
+  });
+
+  test("a numbered name skips numbers in use and still fits the limit", async () => {
+    const long = "🎉".repeat(40);
+    const account = await open(["P", "P>Hot", "P>Hot (2)", `P>${long}`, "Hot", long]);
+    account.remove(idOf("P"), "moveUp");
+    expect(account.outline()).toBe(`Hot (3), Hot (2), ${"🎉".repeat(36)} (2), Hot, ${long}`);
+  });
+});
+
+describe("merging", () => {
+  test("joins people and children, and same-named children merge in turn", async () => {
+    const account = await open(
+      ["Leads", "Leads>hot", "Leads>hot>Today", "Leads>Cold", "Clients", "Clients>Hot"],
+      [
+        ["Leads", cy],
+        ["Leads>hot", ana],
+        ["Leads>hot", bob],
+        ["Clients>Hot", ana]
+      ]
+    );
+    const outcome = account.merge(idOf("Leads"), idOf("Clients"));
+
+    expect(outcome).toMatchObject({ joinedCount: 1, movedCount: 2 });
+    expect(account.outline()).toBe("Clients(Hot(Today), Cold)");
+    expect(peopleIn(account, "Clients>Hot")).toEqual(["Ana", "Bob"]);
+    expect(peopleIn(account, "Clients")).toEqual(["Ana", "Bob", "Cy"]);
+  });
+
+  test("passes on a link that matches nobody on this phone, with its hint", async () => {
+    const account = await openTagAccount({
+      tags: someTags("A", "B"),
+      links: [aLink("A", onAnotherPhone, { nameHint: "hint" })]
+    });
+    account.merge(idOf("A"), idOf("B"));
+    expect(account.records.live("contactTags")).toMatchObject([
+      { id: aLink("B", onAnotherPhone).id, nameHint: "hint" }
+    ]);
+  });
+
+  test("into its parent keeps a child that has the merged tag's name", async () => {
+    const account = await open(["A", "A>B", "A>B>B"], [["A>B>B", ana]]);
+    account.merge(idOf("A>B"), idOf("A"));
+    expect(account.outline()).toBe("A(B)");
+    expect(peopleIn(account, "A>B>B")).toEqual(["Ana"]);
+  });
+
+  test("into a descendant or itself is refused", async () => {
+    const account = await open(["A", "A>B"]);
+    expect(account.merge(idOf("A"), idOf("A>B")).message).toBe(
+      "“A” can't be merged into “B”, which is inside it."
+    );
+    expect(account.merge(idOf("A"), idOf("A")).message).toBe("“A” can't be merged into itself.");
+  });
+});
+
+describe("a repaired tree", () => {
+  const later = "2026-02-01T00:00:00.000Z";
+
+  test("namesakes from two phones both stay, and can be reordered and merged", async () => {
+    const account = await openTagAccount({
+      tags: [aTag("VIP", { sortIndex: 1 }), aTag("vip", { sortIndex: 9, createdAt: later })],
+      links: [aLink("VIP", ana), aLink("vip", bob)],
+      contacts: [ana, bob]
+    });
+    account.move(idOf("vip"), null, 0);
+    expect(account.outline()).toBe("vip (2), VIP");
+
+    account.merge(idOf("vip"), idOf("VIP"));
+    expect(account.outline()).toBe("VIP");
+    expect(peopleIn(account, "VIP")).toEqual(["Ana", "Bob"]);
+  });
+
+  test("moving one tag of a cycle leaves the other where it was shown", async () => {
+    const account = await openTagAccount({
+      tags: [
+        aTag("A", { parentId: idOf("B") }),
+        aTag("B", { parentId: idOf("A"), createdAt: later })
+      ]
+    });
+    expect(account.outline()).toBe("A(B)");
+
+    const { undo } = account.move(idOf("B"), null);
+    expect(account.outline()).toBe("A, B");
+    expect(undo()).toEqual([]);
+    expect(account.outline()).toBe("A(B)");
+  });
+});
+
+describe("a huge tree", () => {
+  const names = (count) => Array.from({ length: count }, (_, at) => `T${at}`);
+
+  test("a chain 1,000 deep can be guarded, merged, deleted and restored", async () => {
+    const chain = (prefix) =>
+      names(1000).map((name, at) =>
+        aTag(name, { id: idOf(prefix + at), parentId: at ? idOf(prefix + (at - 1)) : null })
+      );
+    const [twinRoot, ...twin] = chain("twin");
+    const account = await openTagAccount({
+      tags: [...chain("main"), { ...twinRoot, name: "Twin" }, ...twin],
+      links: [aLink("twin999", ana)],
+      contacts: [ana]
+    });
+    expect(account.move(idOf("main0"), idOf("main999")).ok).toBe(false);
+
+    expect(account.merge(idOf("twin0"), idOf("main0")).joinedCount).toBe(999);
+    expect(peopleIn(account, "main0")).toEqual(["Ana"]);
+
+    const { undo } = account.remove(idOf("main0"), "delete");
+    expect(account.tree().order).toEqual([]);
+    undo();
+    expect(account.tree().order.at(-1).depth).toBe(999);
+    expect(peopleIn(account, "main999")).toEqual(["Ana"]);
+  });
+
+  test("2,000 siblings keep their order when they move up", async () => {
+    const account = await open(["First", "P", ...names(2000).map((name) => `P>${name}`), "Last"]);
+    account.remove(idOf("P"), "moveUp");
+    expect(account.outline()).toBe(["First", ...names(2000), "Last"].join(", "));
+  });
+});
