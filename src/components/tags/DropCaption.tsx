@@ -17,7 +17,7 @@ export function DropCaption({ destination, refusal }: DropCaptionProps) {
   const advice = "Drop it on a tag to go inside, or between two tags.";
 
   return (
-    <Row style={[styles.caption, Boolean(refusal) && styles.refused]}>
+    <Row testID="drop-caption" style={[styles.caption, Boolean(refusal) && styles.refused]}>
       <Glyph name={refusal ? "cancel" : "subdirectory-arrow-right"} tone={tone} />
       <LiveText size="secondary" strong={tone !== "muted"} tone={tone} style={layout.fill}>
         {refusal ?? (destination ? `Move ${destination}` : advice)}

@@ -1,0 +1,80 @@
+import { expect } from "@playwright/test";
+import { idOf } from "../../support/builders";
+
+const ZONES = { before: 0.12, inside: 0.5, after: 0.88 };
+
+/** A finger, through the browser's own touch input. */
+export async function fingerOn(page) {
+  const session = await page.context().newCDPSession(page);
+  const send = (type, touchPoints) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  return {
+    press: (point) => send("touchStart", [point]),
+    moveTo: (point) => send("touchMove", [point]),
+    lift: () => send("touchEnd", [])
+  };
+}
+
+export function mouseOn({ mouse }) {
+  return {
+    press: ({ x, y }) => mouse.move(x, y).then(() => mouse.down()),
+    moveTo: ({ x, y }) => mouse.move(x, y),
+    lift: () => mouse.up()
+  };
+}
+
+export async function slide(pointer, from, to) {
+  for (const share of [0.2, 0.4, 0.6, 0.8, 1]) {
+    await pointer.moveTo({ x: from.x, y: from.y + (to.y - from.y) * share });
+  }
+}
+
+/** The Tags tab. Tags are named by their path in `someTags`. */
+export function tagTreeOn(page, pointer = mouseOn(page)) {
+  const list = page.getByTestId("tag-tree");
+  const handle = (path) => page.getByTestId(`drag-${idOf(path)}`);
+  let at;
+
+  async function pointOn(path, zone = "inside") {
+    const { x, y, width, height } = await handle(path).boundingBox();
+    return { x: x + width / 2, y: y + height * ZONES[zone] };
+  }
+
+  const tree = {
+    list,
+    handle,
+    row: (label) => list.getByRole("button", { name: new RegExp(`^${label}, `) }),
+
+    /** Each row on show is its name after a dash for each level above it. */
+    async expectRows(expected) {
+      const read = () =>
+        list.getByRole("button", { name: /, level \d/ }).evaluateAll((rows) =>
+          rows.map((row) => {
+            const level = Number(/, level (\d+)/.exec(row.ariaLabel)[1]);
+            return "-".repeat(level - 1) + row.firstChild.textContent;
+          })
+        );
+      await expect.poll(read).toEqual(expected);
+    },
+
+    async choose(label, command) {
+      await list.getByRole("button", { name: `Actions for ${label}`, exact: true }).click();
+      await page.getByRole("dialog").getByRole("button", { name: command, exact: true }).click();
+    },
+
+    async grab(path) {
+      await handle(path).hover();
+      await pointer.press((at = await pointOn(path)));
+      await expect(page.getByText("Drop it on a tag")).toBeVisible();
+    },
+    async dragTo(y) {
+      await slide(pointer, at, (at = { x: at.x, y }));
+    },
+    dragOver: async (path, zone?) => tree.dragTo((await pointOn(path, zone)).y),
+    async drop() {
+      await pointer.lift();
+      await expect(page.getByTestId("drop-caption")).toBeHidden();
+    }
+  };
+  return tree;
+}
