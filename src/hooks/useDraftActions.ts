@@ -1,6 +1,11 @@
 import { useComposer } from "@/context/ComposerContext";
-import { changeCard, dropHandEdits, pickOnly } from "@/logic/sending/draft";
-import { removeGroupPlaceholders, writeBody } from "@/logic/sending/draft";
+import {
+  changeCard,
+  dropHandEdits,
+  pickOnly,
+  removeGroupPlaceholders,
+  writeBody
+} from "@/logic/sending/draft";
 import { markOf } from "@/logic/sending/personMarks";
 import type { PreviewCard } from "@/logic/sending/previewCards";
 import type { Recipient } from "@/logic/sending/recipients";
@@ -16,7 +21,7 @@ export function useDraftActions() {
 
   return {
     setSource: (source: Draft["source"]) => update({ source }),
-    setFilter: (filter: TagFilter) => update({ filter }),
+    setFilter: (filter: TagFilter) => update({ filter, source: "filter" }),
     setMode: (mode: SendMode) => update({ mode }),
     setBody: (body: string) => update((draft) => writeBody(draft, body)),
     pick: (people: readonly Contact[]) => update(pickOnly(people)),

@@ -72,6 +72,6 @@ export function usePreview() {
     catchUp,
     send,
     isEmpty: people.length === 0 || draft.body.trim() === "",
-    sentence: draft.source === "filter" ? describeFilter(index.tree, draft.filter) : undefined
+    sentence: draft.source === "picked" ? undefined : describeFilter(index.tree, draft.filter)
   };
 }

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { Template } from "@protocol/records";
 import { useAddressBookStore } from "@/context/AddressBookContext";
 import { useComposer } from "@/context/ComposerContext";
+import { isEmptyFilter } from "@/logic/filter/matchFilter";
 import { contactsWithIds } from "@/logic/sending/audience";
 import { pickOnly } from "@/logic/sending/draft";
 import type { TagFilter } from "@/types/tagFilter";
@@ -20,8 +21,9 @@ export function useStartMessage() {
   }
 
   return {
+    /** An empty filter means everyone here, as it does on Contacts. */
     textFilter(filter: TagFilter) {
-      draft.setState({ filter, source: "filter" });
+      draft.setState({ filter, source: isEmptyFilter(filter) ? "everyone" : "filter" });
       openSend();
     },
     textPeople(contactIds: Iterable<string>) {

@@ -12,7 +12,7 @@ export interface CardChange {
 
 /** The message being written. */
 export interface Draft {
-  source: "filter" | "picked";
+  source: "filter" | "everyone" | "picked";
   /** Here an empty filter means nobody, so taking its last tag away never reaches everyone. */
   filter: TagFilter;
   picks: ReadonlyMap<PersonMark, true>;

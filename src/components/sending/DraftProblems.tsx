@@ -2,8 +2,12 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { countPeople } from "@/logic/counting";
 import { unknownBracesIn } from "@/logic/sending/rendering";
-import { groupHasPlaceholder, largeGroupWarning } from "@/logic/sending/sendRules";
-import { limitError, RECIPIENT_LIMITS } from "@/logic/sending/sendRules";
+import {
+  groupHasPlaceholder,
+  largeGroupWarning,
+  limitError,
+  RECIPIENT_LIMITS
+} from "@/logic/sending/sendRules";
 import type { Wording } from "@/types/draft";
 
 export interface DraftProblemsProps {

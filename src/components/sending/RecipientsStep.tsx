@@ -31,13 +31,20 @@ interface RecipientsStepProps {
 
 export function RecipientsStep(props: RecipientsStepProps) {
   const { source, filter, tree, memberCounts, people, error } = props;
+  const byTag = source !== "picked";
+  const counted = `${source === "everyone" ? "Everyone, " : ""}${countPeople(people.length)}`;
   const isForNobody = people.length === 0;
 
   return (
     <Column>
       <Heading>Who is this for?</Heading>
-      <BoxSwitch label="Recipients" options={SOURCES} value={source} onChange={props.onSource} />
-      {source === "filter" && (
+      <BoxSwitch
+        label="Recipients"
+        options={SOURCES}
+        value={byTag ? "filter" : "picked"}
+        onChange={(next) => byTag !== (next === "filter") && props.onSource(next)}
+      />
+      {byTag && (
         <TagFilterBar
           tree={tree}
           filter={filter}
@@ -59,7 +66,7 @@ export function RecipientsStep(props: RecipientsStepProps) {
             size="secondary"
             tone={error ? "danger" : isForNobody ? "muted" : "text"}
           >
-            {error ?? (isForNobody ? "Nobody yet" : countPeople(people.length))}
+            {error ?? (isForNobody ? "Nobody yet" : counted)}
           </LiveText>
           {!isForNobody && (
             <AppText size="secondary" tone="muted" numberOfLines={2}>

@@ -22,6 +22,7 @@ export function resolveAudience(
   { source, filter, picks }: Pick<Draft, "source" | "filter" | "picks">
 ): Audience {
   const { directory } = index;
+  if (source === "everyone") return { people: directory.contacts, lost: 0 };
   if (source === "filter") {
     const positions = isEmptyFilter(filter) ? [] : matchFilter(index, filter);
     return { people: contactsAt(directory, positions), lost: 0 };

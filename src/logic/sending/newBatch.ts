@@ -1,4 +1,5 @@
 import { normalizeNumber } from "@/logic/contacts/phoneNumbers";
+import { makeContactKey } from "@/logic/matching/claim";
 import type { Draft } from "@/types/draft";
 import type { ItemContent, SendBatch } from "@/types/sendBatch";
 import { groupTextOf } from "./draft";
@@ -32,7 +33,10 @@ export function newBatch(
       sheetOpened: false
     },
     contents: cards.map((card) => ({
-      contactKey: `${card.recipient.contact.deviceContactId}|${normalizeNumber(card.recipient.phone.number, region)}`,
+      contactKey: makeContactKey(
+        card.recipient.contact.deviceContactId,
+        normalizeNumber(card.recipient.phone.number, region)
+      ),
       phone: card.recipient.dialable,
       renderedText: card.excluded ? "" : cardText(card, draft),
       edited: isGroup ? draft.groupText !== null : card.editedText !== undefined

@@ -1,18 +1,19 @@
-import murmur from "imurmurhash";
-import { displayName } from "@/logic/contacts/names";
 import { primaryPhone } from "@/logic/contacts/phoneNumbers";
+import { nameDigester, SHORT_HASH_LENGTH, shortHash } from "@/logic/matching/digests";
 import type { Contact, Directory } from "@/types/contact";
 import type { PersonMark } from "@/types/draft";
 import { dialableNumber } from "./dialableNumber";
 
-const DIGEST_LENGTH = 7;
-const NO_NUMBER = "-".repeat(DIGEST_LENGTH);
+const digestName = nameDigester("draft");
+const NO_NAME = digestName({ deviceContactId: "", phones: [], emails: [] });
+const NO_NUMBER = shortHash("");
+const NUMBER_AT = NO_NAME.length;
+const ID_AT = NUMBER_AT + SHORT_HASH_LENGTH;
 
-const digest = (text: string) => murmur(text).result().toString(36).padStart(DIGEST_LENGTH, "0");
-const namePart = (mark: PersonMark) => mark.slice(0, DIGEST_LENGTH);
-const numberPart = (mark: PersonMark) => mark.slice(DIGEST_LENGTH, 2 * DIGEST_LENGTH);
-const bothParts = (mark: PersonMark) => mark.slice(0, 2 * DIGEST_LENGTH);
-const idPart = (mark: PersonMark) => mark.slice(2 * DIGEST_LENGTH);
+const namePart = (mark: PersonMark) => mark.slice(0, NUMBER_AT);
+const numberPart = (mark: PersonMark) => mark.slice(NUMBER_AT, ID_AT);
+const bothParts = (mark: PersonMark) => mark.slice(0, ID_AT);
+const idPart = (mark: PersonMark) => mark.slice(ID_AT);
 
 const marks = new WeakMap<Contact, PersonMark>();
 const positionsByDigests = new WeakMap<Directory, Map<string, number>>();
@@ -22,8 +23,7 @@ export function markOf(contact: Contact): PersonMark {
   let mark = marks.get(contact);
   if (mark === undefined) {
     const number = dialableNumber(primaryPhone(contact)?.number ?? "");
-    mark = digest(displayName(contact)) + (number ? digest(number) : NO_NUMBER);
-    mark += contact.deviceContactId;
+    mark = digestName(contact) + shortHash(number) + contact.deviceContactId;
     marks.set(contact, mark);
   }
   return mark;
@@ -42,15 +42,15 @@ function findByDigests(directory: Directory, mark: PersonMark): number | undefin
  * Where the marked person is now: under the same id and unchanged, else under a new id with the
  * same name and number, else under the same id with only one of the two edited.
  */
-export function findMarked(directory: Directory, mark: PersonMark): number | undefined {
+function findMarked(directory: Directory, mark: PersonMark): number | undefined {
   const position = directory.positionOf.get(idPart(mark));
   const holder = position === undefined ? undefined : directory.contacts[position];
   const now = holder ? markOf(holder) : "";
   if (now === mark) return position;
 
   const sameNumber = numberPart(mark) !== NO_NUMBER && numberPart(now) === numberPart(mark);
-  const edited = sameNumber || namePart(now) === namePart(mark);
-  return findByDigests(directory, mark) ?? (edited ? position : undefined);
+  const sameName = namePart(mark) !== NO_NAME && namePart(now) === namePart(mark);
+  return findByDigests(directory, mark) ?? (sameName || sameNumber ? position : undefined);
 }
 
 /** The marks whose people are still in the address book, by their position in it. */

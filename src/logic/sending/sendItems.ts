@@ -1,5 +1,6 @@
 import { contactWithId } from "@/logic/addressBook/sameContacts";
 import { displayName } from "@/logic/contacts/names";
+import { splitContactKey } from "@/logic/matching/claim";
 import type { Directory } from "@/types/contact";
 import type { ItemContent, SendBatch, SendItem } from "@/types/sendBatch";
 import { dialableNumber } from "./dialableNumber";
@@ -19,7 +20,7 @@ export function itemAt(
 
 /** History holds no names. An item is named only while its contact still has that number. */
 export function addresseeOf(directory: Directory, { contactKey, phone }: ItemContent) {
-  const contact = contactWithId(directory, contactKey.slice(0, contactKey.lastIndexOf("|")));
+  const contact = contactWithId(directory, splitContactKey(contactKey).deviceId);
   const held = contact?.phones.find(({ number }) => dialableNumber(number) === phone);
   return contact && held ? { name: displayName(contact), number: held.number } : { name: phone };
 }

@@ -8,7 +8,7 @@ import type { Draft } from "@/types/draft";
 const ids = z.array(z.string()).readonly();
 
 const messageSchema = z.object({
-  source: z.enum(["filter", "picked"]),
+  source: z.enum(["filter", "everyone", "picked"]),
   filter: z.object({
     tagIds: ids,
     match: z.enum(["all", "any"]),
