@@ -1,6 +1,7 @@
 import { Redirect, Stack } from "expo-router";
 import { SyncBanner } from "@/components/account/SyncBanner";
 import { StorageWarnings } from "@/components/shell/StorageWarnings";
+import { QuestionSheet } from "@/components/ui/QuestionSheet";
 import { AddressBookProvider } from "@/context/AddressBookContext";
 import { ComposerProvider } from "@/context/ComposerContext";
 import { RecordsProvider, useAccountStorage } from "@/context/RecordsContext";
@@ -8,6 +9,7 @@ import { useSessionUser } from "@/context/SessionContext";
 import { SyncProvider } from "@/context/SyncContext";
 import { TaggingProvider } from "@/context/TaggingContext";
 import { UndoProvider } from "@/context/UndoContext";
+import { useMissingContactsQuestion } from "@/hooks/useMissingContactsQuestion";
 import { useStackOptions } from "@/hooks/useStackOptions";
 import { useStorageWarnings } from "@/hooks/useStorageWarnings";
 import { useSyncBanner } from "@/hooks/useSyncBanner";
@@ -38,11 +40,13 @@ export default function SignedInLayout() {
 function AccountAlerts() {
   const syncBanner = useSyncBanner();
   const storageWarnings = useStorageWarnings(useAccountStorage());
+  const missingContacts = useMissingContactsQuestion();
 
   return (
     <>
       <SyncBanner {...syncBanner} />
       <StorageWarnings {...storageWarnings} />
+      {missingContacts && <QuestionSheet {...missingContacts} />}
     </>
   );
 }

@@ -1,7 +1,6 @@
-import { setStringAsync } from "expo-clipboard";
 import { useState } from "react";
+import { copyText } from "@/services/clipboard";
 import { composeFeedback, FEEDBACK_ADDRESS } from "@/services/feedback";
-import { showNotice } from "@/services/notices";
 
 export function useFeedback() {
   const [mailIsMissing, setMailIsMissing] = useState(false);
@@ -10,7 +9,6 @@ export function useFeedback() {
     address: FEEDBACK_ADDRESS,
     mailIsMissing,
     compose: () => void composeFeedback().catch(() => setMailIsMissing(true)),
-    copyAddress: () =>
-      void setStringAsync(FEEDBACK_ADDRESS).then(() => showNotice("Address copied"))
+    copyAddress: () => void copyText(FEEDBACK_ADDRESS)
   };
 }

@@ -1,6 +1,7 @@
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { CORNER, SPACE } from "@/constants/tokens";
 import { AppText } from "./AppText";
+import { layout } from "./Layout";
 import { Tappable } from "./Tappable";
 import { themedStyles } from "./themedStyles";
 
@@ -9,11 +10,13 @@ interface BoxSwitchProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Draws lower boxes inside targets of the same size, for above a list. */
+  compact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function BoxSwitch<Value extends string>(props: BoxSwitchProps<Value>) {
-  const { label, options, value, onChange, style } = props;
+  const { label, options, value, onChange, compact, style } = props;
   const styles = useStyles();
 
   return (
@@ -27,16 +30,18 @@ export function BoxSwitch<Value extends string>(props: BoxSwitchProps<Value>) {
             label={option.label}
             aria-checked={active}
             onPress={() => onChange(option.value)}
-            style={[styles.box, active && styles.active]}
+            style={[layout.fill, compact && styles.inset]}
           >
-            <AppText
-              size="secondary"
-              strong={active}
-              tone={active ? "accent" : "muted"}
-              style={styles.label}
-            >
-              {option.label}
-            </AppText>
+            <View style={[styles.box, active && styles.active]}>
+              <AppText
+                size={compact ? "pill" : "secondary"}
+                strong={active}
+                tone={active ? "accent" : "muted"}
+                style={layout.centredText}
+              >
+                {option.label}
+              </AppText>
+            </View>
           </Tappable>
         );
       })}
@@ -46,13 +51,14 @@ export function BoxSwitch<Value extends string>(props: BoxSwitchProps<Value>) {
 
 const useStyles = themedStyles((palette) => ({
   group: { flexDirection: "row", gap: SPACE.xs },
+  inset: { paddingVertical: 5 },
   box: {
-    flex: 1,
-    padding: SPACE.xs,
+    flexGrow: 1,
+    justifyContent: "center",
+    padding: 4,
     borderRadius: CORNER.sm,
     borderWidth: 1,
     borderColor: palette.outline
   },
-  active: { backgroundColor: palette.tint, borderColor: palette.accent },
-  label: { textAlign: "center" }
+  active: { backgroundColor: palette.tint, borderColor: palette.accent }
 }));
