@@ -1,6 +1,6 @@
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import type { ReactElement, Ref } from "react";
-import { useWindowDimensions, View, VirtualizedList } from "react-native";
+import { Platform, useWindowDimensions, View, VirtualizedList } from "react-native";
 import { layout } from "@/components/ui/Layout";
 import { contactRowHeight } from "./ContactRow";
 
@@ -35,6 +35,9 @@ export function ContactList({
   const [headerHeight, setHeaderHeight] = useState(0);
   const [scrolled, setScrolled] = useState<{ subject?: string }>();
   const scrolling = scrolled !== undefined && scrolled.subject === subject;
+  const startScrolling = () => {
+    if (!scrolling) setScrolled({ subject });
+  };
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -68,9 +71,13 @@ export function ContactList({
         )
       }
       ListEmptyComponent={empty}
-      initialNumToRender={8}
+      initialNumToRender={7}
       windowSize={scrolling ? WINDOW.scrolling : WINDOW.resting}
-      onScrollBeginDrag={() => setScrolled({ subject })}
+      {...Platform.select<object>({
+        web: { onWheel: startScrolling, onTouchMove: startScrolling },
+        default: { onScrollBeginDrag: startScrolling, ...PUT_KEYBOARD_AWAY }
+      })}
+      scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
       style={layout.fill}
       contentContainerStyle={GROW}
@@ -78,6 +85,8 @@ export function ContactList({
   );
 }
 
+// Not in a browser, where the list's own return to the top would also end the typing.
+const PUT_KEYBOARD_AWAY = { keyboardDismissMode: "on-drag" } as const;
 const GROW = { flexGrow: 1 };
 const countOfRows = (positions: readonly number[]) => positions.length;
 const rowAt = (positions: readonly number[], index: number) => positions[index] ?? -1;

@@ -20,7 +20,7 @@ interface ContactRowProps {
   onLongPress?: (contact: Contact) => void;
 }
 
-const THREE_LINES = 64;
+const THREE_LINES = 68;
 const BESIDE_PILLS = 130;
 const PILL_LETTER_WIDTH = 6.6;
 const NO_TAGS: readonly RowTag[] = [];

@@ -11,7 +11,7 @@ interface LetterRailProps {
 }
 
 const WIDTH = 32;
-const LETTER_HEIGHT = 12;
+const LETTER_HEIGHT = 10;
 const BUBBLE = 56;
 // A phone measures a touch from the letter under it; a browser already measures from the rail.
 const TOUCH_THE_RAIL_ITSELF = Platform.select({ native: "box-only" as const });
@@ -123,7 +123,7 @@ const useStyles = themedStyles((palette) => ({
   },
   held: { backgroundColor: palette.tint },
   slot: { flex: 1, alignItems: "center", justifyContent: "center" },
-  letter: { fontSize: 11, lineHeight: LETTER_HEIGHT, height: LETTER_HEIGHT },
+  letter: { fontSize: 11, lineHeight: 14, height: 14 },
   bubble: {
     position: "absolute",
     end: WIDTH + SPACE.lg,

@@ -22,7 +22,7 @@ export function ListSummary({ count, sortMode, onSort }: ListSummaryProps) {
   const width = SWITCH_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row wrap gap="xs">
-      <LiveText testID="match-count" strong size="secondary" tone="muted" style={styles.count}>
+      <LiveText testID="match-count" strong size="pill" tone="muted" style={styles.count}>
         {countOf(count, "contact")}
       </LiveText>
       <BoxSwitch
@@ -36,4 +36,6 @@ export function ListSummary({ count, sortMode, onSort }: ListSummaryProps) {
   );
 }
 
-const styles = StyleSheet.create({ count: { flexGrow: 1, flexShrink: 1, flexBasis: 60 } });
+const styles = StyleSheet.create({
+  count: { flexGrow: 1, flexShrink: 1, flexBasis: 60, minWidth: 60 }
+});

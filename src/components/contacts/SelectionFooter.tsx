@@ -24,12 +24,10 @@ export function SelectionFooter(props: SelectionFooterProps) {
   return (
     <>
       <Row>
-        <LiveText size="secondary" tone={hidden || gone ? "warning" : "muted"} style={layout.fill}>
+        <LiveText size="pill" tone={hidden || gone ? "warning" : "muted"} style={layout.fill}>
           {`${formatNumber(count)} selected${hidden}${gone}`}
         </LiveText>
-        {hiddenCount > 0 && (
-          <ActionButton kind="link" label="Keep only shown" onPress={onDropHidden} />
-        )}
+        {hiddenCount > 0 && <ActionButton kind="link" label="Keep shown" onPress={onDropHidden} />}
       </Row>
       <Row wrap style={styles.actions}>
         <ActionButton

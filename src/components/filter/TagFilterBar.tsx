@@ -37,7 +37,7 @@ export function TagFilterBar({ tree, filter, onChange, counts, matchCount }: Tag
       <FilterPills {...{ tree, filter, onChange }} onOpenPicker={() => setPicking(true)} />
       {!isEmptyFilter(filter) && (
         <Row wrap gap="xs" style={styles.summary}>
-          <LiveText size="secondary" style={styles.sentence}>
+          <LiveText size="pill" style={styles.sentence}>
             {describeFilter(tree, filter)}
           </LiveText>
           {hasChoiceOfMatch(filter) && (
@@ -76,6 +76,6 @@ export function TagFilterBar({ tree, filter, onChange, counts, matchCount }: Tag
 
 const styles = StyleSheet.create({
   summary: { justifyContent: "flex-end" },
-  sentence: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-  match: { minWidth: 108 }
+  sentence: { flexGrow: 1, flexShrink: 1, flexBasis: 100, minWidth: 100 },
+  match: { minWidth: 104 }
 });

@@ -84,6 +84,11 @@ describe("the rail", () => {
     expect(jump(directory, "Z", listed)).toBe("Łukasz");
   });
 
+  test("gives a script with few names one stop, at its start", () => {
+    const mostlyLatin = directoryOf([..."ABCDEFGHIJKLMNOPQRSTUVWXYZ", "Анна", "Катя"]);
+    expect(jump(mostlyLatin, "Я")).toBe("Анна");
+  });
+
   test("gives an address book in another script many stops of its own", () => {
     const russian = directoryOf([..."АБВГДЕЖЗИКЛМНОПРСТ"].map((letter) => `${letter}ня`));
     expect(jump(russian, "П")).toBe("Пня");
