@@ -25,8 +25,10 @@ export interface LastMatch {
   idHash: string;
   /** A digest, as in `nameHint`. */
   name: string;
-  /** Someone else had the number or, for a claim with no number, the name. */
-  shared: boolean;
+  /** How many people had the number or, for a claim with no number, the name. */
+  sharers: number;
+  /** The claim has no number, and the contact was seen without one too. */
+  numberless: boolean;
   /** The name changed on this phone, and the links' hint has yet to. */
   renamed: boolean;
   /** The tags were copied to the contact's new key. */
@@ -42,6 +44,9 @@ export interface MatchMemory {
   /** Undefined forgets. */
   update(matches: ReadonlyMap<string, LastMatch | undefined>): void;
 }
+
+/** `sharers` is stored as one character. */
+export const MOST_SHARERS_COUNTED = 35;
 
 export const UNKNOWN: Resolution = { kind: "unknown" };
 

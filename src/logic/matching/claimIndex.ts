@@ -86,15 +86,14 @@ export function indexClaims(links: Iterable<ContactTag>, memory: MatchMemory, no
     return reach;
   }
 
-  /** A new hint keeps the match if it names the same contact, or the key has that contact's id. */
+  /** A link's new hint keeps its match if it names that contact, or if the key alone matched. */
   function carriedOver({ before, after }: LinkChange): [string, LastMatch][] {
     if (!before || !after || before.deleted || before.nameHint === after.nameHint) return [];
     const last = recall(before);
     if (!last || recall(after)) return [];
     const key = memoryKey(after);
-    const hasOwnKey =
-      key.startsWith(last.idHash) && splitContactKey(after.contactKey).number !== "";
-    return hasOwnKey || after.nameHint === last.name ? [[key, { ...last, renamed: false }]] : [];
+    const matchedByKey = before.nameHint === null && key.startsWith(last.idHash);
+    return matchedByKey || after.nameHint === last.name ? [[key, { ...last, renamed: false }]] : [];
   }
 
   for (const link of links) file(link);

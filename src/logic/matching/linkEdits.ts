@@ -1,6 +1,6 @@
 import { contactTagId } from "@protocol/records";
 import type { RecordDraft } from "@/types/recordEdits";
-import { liveLinks, makeContactKey, type LastMatch } from "./claim";
+import { liveLinks, makeContactKey, MOST_SHARERS_COUNTED, type LastMatch } from "./claim";
 import type { ClaimIndex, Remembering } from "./claimIndex";
 import type { People } from "./people";
 
@@ -21,7 +21,8 @@ export function matchOf(people: People, person: number, number: string): LastMat
   return {
     idHash: people.idHashOf(person),
     name: people.nameOf(person),
-    shared: people.isShared(person, number),
+    sharers: Math.min(people.countSharers(person, number), MOST_SHARERS_COUNTED),
+    numberless: number === "" && people.primaryNumberOf(person) === "",
     renamed: false,
     followed: false,
     excused: false
@@ -61,7 +62,7 @@ export function planLink(claims: ClaimIndex, person: number, tagId: string, plan
     : ownKey;
 
   const keyIdentifies = number !== "" && !isTaken;
-  const needsHint = !keyIdentifies || people.isShared(person, number);
+  const needsHint = !keyIdentifies || people.countSharers(person, number) > 1;
   const nameHint = needsHint ? people.nameOf(person) : null;
   const link = { id: contactTagId(tagId, contactKey), tagId, contactKey, nameHint, deleted: false };
   plan.links.push(link);

@@ -24,8 +24,9 @@ export function observe(
   const hasSameName = seen.name === last.name;
   if (last.removed && (hasSameName || !hasTags)) return last;
 
-  seen.shared ||= last.shared && !isWholeBook;
-  seen.followed = last.followed && hasOldNumber(claim, people, person);
+  if (!isWholeBook) seen.sharers = Math.max(seen.sharers, last.sharers);
+  seen.numberless ||= last.numberless;
+  seen.followed = last.followed && hasOldNumber(claim, last, people, person);
   seen.renamed =
     (last.renamed || !hasSameName) && claim.nameHint !== null && claim.nameHint !== seen.name;
   const fields = Object.keys(seen) as (keyof LastMatch)[];
@@ -37,10 +38,10 @@ export function repairFor(claim: Claim, last: LastMatch, people: People) {
   if (kind !== "matched" || last.followed || claim.links.every((link) => link.deleted)) {
     return undefined;
   }
-  if (hasOldNumber(claim, people, person)) return "follow";
+  if (hasOldNumber(claim, last, people, person)) return "follow";
   // The phone that made the link may still have the old name, and needs the old hint.
   if (last.renamed) return claim.deviceId === people.idOf(person) ? "hint" : "follow";
-  return last.shared && claim.nameHint === null ? "hint" : undefined;
+  return last.sharers > 1 && claim.nameHint === null ? "hint" : undefined;
 }
 
 export function planRepair(claims: ClaimIndex, claim: Claim, last: LastMatch, plan: LinkPlan) {
@@ -51,22 +52,51 @@ export function planRepair(claims: ClaimIndex, claim: Claim, last: LastMatch, pl
 
   const followed = repair === "follow";
   const nameHint = followed ? (claim.nameHint ?? last.name) : last.name;
-  const links = liveLinks(claim);
-  if (nameHint !== claim.nameHint) plan.links.push(...links.map((link) => ({ ...link, nameHint })));
-  const identity = { contactKey: claim.contactKey, nameHint };
-  plan.matches.push([identity, { ...last, renamed: false, followed }]);
+  planHint(claim, nameHint, { ...last, renamed: false, followed }, plan);
   if (!followed) return;
 
   const isCurrent = (other: Claim) =>
     other.resolution.kind === "matched" &&
-    !hasOldNumber(other, people, person) &&
+    other.number !== "" &&
+    people.holds(person, other.number) &&
     (other.nameHint === null || other.nameHint === last.name);
   const current = claims.claimsOf(person).filter(isCurrent).flatMap(liveLinks);
   const held = new Set(current.map((link) => link.tagId));
-  for (const { tagId } of links) if (!held.has(tagId)) planLink(claims, person, tagId, plan);
+  for (const { tagId } of liveLinks(claim)) {
+    if (!held.has(tagId)) planLink(claims, person, tagId, plan);
+  }
 }
 
-function hasOldNumber({ deviceId, number }: Claim, people: People, person: number): boolean {
+/**
+ * A contact with a new name and a new number looks like a stranger with the old id, unless the edit
+ * was made in the app. Call this before saving, and what it returns once the book is read again.
+ */
+export function beforeEditing(claims: ClaimIndex, contactId: string): () => LinkPlan {
+  const before = claims.people().directory.positionOf.get(contactId);
+  if (before === undefined) return () => ({ links: [], matches: [] });
+  const oldName = claims.people().nameOf(before);
+  const matched = claims.claimsOf(before).filter((claim) => claim.resolution.kind === "matched");
+
+  return () => {
+    const plan: LinkPlan = { links: [], matches: [] };
+    const person = claims.people().directory.positionOf.get(contactId);
+    if (person === undefined) return plan;
+    for (const claim of matched.filter(({ resolution }) => resolution.person !== person)) {
+      const match = matchOf(claims.people(), person, claim.number);
+      planHint(claim, claim.nameHint ?? oldName, { ...match, renamed: true }, plan);
+    }
+    return plan;
+  };
+}
+
+function planHint(claim: Claim, nameHint: string, match: LastMatch, plan: LinkPlan) {
+  if (nameHint !== claim.nameHint) {
+    for (const link of liveLinks(claim)) plan.links.push({ ...link, nameHint });
+  }
+  plan.matches.push([{ contactKey: claim.contactKey, nameHint }, match]);
+}
+
+function hasOldNumber({ number }: Claim, last: LastMatch, people: People, person: number) {
   if (number !== "") return !people.holds(person, number);
-  return deviceId === people.idOf(person) && people.primaryNumberOf(person) !== "";
+  return last.numberless && people.primaryNumberOf(person) !== "";
 }

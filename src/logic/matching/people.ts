@@ -35,6 +35,17 @@ export function peopleIn(
   const holdersOf = lookUpBy(numbersOf);
   const named = lookUpBy((person) => [nameOf(person)]);
 
+  const namesByNumber = new Map<string, Map<string, number[]>>();
+
+  /** Entries with the same name and number are one person. */
+  function holdersByName(number: string): ReadonlyMap<string, readonly number[]> {
+    let names = namesByNumber.get(number);
+    if (!names) {
+      namesByNumber.set(number, (names = groupBy(holdersOf(number), (one) => [nameOf(one)])));
+    }
+    return names;
+  }
+
   return {
     directory,
     /** The digest of the name. */
@@ -49,12 +60,13 @@ export function peopleIn(
       const phone = primaryPhone(contactAt(person));
       return phone ? readNumber(phone.number) : "";
     },
-    /** Whether someone else has this number or, given no number, this person's name. */
-    isShared(person: number, number: string): boolean {
-      if (number === "") return named(nameOf(person)).length > 1;
-      return holdersOf(number).some(
-        (other) => other !== person && nameOf(other) !== nameOf(person)
-      );
+    holdersByName,
+    /** How many this number could mean, this person included; with no number, how many the name. */
+    countSharers(person: number, number: string): number {
+      if (number === "") return named(nameOf(person)).length;
+      if (holdersOf(number).every((holder) => holder === person)) return 1;
+      const names = holdersByName(number);
+      return names.size + (names.has(nameOf(person)) ? 0 : 1);
     }
   };
 }

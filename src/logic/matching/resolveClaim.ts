@@ -31,34 +31,35 @@ function byKey({ deviceId, number, nameHint }: Claim, people: People): number | 
 
 function byNumber({ number, nameHint }: Claim, people: People, last: LastMatch | undefined) {
   const holders = people.holdersOf(number);
-  const sameId = last && holders.find((person) => people.idHashOf(person) === last.idHash);
   // A number that was seen to be shared needs the name, even before its links have their hint.
-  const hint = nameHint ?? (last?.shared ? last.name : null);
-  // Entries with the same name and number are one person, whose tags show on one of them.
-  const holderNamed = (name: string) =>
-    sameId !== undefined && people.nameOf(sameId) === name
-      ? sameId
-      : holders.find((person) => people.nameOf(person) === name);
+  const hint = nameHint ?? (last && last.sharers > 1 ? last.name : null);
+  const sole = hint === null ? onlyOne(holders) : undefined;
+  if (sole !== undefined && (!last || people.idHashOf(sole) === last.idHash)) return sole;
 
-  if (hint === null && sameId !== undefined && holders.length === 1) return sameId;
+  const hasLastId = (person: number) => people.idHashOf(person) === last?.idHash;
+  const names = people.holdersByName(number);
+  // One person's tags show on one of their entries.
+  const holderNamed = (name: string) => names.get(name)?.find(hasLastId) ?? names.get(name)?.[0];
   const hinted = hint === null ? undefined : holderNamed(hint);
   if (hinted !== undefined) return hinted;
 
   if (last && !last.followed) {
-    // In turn: the id changed, the number was edited, the name was edited.
-    const remembered = holderNamed(last.name) ?? withSameIdAndName(people, last) ?? sameId;
+    // Their id changed, or else their number was edited.
+    const remembered = holderNamed(last.name) ?? withSameIdAndName(people, last);
     if (remembered !== undefined) return remembered;
+    // Their name was edited, unless they left and someone who shared the number has their id.
+    const renamed = people.withIdHash(last.idHash).find((person) => people.holds(person, number));
+    if (renamed !== undefined && !last.excused && names.size >= last.sharers) return renamed;
   }
-
-  const [first] = holders;
-  return hint !== null || first === undefined || people.isShared(first, number) ? undefined : first;
+  return hint === null && names.size === 1 ? holders[0] : undefined;
 }
 
 function byName({ nameHint }: Claim, people: People, last: LastMatch | undefined) {
   if (nameHint === null || last?.followed) return undefined;
   const remembered = last && withSameIdAndName(people, last);
+  if (remembered !== undefined) return remembered;
   // Being the only one left with a name that was shared proves nothing.
-  return remembered !== undefined || last?.shared ? remembered : onlyOne(people.named(nameHint));
+  return last && last.sharers > 1 ? undefined : onlyOne(people.named(nameHint));
 }
 
 function traceOf({ number, nameHint }: Claim, people: People, last: LastMatch): Resolution {
@@ -68,11 +69,9 @@ function traceOf({ number, nameHint }: Claim, people: People, last: LastMatch): 
     return person === undefined ? GONE : { kind: "former", person };
   }
 
-  const mayBeHere =
-    number === ""
-      ? people.named(last.name).length > 0
-      : nameHint === null && !last.shared && people.holdersOf(number).length > 0;
-  return withId !== undefined || mayBeHere ? UNKNOWN : GONE;
+  const isAmbiguous = nameHint === null && last.sharers <= 1 && people.holdersOf(number).length > 0;
+  const mayBeHere = withId !== undefined || isAmbiguous || people.named(last.name).length > 0;
+  return mayBeHere ? UNKNOWN : GONE;
 }
 
 function withSameIdAndName(people: People, last: LastMatch): number | undefined {

@@ -2,7 +2,8 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { buildTagIndex, withPeopleTags, withTree, type TagIndex } from "@/logic/filter/tagIndex";
 import { indexClaims, type Reach, type Remembering } from "@/logic/matching/claimIndex";
 import { nameDigester } from "@/logic/matching/digests";
-import { matchOf, planTagging, type TagChange } from "@/logic/matching/linkEdits";
+import { planTagging, type TagChange } from "@/logic/matching/linkEdits";
+import { beforeEditing } from "@/logic/matching/linkRepairs";
 import { numberReader } from "@/logic/matching/numberReader";
 import { peopleIn } from "@/logic/matching/people";
 import { buildTagTree } from "@/logic/tags/tagTree";
@@ -112,20 +113,11 @@ export function openTaggingEngine(
 
     /** Keeps a contact's tags through an edit that leaves nothing to recognise them by. */
     async whileEditing<Result>(contactId: string, saveAndReread: () => Promise<Result>) {
-      const before = book.directory.positionOf.get(contactId);
-      const theirs = before === undefined ? [] : claims.claimsOf(before);
-      const matched = theirs.filter((claim) => claim.resolution.kind === "matched");
+      const planKeeping = beforeEditing(claims, contactId);
       const result = await saveAndReread();
-
-      const person = book.directory.positionOf.get(contactId);
-      if (person === undefined) return result;
-      const lost = matched.filter((claim) => claim.resolution.person !== person);
-      remember(
-        lost.map((claim) => {
-          const match = matchOf(claims.people(), person, claim.number);
-          return [claim, { ...match, renamed: claim.nameHint !== null }];
-        })
-      );
+      const { links, matches } = planKeeping();
+      if (links.length > 0) records.commit({ contactTags: links });
+      remember(matches);
       return result;
     },
 
