@@ -90,8 +90,8 @@ describe("refusing", () => {
       aTag("stamp", { updatedAt: "yesterday" }),
       aTag("id", { id: "7" })
     ];
-    const padded = aLink("Good", aContact(`7${" ".repeat(5000)}`), {
-      contactKey: `7${" ".repeat(5000)}`
+    const padded = aLink("Good", aContact(`7${" ".repeat(9000)}`), {
+      contactKey: `7${" ".repeat(9000)}`
     });
     padded.id = `${padded.tagId}:${padded.contactKey}`;
     const { refused } = await account.push({

@@ -3,7 +3,8 @@ import { execFileSync } from "node:child_process";
 import { existsSync, writeFileSync } from "node:fs";
 import type { Settings } from "../settings";
 import { renewEpoch } from "./epoch";
-import { openDatabase, prepareSqliteFile } from "./openDatabase";
+import { openDatabase } from "./openDatabase";
+import { prepareSqliteFile } from "./sqlite";
 
 /** Safe while the server runs. The copy holds no epoch. */
 export function backUp({ DATABASE_URL, DATA_DIR }: Settings, file: string): void {

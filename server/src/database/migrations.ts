@@ -38,18 +38,14 @@ async function createTables({ schema }: Kysely<unknown>): Promise<void> {
       .addColumn("expires_at", "bigint", required),
     schema
       .createTable("records")
+      .addColumn("key", "text", key)
       .addColumn("user_id", "text", owner)
       .addColumn("kind", "text", required)
-      .addColumn("id", "text", required)
       .addColumn("receipt", "bigint", required)
       .addColumn("updated_at", "text", required)
       .addColumn("deleted", "integer", required)
-      .addColumn("body", "text", required)
-      .addPrimaryKeyConstraint("records_key", ["user_id", "kind", "id"]),
-    schema
-      .createIndex("records_by_receipt")
-      .on("records")
-      .columns(["user_id", "receipt", "kind", "id"]),
+      .addColumn("body", "text", required),
+    schema.createIndex("records_by_receipt").on("records").columns(["user_id", "receipt", "key"]),
     schema
       .createIndex("deleted_records")
       .on("records")

@@ -26,9 +26,9 @@ export interface Tables {
   };
   try_counts: { key: string; tries: number; expires_at: number };
   records: {
+    key: string;
     user_id: string;
     kind: RecordKind;
-    id: string;
     receipt: number;
     updated_at: string;
     deleted: Flag;

@@ -6,7 +6,6 @@ import type { Settings } from "../settings";
 import { decodePosition } from "../sync/pagePosition";
 import { readPage } from "../sync/pull";
 import { storePush } from "../sync/push";
-import { screenPush } from "../sync/screenPush";
 import { limitBody, parseInput, readJson } from "./readInput";
 import type { SignedInGuard } from "./signedIn";
 
@@ -38,7 +37,7 @@ export function syncRoutes(db: Database, settings: Settings, signedIn: SignedInG
       return c.body(reply, 200, AS_JSON);
     })
     .post("/sync", signedIn, limitBody(PUSH_KILOBYTES), async (c) => {
-      const push = screenPush(await readJson(c, pushBody));
+      const push = await readJson(c, pushBody);
       const reply = await storePush(db, c.var.user.id, push, settings.RECORDS_PER_ACCOUNT);
       return c.body(reply, 200, AS_JSON);
     });

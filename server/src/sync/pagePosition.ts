@@ -1,11 +1,10 @@
-import { RECORD_KINDS } from "@protocol/records";
 import { z } from "zod";
 import { Refusal } from "../refusal";
 
 const positionSchema = z.object({
   receipt: z.int(),
-  kind: z.enum(RECORD_KINDS),
-  id: z.string().refine((id) => !id.includes("\0")),
+  /** Stands for the record's kind and id. */
+  key: z.string().regex(/^[\w-]+$/),
   /** Settled by a pull's first page and carried through the rest. */
   reset: z.boolean()
 });
@@ -13,8 +12,8 @@ const positionSchema = z.object({
 /** The last record of the page before. Unlike an offset, it stays true while others push. */
 export type PagePosition = z.output<typeof positionSchema>;
 
-export function encodePosition({ receipt, kind, id, reset }: PagePosition): string {
-  return Buffer.from(JSON.stringify({ receipt, kind, id, reset })).toString("base64url");
+export function encodePosition({ receipt, key, reset }: PagePosition): string {
+  return Buffer.from(JSON.stringify({ receipt, key, reset })).toString("base64url");
 }
 
 export function decodePosition(page: string): PagePosition {

@@ -47,16 +47,15 @@ export async function readPage(db: Database, user: User, request: PullRequest): 
 function readRows(db: Database, user: User, from: number, after: PagePosition | undefined) {
   return db
     .selectFrom("records")
-    .select(["receipt", "kind", "id", "body"])
+    .select(["receipt", "key", "kind", "body"])
     .where("user_id", "=", user.id)
     .where(
       after
-        ? sql<boolean>`(receipt, kind, id) > (${after.receipt}, ${after.kind}, ${after.id})`
+        ? sql<boolean>`(receipt, key) > (${after.receipt}, ${after.key})`
         : sql<boolean>`receipt > ${from}`
     )
     .orderBy("receipt")
-    .orderBy("kind")
-    .orderBy("id")
+    .orderBy("key")
     .limit(RECORDS_PER_PAGE + 1)
     .execute();
 }

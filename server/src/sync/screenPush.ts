@@ -2,25 +2,22 @@ import type { PushReply } from "@protocol/api";
 import { MAX_RECORDS_PER_PUSH } from "@protocol/limits";
 import { RECORD_KINDS, RECORD_SCHEMAS, type RecordKind, type RecordOf } from "@protocol/records";
 import { Refusal } from "../refusal";
+import type { Arrival } from "./mergePush";
+import { recordKey } from "./recordKey";
 
 export type RawPush = Partial<Record<RecordKind, unknown[]>>;
 
-export interface ScreenedPush {
-  valid: { kind: RecordKind; records: RecordOf<RecordKind>[] }[];
+interface ScreenedPush {
+  arrivals: Arrival[];
   refused: PushReply["refused"];
 }
 
-// The text limits leave out padding, so these bound what is really stored.
-// PostgreSQL cannot index a key much longer than the first.
-const MAX_ID_BYTES = 2000;
+// The text limits leave out padding, so this bounds what is really stored.
 const MAX_FIELD_LENGTH = 8000;
 
 function isOversized(record: RecordOf<RecordKind>): boolean {
-  return (
-    Buffer.byteLength(record.id) > MAX_ID_BYTES ||
-    Object.values(record).some(
-      (field) => typeof field === "string" && field.length > MAX_FIELD_LENGTH
-    )
+  return Object.values(record).some(
+    (field) => typeof field === "string" && field.length > MAX_FIELD_LENGTH
   );
 }
 
@@ -30,25 +27,24 @@ function claimedId(raw: unknown): string {
 }
 
 /** Sorts a push into good records and refused ones, so that one bad record holds up no other. */
-export function screenPush(push: RawPush): ScreenedPush {
+export function screenPush(push: RawPush, userId: string): ScreenedPush {
   const total = RECORD_KINDS.reduce((sum, kind) => sum + (push[kind]?.length ?? 0), 0);
   if (total > MAX_RECORDS_PER_PUSH) {
     throw new Refusal(413, `Push at most ${MAX_RECORDS_PER_PUSH} records at a time.`);
   }
 
-  const screened: ScreenedPush = { valid: [], refused: [] };
+  const screened: ScreenedPush = { arrivals: [], refused: [] };
   for (const kind of RECORD_KINDS) {
-    const records: RecordOf<RecordKind>[] = [];
     for (const raw of push[kind] ?? []) {
       const { data, error } = RECORD_SCHEMAS[kind].safeParse(raw);
       if (data && !isOversized(data)) {
-        records.push(data);
+        data.userId = userId;
+        screened.arrivals.push({ key: recordKey(userId, kind, data.id), kind, record: data });
       } else {
         const message = error?.issues[0]?.message ?? "This record is too large.";
         screened.refused.push({ kind, id: claimedId(raw), status: error ? 422 : 413, message });
       }
     }
-    if (records.length > 0) screened.valid.push({ kind, records });
   }
   return screened;
 }

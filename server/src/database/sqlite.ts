@@ -1,0 +1,32 @@
+import Sqlite from "better-sqlite3";
+import { SqliteDialect } from "kysely";
+import { mkdirSync } from "node:fs";
+import { join } from "node:path";
+
+const MAX_KEPT_STATEMENTS = 64;
+
+/** The SQLite file's path. Its folder is made, for its owner's eyes only, if it is missing. */
+export function prepareSqliteFile(dataDir: string): string {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  return join(dataDir, "group-texting.sqlite");
+}
+
+export function sqliteDialect(dataDir: string): SqliteDialect {
+  const database = new Sqlite(prepareSqliteFile(dataDir));
+  database.pragma("journal_mode = WAL");
+  database.pragma("synchronous = FULL");
+  database.pragma("foreign_keys = ON");
+  // With the defaults, each full push spills to a temporary file, and every third one checkpoints.
+  database.pragma("temp_store = MEMORY");
+  database.pragma("wal_autocheckpoint = 8000");
+
+  // Kysely would compile the same SQL again for every query.
+  const statements = new Map<string, Sqlite.Statement>();
+  function prepare(source: string): Sqlite.Statement {
+    if (statements.size > MAX_KEPT_STATEMENTS) statements.clear();
+    const statement = statements.get(source) ?? database.prepare(source);
+    statements.set(source, statement);
+    return statement;
+  }
+  return new SqliteDialect({ database: { prepare, close: () => database.close() } });
+}
