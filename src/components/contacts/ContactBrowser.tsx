@@ -81,7 +81,7 @@ export function ContactBrowser(props: ContactBrowserProps) {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: 4, paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs },
+  controls: { paddingHorizontal: SPACE.md, paddingBottom: 4 },
   besideRail: { paddingEnd: 0 },
   listAndRail: { flexDirection: "row" }
 });

@@ -74,7 +74,7 @@ export function ContactList({
       initialNumToRender={7}
       windowSize={scrolling ? WINDOW.scrolling : WINDOW.resting}
       {...Platform.select<object>({
-        web: { onWheel: startScrolling, onTouchMove: startScrolling },
+        web: { onWheel: startScrolling, onTouchMove: startScrolling, onKeyUp: startScrolling },
         default: { onScrollBeginDrag: startScrolling, ...PUT_KEYBOARD_AWAY }
       })}
       scrollEventThrottle={16}

@@ -49,52 +49,59 @@ export function ContactRow({
   );
 
   return (
-    <Tappable
-      testID="contact-row"
-      label={[name, company, ...spokenTags].filter(Boolean).join(", ")}
-      role={selected === undefined ? "button" : "checkbox"}
-      aria-checked={selected}
-      onPress={() => onPress(contact)}
-      onLongPress={onLongPress && (() => onLongPress(contact))}
-      style={[styles.row, { height: contactRowHeight(fontScale) }]}
-    >
-      {selected === undefined ? (
-        <Initials contact={contact} />
-      ) : (
-        <View style={styles.tick}>
-          <Tick checked={selected} />
+    <View>
+      <Tappable
+        testID="contact-row"
+        label={[name, company, ...spokenTags].filter(Boolean).join(", ")}
+        role={selected === undefined ? "button" : "checkbox"}
+        aria-checked={selected}
+        onPress={() => onPress(contact)}
+        onLongPress={onLongPress && (() => onLongPress(contact))}
+        style={[styles.row, { height: contactRowHeight(fontScale) }]}
+      >
+        <View style={styles.lines}>
+          <AppText numberOfLines={1}>{name}</AppText>
+          {company ? (
+            <AppText numberOfLines={1} size="pill" tone="muted">
+              {company}
+            </AppText>
+          ) : null}
+          {shown > 0 && (
+            <View style={[layout.row, styles.pills]}>
+              {tags.slice(0, shown).map((tag, place) => (
+                <Pill key={place} small label={tag.label} selected={tag.matched} />
+              ))}
+              {more && (
+                <AppText strong size="caption" tone="muted">
+                  {more}
+                </AppText>
+              )}
+            </View>
+          )}
         </View>
-      )}
-      <View style={styles.lines}>
-        <AppText numberOfLines={1}>{name}</AppText>
-        {company ? (
-          <AppText numberOfLines={1} size="pill" tone="muted">
-            {company}
-          </AppText>
-        ) : null}
-        {shown > 0 && (
-          <View style={[layout.row, styles.pills]}>
-            {tags.slice(0, shown).map((tag, place) => (
-              <Pill key={place} small label={tag.label} selected={tag.matched} />
-            ))}
-            {more && (
-              <AppText strong size="caption" tone="muted">
-                {more}
-              </AppText>
-            )}
-          </View>
-        )}
+      </Tappable>
+      {/* Beside the control, so that initials are no part of the name it answers to. */}
+      <View style={styles.picture}>
+        {selected === undefined ? <Initials contact={contact} /> : <Tick checked={selected} />}
       </View>
-    </Tappable>
+    </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, paddingStart: SPACE.md },
-  tick: { width: INITIALS_SIZE, alignItems: "center" },
+  row: { paddingStart: SPACE.md + INITIALS_SIZE + SPACE.sm },
+  picture: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    start: SPACE.md,
+    width: INITIALS_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    pointerEvents: "none"
+  },
   lines: {
     flex: 1,
-    alignSelf: "stretch",
     justifyContent: "center",
     paddingEnd: SPACE.xs,
     borderBottomWidth: 1,

@@ -8,7 +8,7 @@ const SORT_MODES = [
   { value: "az", label: "A–Z" },
   { value: "added", label: "Date added" }
 ] as const;
-const SWITCH_WIDTH = 204;
+const SWITCH_WIDTH = 196;
 
 type SortMode = (typeof SORT_MODES)[number]["value"];
 
@@ -26,6 +26,7 @@ export function ListSummary({ count, sortMode, onSort }: ListSummaryProps) {
         {countOf(count, "contact")}
       </LiveText>
       <BoxSwitch
+        compact
         label="Sort by"
         options={SORT_MODES}
         value={sortMode}

@@ -42,6 +42,7 @@ export function TagFilterBar({ tree, filter, onChange, counts, matchCount }: Tag
           </LiveText>
           {hasChoiceOfMatch(filter) && (
             <BoxSwitch
+              compact
               label="Tags to match"
               options={MATCHES}
               value={filter.match}
