@@ -7,7 +7,7 @@ import {
   formOf,
   type ContactForm
 } from "@/logic/addressBook/contactForm";
-import { readContactForm } from "@/logic/addressBook/formReading";
+import { isEmptyEdit, readContactForm } from "@/logic/addressBook/formReading";
 import { numberKeyIn } from "@/logic/addressBook/repeats";
 import type { Contact } from "@/types/contact";
 
@@ -30,7 +30,8 @@ export function useContactEditor(opened: Contact | undefined) {
 
   /** Resolves to the contact's id once it is saved. */
   async function save(): Promise<string | undefined> {
-    if (opened && !changed) return opened.deviceContactId;
+    const nothingToWrite = reading.ok ? isEmptyEdit(reading.edit) : !changed;
+    if (opened && nothingToWrite) return opened.deviceContactId;
     setChecked(true);
     setFailure(undefined);
     if (!reading.ok || saving.current) return undefined;

@@ -65,7 +65,7 @@ test("acceptance 12: denied permission", async ({ page, phone }) => {
   await field(page, "Title").fill("Welcome");
   await field(page, "Template message").fill("Hi there");
   await phone.button("Save template").click();
-  await expect(page.getByRole("button", { name: /^Welcome/ })).toBeVisible();
+  await expect(phone.button("Use Welcome")).toBeVisible();
 });
 
 test("the gate explains itself, then shows the sample people", async ({ page, phone }) => {
@@ -127,7 +127,7 @@ test("a save never undoes an outside change, nor reaches a stranger", async ({ p
   const stranger = { ...BOB, deviceContactId: "7" };
   const refusals = [
     [[stranger], /may now be someone else/],
-    [[BOB], /deleted or merged/],
+    [[BOB], /was deleted or merged/],
     [[{ ...ANA, company: "Orbit" }], /company was also changed/]
   ];
   for (const [contacts, reason] of refusals) {

@@ -95,10 +95,21 @@ describe("the contact editor", () => {
     expect(screen.getByText("@lee")).toBeOnTheScreen();
   });
 
+  it("writes nothing when the same handle is only typed another way", async () => {
+    fakeAddressBook.set([{ ...ANA, deviceContactId: "7", instagram: "ana" }]);
+    await launchApp("/contact/7");
+    await press("Edit");
+    await type("Instagram", "@Ana");
+    await press("Save");
+    expect(screen.queryByLabelText("First name")).toBeNull();
+    expect(fakeAddressBook.calls).toEqual([]);
+  });
+
   it("patches a contact with a photo, notes and repeated numbers, and harms none", async () => {
+    const id = isIos ? "410FE041-5C4E-48DA-B4DE-04C15EA3DBAC:ABPerson" : "7";
     fakeAddressBook.setCards([
       {
-        id: "7",
+        id,
         givenName: "Ana",
         middleName: "Sol",
         familyName: "Diaz",
@@ -118,8 +129,9 @@ describe("the contact editor", () => {
         socialProfiles: [{ id: "s1", service: "Twitter", username: "ana" }]
       }
     ]);
-    const before = fakeAddressBook.cards.get("7");
-    await launchApp("/contact/7");
+    const before = fakeAddressBook.cards.get(id);
+    await launchApp("/contacts");
+    await press(/^Ana Diaz/);
     await press("Edit");
     expect(screen.queryByLabelText("Phone 3")).toBeNull();
     await type("Company", "");
@@ -133,7 +145,7 @@ describe("the contact editor", () => {
     expect(fakeAddressBook.calls).toEqual([
       [
         "patch",
-        "7",
+        id,
         {
           company: "",
           phones: [
@@ -149,7 +161,7 @@ describe("the contact editor", () => {
       ]
     ]);
     const list = isIos ? "socialProfiles" : "urlAddresses";
-    expect(fakeAddressBook.cards.get("7")).toEqual({
+    expect(fakeAddressBook.cards.get(id)).toEqual({
       ...before,
       company: null,
       phones: before.phones.with(2, { id: "p3", label: "work", number: "202-555-0151" }),

@@ -7,6 +7,7 @@ import { ContactTags } from "@/components/contacts/ContactTags";
 import { DestinationSheet } from "@/components/contacts/DestinationSheet";
 import { MissingContact } from "@/components/contacts/MissingContact";
 import { BulkTagSheet } from "@/components/filter/BulkTagSheet";
+import { PracticeSheet } from "@/components/sending/PracticeSheet";
 import { UndoBar } from "@/components/tags/UndoBar";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Page } from "@/components/ui/Page";
@@ -15,6 +16,7 @@ import { useContact } from "@/hooks/useContact";
 import { useContactsGate } from "@/hooks/useContactsGate";
 import { useContactTags } from "@/hooks/useContactTags";
 import { useGoBack } from "@/hooks/useGoBack";
+import { usePracticeSheet } from "@/hooks/usePracticeSheet";
 import { useReachContact } from "@/hooks/useReachContact";
 import type { Contact } from "@/types/contact";
 
@@ -33,6 +35,7 @@ function ContactDetail({ contact, onBack }: { contact: Contact; onBack: () => vo
   const { reach, choice } = useReachContact(contact);
   const { tags, remove, sheet } = useContactTags(id);
   const [tagging, setTagging] = useState(false);
+  const practiceSheet = usePracticeSheet();
   const offer = useUndoOffer();
   // An offer made on an earlier screen is not about this person.
   const [earlierOffer] = useState(offer?.message);
@@ -53,6 +56,7 @@ function ContactDetail({ contact, onBack }: { contact: Contact; onBack: () => vo
         {choice && <DestinationSheet {...choice} />}
         {tagging && <BulkTagSheet {...sheet} onClose={() => setTagging(false)} />}
       </Page>
+      {practiceSheet && <PracticeSheet {...practiceSheet} />}
       {offer && offer.message !== earlierOffer && <UndoBar {...offer} />}
     </>
   );

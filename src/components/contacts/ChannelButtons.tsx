@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
 import { layout } from "@/components/ui/Layout";
@@ -17,6 +17,8 @@ export const CHANNEL_LOOKS: Record<Channel, { label: string; icon: GlyphName }> 
   instagram: { label: "Instagram", icon: "instagram" }
 };
 
+const WIDEST_LABEL = 80;
+
 interface ChannelButtonsProps {
   contact: Contact;
   onPress: (channel: Channel) => void;
@@ -24,6 +26,7 @@ interface ChannelButtonsProps {
 
 export function ChannelButtons({ contact, onPress }: ChannelButtonsProps) {
   const styles = useStyles();
+  const minWidth = WIDEST_LABEL * useWindowDimensions().fontScale;
   return (
     <View style={styles.grid}>
       {CHANNELS.map((channel) => (
@@ -32,7 +35,7 @@ export function ChannelButtons({ contact, onPress }: ChannelButtonsProps) {
           label={CHANNEL_LOOKS[channel].label}
           disabled={destinationsOf(contact, channel).length === 0}
           onPress={() => onPress(channel)}
-          style={styles.button}
+          style={[styles.button, { minWidth }]}
         >
           <Glyph name={CHANNEL_LOOKS[channel].icon} size={24} tone="accent" />
           <AppText strong size="pill" tone="accent" style={layout.centredText}>
@@ -49,7 +52,7 @@ const useStyles = themedStyles((palette) => ({
   // Three to a row, or fewer once large text makes them wider.
   button: {
     flexGrow: 1,
-    minWidth: "30%",
+    flexBasis: "30%",
     alignItems: "center",
     gap: 2,
     paddingVertical: SPACE.sm,

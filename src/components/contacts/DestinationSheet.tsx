@@ -20,7 +20,7 @@ export function DestinationSheet(props: DestinationSheetProps) {
       title={throughWhatsApp ? "Video call in WhatsApp" : question}
       items={destinations.map(({ address, label }) => ({
         label: address,
-        detail: throughWhatsApp ? `${label}. Opens the chat, where you tap the camera.` : label,
+        detail: throughWhatsApp ? `${label} · tap the camera in the chat` : label,
         icon: look.icon,
         onPress: () => onPick(address)
       }))}

@@ -12,6 +12,15 @@ export type ContactForm = Record<TextField, string> & Record<ListField, readonly
 export const TEXT_FIELDS = ["firstName", "lastName", "company", "instagram"] as const;
 export const LIST_FIELDS = ["phones", "emails"] as const;
 
+export const FIELD_NAMES = {
+  firstName: "first name",
+  lastName: "last name",
+  company: "company",
+  instagram: "Instagram handle",
+  phones: "number",
+  emails: "email"
+};
+
 export const BLANK_CONTACT: Contact = { deviceContactId: "", phones: [], emails: [] };
 
 const NEW_LABELS = { phones: "mobile", emails: "other" };

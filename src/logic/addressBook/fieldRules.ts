@@ -28,7 +28,7 @@ export const FIELD_RULES = {
     .max(MAX_NUMBER, { error: `A number can have at most ${MAX_NUMBER} characters.`, abort: true })
     .refine(
       (number) => dialableNumber(number).length >= MIN_DIGITS,
-      "Enter one number, in digits, such as 202 555 0143."
+      "Enter one number, in digits."
     ),
   emails: pasted(/^mailto: ?/i)
     .max(MAX_EMAIL, { error: `An email can have at most ${MAX_EMAIL} characters.`, abort: true })

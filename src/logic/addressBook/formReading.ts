@@ -1,6 +1,13 @@
 import type { Contact } from "@/types/contact";
 import type { ContactEdit, EntryChange, ListField, TextField } from "@/types/contactEdit";
-import { entriesOf, isSameEntry, TEXT_FIELDS, type ContactForm } from "./contactForm";
+import {
+  entriesOf,
+  FIELD_NAMES,
+  isSameEntry,
+  LIST_FIELDS,
+  TEXT_FIELDS,
+  type ContactForm
+} from "./contactForm";
 import { FIELD_RULES } from "./fieldRules";
 import { emailKey, type EntryKey } from "./repeats";
 
@@ -66,9 +73,18 @@ export function readContactForm(
   if (isBlank(form)) {
     return { ok: false, errors, message: "Enter a name, a company, a number or an email." };
   }
-  return Object.keys(errors).length > 0
-    ? { ok: false, errors, message: "Not saved yet. Check the fields marked above." }
+  // The field at fault may be scrolled out of sight, so the message names it.
+  const faulty = [
+    ...TEXT_FIELDS.filter((field) => field in errors),
+    ...LIST_FIELDS.filter((field) => form[field].some((row) => row.key in errors))
+  ].map((field) => FIELD_NAMES[field]);
+  return faulty.length > 0
+    ? { ok: false, errors, message: `Not saved yet. Check the ${faulty.join(" and the ")}.` }
     : { ok: true, edit };
+}
+
+export function isEmptyEdit({ texts, phones, emails }: ContactEdit): boolean {
+  return Object.keys(texts).length + phones.length + emails.length === 0;
 }
 
 function isBlank({ firstName, lastName, company, phones, emails }: ContactForm): boolean {

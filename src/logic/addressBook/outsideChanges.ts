@@ -2,17 +2,8 @@ import { personalName } from "@/logic/contacts/names";
 import { foldText } from "@/logic/foldText";
 import type { Contact } from "@/types/contact";
 import type { ContactEdit } from "@/types/contactEdit";
-import { entriesOf, isSameEntry, LIST_FIELDS, TEXT_FIELDS } from "./contactForm";
+import { entriesOf, FIELD_NAMES, isSameEntry, LIST_FIELDS, TEXT_FIELDS } from "./contactForm";
 import { emailKey, type EntryKey } from "./repeats";
-
-const FIELD_NAMES = {
-  firstName: "first name",
-  lastName: "last name",
-  company: "company",
-  instagram: "Instagram handle",
-  phones: "number",
-  emails: "email"
-};
 
 /**
  * Android gives ids to other people, a household shares a number, and strangers share a name. So

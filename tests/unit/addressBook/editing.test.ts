@@ -63,6 +63,12 @@ describe("the contact form", () => {
     expect(Object.values(read(ANA, typed).errors)).toEqual([expect.stringMatching(message)]);
   });
 
+  it("says which fields stopped the save", () => {
+    expect(read(ANA, { instagram: "a b", emails: ["ana"] }).message).toBe(
+      "Not saved yet. Check the Instagram handle and the email."
+    );
+  });
+
   it("refuses a contact with nothing to be listed by", () => {
     expect(read(BLANK_CONTACT, { firstName: " ", instagram: "lee" }).message).toMatch(/a name/);
     expect(read(BLANK_CONTACT, { phones: ["555-0143"] }).ok).toBe(true);
