@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import { Platform } from "react-native";
 import { SignInForm } from "@/components/account/SignInForm";
 import { Welcome } from "@/components/account/Welcome";
 import { ActionButton } from "@/components/ui/ActionButton";
@@ -6,6 +7,9 @@ import { Callout } from "@/components/ui/Callout";
 import { useExpiredEmail, useSessionStore, useSignInApi } from "@/context/SessionContext";
 import { useEnterAppOnceSignedIn } from "@/hooks/useEnterApp";
 import { useSignInForm } from "@/hooks/useSignInForm";
+
+// Leaves the field as the only thing in a browser whose label says "password".
+const NAMED_BY_ITS_TEXT = Platform.select({ web: { "aria-label": undefined } });
 
 export default function SignInRoute() {
   useEnterAppOnceSignedIn();
@@ -23,8 +27,8 @@ export default function SignInRoute() {
     <Welcome />
   );
 
-  return (
-    <SignInForm {...form} title="Sign in" intro={intro} submitLabel="Sign in">
+  const alternatives = (
+    <>
       <ActionButton
         kind="second"
         label="Get a one-time link"
@@ -35,10 +39,15 @@ export default function SignInRoute() {
         label="Create an account"
         onPress={() => router.navigate("/sign-in/new")}
       />
+    </>
+  );
+
+  return (
+    <SignInForm {...form} {...{ intro, alternatives }} title="Sign in" submitLabel="Sign in">
       <ActionButton
         kind="link"
-        label="Forgot it? Choose a new one"
-        accessibilityHint="Resets your password"
+        label="Forgot your password?"
+        {...NAMED_BY_ITS_TEXT}
         onPress={() => router.navigate("/sign-in/reset")}
       />
     </SignInForm>

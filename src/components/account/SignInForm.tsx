@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from "react";
-import type { TextInput } from "react-native";
+import { StyleSheet, type TextInput } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
@@ -21,8 +21,10 @@ interface SignInFormProps {
   onChange: (name: SignInField, text: string) => void;
   onSubmit: () => void;
   onBack?: () => void;
-  /** Other ways on, under the fields. */
+  /** Other ways on, under the main button. */
   children?: ReactNode;
+  /** Other journeys, at the foot of the page. */
+  alternatives?: ReactNode;
 }
 
 /** The page of every sign-in step. */
@@ -30,15 +32,8 @@ export function SignInForm(props: SignInFormProps) {
   const { title, intro, fields, values, errors, failure, onChange, onSubmit } = props;
   const inputs = useRef<(TextInput | null)[]>([]);
 
-  const footer = (
-    <>
-      {failure ? <Callout tone="danger" message={failure} /> : null}
-      <ActionButton label={props.submitLabel} busy={props.busy} onPress={onSubmit} />
-    </>
-  );
-
   return (
-    <Page title={title} onBack={props.onBack} footer={footer}>
+    <Page title={title} onBack={props.onBack}>
       {typeof intro === "string" ? <AppText tone="muted">{intro}</AppText> : intro}
       {fields.length > 0 && (
         <Column role="form" gap="md">
@@ -60,7 +55,14 @@ export function SignInForm(props: SignInFormProps) {
           })}
         </Column>
       )}
-      <Column gap="xs">{props.children}</Column>
+      <Column>
+        {failure ? <Callout tone="danger" message={failure} /> : null}
+        <ActionButton label={props.submitLabel} busy={props.busy} onPress={onSubmit} />
+        {props.children}
+      </Column>
+      <Column style={styles.atFoot}>{props.alternatives}</Column>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ atFoot: { marginTop: "auto" } });

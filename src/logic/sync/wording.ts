@@ -22,7 +22,7 @@ export function describeUnmatched(count: number): string {
   const people = countPeople(count).replace(" ", " tagged ");
   return (
     `${people} ${count === 1 ? "was" : "were"} not found on this phone. ` +
-    "Their tags are kept, and come back when they are in its contacts."
+    "Their tags are kept, and return when they appear in your contacts."
   );
 }
 
