@@ -13,6 +13,7 @@ import type { LinkPlan } from "@/logic/matching/linkEdits";
 import { observe, planRepair, repairFor } from "@/logic/matching/linkRepairs";
 import { countUnmatched, linksOfDeletedTags } from "@/logic/matching/looseLinks";
 import type { TagTree } from "@/logic/tags/tagTree";
+import type { AddressBookState } from "@/services/addressBook/addressBookStore";
 import type { RecordStore } from "@/services/records/recordStore";
 
 const CLAIMS_PER_TURN = 200;
@@ -29,8 +30,7 @@ interface UpkeepOptions {
   claims: ClaimIndex;
   records: RecordStore;
   tree(): TagTree;
-  /** Whether the directory is from a good read with full access. */
-  isWholeBook(): boolean;
+  book(): Pick<AddressBookState, "status" | "access">;
   /** Stores these and matches their claims again. */
   remember(matches: readonly Remembering[]): void;
   onLooseEnds(looseEnds: LooseEnds): void;
@@ -42,7 +42,8 @@ interface UpkeepOptions {
  * match. Links are rewritten only after a pull: a newer stamp would undo another phone's untagging.
  */
 export function openLinkUpkeep(options: UpkeepOptions) {
-  const { claims, records, tree, isWholeBook, remember } = options;
+  const { claims, records, tree, book, remember } = options;
+  const isWholeBook = () => book().status === "ready" && book().access === "granted";
   const unreviewed = new Set<Claim>();
   const due = new Set<Claim>();
   let deleted = NONE_DELETED;
@@ -70,8 +71,10 @@ export function openLinkUpkeep(options: UpkeepOptions) {
 
   function countLooseEnds() {
     if (!areLooseEndsStale) return;
+    deleted = NONE_DELETED;
+    if (book().status === "loading") return;
     areLooseEndsStale = false;
-    deleted = isWholeBook() ? findDeletedContacts(claims, tree()) : NONE_DELETED;
+    if (isWholeBook()) deleted = findDeletedContacts(claims, tree());
     options.onLooseEnds({
       unmatchedCount: countUnmatched(claims, tree()),
       missingCount: deleted.count > MOST_DELETED_UNASKED ? deleted.count : 0

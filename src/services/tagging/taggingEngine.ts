@@ -57,8 +57,8 @@ export function openTaggingEngine(
     records,
     remember,
     tree: () => currentIndex().tree,
-    isWholeBook: () => book.status === "ready" && book.access === "granted",
-    onLooseEnds: (looseEnds) => book.status !== "loading" && store.setState(looseEnds),
+    book: () => book,
+    onLooseEnds: (looseEnds) => store.setState(looseEnds),
     onSettleDue: () => settleListeners.forEach((listener) => listener())
   });
 
