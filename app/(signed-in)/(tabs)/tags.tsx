@@ -73,6 +73,7 @@ export default function TagsRoute() {
         />
       ) : (
         <TagTreeList
+          key={isSearching ? "found" : "all"}
           {...{ tree, rows, onAction }}
           counts={browser.counts}
           spotlightId={browser.spotlightId}

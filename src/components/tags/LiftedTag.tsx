@@ -7,7 +7,10 @@ import { CORNER, SPACE } from "@/constants/tokens";
 import { countOf } from "@/logic/counting";
 import type { TagNode } from "@/logic/tags/tagTree";
 import { tagsInside } from "@/logic/tags/tagWording";
-import type { DragValues } from "./useTreeDrag";
+import { aimOnScreen, type DragValues } from "./dragValues";
+
+/** Room for the chip at any text size, centred on the point that is aimed at. */
+const TRACK_HEIGHT = 120;
 
 interface LiftedTagProps {
   node: TagNode;
@@ -17,10 +20,8 @@ interface LiftedTagProps {
 /** The dragged tag, kept small and to the side so that the rows beneath it can be read. */
 export function LiftedTag({ node, values }: LiftedTagProps) {
   const styles = useStyles();
-  const { hoverOffset, scrollOffset, activeCellSize } = values;
   const follow = useAnimatedStyle(() => ({
-    height: activeCellSize.get(),
-    transform: [{ translateY: hoverOffset.get() - scrollOffset.get() }]
+    transform: [{ translateY: aimOnScreen(values) }]
   }));
   const inside = tagsInside(node);
 
@@ -35,7 +36,7 @@ export function LiftedTag({ node, values }: LiftedTagProps) {
             + {countOf(inside, "tag")}
           </AppText>
         )}
-        <Glyph name="drag" size={24} tone="onAccent" />
+        <Glyph name="drag-vertical" size={24} tone="onAccent" />
       </View>
     </Animated.View>
   );
@@ -44,9 +45,10 @@ export function LiftedTag({ node, values }: LiftedTagProps) {
 const useStyles = themedStyles((palette) => ({
   track: {
     position: "absolute",
-    top: 0,
+    top: -TRACK_HEIGHT / 2,
+    height: TRACK_HEIGHT,
     start: "42%",
-    end: SPACE.xs,
+    end: SPACE.sm,
     alignItems: "flex-end",
     justifyContent: "center",
     pointerEvents: "none"
@@ -58,7 +60,7 @@ const useStyles = themedStyles((palette) => ({
     maxWidth: "100%",
     paddingVertical: SPACE.xs,
     paddingStart: SPACE.md,
-    paddingEnd: SPACE.sm,
+    paddingEnd: SPACE.xs,
     borderRadius: CORNER.full,
     backgroundColor: palette.accent
   },

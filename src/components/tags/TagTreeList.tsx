@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
 import { layout } from "@/components/ui/Layout";
@@ -5,10 +6,10 @@ import { SPACE } from "@/constants/tokens";
 import { reachOf } from "@/logic/tags/tagCommands";
 import type { Place } from "@/logic/tags/tagRules";
 import { isWithin, tagLabel, type TagNode, type TagTree } from "@/logic/tags/tagTree";
-import { describePlace } from "@/logic/tags/tagWording";
 import type { TreeRow } from "@/logic/tags/treeRows";
 import { DropCaption } from "./DropCaption";
 import { LiftedTag } from "./LiftedTag";
+import { trackRowLayouts } from "./rowLayouts";
 import { TagCell } from "./TagCell";
 import { TAG_ROW_HEIGHT, type TagRowProps } from "./TagRow";
 import { useScrollToRow } from "./useScrollToRow";
@@ -16,6 +17,7 @@ import { useSteadyCallback } from "./useSteadyCallback";
 import { useTreeDrag } from "./useTreeDrag";
 import { VacatedRow } from "./VacatedRow";
 
+const ROOM_ABOVE = SPACE.xs;
 const NO_BOUNCE = { damping: 40, mass: 0.4, stiffness: 900, overshootClamping: true };
 
 interface TagTreeListProps {
@@ -29,8 +31,14 @@ interface TagTreeListProps {
 }
 
 export function TagTreeList({ tree, rows, counts, spotlightId, ...events }: TagTreeListProps) {
-  const { listProps, frameRef, values, landing, ...drag } = useTreeDrag(tree, rows, events.onDrop);
-  const { listRef, noteViewable, onScrollToIndexFailed } = useScrollToRow(rows, spotlightId);
+  const [layouts] = useState(() => trackRowLayouts(TAG_ROW_HEIGHT, ROOM_ABOVE));
+  const { listProps, values, landing, holdRowsStill } = useTreeDrag(
+    tree,
+    rows,
+    layouts,
+    events.onDrop
+  );
+  const { listRef, noteViewable } = useScrollToRow(rows, spotlightId);
   const onAction = useSteadyCallback(events.onAction);
 
   function lookOf(node: TagNode) {
@@ -38,7 +46,7 @@ export function TagTreeList({ tree, rows, counts, spotlightId, ...events }: TagT
     return node.id === spotlightId ? "spotlit" : undefined;
   }
 
-  function renderItem({ item, drag: startDrag, isActive }: RenderItemParams<TreeRow>) {
+  function renderItem({ item, drag, isActive }: RenderItemParams<TreeRow>) {
     const { node } = item;
     const aim = landing?.place && landing.over.id === node.id ? landing : undefined;
     return (
@@ -55,16 +63,15 @@ export function TagTreeList({ tree, rows, counts, spotlightId, ...events }: TagT
         look={isActive ? "lifted" : lookOf(node)}
         dropZone={aim?.zone}
         isDropRefused={Boolean(aim?.refusal)}
-        startDrag={startDrag}
-        onGrab={drag.grab}
-        onHeight={drag.noteHeight}
+        onGrab={drag}
+        onHeight={layouts.noteHeight}
         onAction={onAction}
       />
     );
   }
 
   return (
-    <View ref={frameRef} collapsable={false} style={layout.fill}>
+    <View style={layout.fill}>
       <DraggableFlatList
         {...listProps}
         ref={listRef}
@@ -73,10 +80,10 @@ export function TagTreeList({ tree, rows, counts, spotlightId, ...events }: TagT
         renderItem={renderItem}
         renderPlaceholder={({ item }) => <VacatedRow node={item.node} />}
         onViewableItemsChanged={({ viewableItems }) => {
-          drag.holdRowsStill();
+          holdRowsStill();
           noteViewable(viewableItems);
         }}
-        onScrollToIndexFailed={onScrollToIndexFailed}
+        getItemLayout={(data, index) => layouts.layoutOf(data ?? rows, index)}
         animationConfig={NO_BOUNCE}
         autoscrollThreshold={TAG_ROW_HEIGHT / 2}
         autoscrollSpeed={4 * TAG_ROW_HEIGHT}
@@ -89,10 +96,7 @@ export function TagTreeList({ tree, rows, counts, spotlightId, ...events }: TagT
       {landing && values && (
         <>
           <LiftedTag node={landing.node} values={values} />
-          <DropCaption
-            destination={landing.place && describePlace(tree, landing.node.id, landing.place)}
-            refusal={landing.refusal}
-          />
+          <DropCaption destination={landing.destination} refusal={landing.refusal} />
         </>
       )}
     </View>
@@ -101,11 +105,11 @@ export function TagTreeList({ tree, rows, counts, spotlightId, ...events }: TagT
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: "hidden" },
-  // The room above and below the rows is where a tag is dropped to come first or last.
+  // A tag dropped in the room below the rows goes last at the top level.
   content: {
     flexGrow: 1,
     paddingHorizontal: SPACE.xs,
-    paddingTop: SPACE.lg,
+    paddingTop: ROOM_ABOVE,
     paddingBottom: TAG_ROW_HEIGHT
   }
 });

@@ -23,7 +23,7 @@ export function DragHandle({ onGrab, testID }: DragHandleProps) {
       onResponderGrant={() => onGrab()}
       style={[styles.handle, holdsTouch]}
     >
-      <Glyph name="drag" size={24} tone="muted" />
+      <Glyph name="drag-vertical" size={24} tone="muted" />
     </View>
   );
 }

@@ -1,5 +1,6 @@
-import { placeOf, type Place } from "./tagRules";
+import { placeOf, placeRefusal, type Place } from "./tagRules";
 import type { TagNode, TagTree } from "./tagTree";
+import { describePlace, whereIs } from "./tagWording";
 import { siblingsBesides } from "./treeEdits";
 import type { TreeRow } from "./treeRows";
 
@@ -34,8 +35,16 @@ export function spotUnder(
   return rows[index]!.open ? { index: index + 1, zone: "before" } : { index, zone: "after" };
 }
 
-/** Where a drop would put the tag, or undefined if that is where it already is. */
-export function placeForDrop(
+/** What letting go would do. There is no `place` while the tag would stay where it is. */
+export function landingOf(tree: TagTree, node: TagNode, over: TagNode, zone: DropSpot["zone"]) {
+  const place = placeForDrop(tree, node, over, zone);
+  const refusal = place && placeRefusal(tree, node.tag, place.parentId);
+  const destination =
+    place && (zone === "inside" ? whereIs(tree, over.id) : describePlace(tree, node.id, place));
+  return { node, over, zone, place, refusal, destination };
+}
+
+function placeForDrop(
   tree: TagTree,
   dragged: TagNode,
   over: TagNode,

@@ -23,6 +23,9 @@ interface RowOptions {
   hidden?: TagNode;
 }
 
+/** Below this a search shows only a match's parent, or a deep match would be screens away. */
+const FULL_PATH_DEPTH = 4;
+
 const foldedNames = new WeakMap<Tag, string>();
 
 function foldedName({ name, tag }: TagNode): string {
@@ -59,7 +62,12 @@ export function visibleRows(tree: TagTree, { isOpen, search, hidden }: RowOption
     const open: boolean | undefined = shown && hasRows ? isOpen(node) : undefined;
     const isContext =
       search !== undefined && search.ancestors.has(node) && !search.matches.has(node);
-    if (shown) rows.push({ node, open, isContext });
+    const isSkipped =
+      isContext &&
+      open &&
+      node.depth >= FULL_PATH_DEPTH &&
+      !node.children.some((child) => search.matches.has(child));
+    if (shown && !isSkipped) rows.push({ node, open, isContext });
     node = tree.order[open ? node.index + 1 : node.end];
   }
   return rows;

@@ -66,6 +66,7 @@ export function tagTreeOn(page, pointer = mouseOn(page)) {
       await handle(path).hover();
       await pointer.press((at = await pointOn(path)));
       await expect(page.getByText("Drop it on a tag")).toBeVisible();
+      await pointer.moveTo({ x: at.x, y: at.y + 2 });
     },
     async dragTo(y) {
       await slide(pointer, at, (at = { x: at.x, y }));
