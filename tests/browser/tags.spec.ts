@@ -8,6 +8,11 @@ const contacts = [ana, bob, aContact("Cy Fox", "+12025550103")];
 
 const numbered = (count) => Array.from({ length: count }, (_, at) => `Tag ${at + 1}`);
 const scrollTopOf = (list) => list.evaluate((element) => element.scrollTop);
+async function isAtRest(list) {
+  const before = await scrollTopOf(list);
+  await list.page().waitForTimeout(200);
+  return before === (await scrollTopOf(list));
+}
 const lastChange = (page) => page.getByRole("region", { name: "Last change" });
 const inDialog = (page, name) => page.getByRole("dialog").getByRole("button", { name });
 
@@ -50,7 +55,7 @@ test("acceptance 9: tree validation", async ({ page, phone }) => {
   const tree = tagTreeOn(page);
   const refusal = page
     .getByRole("alert")
-    .filter({ hasText: "“P” can't go inside “C”, because “C” is inside “P”." });
+    .filter({ hasText: "“P” can't go inside “C”, which is inside it." });
   await phone.open("/tags", { contacts, records: { tags: someTags("P", "P>B", "P>B>C", "Q") } });
 
   await tree.choose("P", "Move to…");
@@ -117,9 +122,9 @@ test.describe("by touch", () => {
     await finger.press({ x: 150, y: 600 });
     await slide(finger, { x: 150, y: 600 }, { x: 150, y: 300 });
     await expect.poll(() => scrollTopOf(tree.list)).toBeGreaterThan(150);
-    // A finger that rests before it lifts does not fling the list.
-    await page.waitForTimeout(200);
     await finger.lift();
+    await expect.poll(() => isAtRest(tree.list)).toBe(true);
+    await tree.list.evaluate((list) => (list.scrollTop = 300));
 
     await tree.grab("Tag 12");
     await tree.dragOver("Tag 9");

@@ -6,12 +6,13 @@ import { TagMatchCount } from "@/components/tags/TagMatchCount";
 import { TagMenuSheet } from "@/components/tags/TagMenuSheet";
 import type { TagRowAction } from "@/components/tags/TagRow";
 import { TagTreeList } from "@/components/tags/TagTreeList";
+import { useSteadyCallback } from "@/components/tags/useSteadyCallback";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { Column } from "@/components/ui/Layout";
+import { Column, Row } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
 import { SearchField } from "@/components/ui/SearchField";
-import { SPACE } from "@/constants/tokens";
+import { SPACE, TOUCH_TARGET } from "@/constants/tokens";
 import { useTagBrowser } from "@/hooks/useTagBrowser";
 import { useTagCommands } from "@/hooks/useTagCommands";
 
@@ -22,12 +23,13 @@ export default function TagsRoute() {
   const menuNode = menuId === undefined ? undefined : tree.nodes.get(menuId);
   const isSearching = matchCount !== undefined;
 
-  function onAction(action: TagRowAction, id: string) {
+  const onDrop = useSteadyCallback(commands.drop);
+  const onAction = useSteadyCallback((action: TagRowAction, id: string) => {
     if (action === "toggle") browser.toggle(tree.nodes.get(id)!);
     else if (action === "openMenu") setMenuId(id);
     else if (action === "showPeople") commands.showPeople(id);
     else commands.run(action, id);
-  }
+  });
 
   function create() {
     commands.create(matchCount === 0 ? cleanName(query) : undefined);
@@ -59,7 +61,11 @@ export default function TagsRoute() {
     <Page
       list
       title="Tags"
-      actions={isSearching ? <TagMatchCount count={matchCount} /> : foldAll}
+      actions={
+        <Row style={styles.actions}>
+          {isSearching ? <TagMatchCount count={matchCount} /> : foldAll}
+        </Row>
+      }
       footer={newTag}
     >
       <Column style={styles.search}>
@@ -74,10 +80,9 @@ export default function TagsRoute() {
       ) : (
         <TagTreeList
           key={isSearching ? "found" : "all"}
-          {...{ tree, rows, onAction }}
+          {...{ tree, rows, onAction, onDrop }}
           counts={browser.counts}
           spotlightId={browser.spotlightId}
-          onDrop={commands.drop}
         />
       )}
       {menuNode && (
@@ -94,5 +99,6 @@ export default function TagsRoute() {
 }
 
 const styles = StyleSheet.create({
+  actions: { minHeight: TOUCH_TARGET },
   search: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs }
 });

@@ -1,4 +1,6 @@
-import { MenuRow } from "@/components/ui/MenuRow";
+import { StyleSheet } from "react-native";
+import { OutlinedCard } from "@/components/ui/Layout";
+import { MenuRow, type MenuRowProps } from "@/components/ui/MenuRow";
 import { QuestionSheet } from "@/components/ui/QuestionSheet";
 import { countOf } from "@/logic/counting";
 import { quoted } from "@/logic/tags/tagNames";
@@ -25,7 +27,8 @@ const REASSURANCE = "No contact is deleted, and you can undo this.";
 
 function whoLoses(count: number | undefined, what: string): string {
   if (count === undefined) return `Anyone tagged loses ${what}.`;
-  return `${count === 0 ? "Nobody on this phone loses" : countOf(count, "person loses", "people lose")} ${what}.`;
+  if (count === 0) return `Nobody on this phone loses ${what}.`;
+  return `${countOf(count, "person loses", "people lose")} ${what}.`;
 }
 
 export function DeleteTagSheet({ tree, node, people, onDelete, onClose }: DeleteTagSheetProps) {
@@ -52,13 +55,13 @@ export function DeleteTagSheet({ tree, node, people, onDelete, onClose }: Delete
       answers={[keep]}
       onClose={onClose}
     >
-      <MenuRow
+      <Option
         icon="arrow-up-left"
         label="Move its children up"
         detail={`${staying} ${whoLoses(people?.direct, quoted(node.name))}`}
         onPress={() => onDelete("moveUp")}
       />
-      <MenuRow
+      <Option
         danger
         icon="trash-can-outline"
         label="Delete its children too"
@@ -68,3 +71,13 @@ export function DeleteTagSheet({ tree, node, people, onDelete, onClose }: Delete
     </QuestionSheet>
   );
 }
+
+function Option(props: MenuRowProps) {
+  return (
+    <OutlinedCard style={styles.option}>
+      <MenuRow {...props} />
+    </OutlinedCard>
+  );
+}
+
+const styles = StyleSheet.create({ option: { paddingVertical: 4 } });

@@ -47,7 +47,7 @@ const useStyles = themedStyles((palette) => ({
     position: "absolute",
     top: -TRACK_HEIGHT / 2,
     height: TRACK_HEIGHT,
-    start: "42%",
+    start: "48%",
     end: SPACE.sm,
     alignItems: "flex-end",
     justifyContent: "center",

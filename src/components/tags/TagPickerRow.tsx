@@ -48,7 +48,10 @@ export function TagPickerRow({ row, label, choice, onToggle }: TagPickerRowProps
         style={styles.choice}
       >
         <View style={layout.fill}>
-          <AppText strong={children.length > 0} tone={row.isContext ? "muted" : "text"}>
+          <AppText
+            strong={!row.isContext && (children.length > 0 || depth === 0)}
+            tone={row.isContext ? "muted" : "text"}
+          >
             {name}
           </AppText>
           {note !== "" && (

@@ -46,7 +46,10 @@ export function TagRow(props: TagRowProps) {
         onLongPress={() => onAction("openMenu", id)}
         style={styles.words}
       >
-        <AppText strong={childCount > 0 || depth === 0} tone={isContext ? "muted" : "text"}>
+        <AppText
+          strong={!isContext && (childCount > 0 || depth === 0)}
+          tone={isContext ? "muted" : "text"}
+        >
           {name}
         </AppText>
         {detail !== "" && (

@@ -13,7 +13,6 @@ import { trackRowLayouts } from "./rowLayouts";
 import { TagCell } from "./TagCell";
 import { TAG_ROW_HEIGHT, type TagRowProps } from "./TagRow";
 import { useScrollToRow } from "./useScrollToRow";
-import { useSteadyCallback } from "./useSteadyCallback";
 import { useTreeDrag } from "./useTreeDrag";
 import { VacatedRow } from "./VacatedRow";
 
@@ -26,20 +25,16 @@ interface TagTreeListProps {
   counts: ReadonlyMap<string, number> | undefined;
   /** A tag that has just changed: it is tinted and brought into view. */
   spotlightId: string | undefined;
+  /** Must not change between renders, or every row redraws. */
   onAction: TagRowProps["onAction"];
   onDrop: (id: string, place: Place) => void;
 }
 
-export function TagTreeList({ tree, rows, counts, spotlightId, ...events }: TagTreeListProps) {
+export function TagTreeList(props: TagTreeListProps) {
+  const { tree, rows, counts, spotlightId, onAction, onDrop } = props;
   const [layouts] = useState(() => trackRowLayouts(TAG_ROW_HEIGHT, ROOM_ABOVE));
-  const { listProps, values, landing, holdRowsStill } = useTreeDrag(
-    tree,
-    rows,
-    layouts,
-    events.onDrop
-  );
+  const { listProps, values, landing, holdRowsStill } = useTreeDrag(tree, rows, layouts, onDrop);
   const { listRef, noteViewable } = useScrollToRow(rows, spotlightId);
-  const onAction = useSteadyCallback(events.onAction);
 
   function lookOf(node: TagNode) {
     if (landing) return isWithin(node, landing.node) ? "travelling" : undefined;
@@ -86,9 +81,9 @@ export function TagTreeList({ tree, rows, counts, spotlightId, ...events }: TagT
         getItemLayout={(data, index) => layouts.layoutOf(data ?? rows, index)}
         animationConfig={NO_BOUNCE}
         autoscrollThreshold={TAG_ROW_HEIGHT / 2}
-        autoscrollSpeed={4 * TAG_ROW_HEIGHT}
-        initialNumToRender={12}
-        windowSize={5}
+        autoscrollSpeed={3 * TAG_ROW_HEIGHT}
+        initialNumToRender={10}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         containerStyle={styles.container}
         contentContainerStyle={styles.content}

@@ -15,7 +15,7 @@ export function indentOf(depth: number): number {
 
 /** "Level 7", for a row whose indent no longer says it. */
 export function levelNote(depth: number): string | undefined {
-  return depth > DEEPEST_INDENT ? `Level ${depth + 1}` : undefined;
+  return depth > DEEPEST_INDENT ? `Level\u00a0${depth + 1}` : undefined;
 }
 
 interface TreeIndentProps {

@@ -58,8 +58,7 @@ export function placeRefusal(tree: TagTree, tag: TagDraft, parentId: string | nu
   if (parentId !== null && !parent) return "The tag it was to go inside has been deleted.";
   if (node && parent === node) return `${quoted(node.name)} can't go inside itself.`;
   if (node && parent && isWithin(parent, node)) {
-    const [outer, inner] = [quoted(node.name), quoted(parent.name)];
-    return `${outer} can't go inside ${inner}, because ${inner} is inside ${outer}.`;
+    return `${quoted(node.name)} can't go inside ${quoted(parent.name)}, which is inside it.`;
   }
   return node?.parentId === parentId ? undefined : nameRefusal(tree, tag, parentId);
 }

@@ -21,7 +21,7 @@ describe("moving", () => {
   test("a tag can't go inside its own subtree, and the refusal names both tags", async () => {
     const account = await open(["A", "A>B", "A>B>C"]);
     const before = account.snapshot();
-    const message = "“A” can't go inside “C”, because “C” is inside “A”.";
+    const message = "“A” can't go inside “C”, which is inside it.";
 
     expect(account.move(idOf("A"), idOf("A>B>C"))).toEqual({ ok: false, message });
     expect(account.edit(idOf("A"), "A", idOf("A>B>C"))).toEqual({ ok: false, message });

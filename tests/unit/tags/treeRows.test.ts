@@ -37,6 +37,13 @@ describe("rows", () => {
     expect(searchTree(tree, "  ")).toBeUndefined();
   });
 
+  test("a very deep match keeps only the top of its path and its parent", () => {
+    const names = [..."ABCDEFGH"];
+    const chain = buildTagTree(someTags(...names.map((_, at) => names.slice(0, at + 1).join(">"))));
+    const rows = visibleRows(chain, { isOpen: () => true, search: searchTree(chain, "h") });
+    expect(namesOf(rows)).toEqual([..."ABCDGH"]);
+  });
+
   test("a match can be opened to show children that don't match", () => {
     expect(namesOf(found("buy"))).toEqual(["Buy"]);
     expect(namesOf(found("buy", ["Buy"]))).toEqual(["Buy", "East", "West"]);
