@@ -41,7 +41,7 @@ test("filters by a parent tag, searches, and tags a selection with one Undo", as
 test("the rail answers a screen reader and a finger, and the sort order outlasts a restart", async () => {
   const jumps = jest.spyOn(VirtualizedList.prototype, "scrollToIndex");
   await launchApp("/contacts");
-  const rail = () => screen.getByLabelText("Jump to letter");
+  const rail = () => screen.getByRole("adjustable", { name: "Jump to letter" });
 
   fireEvent(rail(), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
   expect(rail()).toHaveAccessibilityValue({ text: "B" });

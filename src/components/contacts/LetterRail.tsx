@@ -69,7 +69,8 @@ export function LetterRail({ stops, onJump }: LetterRailProps) {
       <View
         accessible
         tabIndex={0}
-        role="slider"
+        // Not role="slider", which VoiceOver does not let its user adjust.
+        accessibilityRole="adjustable"
         aria-label="Jump to letter"
         aria-valuemin={0}
         aria-valuemax={stops.length - 1}

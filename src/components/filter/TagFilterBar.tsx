@@ -37,7 +37,7 @@ export function TagFilterBar({ tree, filter, onChange, counts, matchCount }: Tag
       <FilterPills {...{ tree, filter, onChange }} onOpenPicker={() => setPicking(true)} />
       {!isEmptyFilter(filter) && (
         <Row wrap gap="xs" style={styles.summary}>
-          <LiveText size="pill" style={styles.sentence}>
+          <LiveText size="pill" numberOfLines={4} style={styles.sentence}>
             {describeFilter(tree, filter)}
           </LiveText>
           {hasChoiceOfMatch(filter) && (
