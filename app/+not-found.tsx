@@ -8,7 +8,7 @@ export default function NotFoundRoute() {
   return (
     <Page list title="Group Texting">
       <EmptyState icon="map-marker-question-outline" title="That link leads nowhere">
-        <ActionButton label="Go to Contacts" onPress={() => router.replace("/contacts")} />
+        <ActionButton label="Go to Contacts" onPress={() => router.dismissTo("/contacts")} />
       </EmptyState>
     </Page>
   );

@@ -4,12 +4,13 @@ import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { useFonts } from "expo-font";
 import { router, SplashScreen, Stack, type ErrorBoundaryProps } from "expo-router";
 import { useEffect } from "react";
-import { ErrorPage } from "@/components/shell/ErrorPage";
+import { StandInPage } from "@/components/shell/StandInPage";
 import { StorageWarnings } from "@/components/shell/StorageWarnings";
 import { ThemedApp } from "@/components/shell/ThemedApp";
 import { DeviceProvider, useDeviceStorage } from "@/context/DeviceContext";
 import { SessionProvider } from "@/context/SessionContext";
 import { useAppliedScheme } from "@/hooks/useAppliedScheme";
+import { useOtherWindow } from "@/hooks/useOtherWindow";
 import { useStackOptions } from "@/hooks/useStackOptions";
 import { useStorageWarnings } from "@/hooks/useStorageWarnings";
 
@@ -20,6 +21,18 @@ const FONTS = { Inter_400Regular, Inter_600SemiBold, ...MaterialCommunityIcons.f
 
 export default function AppLayout() {
   const [fontsLoaded, fontError] = useFonts(FONTS);
+  const takeOver = useOtherWindow();
+  if (takeOver) {
+    return (
+      <StandInPage
+        icon="tab"
+        title="Open in another tab"
+        message="Only one tab can be used at a time, so that neither overwrites the other."
+        action={{ label: "Use it here", onPress: takeOver }}
+      />
+    );
+  }
+
   return (
     <DeviceProvider>
       <SessionProvider>{(fontsLoaded || fontError) && <Screens />}</SessionProvider>
@@ -36,11 +49,22 @@ function Screens() {
   return (
     <ThemedApp scheme={scheme}>
       <StorageWarnings {...storageWarnings} />
-      <Stack screenOptions={stackOptions} />
+      <Stack screenOptions={stackOptions}>
+        <Stack.Screen name="index" />
+        {/* Twice on the stack, it would open the account twice, and one copy would overwrite the other. */}
+        <Stack.Screen name="(signed-in)" dangerouslySingular={() => "account"} />
+      </Stack>
     </ThemedApp>
   );
 }
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
-  return <ErrorPage onRestart={() => void retry().then(() => router.replace("/"))} />;
+  return (
+    <StandInPage
+      icon="alert-circle-outline"
+      title="Something went wrong"
+      message="What you saved is still here, and any texts you were sending are paused."
+      action={{ label: "Back to Contacts", onPress: () => retry().then(() => router.replace("/")) }}
+    />
+  );
 }
