@@ -29,7 +29,9 @@ export function ReorderList<Item>({ items, keyOf, renderRow, onMove }: ReorderLi
       contentContainerStyle={styles.list}
       onDragEnd={({ from, to }) => from !== to && onMove(from, to)}
       renderItem={({ item, drag, isActive }) => (
-        <View style={isActive && styles.lifted}>{renderRow(item, drag)}</View>
+        <View testID={isActive ? "lifted-row" : undefined} style={isActive && styles.lifted}>
+          {renderRow(item, drag)}
+        </View>
       )}
     />
   );

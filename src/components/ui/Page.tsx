@@ -48,7 +48,13 @@ export function Page({ title, onBack, actions, footer, list, children }: PagePro
 
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
-  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", minHeight: 56 },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "center",
+    minHeight: 56
+  },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   actions: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   sides: { paddingHorizontal: SPACE.lg },

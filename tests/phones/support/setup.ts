@@ -2,10 +2,6 @@ import { readdirSync } from "node:fs";
 import { join } from "node:path";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
-jest.mock("react-native-reanimated", () => ({
-  ...require("react-native-reanimated/mock"),
-  useReducedMotion: () => false
-}));
 require("react-native-gesture-handler/jestSetup");
 
 // With no real layout every row measures zero, and FlashList would draw them all.
@@ -15,6 +11,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 })
 }));
+
+process.env.EXPO_PUBLIC_FEEDBACK_EMAIL = "feedback@example.com";
 
 const fakesFolder = join(process.cwd(), "tests/phones/fakes");
 
