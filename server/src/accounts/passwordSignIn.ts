@@ -1,4 +1,4 @@
-import type { SessionReply } from "@protocol/api";
+import type { Credentials, SessionReply } from "@protocol/api";
 import type { Database } from "../database/tables";
 import { HOUR, MINUTE } from "../durations";
 import { Refusal } from "../refusal";
@@ -6,11 +6,6 @@ import { hashPassword, passwordMatches } from "./passwords";
 import { startSession } from "./sessions";
 import { forgetTries, spendTry, type TryLimit } from "./tryLimits";
 import { createUser, findUser, lockUser, type User } from "./users";
-
-interface Credentials {
-  email: string;
-  password: string;
-}
 
 /** The tight limit is for each network, so that one guesser does not shut the owner out. */
 export function passwordLimits(email: string, network: string): TryLimit[] {
