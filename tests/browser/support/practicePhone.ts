@@ -1,11 +1,24 @@
+import type { Page } from "@playwright/test";
+import type { SessionReply } from "@protocol/api";
+import type { RecordLists } from "@protocol/records";
+import type { Contact } from "@/types/contact";
 import { browserSessionEntries } from "../../support/session";
 import { expectAccessible } from "./accessibility";
 import { createAccount, liveServerRecords } from "./account";
 
+interface Opening {
+  contacts?: readonly Contact[];
+  records?: Partial<RecordLists>;
+  device?: object;
+  session?: SessionReply;
+  signedIn?: boolean;
+}
+
 /** Drives the practice phone in `page`, served at `url`, through its documented keys. */
-export function practicePhone(page, url) {
-  const read = (key) => page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
-  const write = (entries) =>
+export function practicePhone(page: Page, url: string) {
+  const read = (key: string) =>
+    page.evaluate((name) => JSON.parse(localStorage.getItem(name) ?? "null"), key);
+  const write = (entries: Record<string, string>) =>
     page.evaluate((pairs) => {
       for (const [key, text] of pairs) if (text) localStorage.setItem(key, text);
     }, Object.entries(entries));
@@ -15,18 +28,21 @@ export function practicePhone(page, url) {
   const phone = {
     page,
     /** `{ token, user }` once `open` has signed in. */
-    session: undefined,
+    session: undefined as SessionReply | undefined,
 
     /**
      * Opens `route` with contacts access granted, signed in to a new account that holds `records`.
      * Pass another phone's `session` to share its account, or `signedIn: false`. Without
      * `contacts`, the address book is the sample one.
      */
-    async open(route, { contacts, records, device, session, signedIn = true } = {}) {
+    async open(
+      route: string,
+      { contacts, records, device, session, signedIn = true }: Opening = {}
+    ) {
       if (signedIn) phone.session = session ?? (await createAccount(url, records));
       await page.goto(`${url}/theme.js`);
       await write({
-        ...(signedIn && browserSessionEntries(phone.session)),
+        ...(signedIn && browserSessionEntries(phone.session!)),
         "practice.addressBook": JSON.stringify(contacts),
         "practice.device": JSON.stringify({ contactsAccess: "granted", ...device })
       });
@@ -34,7 +50,7 @@ export function practicePhone(page, url) {
     },
 
     /** Changes the address book outside the app, then returns to the app. */
-    async setContacts(contacts) {
+    async setContacts(contacts: readonly Contact[]) {
       await write({ "practice.addressBook": JSON.stringify(contacts) });
       await foreground();
     },
@@ -42,10 +58,10 @@ export function practicePhone(page, url) {
     foreground,
     addressBook: () => read("practice.addressBook"),
     sheets: async () => (await read("practice.sheets")) ?? [],
-    serverRecords: () => liveServerRecords(url, phone.session),
+    serverRecords: () => liveServerRecords(url, phone.session!),
     expectAccessible: () => expectAccessible(page),
-    button: (name) => page.getByRole("button", { name, exact: true }),
-    tab: (name) => page.getByRole("tab", { name })
+    button: (name: string | RegExp) => page.getByRole("button", { name, exact: true }),
+    tab: (name: string | RegExp) => page.getByRole("tab", { name })
   };
   return phone;
 }
