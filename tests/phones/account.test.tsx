@@ -116,7 +116,5 @@ test("a link handed over for someone else is not used unasked, and can be declin
   expect(storedToken()).toBe(token);
   expect(requestsTo("POST /auth/logout")).toMatchObject([{ token: offered.token }]);
   // Two copies of the signed-in screens would write over each other's records.
-  expect(
-    screen.getAllByRole("tab", { name: /Templates/, includeHiddenElements: true })
-  ).toHaveLength(1);
+  expect(screen.getAllByLabelText("Templates", { includeHiddenElements: true })).toHaveLength(1);
 });

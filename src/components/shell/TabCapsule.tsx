@@ -1,9 +1,12 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
 import { Tappable } from "@/components/ui/Tappable";
 import { themedStyles } from "@/components/ui/themedStyles";
 import { CORNER, SPACE } from "@/constants/tokens";
+
+// VoiceOver has no trait for a tab, and would read one as plain text.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export interface CapsuleTab {
   name: string;
@@ -30,7 +33,7 @@ export function TabCapsule({ tabs, activeName, onSelect }: TabCapsuleProps) {
           return (
             <Tappable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               label={waiting ? `${label}, ${waiting}` : label}
               aria-selected={active}
               accessibilityShowsLargeContentViewer

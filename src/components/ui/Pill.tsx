@@ -24,7 +24,13 @@ export function Pill({ label, selected, icon, endIcon, tone = "accent", small }:
   return (
     <View style={[styles.pill, small && styles.small, selected && styles[tone]]}>
       {startIcon && <Glyph name={startIcon} size={iconSize} tone={tone} />}
-      <AppText strong size={small ? "caption" : "pill"} tone={tone} style={styles.label}>
+      <AppText
+        strong
+        size={small ? "caption" : "pill"}
+        tone={tone}
+        numberOfLines={small ? 1 : undefined}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {endIcon && <Glyph name={endIcon} size={iconSize} tone={tone} />}
@@ -65,7 +71,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.tint,
     backgroundColor: palette.tint
   },
-  small: { paddingHorizontal: SPACE.xs, paddingVertical: 1, borderWidth: 1.5 },
+  small: { flexShrink: 1, paddingHorizontal: SPACE.xs, paddingVertical: 1, borderWidth: 1.5 },
   accent: { borderColor: palette.accent },
   warning: { borderColor: palette.warning, backgroundColor: palette.page },
   danger: { borderColor: palette.danger, backgroundColor: palette.page },
