@@ -18,7 +18,9 @@ function openComposer(storage: ScopedStorage) {
     draft: openDraftStore(storage),
     queue: createQueueRunner({ batches, flush: storage.flush, openSheet: openMessageSheet }),
     /** A template that waits for the user's leave to replace what they wrote. */
-    offered: createStore<{ template?: Template }>(() => ({}))
+    offered: createStore<{ template?: Template }>(() => ({})),
+    /** Counts the fresh starts, each of which shows Send from its top. */
+    arrivals: createStore(() => 0)
   };
 }
 

@@ -1,11 +1,13 @@
 import { useRouter } from "expo-router";
 import { useMemo, useState } from "react";
-import { useDraft } from "@/context/ComposerContext";
+import { useStore } from "zustand";
+import { useComposer, useDraft } from "@/context/ComposerContext";
 import { countMembers } from "@/logic/filter/tagIndex";
 import { lengthError } from "@/logic/sending/messageLength";
 import { buildCards, includedCards } from "@/logic/sending/previewCards";
 import { listRecipients } from "@/logic/sending/recipients";
 import { bodyError } from "@/logic/sending/sendRules";
+import { copyText } from "@/services/clipboard";
 import { useAudience } from "./useAudience";
 import { useWhileFocused } from "./useWhileFocused";
 
@@ -15,6 +17,7 @@ export function useComposing() {
   const draft = useWhileFocused(useDraft((whole) => whole));
   const { people, lost, index } = useAudience(draft);
   const { body, cardChanges } = draft;
+  const arrivals = useStore(useComposer().arrivals);
   const [wasRefused, setWasRefused] = useState(false);
 
   const included = useMemo(() => {
@@ -29,6 +32,7 @@ export function useComposing() {
   const isForNobody = people.length === 0;
   return {
     draft,
+    arrivals,
     people,
     lost,
     included,
@@ -42,6 +46,7 @@ export function useComposing() {
       setWasRefused(!isReady);
       if (isReady) router.navigate("/send/preview");
     },
+    copyBody: () => (body.trim() === "" ? setWasRefused(true) : void copyText(body)),
     saveAsTemplate: () => router.navigate({ pathname: "/template/edit", params: { body } })
   };
 }

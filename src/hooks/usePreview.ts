@@ -57,6 +57,7 @@ export function usePreview() {
     composer.batches.add(batch, contents);
     setSentDraft(draft);
     composer.draft.setState(EMPTY_DRAFT);
+    composer.arrivals.setState((count) => count + 1);
     router.replace({ pathname: "/send/queue", params: { id: batch.id } });
     composer.queue.resume(batch.id);
   }

@@ -11,11 +11,12 @@ import { useTemplateInComposer } from "./useTemplateInComposer";
 /** Ways into Send. Each sets one part of the draft and keeps the rest. */
 export function useStartMessage() {
   const router = useRouter();
-  const { draft } = useComposer();
+  const { draft, arrivals } = useComposer();
   const addressBook = useAddressBookStore();
   const offerTemplate = useTemplateInComposer();
 
   function openSend() {
+    arrivals.setState((count) => count + 1);
     if (router.canDismiss()) router.dismissAll();
     router.navigate("/send");
   }

@@ -57,7 +57,7 @@ test("acceptance 5: hand edit, kept through a restart and a change of message", 
   await phone.open("/contacts", { contacts: three });
   await previewFor(phone, "Hi {First Name}");
   await phone.button("Edit text to Bob Ek").click();
-  await page.getByRole("textbox", { name: "Text to Bob Ek" }).fill("Bob,  call me\n<b>today</b> ");
+  await page.keyboard.type(",  call me\n<b>today</b> ");
   await expect(page.getByTestId("preview-card").nth(1)).toContainText("edited");
   await phone.expectAccessible();
 
@@ -73,7 +73,7 @@ test("acceptance 5: hand edit, kept through a restart and a change of message", 
 
   expect(await phone.sheets()).toEqual([
     sheetFor(ana, "Acme: Hi Ana"),
-    sheetFor(bob, "Bob,  call me\n<b>today</b> "),
+    sheetFor(bob, "Hi Bob,  call me\n<b>today</b> "),
     sheetFor(cy, "Cedar: Hi Cy")
   ]);
 });

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { ContactsGate } from "@/components/contacts/ContactsGate";
 import { LimitedAccessNote } from "@/components/contacts/LimitedAccessNote";
 import { CannotTextNote } from "@/components/sending/CannotTextNote";
-import { DraftProblems } from "@/components/sending/DraftProblems";
+import { MessageProblems, PeopleProblems } from "@/components/sending/DraftProblems";
 import { MessageStep } from "@/components/sending/MessageStep";
 import { ModeStep } from "@/components/sending/ModeStep";
 import { PickPeopleSheet } from "@/components/sending/PickPeopleSheet";
@@ -26,7 +26,6 @@ import { useTemplateInComposer } from "@/hooks/useTemplateInComposer";
 import { useTemplateOffer } from "@/hooks/useTemplateOffer";
 import { useWhileFocused } from "@/hooks/useWhileFocused";
 import { isUnfinished } from "@/logic/sending/batchSummary";
-import { copyText } from "@/services/clipboard";
 
 export default function SendRoute() {
   const router = useRouter();
@@ -68,12 +67,13 @@ export default function SendRoute() {
 
   return (
     <Page
+      key={composing.arrivals}
       title="Send"
       actions={history}
       footer={<ActionButton label="Preview" onPress={composing.openPreview} />}
     >
       {waiting && <WaitingBatchNote batch={waiting} onOpen={openBatch} />}
-      {!canText && <CannotTextNote onCopy={() => copyText(draft.body)} />}
+      {!canText && <CannotTextNote onCopy={composing.copyBody} />}
       {limited && <LimitedAccessNote {...limited} />}
       <RecipientsStep
         source={draft.source}
@@ -86,6 +86,7 @@ export default function SendRoute() {
         onFilter={actions.setFilter}
         onChoosePeople={() => setPicking("people")}
       />
+      <PeopleProblems {...problems} />
       <MessageStep
         body={draft.body}
         error={composing.messageError}
@@ -94,7 +95,7 @@ export default function SendRoute() {
         onSaveAsTemplate={composing.saveAsTemplate}
       />
       <ModeStep mode={draft.mode} onChange={actions.setMode} />
-      <DraftProblems {...problems} />
+      <MessageProblems {...problems} />
 
       {picking === "people" && (
         <PickPeopleSheet

@@ -1,7 +1,7 @@
 import { ContactsGate } from "@/components/contacts/ContactsGate";
 import { CannotTextNote } from "@/components/sending/CannotTextNote";
 import { DiscardEditsSheet } from "@/components/sending/DiscardEditsSheet";
-import { DraftProblems } from "@/components/sending/DraftProblems";
+import { MessageProblems, PeopleProblems } from "@/components/sending/DraftProblems";
 import { GroupTextCard } from "@/components/sending/GroupTextCard";
 import { PreviewList } from "@/components/sending/PreviewList";
 import { PreviewSummary } from "@/components/sending/PreviewSummary";
@@ -67,7 +67,8 @@ export default function PreviewRoute() {
       >
         {!canText && <CannotTextNote />}
         <PreviewSummary {...counted} sentence={sentence} numberless={numberless} />
-        <DraftProblems {...problems} />
+        <PeopleProblems {...problems} />
+        <MessageProblems {...problems} />
         {draft.mode === "group" && (
           <GroupTextCard
             wording={draft}

@@ -3,6 +3,7 @@ import { Glyph } from "@/components/ui/Glyph";
 import { Column, layout, OutlinedCard, Row } from "@/components/ui/Layout";
 import { Pill } from "@/components/ui/Pill";
 import { Tappable } from "@/components/ui/Tappable";
+import { SPACE } from "@/constants/tokens";
 import { describeResults, describeStart, isUnfinished } from "@/logic/sending/batchSummary";
 import type { SendBatch } from "@/types/sendBatch";
 
@@ -19,7 +20,7 @@ export function BatchRow({ batch, onOpen }: { batch: SendBatch; onOpen(id: strin
       <OutlinedCard>
         <Row>
           <Column gap="xs" style={layout.fill}>
-            <Row wrap>
+            <Row wrap style={{ rowGap: SPACE.xs }}>
               {isWaiting && <Pill small selected tone="warning" icon="pause" label="Paused" />}
               <AppText strong>{results}</AppText>
             </Row>

@@ -20,44 +20,48 @@ export interface DraftProblemsProps {
   onSwitchToIndividual: () => void;
 }
 
-/** What is wrong with the message as a whole, each with its way out. */
-export function DraftProblems({ wording, recipientCount, lost, ...fixes }: DraftProblemsProps) {
-  const { mode, body } = wording;
-  const tooMany = limitError(mode, recipientCount);
-  const largeGroup = largeGroupWarning(mode, recipientCount);
-  const hasPlaceholder = groupHasPlaceholder(wording);
-  const unknownBraces = unknownBracesIn(body);
-  const switchMode = (
-    <ActionButton kind="link" label="Switch to Individual" onPress={fixes.onSwitchToIndividual} />
+function TooMany({ wording: { mode }, recipientCount, onKeepFirst }: DraftProblemsProps) {
+  const message = limitError(mode, recipientCount);
+  return message ? (
+    <Callout tone="danger" message={message}>
+      <ActionButton
+        kind="link"
+        label={`Keep the first ${RECIPIENT_LIMITS[mode]}`}
+        onPress={onKeepFirst}
+      />
+    </Callout>
+  ) : null;
+}
+
+/** What is wrong with who was chosen. */
+export function PeopleProblems(props: DraftProblemsProps) {
+  return (
+    <>
+      {props.lost > 0 && (
+        <Callout
+          tone="warning"
+          message={`${countPeople(props.lost)} you picked can't be found in your contacts now, and won't be texted.`}
+        />
+      )}
+      {props.wording.mode === "individual" && <TooMany {...props} />}
+    </>
   );
+}
+
+/** What is wrong with the text, or with sending it to a group. */
+export function MessageProblems(props: DraftProblemsProps) {
+  const { wording, recipientCount, onRemovePlaceholders, onSwitchToIndividual } = props;
+  const largeGroup = largeGroupWarning(wording.mode, recipientCount);
+  const unknownBraces = unknownBracesIn(wording.body);
 
   return (
     <>
-      {lost > 0 && (
-        <Callout
-          tone="warning"
-          message={`${countPeople(lost)} you picked can't be found in your contacts now, and won't be texted.`}
-        />
-      )}
-      {tooMany && (
-        <Callout tone="danger" message={tooMany}>
-          <ActionButton
-            kind="link"
-            label={`Keep the first ${RECIPIENT_LIMITS[mode]}`}
-            onPress={fixes.onKeepFirst}
-          />
-          {mode === "group" && !hasPlaceholder && switchMode}
-        </Callout>
-      )}
+      {wording.mode === "group" && <TooMany {...props} />}
       {largeGroup && <Callout tone="warning" message={largeGroup} />}
-      {hasPlaceholder && (
+      {groupHasPlaceholder(wording) && (
         <Callout tone="danger" message="A group gets one text, so placeholders can't be filled in.">
-          <ActionButton
-            kind="link"
-            label="Remove placeholders"
-            onPress={fixes.onRemovePlaceholders}
-          />
-          {switchMode}
+          <ActionButton kind="link" label="Remove placeholders" onPress={onRemovePlaceholders} />
+          <ActionButton kind="link" label="Switch to Individual" onPress={onSwitchToIndividual} />
         </Callout>
       )}
       {unknownBraces && (

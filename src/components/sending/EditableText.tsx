@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Field } from "@/components/ui/Field";
-import { Column, Row } from "@/components/ui/Layout";
+import { Column, layout, Row } from "@/components/ui/Layout";
 import { LiveText } from "@/components/ui/LiveText";
+import { Pill } from "@/components/ui/Pill";
 import { LONGEST_TYPED_TEXT } from "@/logic/sending/messageLength";
 import { textError } from "@/logic/sending/sendRules";
 import { SegmentCounter } from "./SegmentCounter";
@@ -23,10 +25,17 @@ interface EditableTextProps {
 export function EditableText(props: EditableTextProps) {
   const { addressee, text, edited, onEdit, onCopy, warnings } = props;
   const [isEditing, setIsEditing] = useState(false);
+  // A browser would start at the beginning. Let go at once, since a controlled cursor jumps.
+  const [firstCursor, setFirstCursor] = useState<{ start: number; end: number }>();
   const error = textError(text);
   const link = (label: string, spokenLabel: string, onPress: () => void) => (
     <ActionButton kind="link" {...{ label, spokenLabel, onPress }} />
   );
+
+  function startEditing() {
+    setFirstCursor({ start: text.length, end: text.length });
+    setIsEditing(true);
+  }
 
   return (
     <Column gap="xs">
@@ -38,7 +47,12 @@ export function EditableText(props: EditableTextProps) {
           label={`Text to ${addressee}`}
           maxLength={LONGEST_TYPED_TEXT}
           value={text}
-          onChangeText={onEdit}
+          selection={firstCursor}
+          onSelectionChange={() => setFirstCursor(undefined)}
+          onChangeText={(next) => {
+            setFirstCursor(undefined);
+            onEdit(next);
+          }}
         />
       ) : (
         <TextBubble text={text} />
@@ -53,9 +67,11 @@ export function EditableText(props: EditableTextProps) {
       <Row wrap>
         {isEditing
           ? link("Done", `Done editing text to ${addressee}`, () => setIsEditing(false))
-          : link("Edit", `Edit text to ${addressee}`, () => setIsEditing(true))}
+          : link("Edit", `Edit text to ${addressee}`, startEditing)}
         {edited && link("Undo edit", `Undo edit for ${addressee}`, () => onEdit())}
         {onCopy && link("Copy", `Copy text to ${addressee}`, () => onCopy(text))}
+        <View style={layout.fill} />
+        {edited && <Pill small label="edited" />}
       </Row>
     </Column>
   );

@@ -1,7 +1,6 @@
 import { StyleSheet } from "react-native";
 import { Callout } from "@/components/ui/Callout";
 import { OutlinedCard } from "@/components/ui/Layout";
-import { Pill } from "@/components/ui/Pill";
 import { groupTextOf } from "@/logic/sending/draft";
 import type { Wording } from "@/types/draft";
 import { Addressee } from "./Addressee";
@@ -22,7 +21,7 @@ export function GroupTextCard({ wording, isAndroid, onEdit, onCopy }: GroupTextC
         <Callout message="Some Android phones keep only the first number. Check the recipients in your messaging app before you send." />
       )}
       <OutlinedCard style={styles.card}>
-        <Addressee name="To the whole group">{edited && <Pill small label="edited" />}</Addressee>
+        <Addressee name="To the whole group" />
         <EditableText
           {...{ edited, onEdit, onCopy }}
           addressee="the group"

@@ -10,7 +10,7 @@ const MODES = [
 ] as const;
 
 export const MODE_MEANINGS = {
-  individual: "Each person gets a private text, and sees nobody else.",
+  individual: "Each person gets their own private text.",
   group: "One shared thread. Everyone will see each other's numbers."
 } as const;
 

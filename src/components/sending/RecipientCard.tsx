@@ -49,8 +49,7 @@ export const RecipientCard = memo(function RecipientCard(props: RecipientCardPro
       style={[styles.card, showsText && styles.withText, excluded && styles.excluded]}
     >
       <Addressee name={name} number={recipient.phone.number}>
-        {excluded && <Pill small tone="warning" label="left out" />}
-        {edited && !excluded && <Pill small label="edited" />}
+        {excluded && <Pill small selected icon="minus" tone="warning" label="left out" />}
         <ActionButton
           kind="link"
           label={excluded ? "Put back" : "Leave out"}

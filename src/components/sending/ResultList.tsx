@@ -28,6 +28,7 @@ interface ResultListProps {
 }
 
 export function ResultList({ batch, contents, directory, header }: ResultListProps) {
+  const styles = useStyles();
   return (
     <FlatList
       {...CARD_LIST}
@@ -35,6 +36,7 @@ export function ResultList({ batch, contents, directory, header }: ResultListPro
       data={contents}
       extraData={batch}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
       renderItem={({ index }) => {
         const item = itemAt(batch, contents, index);
         return item ? <ResultRow item={item} directory={directory} /> : null;
@@ -52,7 +54,7 @@ function ResultRow({ item, directory }: { item: SendItem; directory: Directory }
         <Pill
           small
           {...LOOKS[result]}
-          selected={result === "failed"}
+          selected={LOOKS[result].tone !== "accent"}
           label={RESULT_WORDS[result]}
         />
       </Addressee>
@@ -62,5 +64,6 @@ function ResultRow({ item, directory }: { item: SendItem; directory: Directory }
 }
 
 const useStyles = themedStyles((palette) => ({
+  header: { marginBottom: SPACE.xs },
   row: { paddingBottom: SPACE.sm, borderBottomWidth: 1, borderColor: palette.hairline }
 }));

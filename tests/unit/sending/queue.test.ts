@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { describeResults, describeTurn } from "@/logic/sending/batchSummary";
 import { currentPosition } from "@/logic/sending/queue";
-import { idle, numberOf, sendingRig } from "./sendingRig";
+import { idle, numberOf, sendingRig } from "../../support/sendingRig";
 
 async function started(count, options?) {
   const rig = await sendingRig();

@@ -3,23 +3,17 @@ import { changeCard, EMPTY_DRAFT, pickOnly } from "@/logic/sending/draft";
 import { markOf } from "@/logic/sending/personMarks";
 import { openDraftStore } from "@/services/sending/draftStore";
 import { aContact } from "../../support/builders";
-import { idle, sendingRig } from "./sendingRig";
+import { idle, sendingRig } from "../../support/sendingRig";
 
 const sizes = ({ disk }) => [...disk.values.values()].map((text) => Buffer.byteLength(text));
 const total = (rig) => sizes(rig).reduce((sum, size) => sum + size, 0);
 const idsIn = ({ batches }) => batches.history.getState().batches.map((batch) => batch.id);
 
-function addFinished(rig, id, count, options?) {
-  rig.add(id, count, options);
-  rig.batches.step(id, { type: "stop" });
-  rig.batches.step(id, { type: "cancelRest" });
-}
-
 describe("history", () => {
   test("keeps the last 50 finished batches, and an unfinished one however old", async () => {
     const rig = await sendingRig();
     rig.add("unfinished", 2);
-    for (let n = 0; n < 60; n += 1) addFinished(rig, `done${n}`, 2);
+    for (let n = 0; n < 60; n += 1) rig.addFinished(`done${n}`, 2);
     await idle();
 
     const newest = Array.from({ length: 50 }, (_, n) => `done${59 - n}`);
@@ -31,7 +25,7 @@ describe("history", () => {
   test("stays under 300 KB when full of the largest batches", async () => {
     const rig = await sendingRig();
     const text = (n) => `${n} ${"привет ".repeat(40)}`;
-    for (let n = 0; n < 12; n += 1) addFinished(rig, `done${n}`, 200, { text });
+    for (let n = 0; n < 12; n += 1) rig.addFinished(`done${n}`, 200, { text });
     await idle();
     expect(total(rig)).toBeLessThan(300_000);
     expect(idsIn(rig)[0]).toBe("done11");
@@ -40,7 +34,7 @@ describe("history", () => {
   test("the longest possible texts are stored in values far under 500 KB, and read back", async () => {
     const rig = await sendingRig();
     const text = (n) => `${n % 3 === 0 ? n : ""}${"🎉".repeat(1597)}`;
-    addFinished(rig, "huge", 200, { text });
+    rig.addFinished("huge", 200, { text });
     await idle();
     expect(Math.max(...sizes(rig))).toBeLessThan(150_000);
     expect((await rig.kill()).batches.contentsOf("huge")).toEqual(rig.batches.contentsOf("huge"));
@@ -48,7 +42,7 @@ describe("history", () => {
 
   test("one queue step writes under 500 bytes, with 200 recipients and a full history", async () => {
     const rig = await sendingRig();
-    for (let n = 0; n < 50; n += 1) addFinished(rig, `done${n}`, 10);
+    for (let n = 0; n < 50; n += 1) rig.addFinished(`done${n}`, 10);
     rig.add("b", 200);
     rig.queue.resume("b");
     await idle();

@@ -1,7 +1,7 @@
 import { openBatchStore } from "@/services/sending/batchStore";
 import { createQueueRunner } from "@/services/sending/queueRunner";
 import { openScopedStorage } from "@/services/storage/scopedStorage";
-import { memoryKeyValueStore } from "../../support/memoryKeyValueStore";
+import { memoryKeyValueStore } from "./memoryKeyValueStore";
 
 export const idle = () => new Promise((resolve) => setImmediate(resolve));
 
@@ -19,7 +19,7 @@ export async function sendingRig(stored = {}) {
     openSheet: (numbers, body) => new Promise((close) => sheets.push({ numbers, body, close }))
   });
 
-  return {
+  const rig = {
     disk,
     storage,
     batches,
@@ -37,6 +37,11 @@ export async function sendingRig(stored = {}) {
       const fixed = { templateId: null, status: "draft", excerpt: "Hi", sheetOpened: false };
       batches.add({ id, mode, createdAt, results, ...fixed }, contents);
     },
+    addFinished(id, count, options?) {
+      rig.add(id, count, options);
+      batches.step(id, { type: "stop" });
+      batches.step(id, { type: "cancelRest" });
+    },
     async close(outcome) {
       await idle();
       sheets.at(-1).close(outcome);
@@ -45,4 +50,5 @@ export async function sendingRig(stored = {}) {
     /** A new launch with only what had reached the disk. */
     kill: () => sendingRig(Object.fromEntries(disk.values))
   };
+  return rig;
 }

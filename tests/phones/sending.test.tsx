@@ -1,0 +1,123 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AppState, Platform } from "react-native";
+import { aContact, someTags } from "../support/builders";
+import { fakeClipboard } from "./fakes/expo-clipboard";
+import { fakeAddressBook } from "./fakes/expo-contacts";
+import { fakeSms } from "./fakes/expo-sms";
+import { launchApp, press, settle, type } from "./support/launchApp";
+
+const isAndroid = Platform.OS === "android";
+const onIos = isAndroid ? () => {} : test;
+
+const people = [
+  aContact("Ana Diaz", "+1 (202) 555-0101"),
+  aContact("Bob Ek", "202-555-0102"),
+  aContact("Cy Fox", "202.555.0103 x7")
+];
+
+const sentTo = () => fakeSms.sheets.map((sheet) => sheet.numbers.join());
+
+async function closeSheet(action, androidAnswer?) {
+  fakeSms.close(action);
+  await settle();
+  if (isAndroid && androidAnswer) await press(androidAnswer);
+}
+
+async function previewForEveryone(message = "Hi {First Name}", mode = "Individual") {
+  fakeAddressBook.set(people);
+  await launchApp("/contacts");
+  await press("Text filtered");
+  await type("Message", message);
+  await press(mode, "radio");
+  await press("Preview");
+}
+
+test("the core job: tag people, filter by the parent tag, preview, send, and see the summary", async () => {
+  fakeAddressBook.set([...people, aContact("Dee Untagged", "202-555-0104")]);
+  await launchApp("/contacts", { records: { tags: someTags("Clients", "Clients>Hot") } });
+  await press("Select");
+  for (const name of [/^Ana/, /^Bob/, /^Cy/]) await press(name, "checkbox");
+  await press("Add tags");
+  await type("Search or create a tag", "hot");
+  await press(/^Hot/, "checkbox");
+  await press(/^Save/);
+
+  await press("Clients", "checkbox");
+  await press("Text filtered");
+  await type("Message", "Hi {First Name}");
+  await press("Preview");
+  await press("Edit text to Bob Ek");
+  await type("Text to Bob Ek", "Bobby!");
+  const send = screen.getByRole("button", { name: "Send 3 texts" });
+  await act(async () => [1, 2].forEach(() => fireEvent.press(send)));
+  await settle();
+  expect(fakeSms.sheets).toHaveLength(1);
+
+  await closeSheet("send", "Sent, open next");
+  await closeSheet("cancel", "Not sent");
+  await closeSheet("send", "Sent, finish");
+  expect(fakeSms.sheets).toEqual([
+    { numbers: ["+12025550101"], body: "Hi Ana" },
+    { numbers: ["2025550102"], body: "Bobby!" },
+    { numbers: ["2025550103"], body: "Hi Cy" }
+  ]);
+  expect(screen.getByText("2 sent, 1 cancelled")).toBeOnTheScreen();
+
+  await launchApp("/send/history");
+  expect(screen.getAllByRole("button", { name: /^\d sent/ })).toHaveLength(1);
+});
+
+test("a kill during the second sheet asks about it, and never reopens the first", async () => {
+  await previewForEveryone();
+  await press("Send 3 texts");
+  await closeSheet("send", "Sent, open next");
+  fakeSms.killApp();
+
+  await launchApp("/send");
+  await press("Open paused batch");
+  expect(screen.getByText("Did the text to Bob Ek go?")).toBeOnTheScreen();
+  expect(fakeSms.sheets).toHaveLength(2);
+  await press("Sent, open next");
+  expect(sentTo()).toEqual(["+12025550101", "2025550102", "2025550103"]);
+});
+
+test("a group is one sheet of bare numbers, and only Android is told to check them", async () => {
+  await previewForEveryone("Party at 8", "Group");
+  expect(screen.queryByText(/Check the recipients/) !== null).toBe(isAndroid);
+  await press("Send group text");
+  expect(sentTo()).toEqual(["+12025550101,2025550102,2025550103"]);
+});
+
+test("a refused sheet pauses the batch and offers Copy", async () => {
+  await previewForEveryone();
+  fakeSms[isAndroid ? "hasMessagingApp" : "canText"] = false;
+  await press("Send 3 texts");
+  expect(screen.getByText("This device can't send text messages")).toBeOnTheScreen();
+  expect(screen.getByText("0 sent, 3 pending")).toBeOnTheScreen();
+  await press("Copy");
+  expect(fakeClipboard.text).toBe("Hi Ana");
+});
+
+test("leaving the app stops the queue on iOS, and on Android the app asks and waits", async () => {
+  await previewForEveryone();
+  await press("Send 3 texts");
+  const [, onChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  await act(async () => onChange("background"));
+  await closeSheet("send");
+
+  expect(fakeSms.sheets).toHaveLength(1);
+  const next = isAndroid ? ["Sent, open next", "Not sent", "Stop"] : ["Resume"];
+  for (const name of next) expect(screen.getByRole("button", { name })).toBeOnTheScreen();
+});
+
+onIos("only a failed send is failed: a stuck sheet pauses everyone left", async () => {
+  await previewForEveryone();
+  await press("Send 3 texts");
+  await closeSheet("fail");
+  await press("Stop");
+  await press("Not sent");
+  await press("Resume");
+
+  expect(screen.getByText(/Another message sheet is still open/)).toBeOnTheScreen();
+  expect(screen.getByText("0 sent, 1 failed, 2 pending")).toBeOnTheScreen();
+});
