@@ -55,6 +55,10 @@ export function createQueueRunner({ batches, flush, openSheet }: QueuePorts) {
       return;
     }
     if (outcome === "busy" || outcome === "unavailable") return pauseUnopened(batchId, outcome);
+    // Closing the sheet after Stop is part of stopping, so that person is still to be texted.
+    if (outcome === "cancelled" && batches.find(batchId)?.status === "paused") {
+      return pauseUnopened(batchId);
+    }
     state.setState({ awaited: undefined });
     if (outcome === "unknown") return;
     batches.step(batchId, { type: "result", position, result: outcome });

@@ -79,6 +79,15 @@ test("a sheet that reports after Stop is recorded, and no other opens", async ()
   expect(rig.sheets).toHaveLength(1);
 });
 
+test("cancelling the sheet after Stop keeps that person in the queue", async () => {
+  const rig = await started(2);
+  rig.queue.stop("b");
+  await rig.close("cancelled");
+  rig.queue.resume("b");
+  await idle();
+  expect(rig.sheets.map((sheet) => sheet.body)).toEqual(["Hi 0", "Hi 0"]);
+});
+
 test("the phone's late word that a text went overrules the user's guess that it did not", async () => {
   const rig = await started(2);
   rig.queue.stop("b");
