@@ -38,8 +38,7 @@ test("the core job: tag people, filter by the parent tag, preview, send, and see
   await press("Select");
   for (const name of [/^Ana/, /^Bob/, /^Cy/]) await press(name, "checkbox");
   await press("Add tags");
-  await type("Search or create a tag", "hot");
-  await press(/^Hot/, "checkbox");
+  await press("Hot, level 2", "checkbox");
   await press(/^Save/);
 
   await press("Clients", "checkbox");
