@@ -89,7 +89,7 @@ test("a mouse drags a subtree to nest, reorder and clear a parent", async ({ pag
 
   await tree.grab("A");
   await tree.dragOver("C");
-  await expect(page.getByTestId("drop-caption")).toContainText("Move inside “C”");
+  await expect(page.getByTestId("drop-caption")).toContainText("Put it inside “C”");
   await tree.drop();
   await tree.expectRows(["C", "-A", "--B", "D"]);
 
@@ -128,7 +128,7 @@ test.describe("by touch", () => {
 
     await tree.grab("Tag 12");
     await tree.dragOver("Tag 9");
-    await expect(caption).toContainText("Move inside “Tag 9”");
+    await expect(caption).toContainText("Put it inside “Tag 9”");
     await tree.drop();
     await expect(tree.row("Tag 12")).toHaveAccessibleName(/level 2/);
 

@@ -20,7 +20,7 @@ export function DropCaption({ destination, refusal }: DropCaptionProps) {
     <Row testID="drop-caption" style={[styles.caption, Boolean(refusal) && styles.refused]}>
       <Glyph name={refusal ? "cancel" : "subdirectory-arrow-right"} tone={tone} />
       <LiveText size="secondary" strong={tone !== "muted"} tone={tone} style={layout.fill}>
-        {refusal ?? (destination ? `Move ${destination}` : advice)}
+        {refusal ?? (destination ? `Put it ${destination}` : advice)}
       </LiveText>
     </Row>
   );

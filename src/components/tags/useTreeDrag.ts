@@ -86,7 +86,7 @@ export function useTreeDrag(
     dragItemOverflow: true,
     // Movement before the gesture starts is lost. On a phone the default lets scrolling win.
     activationDistance: Platform.select({ web: 1, default: 0 }),
-    onAnimValInit: (listValues) => setValues(listValues as DragValues),
+    onAnimValInit: (listValues) => setValues((first) => first ?? (listValues as DragValues)),
     // On a phone a dragged cell keeps its last offset until it is laid out, so it gets a new key.
     keyExtractor: ({ node: { id } }) => (id === lastDrag.id ? `${id}:${lastDrag.count}` : id),
     onDragBegin: begin,

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
+import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 import { TOUCH_TARGET } from "@/constants/tokens";
 import { Glyph } from "./Glyph";
 
@@ -15,14 +15,14 @@ const holdsTouch = Platform.select({
 
 /** Hidden from screen readers and the keyboard, which reorder through the row's menu. */
 export function DragHandle({ onGrab, testID }: DragHandleProps) {
+  const grabbing = Platform.select<ViewProps>({
+    // In a browser, a responder whose row is redrawn by the drop would swallow the next touch.
+    web: { onPointerDown: (event) => event.nativeEvent.button === 0 && onGrab() },
+    default: { onStartShouldSetResponder: () => true, onResponderGrant: () => onGrab() }
+  });
+
   return (
-    <View
-      aria-hidden
-      testID={testID}
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={() => onGrab()}
-      style={[styles.handle, holdsTouch]}
-    >
+    <View aria-hidden testID={testID} {...grabbing} style={[styles.handle, holdsTouch]}>
       <Glyph name="drag-vertical" size={24} tone="muted" />
     </View>
   );
