@@ -1,0 +1,153 @@
+import type { Locator, Page } from "@playwright/test";
+import { FRAMES_PER_SECOND, type Shot } from "./film";
+import { clearMark, drawFinger, drawFrame, type Box, type Point } from "./marks";
+import { stillPicture } from "./studio";
+
+const FRAME = 1 / FRAMES_PER_SECOND;
+const SECONDS = { aim: 0.56, press: 0.16, result: 1, letter: 0.08, look: 1.8 };
+const FINGER_RADIUS = 24;
+const SCROLL_FRAMES = 10;
+const DRAG_FRAMES = 16;
+
+const eased = (share: number) => (1 - Math.cos(Math.PI * share)) / 2;
+
+/** The part of an element that its contents fill, or all of a field. */
+function contentOf(target: Locator): Promise<Box> {
+  return target.evaluate((element) => {
+    const contents = new Range();
+    contents.selectNodeContents(element);
+    const filled = contents.getBoundingClientRect();
+    return (filled.width > 0 ? filled : element.getBoundingClientRect()).toJSON();
+  });
+}
+
+/**
+ * Uses the app and films it in stop motion. Each picture is given its time on screen, so the pace
+ * is the same on a slow machine as on a fast one.
+ */
+export function cameraOn(page: Page) {
+  const shots: Shot[] = [];
+
+  async function shoot(seconds: number) {
+    shots.push({ picture: await page.screenshot(), seconds });
+  }
+
+  async function shootAtRest(seconds: number) {
+    await clearMark(page);
+    shots.push({ picture: await stillPicture(page), seconds });
+  }
+
+  /** Scrolls on camera, if any of the target is out of view. */
+  async function reveal(target: Locator): Promise<Box> {
+    const scrolling = await target.evaluateHandle((element) => {
+      const around = [];
+      for (let box = element.parentElement; box; box = box.parentElement) {
+        around.push({ box, x: box.scrollLeft, y: box.scrollTop });
+      }
+      element.style.scrollMargin = "12px 0";
+      element.scrollIntoView({ block: "nearest", inline: "nearest" });
+      return around
+        .map(({ box, x, y }) => ({ box, x, y, dx: box.scrollLeft - x, dy: box.scrollTop - y }))
+        .filter(({ dx, dy }) => dx !== 0 || dy !== 0);
+    });
+    const frames = (await scrolling.evaluate((moves) => moves.length)) > 0 ? SCROLL_FRAMES : 0;
+    for (let frame = 1; frame <= frames; frame += 1) {
+      await scrolling.evaluate(
+        (moves, share) =>
+          moves.forEach(({ box, x, y, dx, dy }) => box.scrollTo(x + dx * share, y + dy * share)),
+        eased(frame / frames)
+      );
+      await shoot(frame < frames ? FRAME : SECONDS.aim);
+    }
+    const box = await target.boundingBox();
+    if (!box) throw new Error(`${target} is not on screen.`);
+    return box;
+  }
+
+  /** `down` is how far down the target, from 0 to 1. */
+  async function pointOn(target: Locator, down = 0.5): Promise<Point> {
+    const { x, y, width, height } = await reveal(target);
+    return { x: x + width / 2, y: y + height * down };
+  }
+
+  /** A row can be far wider than its words, and a tap on blank space is hard to follow. */
+  async function pointOnWords(target: Locator): Promise<Point> {
+    const { x, y } = await pointOn(target);
+    const words = target.getByText(/\p{L}{3}/u).first();
+    if ((await words.count()) === 0) return { x, y };
+    const box = await contentOf(words);
+    return { x: box.x + box.width / 2, y };
+  }
+
+  async function lowerFinger(at: Point) {
+    for (const size of [1.9, 1.4]) {
+      await drawFinger(page, at, FINGER_RADIUS * size);
+      await shoot(2 * FRAME);
+    }
+    await drawFinger(page, at, FINGER_RADIUS);
+    await shoot(SECONDS.aim);
+    await drawFinger(page, at, FINGER_RADIUS, true);
+    await shoot(SECONDS.press);
+  }
+
+  const camera = {
+    shots,
+    shootAtRest,
+
+    /** Keeps the last picture on screen for longer. */
+    hold(seconds: number) {
+      const last = shots.at(-1);
+      if (last && seconds > 0) last.seconds += seconds;
+    },
+
+    async tap(...targets: Locator[]) {
+      for (const target of targets) {
+        await lowerFinger(await pointOnWords(target));
+        await target.click();
+        await shootAtRest(SECONDS.result);
+      }
+    },
+
+    /** Types at the end of a field, tapping it first if it lacks the cursor. */
+    async write(field: Locator, text: string) {
+      const hasCursor = await field.evaluate((input) => input === document.activeElement);
+      if (!hasCursor) await camera.tap(field);
+      await field.evaluate((input: HTMLInputElement) =>
+        input.setSelectionRange(input.value.length, input.value.length)
+      );
+      for (const letters of text.match(/.{1,2}/g) ?? []) {
+        await page.keyboard.type(letters);
+        await shoot(letters.length * SECONDS.letter);
+      }
+      await shootAtRest(SECONDS.aim);
+    },
+
+    async drag(handle: Locator, onto: Locator, { fromDown = 0.5, toDown = 0.5 } = {}) {
+      const to = await pointOn(onto, toDown);
+      const from = await pointOn(handle, fromDown);
+      await lowerFinger(from);
+      await page.mouse.move(from.x, from.y);
+      await page.mouse.down();
+      for (let frame = 0; frame <= DRAG_FRAMES; frame += 1) {
+        const at = { x: from.x, y: from.y + (to.y - from.y) * eased(frame / DRAG_FRAMES) };
+        await page.mouse.move(at.x, at.y);
+        await drawFinger(page, at, FINGER_RADIUS, true);
+        await shoot(2 * FRAME);
+      }
+      shots.push({ picture: await stillPicture(page), seconds: SECONDS.look / 2 });
+      await page.mouse.up();
+      await shootAtRest(SECONDS.result);
+    },
+
+    /** Frames what the caption is about. The recording fails if it isn't there. */
+    async show(target: Locator) {
+      await reveal(target);
+      await drawFrame(page, await contentOf(target));
+      await shoot(SECONDS.look);
+      await clearMark(page);
+    }
+  };
+  return camera;
+}
+
+export type Camera = ReturnType<typeof cameraOn>;
