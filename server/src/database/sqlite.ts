@@ -13,12 +13,13 @@ export function prepareSqliteFile(dataDir: string): string {
 
 export function sqliteDialect(dataDir: string): SqliteDialect {
   const database = new Sqlite(prepareSqliteFile(dataDir));
+  // A push makes far fewer writes than with the default size. It must be set first.
+  database.pragma("page_size = 16384");
   database.pragma("journal_mode = WAL");
   database.pragma("synchronous = FULL");
   database.pragma("foreign_keys = ON");
-  // With the defaults, each full push spills to a temporary file, and every third one checkpoints.
+  // Otherwise each full push spills to a temporary file.
   database.pragma("temp_store = MEMORY");
-  database.pragma("wal_autocheckpoint = 8000");
 
   // Kysely would compile the same SQL again for every query.
   const statements = new Map<string, Sqlite.Statement>();

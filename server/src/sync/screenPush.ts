@@ -3,7 +3,7 @@ import { MAX_RECORDS_PER_PUSH } from "@protocol/limits";
 import { RECORD_KINDS, RECORD_SCHEMAS, type RecordKind, type RecordOf } from "@protocol/records";
 import { Refusal } from "../refusal";
 import type { Arrival } from "./mergePush";
-import { recordKey } from "./recordKey";
+import { rowKeyOf } from "./rowKeyOf";
 
 export type RawPush = Partial<Record<RecordKind, unknown[]>>;
 
@@ -39,7 +39,7 @@ export function screenPush(push: RawPush, userId: string): ScreenedPush {
       const { data, error } = RECORD_SCHEMAS[kind].safeParse(raw);
       if (data && !isOversized(data)) {
         data.userId = userId;
-        screened.arrivals.push({ key: recordKey(userId, kind, data.id), kind, record: data });
+        screened.arrivals.push({ key: rowKeyOf(userId, kind, data.id), kind, record: data });
       } else {
         const message = error?.issues[0]?.message ?? "This record is too large.";
         screened.refused.push({ kind, id: claimedId(raw), status: error ? 422 : 413, message });
