@@ -55,11 +55,14 @@ export function withPeopleTags(
   changes: Iterable<readonly [position: number, tagIds: readonly string[]]>
 ): TagIndex {
   for (const [position, tagIds] of changes) {
-    for (const tagId of index.tagsByPerson[position] ?? []) {
-      setMembership(index, position, tagId, false);
+    const before = index.tagsByPerson[position] ?? [];
+    // A lost tag may share ancestors with a kept one, so after a loss all are put back afresh.
+    const kept = before.every((tagId) => tagIds.includes(tagId)) ? before : [];
+    if (kept !== before) for (const tagId of before) setMembership(index, position, tagId, false);
+    for (const tagId of tagIds) {
+      if (!kept.includes(tagId)) setMembership(index, position, tagId, true);
     }
     index.tagged.remove(position);
-    for (const tagId of tagIds) setMembership(index, position, tagId, true);
     if (tagIds.some((tagId) => index.tree.nodes.has(tagId))) index.tagged.add(position);
     index.tagsByPerson[position] = tagIds;
   }
@@ -123,7 +126,7 @@ function directPeople(index: TagIndex, tagId: string): PeopleSet {
   return people;
 }
 
-/** Taking someone out also takes them out of the ancestors, so put their other tags back after. */
+/** Taking someone out also takes them out of the ancestors, whatever other tags they have. */
 function setMembership(index: TagIndex, position: number, tagId: string, isMember: boolean) {
   const direct = directPeople(index, tagId);
   if (direct.has(position) !== isMember) direct.flip(position);

@@ -40,8 +40,9 @@ export function planTagging(
     const person = claims.people().directory.positionOf.get(contactId);
     if (person === undefined) continue;
 
-    const held = new Set(claims.tagsOf(person));
-    for (const tagId of add) if (!held.has(tagId)) planLink(claims, person, tagId, plan);
+    const held = claims.tagsOf(person);
+    for (const tagId of add) if (!held.includes(tagId)) planLink(claims, person, tagId, plan);
+    if (removed.size === 0) continue;
     for (const link of claims.claimsOf(person).flatMap(liveLinks)) {
       if (removed.has(link.tagId)) plan.links.push({ ...link, deleted: true });
     }
