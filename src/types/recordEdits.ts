@@ -16,3 +16,16 @@ export interface RecordEntry<Kind extends RecordKind> {
   record: RecordOf<Kind>;
   pushState: PushState;
 }
+
+/** One kind's entries by id, soft deletes included. Changes in place. */
+export interface Entries<Kind extends RecordKind> {
+  get(id: string): RecordEntry<Kind> | undefined;
+  values(): Iterable<RecordEntry<Kind>>;
+}
+
+export interface RecordTable<Kind extends RecordKind> {
+  rows: Entries<Kind>;
+  /** Whether stored records were set aside while opening. */
+  damaged: boolean;
+  update(put: readonly RecordEntry<Kind>[], drop: readonly string[]): void;
+}

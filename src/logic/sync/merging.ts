@@ -1,8 +1,6 @@
 import { SOFT_DELETE_LIFETIME_MS } from "@protocol/limits";
 import type { RecordKind, RecordOf } from "@protocol/records";
-import type { RecordEntry } from "@/types/recordEdits";
-
-export type Entries<Kind extends RecordKind> = ReadonlyMap<string, RecordEntry<Kind>>;
+import type { Entries, RecordEntry } from "@/types/recordEdits";
 
 const SLICE_SIZE = 1000;
 

@@ -2,8 +2,7 @@ import type { PushReply } from "@protocol/api";
 import { MAX_RECORDS_PER_PUSH } from "@protocol/limits";
 import { emptyRecordLists, RECORD_KINDS } from "@protocol/records";
 import type { RecordKind, RecordLists, RecordOf } from "@protocol/records";
-import type { RecordEntry } from "@/types/recordEdits";
-import type { Entries } from "./merging";
+import type { Entries, RecordEntry } from "@/types/recordEdits";
 
 // Keeps a push of long templates inside the timeout on a slow line, and under a proxy's 1 MB limit.
 const MAX_PUSH_CHARACTERS = 300_000;

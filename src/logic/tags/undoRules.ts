@@ -1,6 +1,6 @@
 import type { RecordKind, RecordOf, Tag } from "@protocol/records";
 import { nameKey } from "@protocol/text";
-import type { RecordEdits } from "@/types/recordEdits";
+import type { Entries, RecordEdits } from "@/types/recordEdits";
 import { claimNumberedName, keysInUse, quoted } from "./tagNames";
 import { buildTagTree, childrenOf, type TagTree } from "./tagTree";
 import { cycleCuts, hasOwnName } from "./treeEdits";
@@ -15,7 +15,7 @@ export interface UndoStep {
 }
 
 export interface CurrentRecords {
-  entries<Kind extends RecordKind>(kind: Kind): ReadonlyMap<string, { record: RecordOf<Kind> }>;
+  entries<Kind extends RecordKind>(kind: Kind): Entries<Kind>;
   live<Kind extends RecordKind>(kind: Kind): RecordOf<Kind>[];
 }
 

@@ -1,65 +1,93 @@
 import { z } from "zod";
 import { contactTagId } from "@protocol/records";
 import type { PushState, RecordEntry } from "@/types/recordEdits";
+import { packId, unpackId } from "./idPacking";
 
-type LinkEntry = RecordEntry<"contactTags">;
+export type LinkEntry = RecordEntry<"contactTags">;
+
+/** The links under one contact key. */
+export interface LinkGroup {
+  contactKey: string;
+  entries: LinkEntry[];
+}
 
 const DELETED = 1;
 const QUEUED = 2;
+const LINK = /^\w+,-?\w+(,[0-3](,\w*,\w*)?)?$/;
 
 /**
- * Links are most of what the app stores, so each text is written once, in `texts`, and each link
- * is a row of numbers in base 36: tag, contact key, time, flags, then any hint and refusal.
+ * Links are most of what the app stores, so each text is written once. `links` has a line for each
+ * of `keys`, and a link is numbers in base 36: its place in `tags` and its time, then any flags,
+ * then the places in `notes` of any hint and refusal.
  */
 export const packedLinksSchema = z.object({
-  texts: z.array(z.string()),
-  rows: z.array(z.string().regex(/^\w+,\w+,-?\w+,[0-3](,\w*,\w*)?$/))
+  keys: z.array(z.string()),
+  links: z.array(z.string()),
+  tags: z.array(z.string()),
+  notes: z.array(z.string())
 });
 
 type PackedLinks = z.output<typeof packedLinksSchema>;
 
-export function packLinks(entries: LinkEntry[]): PackedLinks {
-  const positions = new Map<string, string>();
-  const refer = (text: string | null) => {
-    if (text === null) return "";
-    if (!positions.has(text)) positions.set(text, positions.size.toString(36));
-    return positions.get(text);
-  };
-
-  const rows = entries.map(({ record, pushState }) => {
-    const time = Date.parse(record.updatedAt).toString(36);
-    const flags = (record.deleted ? DELETED : 0) | (pushState === "queued" ? QUEUED : 0);
-    const refusal = typeof pushState === "string" ? null : pushState.refused;
-    const row = `${refer(record.tagId)},${refer(record.contactKey)},${time},${flags}`;
-    const isPlain = record.nameHint === null && refusal === null;
-    return isPlain ? row : `${row},${refer(record.nameHint)},${refer(refusal)}`;
-  });
-  return { texts: [...positions.keys()], rows };
+function placeIn(places: Map<string, string>, text: string | null): string {
+  if (text === null) return "";
+  let place = places.get(text);
+  if (place === undefined) places.set(text, (place = places.size.toString(36)));
+  return place;
 }
 
-export function unpackLinks({ texts, rows }: PackedLinks, userId: string): LinkEntry[] {
-  const textAt = (position: string) => {
-    const text = texts[parseInt(position, 36)];
-    if (text === undefined) throw new Error("A stored link refers to a text that is missing");
-    return text;
-  };
+function textAt(texts: readonly string[], place: string): string {
+  const text = texts[parseInt(place, 36)];
+  if (text === undefined) throw new Error("A stored link refers to a text that is missing");
+  return text;
+}
 
-  return rows.map((row) => {
-    const [tag = "", key = "", time = "", flags, hint, refusal] = row.split(",");
-    const tagId = textAt(tag);
-    const contactKey = textAt(key);
+export function packLinks(groups: LinkGroup[]): PackedLinks {
+  const tags = new Map<string, string>();
+  const notes = new Map<string, string>();
+
+  function pack({ record, pushState }: LinkEntry): string {
+    const link = `${placeIn(tags, record.tagId)},${Date.parse(record.updatedAt).toString(36)}`;
+    const flags = (record.deleted ? DELETED : 0) | (pushState === "queued" ? QUEUED : 0);
+    const refusal = typeof pushState === "string" ? null : pushState.refused;
+    if (record.nameHint === null && refusal === null) return flags ? `${link},${flags}` : link;
+    return `${link},${flags},${placeIn(notes, record.nameHint)},${placeIn(notes, refusal)}`;
+  }
+
+  return {
+    keys: groups.map((group) => group.contactKey),
+    links: groups.map((group) => group.entries.map(pack).join(" ")),
+    tags: Array.from(tags.keys(), packId),
+    notes: [...notes.keys()]
+  };
+}
+
+export function unpackLinks(packed: PackedLinks, userId: string): LinkGroup[] {
+  const { keys, links, notes } = packed;
+  const tagIds = packed.tags.map(unpackId);
+  if (keys.length !== links.length) throw new Error("Some stored links are missing");
+
+  function unpack(link: string, contactKey: string): LinkEntry {
+    if (!LINK.test(link)) throw new Error("A stored link is cut short");
+    const [tag = "", time = "", flags = 0, hint, refusal] = link.split(",");
+    const tagId = textAt(tagIds, tag);
     const unrefused: PushState = Number(flags) & QUEUED ? "queued" : "pushed";
     return {
-      pushState: refusal ? { refused: textAt(refusal) } : unrefused,
+      pushState: refusal ? { refused: textAt(notes, refusal) } : unrefused,
       record: {
         id: contactTagId(tagId, contactKey),
         tagId,
         contactKey,
-        nameHint: hint ? textAt(hint) : null,
+        nameHint: hint ? textAt(notes, hint) : null,
         userId,
         updatedAt: new Date(parseInt(time, 36)).toISOString(),
         deleted: (Number(flags) & DELETED) !== 0
       }
     };
-  });
+  }
+
+  return keys.map((contactKey, index) => ({
+    contactKey,
+    entries: (links[index] as string).split(" ").map((link) => unpack(link, contactKey))
+  }));
 }

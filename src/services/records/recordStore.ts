@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { RECORD_KINDS, type RecordKind, type RecordOf } from "@protocol/records";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
-import type { RecordDraft, RecordEdits, RecordEntry } from "@/types/recordEdits";
+import type { Entries, RecordDraft, RecordEdits, RecordEntry } from "@/types/recordEdits";
 import type { UnsentSummary } from "@/types/syncStatus";
 import { openRecordTables } from "./recordTables";
 import { openSyncCursor, type SyncCursor } from "./syncCursor";
@@ -26,8 +26,7 @@ export interface RecordStore {
   userId: string;
   /** Whether stored records were set aside while opening. */
   damaged: boolean;
-  /** By id, soft deletes included. Changes in place. */
-  entries<Kind extends RecordKind>(kind: Kind): ReadonlyMap<string, RecordEntry<Kind>>;
+  entries<Kind extends RecordKind>(kind: Kind): Entries<Kind>;
   live<Kind extends RecordKind>(kind: Kind): RecordOf<Kind>[];
   /** Stamps and queues the user's edits, and returns the edits that undo them. */
   commit(edits: RecordEdits): RecordEdits;

@@ -1,68 +1,50 @@
 import { z } from "zod";
-import type { RecordKind, RecordOf } from "@protocol/records";
-import { openChunkedTable, type ChunkedTable } from "@/services/storage/chunkedTable";
+import type { RecordKind } from "@protocol/records";
+import { openChunkedTable } from "@/services/storage/chunkedTable";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
-import type { RecordEntry } from "@/types/recordEdits";
-import { packLinks, packedLinksSchema, unpackLinks } from "./linkPacking";
+import type { RecordEntry, RecordTable } from "@/types/recordEdits";
+import { openLinkTable } from "./linkTable";
 
-export type RecordTables = { [Kind in RecordKind]: ChunkedTable<RecordEntry<Kind>> };
-
-const pushState = z.union([z.enum(["pushed", "queued"]), z.object({ refused: z.string() })]);
+export type RecordTables = { [Kind in RecordKind]: RecordTable<Kind> };
 
 // Shapes only: a record that breaks one of the server's limits must still open on the phone.
-const common = {
-  id: z.string(),
-  userId: z.string(),
-  sortIndex: z.number(),
-  updatedAt: z.iso.datetime(),
-  deleted: z.boolean()
+const text = z.string();
+const time = z.iso.datetime();
+const pushState = z.union([z.enum(["pushed", "queued"]), z.object({ refused: text })]);
+const common = { id: text, sortIndex: z.number(), updatedAt: time, deleted: z.boolean() };
+
+/** A record is stored as its push state and then its values, in the order of these columns. */
+const COLUMNS = {
+  tags: { ...common, name: text, parentId: text.nullable(), createdAt: time },
+  categories: { ...common, name: text },
+  templates: { ...common, categoryId: text.nullable(), title: text, body: text }
 };
 
 export function openRecordTables(storage: ScopedStorage, userId: string): RecordTables {
-  const keyOf = (entry: { record: { id: string } }) => entry.record.id;
+  function openTable<Kind extends keyof typeof COLUMNS>(name: Kind, rowsPerChunk: number) {
+    const fields = Object.keys(COLUMNS[name]) as (keyof RecordEntry<Kind>["record"])[];
+    const row = z
+      .tuple([pushState, ...Object.values(COLUMNS[name])])
+      .transform((values: unknown[]) => {
+        const record: Record<PropertyKey, unknown> = { userId };
+        fields.forEach((field, column) => (record[field] = values[column + 1]));
+        return { record, pushState: values[0] } as RecordEntry<Kind>;
+      });
 
-  const plainTable = <Kind extends RecordKind>(
-    name: Kind,
-    rowsPerChunk: number,
-    record: z.ZodType<RecordOf<Kind>>
-  ) =>
-    openChunkedTable<RecordEntry<Kind>>(storage, {
+    return openChunkedTable<RecordEntry<Kind>>(storage, {
       name,
       rowsPerChunk,
-      keyOf,
-      encode: (entries) => entries,
-      decoder: z.array(z.object({ record, pushState }))
+      keyOf: ({ record }) => record.id,
+      encode: (entries) =>
+        entries.map((entry) => [entry.pushState, ...fields.map((field) => entry.record[field])]),
+      decoder: z.array(row)
     });
+  }
 
   return {
-    tags: plainTable(
-      "tags",
-      50,
-      z.object({
-        ...common,
-        name: z.string(),
-        parentId: z.string().nullable(),
-        createdAt: z.iso.datetime()
-      })
-    ),
-    categories: plainTable("categories", 50, z.object({ ...common, name: z.string() })),
-    templates: plainTable(
-      "templates",
-      20,
-      z.object({
-        ...common,
-        categoryId: z.string().nullable(),
-        title: z.string(),
-        body: z.string()
-      })
-    ),
-    contactTags: openChunkedTable<RecordEntry<"contactTags">>(storage, {
-      name: "contactTags",
-      rowsPerChunk: 100,
-      keyOf,
-      groupOf: (entry) => entry.record.contactKey,
-      encode: packLinks,
-      decoder: packedLinksSchema.transform((packed) => unpackLinks(packed, userId))
-    })
+    tags: openTable("tags", 50),
+    categories: openTable("categories", 50),
+    templates: openTable("templates", 20),
+    contactTags: openLinkTable(storage, userId)
   };
 }

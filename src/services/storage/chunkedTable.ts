@@ -5,8 +5,6 @@ export interface TableLayout<Row> {
   name: string;
   rowsPerChunk: number;
   keyOf(row: Row): string;
-  /** Rows of one group share a chunk, so that `encode` can write what they share once. */
-  groupOf?(row: Row): string;
   encode(rows: Row[]): unknown;
   decoder: z.ZodType<Row[]>;
 }
@@ -32,11 +30,11 @@ export function openChunkedTable<Row>(
   storage: ScopedStorage,
   layout: TableLayout<Row>
 ): ChunkedTable<Row> {
-  const { keyOf, groupOf = keyOf, rowsPerChunk } = layout;
+  const { keyOf, rowsPerChunk } = layout;
   const prefix = `${layout.name}/`;
   const rows = new Map<string, Row>();
   const chunks = new Map<string, Chunk>();
-  const chunkByGroup = new Map<string, Chunk>();
+  const chunkByKey = new Map<string, Chunk>();
   let damaged = false;
 
   function chunkNamed(name: string): Chunk {
@@ -49,7 +47,7 @@ export function openChunkedTable<Row>(
     const key = keyOf(row);
     rows.set(key, row);
     chunk.keys.add(key);
-    chunkByGroup.set(groupOf(row), chunk);
+    chunkByKey.set(key, chunk);
   }
 
   for (const name of storage.names(prefix)) {
@@ -73,15 +71,13 @@ export function openChunkedTable<Row>(
     };
 
     for (const key of removedKeys) {
-      const row = rows.get(key);
-      const chunk = row === undefined ? undefined : chunkByGroup.get(groupOf(row));
-      if (!chunk) continue;
-      rows.delete(key);
+      const chunk = chunkByKey.get(key);
+      if (!chunk || !rows.delete(key)) continue;
       chunk.keys.delete(key);
       touched.add(chunk);
     }
     for (const row of changedRows) {
-      const chunk = chunkByGroup.get(groupOf(row)) ?? chunkWithRoom();
+      const chunk = chunkByKey.get(keyOf(row)) ?? chunkWithRoom();
       place(row, chunk);
       touched.add(chunk);
     }

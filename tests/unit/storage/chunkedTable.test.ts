@@ -11,7 +11,6 @@ async function openTable(disk) {
     name: "rows",
     rowsPerChunk: 4,
     keyOf: (row) => String(row.id),
-    groupOf: (row) => String(Math.floor(row.id / 3)),
     encode: (rows) => rows,
     decoder: z.array(z.object({ id: z.number(), value: z.number() }))
   });
@@ -68,6 +67,6 @@ describe("a chunked table", () => {
     const reopened = await openTable(disk);
 
     expect(reopened.damaged).toBe(true);
-    expect([...reopened.rows.keys()]).toEqual(["6", "7", "8", "9", "10", "11"]);
+    expect([...reopened.rows.keys()]).toEqual(["4", "5", "6", "7", "8", "9", "10", "11"]);
   });
 });

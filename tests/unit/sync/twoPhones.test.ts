@@ -122,7 +122,7 @@ describe.each(SYNC_BACKENDS)("two phones, $name", ({ start }) => {
     await syncInTurn(two, one);
     for (const phone of [one, two]) {
       expect(phone.tagNames()).toEqual(["B", "Unpushed"]);
-      expect(phone.records.entries("tags").size).toBe(2);
+      expect([...phone.records.entries("tags").values()]).toHaveLength(2);
     }
   });
 

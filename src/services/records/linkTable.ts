@@ -1,0 +1,58 @@
+import { openChunkedTable } from "@/services/storage/chunkedTable";
+import type { ScopedStorage } from "@/services/storage/scopedStorage";
+import type { RecordTable } from "@/types/recordEdits";
+import { packedLinksSchema, packLinks, unpackLinks, type LinkGroup } from "./linkPacking";
+
+/** Finds a link through its contact key, since indexing every link by id would slow each start. */
+export function openLinkTable(storage: ScopedStorage, userId: string): RecordTable<"contactTags"> {
+  const groups = openChunkedTable<LinkGroup>(storage, {
+    name: "contactTags",
+    rowsPerChunk: 80,
+    keyOf: (group) => group.contactKey,
+    encode: packLinks,
+    decoder: packedLinksSchema.transform((packed) => unpackLinks(packed, userId))
+  });
+
+  function get(id: string) {
+    const colon = id.indexOf(":");
+    const tagId = id.slice(0, colon);
+    return groups.rows.get(id.slice(colon + 1))?.entries.find((one) => one.record.tagId === tagId);
+  }
+
+  function values() {
+    const all: LinkGroup["entries"] = [];
+    groups.rows.forEach(({ entries }) => all.push(...entries));
+    return all;
+  }
+
+  return {
+    damaged: groups.damaged,
+    rows: { get, values },
+    update(put, drop) {
+      const changed = new Set<LinkGroup>();
+      const emptied: string[] = [];
+      const added = new Map<string, LinkGroup>();
+
+      function groupOf(contactKey: string) {
+        let group = groups.rows.get(contactKey) ?? added.get(contactKey);
+        if (!group) added.set(contactKey, (group = { contactKey, entries: [] }));
+        changed.add(group);
+        return group;
+      }
+
+      for (const entry of drop.flatMap((id) => get(id) ?? [])) {
+        const group = groupOf(entry.record.contactKey);
+        group.entries = group.entries.filter((other) => other !== entry);
+      }
+      for (const entry of put) {
+        const { entries } = groupOf(entry.record.contactKey);
+        const place = entries.findIndex(({ record }) => record.tagId === entry.record.tagId);
+        entries[place < 0 ? entries.length : place] = entry;
+      }
+      for (const group of changed) {
+        if (group.entries.length === 0 && changed.delete(group)) emptied.push(group.contactKey);
+      }
+      groups.update(changed, emptied);
+    }
+  };
+}
