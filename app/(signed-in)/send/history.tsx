@@ -1,6 +1,6 @@
 import { FlatList } from "react-native";
 import { BatchRow } from "@/components/sending/BatchRow";
-import { CARD_LIST } from "@/components/sending/cardList";
+import { useCardList } from "@/components/sending/useCardList";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
@@ -13,6 +13,7 @@ import { isUnfinished } from "@/logic/sending/batchSummary";
 export default function SendHistoryRoute() {
   const goBack = useGoBack("/send");
   const openBatch = useOpenBatch();
+  const list = useCardList();
   const batches = useWhileFocused(useBatches((all) => all));
   const waitingFirst = [
     ...batches.filter(isUnfinished),
@@ -31,7 +32,7 @@ export default function SendHistoryRoute() {
         </EmptyState>
       ) : (
         <FlatList
-          {...CARD_LIST}
+          {...list}
           data={waitingFirst}
           renderItem={({ item }) => <BatchRow batch={item} onOpen={openBatch} />}
         />

@@ -6,7 +6,7 @@ import { Column } from "@/components/ui/Layout";
 import { cardText, countWarnings, warningsOf } from "@/logic/sending/previewCards";
 import type { PreviewCard } from "@/logic/sending/previewCards";
 import type { Wording } from "@/types/draft";
-import { CARD_LIST } from "./cardList";
+import { useCardList } from "./useCardList";
 import { RecipientCard, type CardEvents } from "./RecipientCard";
 
 interface PreviewListProps extends CardEvents {
@@ -24,6 +24,7 @@ const idOf = (card: PreviewCard) => card.recipient.contact.deviceContactId;
 export function PreviewList({ cards, wording, children, ...events }: PreviewListProps) {
   // Fixed when asked for, so that a card doesn't vanish as its warning is put right.
   const [onlyIds, setOnlyIds] = useState<ReadonlySet<string>>();
+  const list = useCardList();
   const warnings = countWarnings(cards);
 
   const showWarned = () =>
@@ -31,7 +32,7 @@ export function PreviewList({ cards, wording, children, ...events }: PreviewList
 
   return (
     <FlatList
-      {...CARD_LIST}
+      {...list}
       data={onlyIds ? cards.filter((card) => onlyIds.has(idOf(card))) : cards}
       keyExtractor={idOf}
       ListHeaderComponent={

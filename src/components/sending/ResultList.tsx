@@ -10,7 +10,7 @@ import { addresseeOf, itemAt } from "@/logic/sending/sendItems";
 import type { Directory } from "@/types/contact";
 import type { ItemContent, SendBatch, SendItem } from "@/types/sendBatch";
 import { Addressee } from "./Addressee";
-import { CARD_LIST } from "./cardList";
+import { useCardList } from "./useCardList";
 
 const LOOKS = {
   sent: { icon: "check", tone: "accent" },
@@ -29,9 +29,10 @@ interface ResultListProps {
 
 export function ResultList({ batch, contents, directory, header }: ResultListProps) {
   const styles = useStyles();
+  const list = useCardList();
   return (
     <FlatList
-      {...CARD_LIST}
+      {...list}
       tabIndex={0}
       data={contents}
       extraData={batch}

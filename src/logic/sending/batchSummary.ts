@@ -1,6 +1,5 @@
 import { countPeople, formatNumber } from "@/logic/counting";
 import type { QueueState, SendBatch } from "@/types/sendBatch";
-import { currentPosition } from "./queue";
 
 export type Tally = Record<QueueState["results"][number], number>;
 
@@ -35,7 +34,7 @@ export function countIncluded(results: QueueState["results"]): number {
 export function describeTurn(state: QueueState): string {
   const total = countIncluded(state.results);
   if (state.mode === "group") return `One text to ${countPeople(total)}`;
-  return `${countIncluded(state.results.slice(0, currentPosition(state))) + 1} of ${total}`;
+  return `${total - tallyResults(state.results).pending + 1} of ${total}`;
 }
 
 export function isUnfinished({ status }: QueueState): boolean {

@@ -135,6 +135,7 @@ test("trying again takes only those who were not sent to", async () => {
     status: "paused",
     results: ["pending", "sent", "pending"]
   });
+  expect(describeTurn(rig.batches.find("b"))).toBe("2 of 3");
 });
 
 test("under random kills, stops and full disks, everyone is texted exactly once", async () => {
