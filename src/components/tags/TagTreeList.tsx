@@ -12,10 +12,12 @@ import { LiftedTag } from "./LiftedTag";
 import { trackRowLayouts } from "./rowLayouts";
 import { TagCell } from "./TagCell";
 import { TAG_ROW_HEIGHT, type TagRowProps } from "./TagRow";
+import { useEdgeScroll } from "./useEdgeScroll";
 import { useScrollToRow } from "./useScrollToRow";
 import { useTreeDrag } from "./useTreeDrag";
 import { VacatedRow } from "./VacatedRow";
 
+const NEVER = -1;
 const ROOM_ABOVE = SPACE.xs;
 const NO_BOUNCE = { damping: 40, mass: 0.4, stiffness: 900, overshootClamping: true };
 
@@ -35,6 +37,7 @@ export function TagTreeList(props: TagTreeListProps) {
   const [layouts] = useState(() => trackRowLayouts(TAG_ROW_HEIGHT, ROOM_ABOVE));
   const { listProps, values, landing, holdRowsStill } = useTreeDrag(tree, rows, layouts, onDrop);
   const { listRef, noteViewable } = useScrollToRow(rows, spotlightId);
+  useEdgeScroll(listRef, values, landing !== undefined);
 
   function lookOf(node: TagNode) {
     if (landing) return isWithin(node, landing.node) ? "travelling" : undefined;
@@ -80,8 +83,7 @@ export function TagTreeList(props: TagTreeListProps) {
         }}
         getItemLayout={(data, index) => layouts.layoutOf(data ?? rows, index)}
         animationConfig={NO_BOUNCE}
-        autoscrollThreshold={TAG_ROW_HEIGHT / 2}
-        autoscrollSpeed={3 * TAG_ROW_HEIGHT}
+        autoscrollThreshold={NEVER}
         initialNumToRender={10}
         windowSize={3}
         keyboardShouldPersistTaps="handled"

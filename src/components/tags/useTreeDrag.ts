@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { Platform } from "react-native";
 import type { DraggableFlatListProps } from "react-native-draggable-flatlist";
 import { useAnimatedReaction } from "react-native-reanimated";
@@ -21,8 +21,8 @@ interface Drag {
 }
 
 /**
- * Turns the list's flat reordering into dropping on a tree. The list supplies the gesture, the
- * scrolling at its edges and the spring back; its rows stay still, so that one can be aimed at.
+ * Turns the list's flat reordering into dropping on a tree. The list supplies the gesture and
+ * the spring back; its rows stay still, so that one can be aimed at.
  */
 export function useTreeDrag(
   tree: TagTree,
@@ -32,19 +32,23 @@ export function useTreeDrag(
 ) {
   const [values, setValues] = useState<DragValues>();
   const [drag, setDrag] = useState<Drag>();
+  // A quick drag can end before its last spot is drawn.
+  const newestSpot = useRef<DropSpot>(undefined);
   const [lastDrag, setLastDrag] = useState({ id: "", count: 0 });
 
   // A sync can add or remove rows under the finger. The list then ends the drag, and so do we.
   const current = drag && hasSameTags(drag.rows, rows) ? drag : undefined;
   const from = current?.from;
 
-  const landing =
-    current &&
-    landingOf(tree, rows[current.from]!.node, rows[current.spot.index]!.node, current.spot.zone);
+  function landingAt(spot: DropSpot | undefined) {
+    if (from === undefined || !spot) return undefined;
+    return landingOf(tree, rows[from]!.node, rows[spot.index]!.node, spot.zone);
+  }
 
   const follow = useSteadyCallback((distance: number) => {
     if (from === undefined) return;
     const spot = spotUnder(rows, layouts.heightOf, from, distance);
+    newestSpot.current = spot;
     setDrag((last) => {
       const isSame = last?.spot.index === spot.index && last.spot.zone === spot.zone;
       return !last || isSame ? last : { ...last, spot };
@@ -52,7 +56,10 @@ export function useTreeDrag(
   });
 
   useAnimatedReaction(
-    () => (values?.isDraggingCell.get() ? distanceDragged(values) : undefined),
+    () => {
+      const isUnderWay = values?.isDraggingCell.get() && values.touchTranslate.get() !== 0;
+      return values && isUnderWay ? distanceDragged(values) : undefined;
+    },
     (distance, before) => {
       if (distance !== undefined && distance !== before) scheduleOnRN(follow, distance);
     }
@@ -72,6 +79,7 @@ export function useTreeDrag(
     // With no gap to follow, the place that the tag springs back to stays its own.
     values.spacerIndexAnim.set(-1);
     values.placeholderOffset.set(offset);
+    newestSpot.current = undefined;
     setDrag({ from: index, spot: { index, zone: "inside" }, rows });
   }
 
@@ -91,6 +99,7 @@ export function useTreeDrag(
     keyExtractor: ({ node: { id } }) => (id === lastDrag.id ? `${id}:${lastDrag.count}` : id),
     onDragBegin: begin,
     onRelease() {
+      const landing = landingAt(newestSpot.current);
       if (!landing) return;
       const { node, place, refusal } = landing;
       if (place) onDrop(node.id, place);
@@ -107,7 +116,7 @@ export function useTreeDrag(
     listProps,
     values,
     holdRowsStill,
-    landing
+    landing: landingAt(current?.spot)
   };
 }
 
