@@ -36,9 +36,16 @@ export function useTreeDrag(
   const newestSpot = useRef<DropSpot>(undefined);
   const [lastDrag, setLastDrag] = useState({ id: "", count: 0 });
 
+  function forgetDrag() {
+    const id = drag?.rows[drag.from]?.node.id;
+    if (id) setLastDrag(({ count }) => ({ id, count: count + 1 }));
+    setDrag(undefined);
+  }
+
   // A sync can add or remove rows under the finger. The list then ends the drag, and so do we.
   const current = drag && hasSameTags(drag.rows, rows) ? drag : undefined;
   const from = current?.from;
+  if (drag && !current) forgetDrag();
 
   function landingAt(spot: DropSpot | undefined) {
     if (from === undefined || !spot) return undefined;
@@ -85,9 +92,7 @@ export function useTreeDrag(
 
   function finish() {
     values?.activeIndexAnim.set(-1);
-    const id = drag?.rows[drag.from]?.node.id;
-    if (id) setLastDrag(({ count }) => ({ id, count: count + 1 }));
-    setDrag(undefined);
+    forgetDrag();
   }
 
   const listProps = {
