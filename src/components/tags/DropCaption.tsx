@@ -19,7 +19,7 @@ export function DropCaption({ destination, refusal }: DropCaptionProps) {
   return (
     <Row testID="drop-caption" style={[styles.caption, Boolean(refusal) && styles.refused]}>
       <Glyph name={refusal ? "cancel" : "subdirectory-arrow-right"} tone={tone} />
-      <LiveText size="secondary" strong={tone !== "muted"} tone={tone} style={layout.fill}>
+      <LiveText size="pill" strong={tone !== "muted"} tone={tone} style={layout.fill}>
         {refusal ?? (destination ? `Put it ${destination}` : advice)}
       </LiveText>
     </Row>

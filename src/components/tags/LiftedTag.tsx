@@ -4,7 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Glyph } from "@/components/ui/Glyph";
 import { themedStyles } from "@/components/ui/themedStyles";
 import { CORNER, SPACE } from "@/constants/tokens";
-import { countOf } from "@/logic/counting";
+import { formatNumber } from "@/logic/counting";
 import type { TagNode } from "@/logic/tags/tagTree";
 import { tagsInside } from "@/logic/tags/tagWording";
 import { aimOnScreen, type DragValues } from "./dragValues";
@@ -32,8 +32,8 @@ export function LiftedTag({ node, values }: LiftedTagProps) {
           {node.name}
         </AppText>
         {inside > 0 && (
-          <AppText size="caption" tone="onAccent">
-            + {countOf(inside, "tag")}
+          <AppText size="pill" tone="onAccent" style={styles.count}>
+            +{formatNumber(inside)}
           </AppText>
         )}
         <Glyph name="drag-vertical" size={24} tone="onAccent" />
@@ -64,5 +64,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: CORNER.full,
     backgroundColor: palette.accent
   },
-  name: { flexShrink: 1 }
+  name: { flexShrink: 1 },
+  count: { flexShrink: 0 }
 }));
