@@ -1,5 +1,4 @@
-module.exports = {
-  presets: ["babel-preset-expo"],
-  // Bundles only the Paper components that the app imports.
-  env: { production: { plugins: ["react-native-paper/babel"] } }
-};
+// Bundles only the Paper components that the app imports.
+const paper = ["react-native-paper/babel", { mappings: require.resolve("./plugins/paperImports") }];
+
+module.exports = { presets: ["babel-preset-expo"], env: { production: { plugins: [paper] } } };

@@ -5,7 +5,9 @@ const config = getDefaultConfig(__dirname);
 // These bring 4 MB of icon fonts, for built-in toasts and native tabs that the app never draws.
 const UNUSED_IMPORTS = [
   { from: "toastify-react-native", of: "vector-icons" },
-  { from: "expo-router", of: "expo-symbols" }
+  { from: "expo-router", of: "expo-symbols" },
+  // And this brings error messages in 60 languages. English is imported on its own.
+  { from: "zod", of: "locales/index" }
 ];
 
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -1,6 +1,6 @@
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 import { FONT, TEXT_SIZE } from "@/constants/tokens";
-import { usePalette } from "./themedStyles";
+import { themedStyles } from "./themedStyles";
 
 export type Tone = "text" | "muted" | "accent" | "onAccent" | "warning" | "danger";
 
@@ -11,11 +11,27 @@ export interface AppTextProps extends TextProps {
 }
 
 export function AppText({ size = "body", tone = "text", strong, style, ...rest }: AppTextProps) {
-  const look = {
-    color: usePalette()[tone],
-    fontFamily: strong ? FONT.semibold : FONT.regular,
-    fontSize: TEXT_SIZE[size],
-    lineHeight: Math.round(TEXT_SIZE[size] * 1.35)
-  };
-  return <Text {...rest} style={[look, style]} />;
+  const weight = strong ? styles.strong : styles.regular;
+  return <Text {...rest} style={[useTones()[tone], weight, styles[size], style]} />;
 }
+
+const sized = (fontSize: number) => ({ fontSize, lineHeight: Math.round(fontSize * 1.35) });
+
+const styles = StyleSheet.create({
+  regular: { fontFamily: FONT.regular },
+  strong: { fontFamily: FONT.semibold },
+  title: sized(TEXT_SIZE.title),
+  body: sized(TEXT_SIZE.body),
+  secondary: sized(TEXT_SIZE.secondary),
+  pill: sized(TEXT_SIZE.pill),
+  caption: sized(TEXT_SIZE.caption)
+});
+
+const useTones = themedStyles((palette) => ({
+  text: { color: palette.text },
+  muted: { color: palette.muted },
+  accent: { color: palette.accent },
+  onAccent: { color: palette.onAccent },
+  warning: { color: palette.warning },
+  danger: { color: palette.danger }
+}));
