@@ -1,7 +1,6 @@
 // Saves the README's pictures into docs/images. Run: npx tsx scripts/screenshots.ts
 import { mkdirSync, writeFileSync } from "node:fs";
 import { exitWithReason } from "../server/src/foreground";
-import type { Controls } from "./videos/controls";
 import { REALTOR_TAGS } from "./videos/realtor";
 import { writeInvitation } from "./videos/scenes/sending";
 import { inStudio, setScene, stillPicture, type Lens, type Setting } from "./videos/studio";
@@ -9,18 +8,15 @@ import { inStudio, setScene, stillPicture, type Lens, type Setting } from "./vid
 const FOLDER = "docs/images";
 const LENS = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 };
 
-const filterByClients = ({ checkbox }: Controls) => checkbox("Clients").click();
+const TAGS = {
+  ...REALTOR_TAGS,
+  "Clients>Buyers>First Home": ["Devon", "June"],
+  "Clients>Past Clients": ["Camille", "Felix", "Kai", "Mei", "Omar"]
+};
 
 const PICTURES: Record<string, Setting & Pick<Lens, "colorScheme">> = {
-  contacts: { prepare: filterByClients },
-  tags: {
-    tags: {
-      ...REALTOR_TAGS,
-      "Clients>Buyers>First Home": ["Devon", "June"],
-      "Clients>Past Clients": ["Felix", "Kai", "Mei", "Omar", "Theo"]
-    },
-    prepare: ({ tab }) => tab("Tags").click()
-  },
+  contacts: { prepare: ({ checkbox }) => checkbox("Clients").click() },
+  tags: { prepare: ({ tab }) => tab("Tags").click() },
   preview: {
     async prepare(on) {
       await writeInvitation(on);
@@ -32,8 +28,8 @@ const PICTURES: Record<string, Setting & Pick<Lens, "colorScheme">> = {
 
 inStudio(async (studio) => {
   mkdirSync(FOLDER, { recursive: true });
-  for (const [name, { colorScheme, ...setting }] of Object.entries(PICTURES)) {
-    const page = await setScene(studio, { ...LENS, colorScheme }, setting);
+  for (const [name, { colorScheme, prepare }] of Object.entries(PICTURES)) {
+    const page = await setScene(studio, { ...LENS, colorScheme }, { tags: TAGS, prepare });
     writeFileSync(`${FOLDER}/${name}.png`, await stillPicture(page));
     await page.close();
   }

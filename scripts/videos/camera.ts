@@ -44,7 +44,7 @@ export function cameraOn(page: Page) {
       for (let box = element.parentElement; box; box = box.parentElement) {
         around.push({ box, x: box.scrollLeft, y: box.scrollTop });
       }
-      element.style.scrollMargin = "12px 0";
+      element.style.scrollMargin = "12px";
       element.scrollIntoView({ block: "nearest", inline: "nearest" });
       return around
         .map(({ box, x, y }) => ({ box, x, y, dx: box.scrollLeft - x, dy: box.scrollTop - y }))
@@ -53,8 +53,13 @@ export function cameraOn(page: Page) {
     const frames = (await scrolling.evaluate((moves) => moves.length)) > 0 ? SCROLL_FRAMES : 0;
     for (let frame = 1; frame <= frames; frame += 1) {
       await scrolling.evaluate(
-        (moves, share) =>
-          moves.forEach(({ box, x, y, dx, dy }) => box.scrollTo(x + dx * share, y + dy * share)),
+        (moves, share) => {
+          // react-native-web replaces `scrollTo` with one that takes other arguments.
+          for (const { box, x, y, dx, dy } of moves) {
+            box.scrollLeft = x + dx * share;
+            box.scrollTop = y + dy * share;
+          }
+        },
         eased(frame / frames)
       );
       await shoot(frame < frames ? FRAME : SECONDS.aim);

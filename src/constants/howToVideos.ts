@@ -54,7 +54,7 @@ export const VIDEO_SCRIPTS = {
     steps: {
       inside: "In Tags, drag a tag by its handle onto another to put it inside.",
       between: "Drop a tag between two rows to change the order.",
-      menu: "Or tap its three dots and choose where it moves to."
+      menu: "Or tap a tag’s three dots and choose where it moves to."
     }
   },
   "merge-tags": {

@@ -24,9 +24,9 @@ export const TEMPLATE_SCENES: ScenesOf<"Templates"> = {
     prepare: openTemplates,
     steps: {
       use: ({ tap, button }) => tap(button("Use Rate check")),
-      async people({ show, tap, field, button, checkbox }) {
+      async people({ show, tap, field, checkbox }) {
         await show(field("Message"));
-        await tap(button("Filter by tags"), checkbox("Lenders"), button("Done"));
+        await tap(checkbox("Lenders"));
       },
       async preview({ tap, show, button, text }) {
         await tap(button("Preview"));
