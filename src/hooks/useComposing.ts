@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useMemo, useState } from "react";
 import { useStore } from "zustand";
+import { useAddressBook } from "@/context/AddressBookContext";
 import { useComposer, useDraft } from "@/context/ComposerContext";
 import { countMembers } from "@/logic/filter/tagIndex";
 import { lengthError } from "@/logic/sending/messageLength";
@@ -17,16 +18,17 @@ export function useComposing() {
   const draft = useWhileFocused(useDraft((whole) => whole));
   const { people, lost, index } = useAudience(draft);
   const { body, cardChanges } = draft;
+  const region = useAddressBook((book) => book.region);
   const arrivals = useStore(useComposer().arrivals);
   const [wasRefused, setWasRefused] = useState(false);
 
   const included = useMemo(() => {
-    const { recipients } = listRecipients(people);
+    const { recipients } = listRecipients(people, region);
     // Who is included doesn't depend on the wording, and there may be thousands of them.
     return includedCards(
       buildCards(index.directory, recipients, { mode: "group", body: "", cardChanges })
     );
-  }, [people, index, cardChanges]);
+  }, [people, region, index, cardChanges]);
   const memberCounts = useMemo(() => countMembers(index), [index]);
 
   const isForNobody = people.length === 0;

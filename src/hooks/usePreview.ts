@@ -41,7 +41,10 @@ export function usePreview() {
   const draft = useDraft((current) => sentDraft ?? current);
   const { people, lost, index, catchUp } = useSteadyAudience(draft);
 
-  const { recipients, numberless } = useMemo(() => listRecipients(people), [people]);
+  const { recipients, numberless } = useMemo(
+    () => listRecipients(people, region),
+    [people, region]
+  );
   const cards = useMemo(
     () => buildCards(index.directory, recipients, draft),
     [index, recipients, draft]

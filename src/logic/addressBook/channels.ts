@@ -2,7 +2,14 @@ import { isMobile } from "@/logic/contacts/phoneNumbers";
 import { dialableNumber } from "@/logic/sending/dialableNumber";
 import type { Contact } from "@/types/contact";
 import type { PhonePlatform } from "@/types/deviceContacts";
-import { callLink, faceTimeLink, instagramLinks, mailLink, whatsAppLink } from "./outsideLinks";
+import {
+  callLink,
+  faceTimeLink,
+  instagramLinks,
+  keysToCall,
+  mailLink,
+  whatsAppLink
+} from "./outsideLinks";
 import { phoneLabelText } from "./phoneLabels";
 
 export const CHANNELS = ["text", "call", "video", "email", "whatsApp", "instagram"] as const;
@@ -25,7 +32,8 @@ export interface HandOff {
 export function destinationsOf(contact: Contact, channel: Channel): Destination[] {
   if (channel === "email") return contact.emails.map((address) => ({ address }));
   if (channel === "instagram") return contact.instagram ? [{ address: contact.instagram }] : [];
-  const phones = contact.phones.filter(({ number }) => dialableNumber(number) !== "");
+  const read = channel === "call" ? keysToCall : dialableNumber;
+  const phones = contact.phones.filter(({ number }) => read(number) !== "");
   return [...phones.filter(isMobile), ...phones.filter((phone) => !isMobile(phone))].map(
     ({ label, number }) => ({ address: number, label: phoneLabelText(label) })
   );

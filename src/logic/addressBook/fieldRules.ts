@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { boundedName, cleanName } from "@protocol/text";
-import { dialableNumber } from "@/logic/sending/dialableNumber";
 import { instagramHandle } from "./instagram";
+import { keysToCall } from "./outsideLinks";
 
 const MAX_NAME = 100;
 const MAX_NUMBER = 40;
@@ -26,10 +26,7 @@ export const FIELD_RULES = {
     .pipe(z.string("Enter a handle such as @lee.park, or paste the link to the profile.")),
   phones: pasted(/^tel: ?/i)
     .max(MAX_NUMBER, { error: `A number can have at most ${MAX_NUMBER} characters.`, abort: true })
-    .refine(
-      (number) => dialableNumber(number).length >= MIN_DIGITS,
-      "Enter one number, in digits."
-    ),
+    .refine((number) => keysToCall(number).length >= MIN_DIGITS, "Enter one number, in digits."),
   emails: pasted(/^mailto: ?/i)
     .max(MAX_EMAIL, { error: `An email can have at most ${MAX_EMAIL} characters.`, abort: true })
     .regex(EMAIL, "Enter one address, such as lee@example.com.")

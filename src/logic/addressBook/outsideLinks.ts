@@ -2,16 +2,20 @@ import { normalizeNumber } from "@/logic/contacts/phoneNumbers";
 import { dialableNumber } from "@/logic/sending/dialableNumber";
 import { instagramProfileUrl } from "./instagram";
 
-const SERVICE_CODE = /^[*#][\d*#]+$/;
+const KEYS_WITH_CODE = /^(?=.*\d)\d*[*#,;][\d*#+,;]+$/;
 /** What the dialler sends once the call connects: an extension, or a PIN. */
 const AFTER_PAUSE = /[,;][\d,;*#]*$/;
 
+/** The keys that a call presses, or "". Unlike a text, it can use codes and pauses. */
+export function keysToCall(number: string): string {
+  const compact = number.replace(/[\s().-]/g, "");
+  const dialable = dialableNumber(number);
+  if (dialable !== "") return dialable + (AFTER_PAUSE.exec(compact)?.[0] ?? "");
+  return KEYS_WITH_CODE.test(compact) ? compact : "";
+}
+
 export function callLink(number: string): string {
-  const compact = number.replace(/\s/g, "");
-  const dialled = SERVICE_CODE.test(compact)
-    ? compact
-    : dialableNumber(number) + (AFTER_PAUSE.exec(compact)?.[0] ?? "");
-  return `tel:${dialled.replaceAll("#", "%23")}`;
+  return `tel:${keysToCall(number).replaceAll("#", "%23")}`;
 }
 
 export function faceTimeLink(number: string): string {

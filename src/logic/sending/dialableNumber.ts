@@ -4,7 +4,13 @@ const PLAIN = /^\+?[\d\s().-]*$/;
 const EXTENSION = /(\d[\s).]*)(?:[,;#]|(?:extension|ext|x|p|w)[.:]?\s*\d).*$/is;
 const TRUNK_ZERO = /^(\D*(?:\+|00)[\d\s.-]+)\(0\)/;
 const LETTER = /[a-z]/i;
+/** A service code, or a prefix such as *67, is for the dialler, and its digits are nobody's number. */
+const KEYPAD_CODE = /^[\s(]*[*#]|\d\*/;
+/** Digits that can't be joined into one number: around a word or a colon, or two whole numbers. */
+const TWO_RUNS = /\p{Nd}.*[\p{L}:].*\p{Nd}|(?:\d\D*){7}[/|\n](?:\D*\d){7}/su;
+const SHORTEST_LOCAL_NUMBER = 7;
 const MOST_DIGITS = 17;
+const LONGEST_WRITTEN = 100;
 
 /** Fewer digits than this beside letters is a number spelled as a word, as in 1-800-FLOWERS. */
 const DIGITS_OF_A_WHOLE_NUMBER = 10;
@@ -20,12 +26,15 @@ export function dialableNumber(written: string): string {
 }
 
 function readOddNumber(written: string): string {
+  if (written.length > LONGEST_WRITTEN) return "";
   const number = written.replace(EXTENSION, "$1");
+  if (KEYPAD_CODE.test(number) || TWO_RUNS.test(number)) return "";
   const bare = parseIncompletePhoneNumber(number);
+  // So few digits before a pause only open a line, as in 9,2025550143.
+  if (number !== written && bare.length < SHORTEST_LOCAL_NUMBER) return "";
   return LETTER.test(number) && bare.length < DIGITS_OF_A_WHOLE_NUMBER ? "" : bare;
 }
 
-const SHORTEST_LOCAL_NUMBER = 7;
 const LONGEST_PREFIX = 4;
 
 /** Two ways of writing one number always end alike. */

@@ -1,4 +1,5 @@
 import { primaryPhone } from "@/logic/contacts/phoneNumbers";
+import { numberReader } from "@/logic/matching/numberReader";
 import type { Contact, Phone } from "@/types/contact";
 import { dialableNumber, isSameNumber, numberEnding } from "./dialableNumber";
 
@@ -15,7 +16,20 @@ export interface RecipientList {
   numberless: readonly Contact[];
 }
 
-export function listRecipients(people: readonly Contact[]): RecipientList {
+/** Finds what the digits alone don't show, such as a trunk prefix other than 0. */
+function fullNumbersIn(region: string): (dialable: string) => string {
+  let readNumber: ReturnType<typeof numberReader> | undefined;
+  const known = new Map<string, string>();
+  return (dialable) => {
+    let full = known.get(dialable);
+    if (full === undefined)
+      known.set(dialable, (full = (readNumber ??= numberReader(region))(dialable)));
+    return full;
+  };
+}
+
+export function listRecipients(people: readonly Contact[], region: string): RecipientList {
+  const fullNumberOf = fullNumbersIn(region);
   const recipients: Recipient[] = [];
   const numberless: Contact[] = [];
   const firstHolders = new Map<string, Recipient[]>();
@@ -28,7 +42,10 @@ export function listRecipients(people: readonly Contact[]): RecipientList {
       continue;
     }
     const alike = firstHolders.get(numberEnding(dialable)) ?? [];
-    const repeats = alike.find((holder) => isSameNumber(holder.dialable, dialable))?.contact;
+    const repeats = alike.find(
+      ({ dialable: held }) =>
+        isSameNumber(held, dialable) || fullNumberOf(held) === fullNumberOf(dialable)
+    )?.contact;
     const recipient = { contact, phone, dialable, repeats };
     recipients.push(recipient);
     if (!repeats) firstHolders.set(numberEnding(dialable), [...alike, recipient]);

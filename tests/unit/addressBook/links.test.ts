@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { destinationsOf, handOffFor } from "@/logic/addressBook/channels";
+import { CHANNELS, destinationsOf, handOffFor } from "@/logic/addressBook/channels";
 import { callLink, instagramLinks, mailLink, whatsAppLink } from "@/logic/addressBook/outsideLinks";
 import { aContact } from "../../support/builders";
 
@@ -11,6 +11,8 @@ describe("links to other apps", () => {
     ["555-0143 ext. 12", "tel:5550143"],
     ["202-555-0143,,44#", "tel:2025550143,,44%23"],
     ["*86#", "tel:*86%23"],
+    ["*67 (202) 555-0143", "tel:*672025550143"],
+    ["9,202-555-0143", "tel:9,2025550143"],
     ["202-555-0143?body=hi", "tel:2025550143"]
   ])("calls %j as %s", (number, link) => {
     expect(callLink(number)).toBe(link);
@@ -43,6 +45,12 @@ describe("links to other apps", () => {
       }),
       { seed: 4 }
     );
+  });
+
+  it("offers a service code for calls only", () => {
+    const voicemail = aContact("Voicemail", "*86");
+    const offered = CHANNELS.filter((channel) => destinationsOf(voicemail, channel).length > 0);
+    expect(offered).toEqual(["call"]);
   });
 
   it("offers a mobile number first, and none that can't be dialled", () => {

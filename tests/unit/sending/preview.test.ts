@@ -25,7 +25,7 @@ const changed = (draft, contact, change) => ({
 
 function preview(people, draft = aDraft({})) {
   const directory = buildDirectory(people);
-  const { recipients, numberless } = listRecipients(directory.contacts);
+  const { recipients, numberless } = listRecipients(directory.contacts, "US");
   const cards = cardRules.buildCards(directory, recipients, draft);
   const included = cardRules.includedCards(cards);
   return {
@@ -54,6 +54,14 @@ describe("numbers", () => {
     ["0171/1234567", "01711234567"],
     ["202 555 0143 cell", "2025550143"],
     ["1-800-FLOWERS", ""],
+    ["Line 2: 202-555-0143", ""],
+    ["202-555-0143 after 5", ""],
+    ["+7 495 123-45-67 доб. 12", ""],
+    ["555-0143/555-0199", ""],
+    ["*67 202-555-0143", ""],
+    ["#31#07700900123", ""],
+    ["*611", ""],
+    ["9,2025550143", ""],
     ["202-555-0143 / 202-555-0199", ""]
   ])("%j is dialled as %j", (written, dialable) => {
     expect(dialableNumber(written)).toBe(dialable);
@@ -101,6 +109,16 @@ describe("cards", () => {
 
     const putBack = changed(aDraft({}), cy, { excluded: false });
     expect(preview([ana, cy], putBack).texts).toEqual(["Hi Ana", "Hi Cy"]);
+  });
+
+  test.each([
+    ["RU", "+7 916 123-45-67", "8 916 123-45-67"],
+    ["US", "+44 7400 123456", "+44 07400 123456"],
+    ["AR", "+54 9 11 2345-6789", "011 15-2345-6789"]
+  ])("on a phone in %s, %s is repeated by %s", (region, first, second) => {
+    const people = [aContact("A", first), aContact("B", second), aContact("C", "+1 303 123 4567")];
+    const repeated = listRecipients(people, region).recipients.map(({ repeats }) => repeats);
+    expect(repeated).toEqual([undefined, people[0], undefined]);
   });
 
   test("an empty text can't be sent, whether rendered or edited", () => {
