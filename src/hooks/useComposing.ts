@@ -49,6 +49,6 @@ export function useComposing() {
       if (isReady) router.navigate("/send/preview");
     },
     copyBody: () => (body.trim() === "" ? setWasRefused(true) : void copyText(body)),
-    saveAsTemplate: () => router.navigate({ pathname: "/template/edit", params: { body } })
+    saveAsTemplate: () => router.navigate("/template/edit?from=message")
   };
 }

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useDraft } from "@/context/ComposerContext";
 import { useLiveRecords } from "@/context/RecordsContext";
 import type { TemplateForm, TemplateFormErrors } from "@/logic/templates/templateRules";
 import { newId } from "@/services/newId";
@@ -9,8 +10,10 @@ import { useLeaveGuard } from "./useLeaveGuard";
 import { useTemplateActions } from "./useTemplateActions";
 import { useTemplateGroups } from "./useTemplateGroups";
 
-/** Edits the template with this id, or a new one that starts with `startingBody`. */
-export function useTemplateEditor(id: string | undefined, startingBody = "") {
+/** Edits the template with this id, or a new one, which may start from the message on Send. */
+export function useTemplateEditor(id: string | undefined, startsFromMessage: boolean) {
+  // Not through the route's address, which decodes any % in it, and which proxies log.
+  const startingBody = useDraft((draft) => (startsFromMessage ? draft.body : ""));
   const goBack = useGoBack("/templates");
   const groups = useTemplateGroups();
   const actions = useTemplateActions(groups);

@@ -87,6 +87,15 @@ test("a group is one sheet of bare numbers, and only Android is told to check th
   expect(sentTo()).toEqual(["+12025550101,2025550102,2025550103"]);
 });
 
+test("a message is saved as a template letter for letter", async () => {
+  const message = "See example.com/open%20house?a=1%262";
+  fakeAddressBook.set(people);
+  await launchApp("/send");
+  await type("Message", message);
+  await press("Save as template");
+  expect(screen.getByLabelText("Template message")).toHaveDisplayValue(message);
+});
+
 test("a refused sheet pauses the batch and offers Copy", async () => {
   await previewForEveryone();
   fakeSms[isAndroid ? "hasMessagingApp" : "canText"] = false;
@@ -107,6 +116,17 @@ test("leaving the app stops the queue on iOS, and on Android the app asks and wa
   expect(fakeSms.sheets).toHaveLength(1);
   const next = isAndroid ? ["Sent, open next", "Not sent", "Stop"] : ["Resume"];
   for (const name of next) expect(screen.getByRole("button", { name })).toBeOnTheScreen();
+});
+
+test("leaving the queue's screen records the open sheet and opens no other", async () => {
+  await previewForEveryone();
+  await press("Send 3 texts");
+  await press("Back");
+  await closeSheet("send");
+
+  expect(fakeSms.sheets).toHaveLength(1);
+  const results = isAndroid ? "0 sent, 3 pending" : "1 sent, 2 pending";
+  expect(screen.getByText(`A batch is paused: ${results}.`)).toBeOnTheScreen();
 });
 
 onIos("only a failed send is failed: a stuck sheet pauses everyone left", async () => {

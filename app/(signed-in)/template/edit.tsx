@@ -11,8 +11,8 @@ import { UnsavedChangesSheet } from "@/components/ui/UnsavedChangesSheet";
 import { useTemplateEditor } from "@/hooks/useTemplateEditor";
 
 export default function TemplateEditorRoute() {
-  const { id, body } = useLocalSearchParams<{ id?: string; body?: string }>();
-  const editor = useTemplateEditor(id, body);
+  const { id, from } = useLocalSearchParams<{ id?: string; from?: "message" }>();
+  const editor = useTemplateEditor(id, from === "message");
   const { form, errors, change } = editor;
   const [namingCategory, setNamingCategory] = useState(false);
 
