@@ -55,6 +55,7 @@ function instagramPatch(card: CardLists, handle: string, platform: PhonePlatform
   const profiles: { id: string; url?: string }[] = socialProfiles.map(({ id }) => ({ id }));
   const links = urlAddresses.map((link) => ({ id: link.id, url: link.url }));
 
+  if (shown === undefined && handle === "") return {};
   if (shown === undefined) {
     const profile = { label: INSTAGRAM, service: INSTAGRAM, username: handle, url };
     return platform === "ios"

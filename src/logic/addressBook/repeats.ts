@@ -6,11 +6,14 @@ import type { Phone } from "@/types/contact";
 export type EntryKey = (text: string) => string;
 
 const DIGIT = /\d/;
+/** The letters of a spelled number, codes and pauses also tell two numbers apart. */
+const NOT_LETTER_OR_CODE = /[^a-z*#,;]/g;
 
 /** For comparing one contact's numbers, where parsing each would slow the start of the app. */
 export function numberKeyIn(region: string): EntryKey {
   const prefixes = homePrefixesOf(region);
-  return (number) => numberForms(number, prefixes)[0] ?? "";
+  return (number) =>
+    (numberForms(number, prefixes)[0] ?? "") + number.toLowerCase().replace(NOT_LETTER_OR_CODE, "");
 }
 
 export function emailKey(address: string): string {

@@ -119,6 +119,21 @@ describe("the patch for a card", () => {
     ]);
   });
 
+  it("keeps a number that differs from the removed one only in its letters", () => {
+    const card = aCard({
+      company: "Shops",
+      phones: [{ number: "1-800-FLOWERS" }, { number: "1-800-PETMEDS" }]
+    });
+    expect(patchOf(card, { phones: [null, "1-800-PETMEDS"] })).toEqual({
+      phones: [{ id: "phones1", number: "1-800-PETMEDS" }]
+    });
+  });
+
+  it("adds no blank profile when Instagram was cleared outside the app too", () => {
+    const { edit } = read({ ...ANA, instagram: "ana" }, { instagram: "" });
+    expect(cardPatch(aCard({ givenName: "Ana" }), edit, key, "ios")).toEqual({});
+  });
+
   it("changes or clears Instagram wherever it is held, and no other profile or link", () => {
     const card = aCard({
       givenName: "Ana",
