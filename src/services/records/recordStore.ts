@@ -72,7 +72,10 @@ export function openRecordStore(
 
   function apply(updates: EntryUpdates, origin: RecordEvent["origin"]) {
     const event: RecordEvent = { origin, tags: [], contactTags: [], categories: [], templates: [] };
-    for (const kind of RECORD_KINDS) store(kind, updates, event);
+    // Writing can stop at any value, so a tag is stored before it gains links, and deleted after.
+    const deletesTag = updates.tags?.put.some(({ record }) => record.deleted);
+    const kinds = deletesTag ? [...RECORD_KINDS].reverse() : RECORD_KINDS;
+    for (const kind of kinds) store(kind, updates, event);
     for (const listener of [...listeners]) listener(event);
   }
 

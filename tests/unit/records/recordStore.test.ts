@@ -1,7 +1,17 @@
 import { beforeEach, expect, test, vi } from "vitest";
+import { mergeTag } from "@/logic/tags/tagRemoval";
+import { buildTagTree } from "@/logic/tags/tagTree";
 import { openRecordStore } from "@/services/records/recordStore";
 import { openScopedStorage } from "@/services/storage/scopedStorage";
-import { aCategory, aContact, aLink, aTag, aTemplate, idOf } from "../../support/builders";
+import {
+  aCategory,
+  aContact,
+  aLink,
+  aTag,
+  aTemplate,
+  idOf,
+  someTags
+} from "../../support/builders";
 import { memoryKeyValueStore } from "../../support/memoryKeyValueStore";
 
 const NOON = "2027-01-01T12:00:00.000Z";
@@ -92,4 +102,29 @@ test("an edit writes about as much among 10,000 links as among 200", async () =>
   };
   const few = await bytesToTagOne(0, 200);
   expect(await bytesToTagOne(200, 10_000)).toBeLessThan(few * 1.5);
+});
+
+test("a merge or its Undo that is cut off after one write leaves nobody untagged", async () => {
+  const ana = aContact("Ana", "+12025550101");
+  records.commit({ tags: someTags("A", "B"), contactTags: [aLink("A", ana)] });
+  const merge = () => {
+    const tree = buildTagTree(records.live("tags"));
+    return records.commit(mergeTag(tree, records.live("contactTags"), idOf("A"), idOf("B")).edits);
+  };
+  async function tagsOfAnaIfCutOff(change) {
+    await storage.flush();
+    const left = memoryKeyValueStore(Object.fromEntries(disk.values));
+    const setItem = vi.spyOn(disk, "setItem");
+    change();
+    await storage.flush();
+    for (const [key, text] of setItem.mock.calls.slice(0, 1)) left.values.set(key, text);
+    setItem.mockRestore();
+    const found = openRecordStore(await openScopedStorage(left, "user/rae"), "rae");
+    const links = found.live("contactTags");
+    return found.live("tags").filter((tag) => links.some((link) => link.tagId === tag.id));
+  }
+
+  let undo;
+  expect(await tagsOfAnaIfCutOff(() => (undo = merge()))).toHaveLength(1);
+  expect(await tagsOfAnaIfCutOff(() => records.commit(undo))).toHaveLength(1);
 });
