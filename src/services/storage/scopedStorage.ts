@@ -42,7 +42,8 @@ export async function openScopedStorage(
   const keys = (await backend.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
   const values = new Map<string, string>();
   for (const [key, text] of await backend.multiGet(keys)) {
-    if (text !== null) values.set(key.slice(keyPrefix.length), text);
+    // iOS lists a key whose file it has lost, and gives null. That is damage, not absence.
+    values.set(key.slice(keyPrefix.length), text ?? "");
   }
 
   const health = createStore<StorageHealth>(() => ({ writeFailed: false, setAside: [] }));

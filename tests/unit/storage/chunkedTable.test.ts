@@ -57,12 +57,15 @@ describe("a chunked table", () => {
     expect(disk.bytesWritten - wholeTable).toBeLessThan(wholeTable / 90);
   });
 
-  it("opens the other chunks when one is damaged", async () => {
+  it.each([
+    ["is damaged", "{"],
+    ["has lost its file, as iOS reports it", null]
+  ])("opens the other chunks when one %s", async (_, stored) => {
     const disk = memoryKeyValueStore();
     const table = await openTable(disk);
     table.update(rowsUpTo(12));
     await table.flush();
-    disk.values.set("groupTexting/test/rows/0", "{");
+    disk.values.set("groupTexting/test/rows/0", stored);
 
     const reopened = await openTable(disk);
 
