@@ -113,7 +113,10 @@ export function openLinkUpkeep(options: UpkeepOptions) {
       } else planRepair(claims, claim, last, plan);
     }
     if (!hasSweptDeletedTags) {
-      const tags = Array.from(records.entries("tags").values(), ({ record }) => record);
+      // A deletion that is still to be pushed may yet lose to another phone's later edit.
+      const tags = [...records.entries("tags").values()].flatMap(({ record, pushState }) =>
+        pushState === "pushed" ? record : []
+      );
       for (const link of linksOfDeletedTags(claims, tags, now)) {
         plan.links.push({ ...link, deleted: true });
       }

@@ -214,6 +214,19 @@ describe("a link made while another phone deleted its tag", () => {
     expect(first.state().unmatchedCount).toBe(1);
   });
 
+  test("stays when a week-old deletion, not yet pushed, loses to a later rename", async () => {
+    const account = await anAccount();
+    const away = await account.phoneWith([]);
+    const second = await account.phoneWith([ana]);
+    away.records.commit({ tags: [aTag("Buyers", { deleted: true })] });
+    vi.advanceTimersByTime(8 * DAY);
+    second.records.commit({ tags: [aTag("Buyers", { name: "Clients" })] });
+    second.tag(7, "Buyers");
+    await away.restart();
+    for (const each of [second, away, second]) await each.sync();
+    expect(second.shown()).toEqual({ 7: ["Clients"] });
+  });
+
   test("is deleted after a week", async () => {
     const { account, second } = await withTagDeletedElsewhere();
     for (const left of [[ANAS_LINK], []]) {
