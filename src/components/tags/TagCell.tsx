@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useLayoutEffect, useRef } from "react";
 import { View } from "react-native";
 import { themedStyles } from "@/components/ui/themedStyles";
 import { CORNER } from "@/constants/tokens";
@@ -18,9 +18,14 @@ interface TagCellProps extends TagRowProps {
 export const TagCell = memo(function TagCell(props: TagCellProps) {
   const { look, dropZone, isDropRefused, onHeight, ...row } = props;
   const styles = useStyles();
+  const height = useRef(0);
+  // A cell that is refilled with a row of the same height gets no layout event.
+  useLayoutEffect(() => onHeight(row.id, height.current), [row.id, onHeight]);
 
   return (
-    <View onLayout={(event) => onHeight(row.id, event.nativeEvent.layout.height)}>
+    <View
+      onLayout={(event) => onHeight(row.id, (height.current = event.nativeEvent.layout.height))}
+    >
       {dropZone && <DropMark zone={dropZone} depth={row.depth} isRefused={isDropRefused} />}
       <View style={look && styles[look]}>
         <TagRow {...row} />

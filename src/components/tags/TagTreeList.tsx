@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
 import { layout } from "@/components/ui/Layout";
 import { SPACE } from "@/constants/tokens";
+import { NO_KEYED_ROWS, rekey } from "@/logic/tags/rowKeys";
 import { reachOf } from "@/logic/tags/tagCommands";
 import type { Place } from "@/logic/tags/tagRules";
 import { isWithin, tagLabel, type TagNode, type TagTree } from "@/logic/tags/tagTree";
@@ -35,7 +36,10 @@ interface TagTreeListProps {
 export function TagTreeList(props: TagTreeListProps) {
   const { tree, rows, counts, spotlightId, onAction, onDrop } = props;
   const [layouts] = useState(() => trackRowLayouts(TAG_ROW_HEIGHT, ROOM_ABOVE));
-  const { listProps, values, landing, holdRowsStill } = useTreeDrag(tree, rows, layouts, onDrop);
+  const [lastKeyed, setLastKeyed] = useState(NO_KEYED_ROWS);
+  const keyed = lastKeyed.rows === rows ? lastKeyed : rekey(lastKeyed, rows, spotlightId);
+  if (keyed !== lastKeyed) setLastKeyed(keyed);
+  const { listProps, values, landing, holdRowsStill } = useTreeDrag(tree, keyed, layouts, onDrop);
   const { listRef, noteViewable } = useScrollToRow(rows, spotlightId);
   useEdgeScroll(listRef, values, landing !== undefined);
 

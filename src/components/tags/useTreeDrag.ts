@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import type { DraggableFlatListProps } from "react-native-draggable-flatlist";
 import { useAnimatedReaction } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import type { KeyedRows } from "@/logic/tags/rowKeys";
 import { landingOf, spotUnder, type DropSpot } from "@/logic/tags/tagDrop";
 import type { Place } from "@/logic/tags/tagRules";
 import type { TagTree } from "@/logic/tags/tagTree";
@@ -26,7 +27,7 @@ interface Drag {
  */
 export function useTreeDrag(
   tree: TagTree,
-  rows: readonly TreeRow[],
+  { rows, keys }: KeyedRows,
   layouts: RowLayouts,
   onDrop: (id: string, place: Place) => void
 ) {
@@ -101,7 +102,8 @@ export function useTreeDrag(
     activationDistance: Platform.select({ web: 1, default: 0 }),
     onAnimValInit: (listValues) => setValues((first) => first ?? (listValues as DragValues)),
     // On a phone a dragged cell keeps its last offset until it is laid out, so it gets a new key.
-    keyExtractor: ({ node: { id } }) => (id === lastDrag.id ? `${id}:${lastDrag.count}` : id),
+    keyExtractor: ({ node: { id } }) =>
+      `${keys.get(id)}${id === lastDrag.id ? `:${lastDrag.count}` : ""}`,
     onDragBegin: begin,
     onRelease() {
       const landing = landingAt(newestSpot.current);
