@@ -5,9 +5,10 @@ import { showNotice } from "@/services/notices";
 import type { RecordEdits } from "@/types/recordEdits";
 import { useRecordStore } from "./RecordsContext";
 import { requiredContext } from "./requiredContext";
+import { useTaggingEngine } from "./TaggingContext";
 
 interface UndoState {
-  offer?: { message: string; step: UndoStep };
+  offer?: { message: string; step: UndoStep; takenAt: string };
 }
 
 const [UndoContext, useUndoStore] = requiredContext<StoreApi<UndoState>>("UndoProvider");
@@ -24,7 +25,7 @@ export function useUndoableCommit(): (message: string, edits: RecordEdits) => vo
   return (message, made) => {
     const tagsBefore = records.live("tags");
     const step = { made, previous: records.commit(made), tagsBefore };
-    store.setState({ offer: { message, step } });
+    store.setState({ offer: { message, step, takenAt: records.now() } });
   };
 }
 
@@ -32,14 +33,15 @@ export function useUndoableCommit(): (message: string, edits: RecordEdits) => vo
 export function useUndoOffer() {
   const store = useUndoStore();
   const records = useRecordStore();
+  const tagging = useTaggingEngine();
   const offer = useStore(store, (state) => state.offer);
   const onDismiss = () => store.setState({ offer: undefined });
 
   function onUndo() {
-    const step = store.getState().offer?.step;
-    if (!step) return;
+    const taken = store.getState().offer;
+    if (!taken) return;
     onDismiss();
-    const { edits, notes } = planUndo(step, records);
+    const { edits, notes } = planUndo(tagging.withCopies(taken.step, taken.takenAt), records);
     records.commit(edits);
     showNotice(["Undone.", ...notes.slice(0, 3)].join(" "));
   }

@@ -50,6 +50,21 @@ export function planTagging(
   return plan;
 }
 
+/** The links that have carried these tags on to their people's new keys, from `since` on. */
+export function copiesOf(claims: ClaimIndex, made: readonly LinkDraft[], since: string) {
+  const madeIds = new Set(made.map((link) => link.id));
+  return made.flatMap(({ contactKey, tagId, deleted }) => {
+    if (deleted) return [];
+    const claim = claims
+      .withKey(contactKey)
+      .find(({ links }) => links.some((link) => link.tagId === tagId));
+    const person = claim?.resolution.person;
+    return (person === undefined ? [] : claims.claimsOf(person))
+      .flatMap(liveLinks)
+      .filter((link) => link.tagId === tagId && link.updatedAt >= since && !madeIds.has(link.id));
+  });
+}
+
 /** Adds to `plan` a link under the person's present key. */
 export function planLink(claims: ClaimIndex, person: number, tagId: string, plan: LinkPlan): void {
   const people = claims.people();

@@ -2,11 +2,12 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { buildTagIndex, withPeopleTags, withTree, type TagIndex } from "@/logic/filter/tagIndex";
 import { indexClaims, type Reach, type Remembering } from "@/logic/matching/claimIndex";
 import { nameDigester } from "@/logic/matching/digests";
-import { planTagging, type TagChange } from "@/logic/matching/linkEdits";
+import { copiesOf, planTagging, type TagChange } from "@/logic/matching/linkEdits";
 import { beforeEditing } from "@/logic/matching/linkRepairs";
 import { numberReader } from "@/logic/matching/numberReader";
 import { peopleIn } from "@/logic/matching/people";
 import { buildTagTree } from "@/logic/tags/tagTree";
+import type { UndoStep } from "@/logic/tags/undoRules";
 import type { AddressBookState } from "@/services/addressBook/addressBookStore";
 import type { RecordEvent, RecordStore } from "@/services/records/recordStore";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
@@ -109,6 +110,18 @@ export function openTaggingEngine(
       const { links, matches } = planTagging(claims, contactIds, change);
       claims.note(matches);
       return { contactTags: links };
+    },
+
+    /** The step, with any links that have followed its own to a new number since it was taken. */
+    withCopies(step: UndoStep, takenAt: string): UndoStep {
+      const { made, previous } = step;
+      const copies = copiesOf(claims, made.contactTags ?? [], takenAt);
+      const undone = copies.map((link) => ({ ...link, deleted: true }));
+      return {
+        ...step,
+        made: { ...made, contactTags: [...(made.contactTags ?? []), ...copies] },
+        previous: { ...previous, contactTags: [...(previous.contactTags ?? []), ...undone] }
+      };
     },
 
     /** Keeps a contact's tags through an edit that leaves nothing to recognise them by. */
