@@ -1,5 +1,4 @@
-import { useIsFocused } from "expo-router";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useStore } from "zustand";
 import { useTreeRows } from "@/components/tags/useTreeRows";
 import { useAccountStorage } from "@/context/RecordsContext";
@@ -8,12 +7,13 @@ import { countMembers } from "@/logic/filter/tagIndex";
 import type { TagNode } from "@/logic/tags/tagTree";
 import { openTagsOf } from "@/services/openTags";
 import { useKnowsPeople } from "./useKnowsPeople";
+import { useWhileFocused } from "./useWhileFocused";
 
 const SPOTLIGHT_MS = 2500;
 
 /** What the Tags tab shows: the rows that are open or found, and their counts. */
 export function useTagBrowser() {
-  const index = useHeldWhileHidden(useTagIndex());
+  const index = useWhileFocused(useTagIndex());
   const knowsPeople = useKnowsPeople();
   const openTags = openTagsOf(useAccountStorage());
   const { openByDefault, exceptions } = useStore(openTags.state);
@@ -42,12 +42,4 @@ export function useTagBrowser() {
     isAnyOpen: tree.roots.some((node) => node.children.length > 0 && isOpen(node)),
     setAllOpen: openTags.setAllOpen
   };
-}
-
-/** Tabs stay mounted, so this spares a hidden one from following every change. */
-function useHeldWhileHidden<Value>(value: Value): Value {
-  const isFocused = useIsFocused();
-  const [held, setHeld] = useState(value);
-  if (isFocused && held !== value) setHeld(value);
-  return isFocused ? value : held;
 }
