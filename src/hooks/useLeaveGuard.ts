@@ -1,6 +1,7 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
+import { useBrowserExitGuard } from "./useBrowserExitGuard";
 
 /**
  * Holds a form's screen while it has unsaved changes. Render `question`, when there is one, with
@@ -11,9 +12,11 @@ export function useLeaveGuard(hasUnsavedChanges: boolean) {
   const [held, setHeld] = useState<{ go: () => void }>();
   const [allowed, setAllowed] = useState<{ go: () => void }>();
 
-  usePreventRemove(hasUnsavedChanges && !allowed, ({ data }) =>
+  const isGuarding = hasUnsavedChanges && !allowed;
+  usePreventRemove(isGuarding, ({ data }) =>
     setHeld({ go: () => navigation.dispatch(data.action) })
   );
+  useBrowserExitGuard(isGuarding, (go) => setHeld({ go }));
   useEffect(() => {
     allowed?.go();
   }, [allowed]);

@@ -110,6 +110,8 @@ test("a contact keeps its tags when its name and number are edited", async ({ pa
 
   await phone.button("Back").click();
   await phone.button("Keep editing").click();
+  await page.evaluate(() => history.back());
+  await phone.button("Keep editing").click();
   await phone.button("Save").click();
   await expect(page.getByRole("heading", { name: "Ana Lopez" })).toBeVisible();
   await page.reload();
