@@ -1,24 +1,29 @@
 import { useEffect, useState } from "react";
 
-const reload = () => location.reload();
+// Once its screens are gone, the router forgets the tab's address.
+function reopenAt(address: string) {
+  history.replaceState(null, "", address);
+  location.reload();
+}
 
 /**
  * Tabs share storage but not memory, so the newest takes over. Once this one has been displaced,
  * returns the way to take over again, which also happens on coming back to it.
  */
 export function useOtherWindow(): (() => void) | undefined {
-  const [displaced, setDisplaced] = useState(false);
+  const [displacedAt, setDisplacedAt] = useState<string>();
 
   useEffect(() => {
-    if (displaced) {
-      addEventListener("focus", reload);
-      return () => removeEventListener("focus", reload);
+    if (displacedAt) {
+      const reopen = () => reopenAt(displacedAt);
+      addEventListener("focus", reopen);
+      return () => removeEventListener("focus", reopen);
     }
     const tabs = new BroadcastChannel("group-texting");
-    tabs.onmessage = () => setDisplaced(true);
+    tabs.onmessage = () => setDisplacedAt(location.href);
     tabs.postMessage("opened");
     return () => tabs.close();
-  }, [displaced]);
+  }, [displacedAt]);
 
-  return displaced ? reload : undefined;
+  return displacedAt ? () => reopenAt(displacedAt) : undefined;
 }

@@ -125,6 +125,8 @@ test("a second tab takes over, and neither loses the other's changes", async ({ 
   await expect(second.getByLabel("Message")).toHaveValue("From the first");
   await second.getByLabel("Message").fill("From the second");
 
+  await phone.button("Use it here").waitFor();
+  await phone.expectAccessible();
   await phone.button("Use it here").click();
 
   await expect(page.getByLabel("Message")).toHaveValue("From the second");
