@@ -7,6 +7,7 @@ declare module "toastify-react-native" {
     config: { default: (toast: { text1: string }) => React.ReactNode };
     useModal: boolean;
     showProgressBar: boolean;
-    topOffset: number;
+    position: "top" | "bottom";
+    bottomOffset: number;
   }): React.ReactNode;
 }
