@@ -46,5 +46,8 @@ export function useUndoOffer() {
     showNotice(["Undone.", ...notes.slice(0, 3)].join(" "));
   }
 
-  return offer && { message: offer.message, onUndo, onDismiss };
+  if (!offer) return undefined;
+  const { templates, categories } = offer.step.made;
+  const subject = (templates ?? categories) ? "templates" : "tags";
+  return { message: offer.message, subject, onUndo, onDismiss } as const;
 }

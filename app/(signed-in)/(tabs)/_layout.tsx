@@ -13,6 +13,9 @@ const TABS: readonly CapsuleTab[] = [
   { name: "settings", label: "Settings", icon: "cog-outline" }
 ];
 
+// Anywhere else, Undo would seem to be about what was last done there.
+const TABS_WITH_UNDO = { tags: ["contacts", "tags"], templates: ["templates"] };
+
 export default function FiveTabsLayout() {
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <BelowTabs {...props} />}>
@@ -27,6 +30,7 @@ function BelowTabs({ state, navigation }: BottomTabBarProps) {
   const undoOffer = useUndoOffer();
   const hasWaitingBatch = useHasWaitingBatch();
   const keyboardShown = useKeyboardShown();
+  const activeName = state.routes[state.index]?.name ?? "";
   const tabs = TABS.map((tab) =>
     tab.name === "send" && hasWaitingBatch ? { ...tab, waiting: "texts waiting" } : tab
   );
@@ -37,10 +41,10 @@ function BelowTabs({ state, navigation }: BottomTabBarProps) {
 
   return (
     <>
-      {undoOffer && <UndoBar {...undoOffer} />}
-      {!keyboardShown && (
-        <TabCapsule tabs={tabs} activeName={state.routes[state.index]?.name} onSelect={open} />
+      {undoOffer && TABS_WITH_UNDO[undoOffer.subject].includes(activeName) && (
+        <UndoBar {...undoOffer} />
       )}
+      {!keyboardShown && <TabCapsule tabs={tabs} activeName={activeName} onSelect={open} />}
     </>
   );
 }
