@@ -19,7 +19,7 @@ function contactsTab(page) {
 
 test("acceptance 2: nested tag filter", async ({ page, phone }) => {
   const { tick, count, row, expectListed } = contactsTab(page);
-  const tags = someTags("Clients", "Clients>Hot Leads", "Clients>Warm");
+  const tags = someTags("Clients", "Clients>Hot Leads", "Clients>Warm", "Unused");
   const contactTags = [aLink("Clients>Hot Leads", ana), aLink("Clients>Warm", ana)];
   await phone.open("/contacts", { contacts: [bo, ana], records: { tags, contactTags } });
 
@@ -32,6 +32,10 @@ test("acceptance 2: nested tag filter", async ({ page, phone }) => {
   await page.reload();
   await expect(tick("Clients")).toBeChecked();
   await expectListed(ana);
+
+  await tick("Unused").click();
+  await tick("Clients").click();
+  await expect(page.getByText("Nobody has this tag yet")).toBeVisible();
 });
 
 test("acceptance 3: All vs Any", async ({ page, phone }) => {
@@ -84,6 +88,10 @@ test("a filter can leave a subtree out, list the untagged, and never widens past
   await phone.expectAccessible();
   await tick("Deleted tag").click();
   await expectListed(ana, bo);
+
+  await phone.tab("Send").click();
+  await phone.button("Filter by tags").click();
+  await expect(page.getByRole("dialog")).toContainText("No tags chosen yet");
 });
 
 test("Text filtered hands over exactly what the search and the filter left", async ({
@@ -104,6 +112,9 @@ test("Text filtered hands over exactly what the search and the filter left", asy
   await tick("Gym").click();
   await search.fill("ine");
   await expectListed(ineke, ines);
+  await phone.button("Filter by tags").click();
+  await expect(page.getByRole("dialog").getByRole("status")).toHaveText("In Gym");
+  await phone.button("Done").click();
 
   await phone.button("Text filtered").click();
   await page.getByLabel("Message", { exact: true }).fill("Hi {First Name}");
@@ -186,7 +197,10 @@ test("1,500 people are tagged in a few taps, and one Undo puts everything back",
     Array.from({ length: 1600 }, (_, place) => `${place < 1500 ? "Guest" : "Staff"} N${place}`)
   );
   const contactTags = contacts.slice(1490, 1510).map((person) => aLink("Old", person));
-  await phone.open("/contacts", { contacts, records: { tags: someTags("Old"), contactTags } });
+  await phone.open("/contacts", {
+    contacts,
+    records: { tags: someTags("Old", "Old>Staff"), contactTags }
+  });
   await expect(tick("Old")).toBeVisible();
 
   await search.fill("guest");
@@ -199,6 +213,9 @@ test("1,500 people are tagged in a few taps, and one Undo puts everything back",
   await expect(old).toHaveAttribute("aria-checked", "mixed");
   await old.click({ clickCount: 2 });
   await expect(old).toContainText("Will be removed");
+  await sheet.getByLabel("Search or create a tag").fill("staff");
+  await expect(sheet.getByText("1 tag matches")).toBeVisible();
+  await expect(phone.button(/^Create/)).toBeHidden();
   await sheet.getByLabel("Search or create a tag").fill("Gala");
   await phone.button("Create “Gala”").click();
   await phone.expectAccessible();
@@ -211,6 +228,9 @@ test("1,500 people are tagged in a few taps, and one Undo puts everything back",
   await tick("Old").click();
   await expect(count).toHaveText("10 contacts");
 
+  await phone.tab("Templates").click();
+  await expect(phone.button("Undo")).toBeHidden();
+  await phone.tab("Contacts").click();
   await phone.button("Undo").click();
   await expect(count).toHaveText("20 contacts");
   await expect(tick("Gala")).toBeHidden();

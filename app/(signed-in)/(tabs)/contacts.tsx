@@ -54,6 +54,7 @@ function ContactsTab() {
       </Page>
     );
   const hasContacts = index.directory.contacts.length > 0;
+  const isEmptyTag = filter.tagIds.length === 1 && counts.get(filter.tagIds[0]!) === 0;
 
   const actions = picked.selection ? (
     <>
@@ -106,7 +107,7 @@ function ContactsTab() {
         onLongPress={picked.toggle}
         empty={
           hasContacts ? (
-            <NoContactsMatch onClear={results.clearFilters} />
+            <NoContactsMatch isEmptyTag={isEmptyTag} onClear={results.clearFilters} />
           ) : (
             <NoContactsYet onAdd={addContact} />
           )
@@ -116,7 +117,7 @@ function ContactsTab() {
         <TagFilterBar
           tree={index.tree}
           {...{ filter, counts }}
-          matchCount={positions.length}
+          matchCount={results.isSearching ? undefined : positions.length}
           onChange={results.setFilter}
         />
         <ListSummary count={positions.length} sortMode={sortMode} onSort={results.setSortMode} />

@@ -38,7 +38,13 @@ export default function TemplatesRoute() {
           onPress={() => router.push("/template/categories")}
         />
       }
-      footer={<ActionButton label="New template" onPress={() => router.push("/template/edit")} />}
+      footer={
+        <ActionButton
+          icon="plus"
+          label="New template"
+          onPress={() => router.push("/template/edit")}
+        />
+      }
     >
       {rows.some((row) => row.template) ? (
         <ReorderList

@@ -27,7 +27,9 @@ export default function CategoriesRoute() {
       list
       title="Categories"
       onBack={goBack}
-      footer={<ActionButton label="New category" onPress={() => setOpen({ sheet: "name" })} />}
+      footer={
+        <ActionButton icon="plus" label="New category" onPress={() => setOpen({ sheet: "name" })} />
+      }
     >
       {categories.length === 0 ? (
         <EmptyState

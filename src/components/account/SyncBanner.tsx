@@ -3,7 +3,7 @@ import { Glyph } from "@/components/ui/Glyph";
 import { Row } from "@/components/ui/Layout";
 import { LiveText } from "@/components/ui/LiveText";
 import { themedStyles } from "@/components/ui/themedStyles";
-import { SPACE } from "@/constants/tokens";
+import { BAR_TEXT_GROWTH, SPACE } from "@/constants/tokens";
 import { countOf } from "@/logic/counting";
 
 interface SyncBannerProps {
@@ -20,7 +20,13 @@ export function SyncBanner({ isOffline, refusedCount, onReview }: SyncBannerProp
   return (
     <Row gap="xs" style={styles.banner}>
       <Glyph name={isOffline ? "cloud-off-outline" : "alert-outline"} size={18} tone={tone} />
-      <LiveText urgent size="pill" tone={tone} style={styles.message}>
+      <LiveText
+        urgent
+        size="pill"
+        tone={tone}
+        maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+        style={styles.message}
+      >
         {isOffline
           ? "Offline — changes will sync"
           : `${countOf(refusedCount, "change")} failed to sync`}

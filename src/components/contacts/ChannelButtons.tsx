@@ -1,9 +1,10 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
 import { layout } from "@/components/ui/Layout";
 import { Tappable } from "@/components/ui/Tappable";
 import { themedStyles } from "@/components/ui/themedStyles";
+import { useFontScale } from "@/components/ui/useFontScale";
 import { CORNER, SPACE } from "@/constants/tokens";
 import { CHANNELS, destinationsOf, type Channel } from "@/logic/addressBook/channels";
 import type { Contact } from "@/types/contact";
@@ -26,7 +27,7 @@ interface ChannelButtonsProps {
 
 export function ChannelButtons({ contact, onPress }: ChannelButtonsProps) {
   const styles = useStyles();
-  const minWidth = WIDEST_LABEL * useWindowDimensions().fontScale;
+  const minWidth = WIDEST_LABEL * useFontScale();
   return (
     <View style={styles.grid}>
       {CHANNELS.map((channel) => (

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { layout } from "@/components/ui/Layout";
 import { SearchField } from "@/components/ui/SearchField";
+import { useFontScale } from "@/components/ui/useFontScale";
 import { SPACE } from "@/constants/tokens";
 import { railStops, rowOfStop } from "@/logic/contacts/railStops";
 import { rowTags } from "@/logic/contacts/rowTags";
@@ -35,13 +36,19 @@ const ROOM_FOR_FIXED_CONTROLS = 720;
 export function ContactBrowser(props: ContactBrowserProps) {
   const { index, positions, subject, wantedTagIds, selection, onPress, onLongPress } = props;
   const list = useRef<ContactListHandle>(null);
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   // Settled once, or an opening keyboard would move the controls and close their sheet.
   const [cramped] = useState(height / fontScale < ROOM_FOR_FIXED_CONTROLS);
   const stops = railStops(index.directory);
   const hasRail = props.alphabetical && positions.length > 0;
   const controls = (
-    <View style={[styles.controls, cramped && hasRail && styles.besideRail]}>{props.children}</View>
+    <View style={[styles.controls, cramped && hasRail && styles.besideRail]}>
+      <View style={styles.search}>
+        <SearchField label="Search contacts" value={props.query} onChangeText={props.onSearch} />
+      </View>
+      {props.children}
+    </View>
   );
 
   function renderRow(position: number) {
@@ -58,9 +65,6 @@ export function ContactBrowser(props: ContactBrowserProps) {
 
   return (
     <>
-      <View style={styles.controls}>
-        <SearchField label="Search contacts" value={props.query} onChangeText={props.onSearch} />
-      </View>
       {!cramped && controls}
       <View style={[layout.fill, styles.listAndRail]}>
         <ContactList
@@ -82,6 +86,7 @@ export function ContactBrowser(props: ContactBrowserProps) {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: SPACE.md, paddingBottom: 4 },
+  search: { paddingBottom: 4 },
   besideRail: { paddingEnd: 0 },
   listAndRail: { flexDirection: "row" }
 });

@@ -1,7 +1,8 @@
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import type { ReactElement, Ref } from "react";
-import { Platform, useWindowDimensions, View, VirtualizedList } from "react-native";
+import { Platform, View, VirtualizedList } from "react-native";
 import { layout } from "@/components/ui/Layout";
+import { useFontScale } from "@/components/ui/useFontScale";
 import { contactRowHeight } from "./ContactRow";
 
 export interface ContactListHandle {
@@ -31,7 +32,7 @@ export function ContactList({
   ref
 }: ContactListProps) {
   const list = useRef<VirtualizedList<number>>(null);
-  const rowHeight = contactRowHeight(useWindowDimensions().fontScale);
+  const rowHeight = contactRowHeight(useFontScale());
   const [headerHeight, setHeaderHeight] = useState(0);
   const [scrolled, setScrolled] = useState<{ subject?: string }>();
   const scrolling = scrolled !== undefined && scrolled.subject === subject;

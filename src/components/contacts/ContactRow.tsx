@@ -5,6 +5,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Tappable } from "@/components/ui/Tappable";
 import { themedStyles } from "@/components/ui/themedStyles";
 import { Tick } from "@/components/ui/Tick";
+import { useFontScale } from "@/components/ui/useFontScale";
 import { COLUMN_WIDTH, SPACE } from "@/constants/tokens";
 import { displayName } from "@/logic/contacts/names";
 import { pillsThatFit, type RowTag } from "@/logic/contacts/rowTags";
@@ -38,7 +39,8 @@ export function ContactRow({
   onLongPress
 }: ContactRowProps) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const name = displayName(contact);
   const company = contact.company?.trim() === name ? "" : contact.company?.trim();
   const room = (Math.min(width, COLUMN_WIDTH) - BESIDE_PILLS) / (PILL_LETTER_WIDTH * fontScale);

@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { BoxSwitch } from "@/components/ui/BoxSwitch";
 import { Row } from "@/components/ui/Layout";
 import { LiveText } from "@/components/ui/LiveText";
+import { useFontScale } from "@/components/ui/useFontScale";
 import { countOf } from "@/logic/counting";
 
 const SORT_MODES = [
@@ -19,7 +20,7 @@ interface ListSummaryProps {
 }
 
 export function ListSummary({ count, sortMode, onSort }: ListSummaryProps) {
-  const width = SWITCH_WIDTH * useWindowDimensions().fontScale;
+  const width = SWITCH_WIDTH * useFontScale();
   return (
     <Row wrap gap="xs">
       <LiveText testID="match-count" strong size="pill" tone="muted" style={styles.count}>

@@ -13,9 +13,20 @@ export function NoContactsYet({ onAdd }: { onAdd: () => void }) {
   );
 }
 
-export function NoContactsMatch({ onClear }: { onClear: () => void }) {
+const HOW_TO_TAG = "Nobody has this tag yet. Clear the filter, choose Select, then Add tags.";
+
+interface NoContactsMatchProps {
+  isEmptyTag: boolean;
+  onClear: () => void;
+}
+
+export function NoContactsMatch({ isEmptyTag, onClear }: NoContactsMatchProps) {
   return (
-    <EmptyState icon="account-search-outline" title="No contacts match">
+    <EmptyState
+      icon="account-search-outline"
+      title="No contacts match"
+      message={isEmptyTag ? HOW_TO_TAG : undefined}
+    >
       <ActionButton kind="second" label="Clear filters" onPress={onClear} />
     </EmptyState>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { layout, Row } from "@/components/ui/Layout";
+import { Row, Words } from "@/components/ui/Layout";
 import { LiveText } from "@/components/ui/LiveText";
 import { SPACE } from "@/constants/tokens";
 import { formatNumber } from "@/logic/counting";
@@ -23,10 +23,12 @@ export function SelectionFooter(props: SelectionFooterProps) {
 
   return (
     <>
-      <Row>
-        <LiveText size="pill" tone={hidden || gone ? "warning" : "muted"} style={layout.fill}>
-          {`${formatNumber(count)} selected${hidden}${gone}`}
-        </LiveText>
+      <Row wrap>
+        <Words>
+          <LiveText size="pill" tone={hidden || gone ? "warning" : "muted"}>
+            {`${formatNumber(count)} selected${hidden}${gone}`}
+          </LiveText>
+        </Words>
         {hiddenCount > 0 && <ActionButton kind="link" label="Keep shown" onPress={onDropHidden} />}
       </Row>
       <Row wrap style={styles.actions}>

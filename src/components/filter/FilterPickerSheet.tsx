@@ -7,10 +7,11 @@ import { layout } from "@/components/ui/Layout";
 import { LiveText } from "@/components/ui/LiveText";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { Tappable } from "@/components/ui/Tappable";
-import { SPACE } from "@/constants/tokens";
+import { SPACE, BAR_TEXT_GROWTH } from "@/constants/tokens";
 import { stanceOf, toggleStance } from "@/logic/contacts/filterEditing";
 import { countPeople } from "@/logic/counting";
 import { describeFilter } from "@/logic/filter/describeFilter";
+import { isEmptyFilter } from "@/logic/filter/matchFilter";
 import { tagLabel, type TagNode, type TagTree } from "@/logic/tags/tagTree";
 import type { TagFilter } from "@/types/tagFilter";
 
@@ -26,6 +27,8 @@ interface FilterPickerSheetProps {
 export function FilterPickerSheet(props: FilterPickerSheetProps) {
   const { tree, filter, counts, matchCount, onChange, onClose } = props;
   const matches = matchCount === undefined ? "" : `: ${countPeople(matchCount)}`;
+  // On Contacts an empty filter is everyone, and on Send it is nobody.
+  const isForNobody = isEmptyFilter(filter) && matchCount === 0;
 
   function choiceFor({ id }: TagNode) {
     const stance = stanceOf(filter, id);
@@ -68,8 +71,13 @@ export function FilterPickerSheet(props: FilterPickerSheetProps) {
       }
       footer={
         <>
-          <LiveText size="secondary" numberOfLines={3} style={layout.centredText}>
-            {describeFilter(tree, filter) + matches}
+          <LiveText
+            size="secondary"
+            numberOfLines={3}
+            maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+            style={layout.centredText}
+          >
+            {isForNobody ? "No tags chosen yet" : describeFilter(tree, filter) + matches}
           </LiveText>
           <ActionButton label="Done" onPress={onClose} />
         </>

@@ -3,8 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { BoxSwitch } from "@/components/ui/BoxSwitch";
 import { Callout } from "@/components/ui/Callout";
 import { IconAction } from "@/components/ui/IconAction";
-import { Row } from "@/components/ui/Layout";
+import { Row, Words } from "@/components/ui/Layout";
 import { LiveText } from "@/components/ui/LiveText";
+import { useFontScale } from "@/components/ui/useFontScale";
 import { hasChoiceOfMatch } from "@/logic/contacts/filterEditing";
 import { describeFilter } from "@/logic/filter/describeFilter";
 import { isEmptyFilter, missingTagIds } from "@/logic/filter/matchFilter";
@@ -27,9 +28,11 @@ const MATCHES = [
   { value: "all", label: "All" },
   { value: "any", label: "Any" }
 ] as const;
+const MATCH_WIDTH = 104;
 
 export function TagFilterBar({ tree, filter, onChange, counts, matchCount }: TagFilterBarProps) {
   const [picking, setPicking] = useState(false);
+  const fontScale = useFontScale();
   if (tree.order.length === 0 && isEmptyFilter(filter)) return null;
 
   return (
@@ -37,9 +40,11 @@ export function TagFilterBar({ tree, filter, onChange, counts, matchCount }: Tag
       <FilterPills {...{ tree, filter, onChange }} onOpenPicker={() => setPicking(true)} />
       {!isEmptyFilter(filter) && (
         <Row wrap gap="xs" style={styles.summary}>
-          <LiveText size="pill" numberOfLines={4} style={styles.sentence}>
-            {describeFilter(tree, filter)}
-          </LiveText>
+          <Words>
+            <LiveText size="pill" numberOfLines={4}>
+              {describeFilter(tree, filter)}
+            </LiveText>
+          </Words>
           {hasChoiceOfMatch(filter) && (
             <BoxSwitch
               compact
@@ -47,7 +52,7 @@ export function TagFilterBar({ tree, filter, onChange, counts, matchCount }: Tag
               options={MATCHES}
               value={filter.match}
               onChange={(match) => onChange({ ...filter, match })}
-              style={styles.match}
+              style={{ width: MATCH_WIDTH * fontScale }}
             />
           )}
           <IconAction
@@ -75,8 +80,4 @@ export function TagFilterBar({ tree, filter, onChange, counts, matchCount }: Tag
   );
 }
 
-const styles = StyleSheet.create({
-  summary: { justifyContent: "flex-end" },
-  sentence: { flexGrow: 1, flexShrink: 1, flexBasis: 100, minWidth: 100 },
-  match: { minWidth: 104 }
-});
+const styles = StyleSheet.create({ summary: { justifyContent: "flex-end" } });

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Heading } from "@/components/ui/Heading";
-import { Row } from "@/components/ui/Layout";
+import { Row, Words } from "@/components/ui/Layout";
 
 interface AddresseeProps {
   name: string;
@@ -14,17 +13,15 @@ interface AddresseeProps {
 export function Addressee({ name, number, children }: AddresseeProps) {
   return (
     <Row wrap gap="xs">
-      <View style={styles.lines}>
+      <Words>
         <Heading>{name}</Heading>
         {number ? (
           <AppText size="secondary" tone="muted">
             {number}
           </AppText>
         ) : null}
-      </View>
+      </Words>
       {children}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ lines: { flexGrow: 1, flexShrink: 1, flexBasis: 130 } });

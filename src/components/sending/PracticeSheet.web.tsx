@@ -3,7 +3,7 @@ import { ScrollView, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Heading } from "@/components/ui/Heading";
-import { layout, Row } from "@/components/ui/Layout";
+import { Row } from "@/components/ui/Layout";
 import { themedStyles } from "@/components/ui/themedStyles";
 import { CORNER, SPACE } from "@/constants/tokens";
 import type { PracticeSheetProps } from "@/types/practiceSheet";
@@ -30,19 +30,19 @@ export function PracticeSheet({ numbers, body, onClose }: PracticeSheetProps) {
       style={styles.sheet}
       {...escape}
     >
-      <Heading>New message</Heading>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <Heading>New message</Heading>
         <AppText size="secondary" tone="muted">{`To: ${numbers.join(", ")}`}</AppText>
-        <TextBubble text={body} />
+        {body !== "" && <TextBubble text={body} />}
       </ScrollView>
       <Row>
         <ActionButton
           kind="second"
           label="Cancel"
           onPress={() => onClose("cancel")}
-          style={layout.fill}
+          style={styles.button}
         />
-        <ActionButton label="Send" onPress={() => onClose("send")} style={styles.send} />
+        <ActionButton label="Send" onPress={() => onClose("send")} style={styles.button} />
       </Row>
     </View>
   );
@@ -52,6 +52,7 @@ const useStyles = themedStyles((palette) => ({
   sheet: {
     flexShrink: 1,
     marginHorizontal: SPACE.md,
+    marginBottom: SPACE.xs,
     gap: SPACE.sm,
     padding: SPACE.md,
     borderRadius: CORNER.lg,
@@ -61,5 +62,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.page
   },
   content: { gap: SPACE.sm },
-  send: { flex: 1, minHeight: SPACE.xxl }
+  button: { flexGrow: 1, flexShrink: 1, minHeight: SPACE.xxl }
 }));

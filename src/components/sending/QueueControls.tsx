@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Row } from "@/components/ui/Layout";
+import { useFontScale } from "@/components/ui/useFontScale";
 import { SPACE } from "@/constants/tokens";
 import { formatNumber } from "@/logic/counting";
 import { tallyResults, type QueuePhase } from "@/logic/sending/batchSummary";
@@ -17,10 +18,13 @@ interface QueueControlsProps {
   onLeave: () => void;
 }
 
+const SECOND_BUTTON_WIDTH = 120;
+
 export function QueueControls({ batch, phase, ...on }: QueueControlsProps) {
   const { pending, cancelled, failed } = tallyResults(batch.results);
+  const share = { flexGrow: 1, flexBasis: SECOND_BUTTON_WIDTH * useFontScale() };
   const second = (label: string, onPress: () => void) => (
-    <ActionButton kind="second" label={label} onPress={onPress} style={styles.second} />
+    <ActionButton kind="second" label={label} onPress={onPress} style={share} />
   );
 
   if (phase === "done") {
@@ -44,7 +48,9 @@ export function QueueControls({ batch, phase, ...on }: QueueControlsProps) {
         {phase === "paused" && second("Cancel the rest", on.onCancelRest)}
         {batch.status === "paused" ? second("Finish later", on.onLeave) : second("Stop", on.onStop)}
       </Row>
-      {phase === "waiting" && <ActionButton disabled label="Waiting for the sheet" />}
+      {phase === "waiting" && (
+        <ActionButton disabled label="Waiting…" spokenLabel="Waiting for the sheet" />
+      )}
       {phase === "paused" && <ActionButton label="Resume" onPress={on.onResume} />}
       {(phase === "asking" || phase === "pausedAsking") && (
         <ActionButton
@@ -57,6 +63,5 @@ export function QueueControls({ batch, phase, ...on }: QueueControlsProps) {
 }
 
 const styles = StyleSheet.create({
-  seconds: { alignItems: "stretch", rowGap: SPACE.xs },
-  second: { flexGrow: 1, flexBasis: 120 }
+  seconds: { alignItems: "stretch", rowGap: SPACE.xs }
 });

@@ -3,7 +3,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Column } from "@/components/ui/Layout";
 import { LiveText } from "@/components/ui/LiveText";
 import { themedStyles } from "@/components/ui/themedStyles";
-import { CORNER, SPACE } from "@/constants/tokens";
+import { CORNER, SPACE, BAR_TEXT_GROWTH } from "@/constants/tokens";
 import {
   countIncluded,
   describeResults,
@@ -20,7 +20,7 @@ export function QueueProgress({ batch }: { batch: SendBatch }) {
 
   return (
     <Column gap="xs" style={styles.progress}>
-      <LiveText testID="queue-progress" strong size="title">
+      <LiveText testID="queue-progress" strong size="title" maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
         {isDone ? describeResults(batch) : describeTurn(batch)}
       </LiveText>
       <View aria-hidden style={styles.track}>

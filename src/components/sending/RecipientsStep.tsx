@@ -3,7 +3,7 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { BoxSwitch } from "@/components/ui/BoxSwitch";
 import { Heading } from "@/components/ui/Heading";
-import { Column, layout, Row } from "@/components/ui/Layout";
+import { Column, Row, Words } from "@/components/ui/Layout";
 import { LiveText } from "@/components/ui/LiveText";
 import { countPeople } from "@/logic/counting";
 import { listNames } from "@/logic/sending/nameList";
@@ -58,8 +58,8 @@ export function RecipientsStep(props: RecipientsStepProps) {
           Once you have tags, you can text everyone in one at a stroke.
         </AppText>
       )}
-      <Row>
-        <Column gap="xs" style={layout.fill}>
+      <Row wrap>
+        <Words>
           <LiveText
             testID="recipient-count"
             strong={!isForNobody}
@@ -69,11 +69,11 @@ export function RecipientsStep(props: RecipientsStepProps) {
             {error ?? (isForNobody ? "Nobody yet" : counted)}
           </LiveText>
           {!isForNobody && (
-            <AppText size="secondary" tone="muted" numberOfLines={2}>
+            <AppText size="secondary" tone="muted" numberOfLines={4}>
               {listNames(people, 3)}
             </AppText>
           )}
-        </Column>
+        </Words>
         <ActionButton kind="link" label="Choose people" onPress={props.onChoosePeople} />
       </Row>
     </Column>

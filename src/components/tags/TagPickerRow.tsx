@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { layout } from "@/components/ui/Layout";
+import { layout, Words } from "@/components/ui/Layout";
 import { Tappable } from "@/components/ui/Tappable";
 import { Tick } from "@/components/ui/Tick";
 import { SPACE } from "@/constants/tokens";
@@ -39,37 +39,41 @@ export function TagPickerRow({ row, label, choice, onToggle }: TagPickerRowProps
   return (
     <View style={layout.row}>
       <TreeIndent name={label} depth={depth} open={row.open} onToggle={onToggle} />
-      <Tappable
-        role={checked === undefined ? "button" : "checkbox"}
-        label={spoken.filter(Boolean).join(", ")}
-        aria-checked={checked}
-        disabled={disabled}
-        onPress={onPress}
-        style={styles.choice}
-      >
-        <View style={layout.fill}>
-          <AppText
-            strong={!row.isContext && (children.length > 0 || depth === 0)}
-            tone={row.isContext ? "muted" : "text"}
+      <View style={[layout.fill, layout.row, layout.wrap, styles.controls]}>
+        <Words>
+          <Tappable
+            role={checked === undefined ? "button" : "checkbox"}
+            label={spoken.filter(Boolean).join(", ")}
+            aria-checked={checked}
+            disabled={disabled}
+            onPress={onPress}
+            style={styles.choice}
           >
-            {name}
-          </AppText>
-          {note !== "" && (
-            <AppText size="pill" tone="muted">
-              {note}
-            </AppText>
-          )}
-        </View>
-        {mark ?? (checked !== undefined && <Tick checked={checked} />)}
-      </Tappable>
-      {end}
+            <View style={layout.fill}>
+              <AppText
+                strong={!row.isContext && (children.length > 0 || depth === 0)}
+                tone={row.isContext ? "muted" : "text"}
+              >
+                {name}
+              </AppText>
+              {note !== "" && (
+                <AppText size="pill" tone="muted">
+                  {note}
+                </AppText>
+              )}
+            </View>
+            {mark ?? (checked !== undefined && <Tick checked={checked} />)}
+          </Tappable>
+        </Words>
+        {end}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  controls: { justifyContent: "flex-end" },
   choice: {
-    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.xs,

@@ -54,7 +54,8 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
   );
   const newName = cleanName(query);
   const newKey = nameKey(query);
-  const canCreate = onCreate && newName !== "" && !tree.roots.some((node) => node.key === newKey);
+  // A name in use at any depth is far more likely being looked for than wanted twice.
+  const canCreate = onCreate && newName !== "" && !tree.order.some((node) => node.key === newKey);
 
   return (
     <Sheet list title={title} onClose={onClose} footer={footer}>
@@ -64,7 +65,7 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
         onChangeText={setQuery}
       />
       {error ? <Callout tone="danger" message={error} /> : null}
-      {matchCount === undefined ? header : <TagMatchCount count={matchCount} />}
+      {matchCount !== undefined && <TagMatchCount count={matchCount} />}
       {hidden && matchCount === 0 && <HiddenMatchNote {...{ tree, hidden, query }} />}
       {canCreate && (
         <MenuRow
@@ -82,6 +83,9 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
         <FlashList
           key={matchCount === undefined ? "all" : "found"}
           data={rows}
+          ListHeaderComponent={
+            matchCount === undefined ? <View style={styles.header}>{header}</View> : null
+          }
           keyExtractor={(row) => row.node.id}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
@@ -119,4 +123,7 @@ function ancestorIds(tree: TagTree, ids: readonly string[] = []): ReadonlySet<st
   return new Set(nodes.flatMap((node) => ancestorsOf(tree, node)).map((node) => node.id));
 }
 
-const styles = StyleSheet.create({ list: { flex: 1, marginHorizontal: -SPACE.sm } });
+const styles = StyleSheet.create({
+  list: { flex: 1, marginHorizontal: -SPACE.sm },
+  header: { paddingHorizontal: SPACE.sm }
+});

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { DragHandle } from "@/components/ui/DragHandle";
 import { IconAction } from "@/components/ui/IconAction";
+import { Words } from "@/components/ui/Layout";
 import { Tappable } from "@/components/ui/Tappable";
 import { countOf, countPeople } from "@/logic/counting";
 import { commandsFor, TAG_COMMANDS, type Reach, type TagCommand } from "@/logic/tags/tagCommands";
@@ -37,39 +38,49 @@ export function TagRow(props: TagRowProps) {
   return (
     <View style={styles.row}>
       <TreeIndent name={label} depth={depth} open={open} onToggle={() => onAction("toggle", id)} />
-      <Tappable
-        label={spoken.filter(Boolean).join(", ")}
-        accessibilityHint="Shows its people in Contacts"
-        accessibilityActions={actions}
-        onAccessibilityAction={(event) => onAction(event.nativeEvent.actionName as TagCommand, id)}
-        onPress={() => onAction("showPeople", id)}
-        onLongPress={() => onAction("openMenu", id)}
-        style={styles.words}
-      >
-        <AppText
-          strong={!isContext && (childCount > 0 || depth === 0)}
-          tone={isContext ? "muted" : "text"}
-        >
-          {name}
-        </AppText>
-        {detail !== "" && (
-          <AppText size="pill" tone="muted">
-            {detail}
-          </AppText>
-        )}
-      </Tappable>
-      <IconAction
-        icon="dots-horizontal"
-        tone="muted"
-        label={`Actions for ${label}`}
-        onPress={() => onAction("openMenu", id)}
-      />
-      <DragHandle testID={`drag-${id}`} onGrab={props.onGrab} />
+      <View style={styles.rest}>
+        <Words>
+          <Tappable
+            label={spoken.filter(Boolean).join(", ")}
+            accessibilityHint="Shows its people in Contacts"
+            accessibilityActions={actions}
+            onAccessibilityAction={(event) =>
+              onAction(event.nativeEvent.actionName as TagCommand, id)
+            }
+            onPress={() => onAction("showPeople", id)}
+            onLongPress={() => onAction("openMenu", id)}
+            style={styles.words}
+          >
+            <AppText
+              strong={!isContext && (childCount > 0 || depth === 0)}
+              tone={isContext ? "muted" : "text"}
+            >
+              {name}
+            </AppText>
+            {detail !== "" && (
+              <AppText size="pill" tone="muted">
+                {detail}
+              </AppText>
+            )}
+          </Tappable>
+        </Words>
+        <View style={styles.controls}>
+          <IconAction
+            icon="dots-horizontal"
+            tone="muted"
+            label={`Actions for ${label}`}
+            onPress={() => onAction("openMenu", id)}
+          />
+          <DragHandle testID={`drag-${id}`} onGrab={props.onGrab} />
+        </View>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", minHeight: TAG_ROW_HEIGHT },
-  words: { flex: 1, paddingVertical: 4 }
+  rest: { flex: 1, flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end" },
+  words: { flexGrow: 1, minHeight: TAG_ROW_HEIGHT, paddingVertical: 4 },
+  controls: { flexDirection: "row" }
 });

@@ -1,6 +1,6 @@
 import { ActionButton } from "@/components/ui/ActionButton";
 import { IconAction } from "@/components/ui/IconAction";
-import { Row } from "@/components/ui/Layout";
+import { Row, Words } from "@/components/ui/Layout";
 import { LiveText } from "@/components/ui/LiveText";
 import { themedStyles } from "@/components/ui/themedStyles";
 import { CORNER, SPACE } from "@/constants/tokens";
@@ -14,10 +14,12 @@ interface UndoBarProps {
 export function UndoBar({ message, onUndo, onDismiss }: UndoBarProps) {
   const styles = useStyles();
   return (
-    <Row role="region" aria-label="Last change" gap="xs" style={styles.bar}>
-      <LiveText urgent size="secondary" style={styles.message}>
-        {message}
-      </LiveText>
+    <Row wrap role="region" aria-label="Last change" gap="xs" style={styles.bar}>
+      <Words style={styles.message}>
+        <LiveText urgent size="secondary">
+          {message}
+        </LiveText>
+      </Words>
       <ActionButton kind="link" label="Undo" onPress={onUndo} />
       <IconAction icon="close" tone="muted" label="Dismiss" onPress={onDismiss} />
     </Row>
@@ -26,6 +28,7 @@ export function UndoBar({ message, onUndo, onDismiss }: UndoBarProps) {
 
 const useStyles = themedStyles((palette) => ({
   bar: {
+    justifyContent: "flex-end",
     marginHorizontal: SPACE.md,
     marginVertical: SPACE.xs,
     paddingStart: SPACE.md,
@@ -34,5 +37,5 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.outline,
     backgroundColor: palette.field
   },
-  message: { flex: 1, paddingVertical: SPACE.xs }
+  message: { paddingVertical: SPACE.xs }
 }));

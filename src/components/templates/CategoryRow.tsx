@@ -14,15 +14,15 @@ interface CategoryRowProps {
 export function CategoryRow({ name, templateCount, onGrab, onMenu }: CategoryRowProps) {
   return (
     <Row gap="xs">
-      <DragHandle onGrab={onGrab} testID={`drag-${name}`} />
       <View style={layout.fill}>
         <MenuRow
           label={name}
           detail={countOf(templateCount, "template")}
-          endIcon="dots-vertical"
+          endIcon="dots-horizontal"
           onPress={onMenu}
         />
       </View>
+      <DragHandle onGrab={onGrab} testID={`drag-${name}`} />
     </Row>
   );
 }

@@ -49,12 +49,13 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.xs,
+    maxWidth: "100%",
     paddingVertical: SPACE.xs,
     borderRadius: CORNER.md
   },
   main: {
     minHeight: MAIN_BUTTON_HEIGHT,
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: SPACE.sm,
     backgroundColor: palette.accent
   },
   second: {

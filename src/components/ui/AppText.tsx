@@ -1,5 +1,6 @@
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { FONT, TEXT_SIZE } from "@/constants/tokens";
+import { BROWSER_TEXT_SCALE } from "./browserTextScale";
 import { themedStyles } from "./themedStyles";
 
 export type Tone = "text" | "muted" | "accent" | "onAccent" | "warning" | "danger";
@@ -12,10 +13,15 @@ export interface AppTextProps extends TextProps {
 
 export function AppText({ size = "body", tone = "text", strong, style, ...rest }: AppTextProps) {
   const weight = strong ? styles.strong : styles.regular;
-  return <Text {...rest} style={[useTones()[tone], weight, styles[size], style]} />;
+  const limit = rest.allowFontScaling === false ? 1 : (rest.maxFontSizeMultiplier ?? Infinity);
+  const sizing = limit < BROWSER_TEXT_SCALE ? sized(TEXT_SIZE[size], limit) : styles[size];
+  return <Text {...rest} style={[useTones()[tone], weight, sizing, style]} />;
 }
 
-const sized = (fontSize: number) => ({ fontSize, lineHeight: Math.round(fontSize * 1.35) });
+function sized(usualSize: number, scale = BROWSER_TEXT_SCALE) {
+  const fontSize = usualSize * scale;
+  return { fontSize, lineHeight: Math.round(fontSize * 1.35) };
+}
 
 const styles = StyleSheet.create({
   regular: { fontFamily: FONT.regular },

@@ -4,6 +4,7 @@ import { AppText } from "./AppText";
 import { layout } from "./Layout";
 import { Tappable } from "./Tappable";
 import { themedStyles } from "./themedStyles";
+import { useFontScale } from "./useFontScale";
 
 interface BoxSwitchProps<Value extends string> {
   label: string;
@@ -15,9 +16,16 @@ interface BoxSwitchProps<Value extends string> {
   style?: StyleProp<ViewStyle>;
 }
 
+const LETTER_WIDTH = 7.5;
+const BOX_SIDES = 10;
+
 export function BoxSwitch<Value extends string>(props: BoxSwitchProps<Value>) {
   const { label, options, value, onChange, compact, style } = props;
   const styles = useStyles();
+  // Large text stacks the boxes instead of breaking a word.
+  const words = options.flatMap((option) => option.label.split(" "));
+  const longestWord = Math.max(...words.map((word) => word.length));
+  const flexBasis = longestWord * LETTER_WIDTH * useFontScale() + BOX_SIDES;
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
@@ -30,7 +38,7 @@ export function BoxSwitch<Value extends string>(props: BoxSwitchProps<Value>) {
             label={option.label}
             aria-checked={active}
             onPress={() => onChange(option.value)}
-            style={[layout.fill, compact && styles.inset]}
+            style={[{ flexGrow: 1, flexBasis }, compact && styles.inset]}
           >
             <View style={[styles.box, active && styles.active]}>
               <AppText
@@ -50,7 +58,7 @@ export function BoxSwitch<Value extends string>(props: BoxSwitchProps<Value>) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  group: { flexDirection: "row", gap: SPACE.xs },
+  group: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs },
   inset: { paddingVertical: 5 },
   box: {
     flexGrow: 1,

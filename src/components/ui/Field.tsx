@@ -2,6 +2,7 @@ import type { Ref } from "react";
 import { Platform, TextInput, View, type TextInputProps, type TextStyle } from "react-native";
 import { CORNER, FONT, SPACE, TEXT_SIZE } from "@/constants/tokens";
 import { AppText } from "./AppText";
+import { BROWSER_TEXT_SCALE } from "./browserTextScale";
 import { LiveText } from "./LiveText";
 import { themedStyles, usePalette } from "./themedStyles";
 
@@ -62,7 +63,7 @@ const useStyles = themedStyles((palette) => ({
     color: palette.text,
     outlineColor: palette.accent,
     fontFamily: FONT.regular,
-    fontSize: TEXT_SIZE.body
+    fontSize: TEXT_SIZE.body * BROWSER_TEXT_SCALE
   },
   multiline: { minHeight: 2 * SPACE.xxl, textAlignVertical: "top" },
   invalid: { borderColor: palette.danger }

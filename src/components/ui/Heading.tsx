@@ -1,3 +1,4 @@
+import { BAR_TEXT_GROWTH } from "@/constants/tokens";
 import { AppText, type AppTextProps } from "./AppText";
 
 interface HeadingProps extends AppTextProps {
@@ -12,6 +13,7 @@ export function Heading({ level = 2, ...rest }: HeadingProps) {
       aria-level={level}
       strong
       size={level === 1 ? "title" : "body"}
+      maxFontSizeMultiplier={level === 1 ? BAR_TEXT_GROWTH : undefined}
       {...rest}
     />
   );

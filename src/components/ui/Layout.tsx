@@ -1,6 +1,7 @@
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 import { CORNER, SPACE } from "@/constants/tokens";
 import { themedStyles } from "./themedStyles";
+import { useFontScale } from "./useFontScale";
 
 interface SpacedProps extends ViewProps {
   gap?: keyof typeof SPACE;
@@ -16,9 +17,20 @@ export function Row({ gap = "sm", wrap, style, ...rest }: SpacedProps & { wrap?:
   );
 }
 
+const LONG_WORD_WIDTH = 110;
+
+/** The text of a wrapping Row. The controls beside it drop below before its words would break. */
+export function Words({ style, ...rest }: ViewProps) {
+  const flexBasis = LONG_WORD_WIDTH * useFontScale();
+  return <View {...rest} style={[{ flexGrow: 1, flexShrink: 1, flexBasis }, style]} />;
+}
+
 export function OutlinedCard({ style, ...rest }: SpacedProps) {
   return <Column {...rest} style={[useStyles().card, style]} />;
 }
+
+/** Props for a scrolling area that may hold no control, which a keyboard could then not scroll. */
+export const SCROLLS_BY_KEYBOARD = Platform.select({ web: { tabIndex: 0 } as const });
 
 export const layout = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },

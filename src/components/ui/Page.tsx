@@ -56,7 +56,7 @@ const useStyles = themedStyles((palette) => ({
     minHeight: 56
   },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
-  actions: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
+  actions: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, marginStart: "auto" },
   sides: { paddingHorizontal: SPACE.lg },
   listSides: { paddingHorizontal: SPACE.md },
   backSides: { paddingStart: SPACE.xs, paddingEnd: SPACE.md },

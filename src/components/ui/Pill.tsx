@@ -55,7 +55,7 @@ export function PillButton(props: PillButtonProps) {
   );
 }
 
-const buttonStyles = StyleSheet.create({ withinRow: { maxWidth: "100%" } });
+const buttonStyles = StyleSheet.create({ withinRow: { maxWidth: "100%", paddingVertical: 2 } });
 
 const useStyles = themedStyles((palette) => ({
   pill: {

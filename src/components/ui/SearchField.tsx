@@ -3,6 +3,7 @@ import { SPACE, TOUCH_TARGET } from "@/constants/tokens";
 import { Field } from "./Field";
 import { Glyph } from "./Glyph";
 import { IconAction } from "./IconAction";
+import { useFontScale } from "./useFontScale";
 
 interface SearchFieldProps {
   label: string;
@@ -10,13 +11,16 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
 }
 
+const LARGEST_SCALE_FOR_FULL_LABEL = 1.3;
+
 export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+  const placeholder = useFontScale() > LARGEST_SCALE_FOR_FULL_LABEL ? "Search" : label;
   return (
     <View>
       <Field
         {...{ label, value, onChangeText }}
         hideLabel
-        placeholder={label}
+        placeholder={placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

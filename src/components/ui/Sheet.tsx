@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_WIDTH, CORNER, SPACE } from "@/constants/tokens";
 import { Heading } from "./Heading";
 import { IconAction } from "./IconAction";
-import { layout, Row } from "./Layout";
+import { layout, Row, SCROLLS_BY_KEYBOARD } from "./Layout";
 import { Overlay } from "./Overlay";
 import { themedStyles } from "./themedStyles";
 
@@ -45,7 +45,11 @@ export function Sheet({ title, onClose, footer, list, children }: SheetProps) {
           {list ? (
             <View style={[layout.fill, styles.content]}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              {...SCROLLS_BY_KEYBOARD}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           )}
