@@ -19,9 +19,10 @@ export default function SignedInLayout() {
   const stackOptions = useStackOptions();
   if (!user) return <Redirect href="/sign-in" />;
 
+  // The address book is outermost, so that the phone reads it while the records are opening.
   return (
-    <RecordsProvider key={user.id} userId={user.id}>
-      <AddressBookProvider>
+    <AddressBookProvider>
+      <RecordsProvider key={user.id} userId={user.id}>
         <TaggingProvider>
           <SyncProvider>
             <UndoProvider>
@@ -32,8 +33,8 @@ export default function SignedInLayout() {
             </UndoProvider>
           </SyncProvider>
         </TaggingProvider>
-      </AddressBookProvider>
-    </RecordsProvider>
+      </RecordsProvider>
+    </AddressBookProvider>
   );
 }
 

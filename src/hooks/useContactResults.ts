@@ -6,8 +6,10 @@ import { useTagIndex } from "@/context/TaggingContext";
 import { keepOnly, newestFirst } from "@/logic/contacts/listOrder";
 import { filterFromParams, filterToParams, type FilterParams } from "@/logic/filter/filterParams";
 import { matchFilter } from "@/logic/filter/matchFilter";
+import type { Directory } from "@/types/contact";
 import { NO_FILTER, type TagFilter } from "@/types/tagFilter";
 import { useContactSearch } from "./useContactSearch";
+import { useWhileFocused } from "./useWhileFocused";
 
 function useAddressFilter() {
   const router = useRouter();
@@ -16,19 +18,18 @@ function useAddressFilter() {
   return [filter, (next: TagFilter) => router.setParams(filterToParams(next))] as const;
 }
 
-function useDateOrder(wanted: boolean) {
-  const directory = useAddressBook((book) => book.directory);
-  const addedAt = useAddressBook((book) => book.addedAt);
+function useDateOrder(directory: Directory, wanted: boolean) {
+  const addedAt = useWhileFocused(useAddressBook((book) => book.addedAt));
   return wanted ? newestFirst(directory, addedAt) : undefined;
 }
 
 /** Who the Contacts tab lists, and in what order. The filter lives in the route's address. */
 export function useContactResults() {
-  const index = useTagIndex();
+  const index = useWhileFocused(useTagIndex());
   const [filter, setFilter] = useAddressFilter();
   const [query, setQuery] = useState("");
   const [sortMode, setSortMode] = usePreference("sortMode");
-  const byDate = useDateOrder(sortMode === "added");
+  const byDate = useDateOrder(index.directory, sortMode === "added");
   const found = useContactSearch(query);
 
   const filtered = matchFilter(index, filter);

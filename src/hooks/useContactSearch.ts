@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { useAddressBook } from "@/context/AddressBookContext";
 import { createContactSearch, type ContactSearch } from "@/logic/contacts/search";
 import type { Directory } from "@/types/contact";
+import { useWhileFocused } from "./useWhileFocused";
 
 const AFTER_FIRST_PAINT_MS = 300;
 const PEOPLE_PER_TURN = 150;
@@ -32,5 +33,6 @@ export function useContactSearch(query: string): readonly number[] | undefined {
   const search = searchOf(directory, region);
 
   useEffect(() => indexInTurns(search), [search]);
-  return search.find(query);
+  // Behind the editor, a query would otherwise make Save wait for the whole new index.
+  return useWhileFocused(search).find(query);
 }
