@@ -73,6 +73,7 @@ test("a mailed link signs in once, and only when pressed", async ({
 
   const { link } = await mailTo(smtp, account);
   await page.goto(link);
+  await expect(phone.button("Sign in here")).toBeVisible();
   await page.reload();
   await expect(phone.button("Sign in here")).toBeVisible();
   await phone.expectAccessible();
