@@ -12,6 +12,8 @@ export function useBrowserExitGuard(isOn: boolean, onHeld: (go: () => void) => v
       (event) => {
         if (event.navigationType !== "traverse" || !event.cancelable) return;
         event.preventDefault();
+        // With a dialog open over the form, Back only closes the dialog.
+        if (document.querySelector("[aria-modal=true]")) return;
         onHeld(() => window.navigation.traverseTo(event.destination.key));
       },
       { signal }

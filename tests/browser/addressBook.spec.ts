@@ -30,6 +30,9 @@ test("acceptance 8: new contact", async ({ page, phone }) => {
   await page.keyboard.type("202 555 0178");
   await phone.button("Mobile, change the label of number 2").click();
   await phone.expectAccessible();
+  await phone.pressBack();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await phone.button("Mobile, change the label of number 2").click();
   await page.getByRole("radio", { name: "Work" }).click();
   await phone.button("Save").dblclick();
 
@@ -110,7 +113,7 @@ test("a contact keeps its tags when its name and number are edited", async ({ pa
 
   await phone.button("Back").click();
   await phone.button("Keep editing").click();
-  await page.evaluate(() => history.back());
+  await phone.pressBack();
   await phone.button("Keep editing").click();
   await phone.button("Save").click();
   await expect(page.getByRole("heading", { name: "Ana Lopez" })).toBeVisible();

@@ -62,7 +62,7 @@ test("nothing is cut off on a small phone with its text at 200%", async ({ page,
   await tap("Back");
   await expectUsable("Discard changes?");
   await tap("Keep editing");
-  await page.evaluate(() => history.back());
+  await phone.pressBack();
   await tap("Discard changes");
 
   await phone.tab("Templates").click();

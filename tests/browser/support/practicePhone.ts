@@ -55,6 +55,13 @@ export function practicePhone(page: Page, url: string) {
       await foreground();
     },
 
+    /** The browser's own Back button. Unlike `page.goBack`, it allows for the page to stay. */
+    async pressBack() {
+      const browser = await page.context().newCDPSession(page);
+      const { entries, currentIndex } = await browser.send("Page.getNavigationHistory");
+      await browser.send("Page.navigateToHistoryEntry", { entryId: entries[currentIndex - 1]!.id });
+    },
+
     foreground,
     addressBook: () => read("practice.addressBook"),
     sheets: async () => (await read("practice.sheets")) ?? [],
