@@ -9,10 +9,10 @@ import { StorageWarnings } from "@/components/shell/StorageWarnings";
 import { ThemedApp } from "@/components/shell/ThemedApp";
 import { DeviceProvider, useDeviceStorage } from "@/context/DeviceContext";
 import { SessionProvider } from "@/context/SessionContext";
-import { useAppliedScheme } from "@/hooks/useAppliedScheme";
-import { useOtherWindow } from "@/hooks/useOtherWindow";
-import { useStackOptions } from "@/hooks/useStackOptions";
-import { useStorageWarnings } from "@/hooks/useStorageWarnings";
+import { useAppliedScheme } from "@/hooks/shell/useAppliedScheme";
+import { useOtherWindow } from "@/hooks/shell/useOtherWindow";
+import { useStackOptions } from "@/hooks/shell/useStackOptions";
+import { useStorageWarnings } from "@/hooks/shell/useStorageWarnings";
 
 // The splash stays until the stored theme is known, so the wrong one never flashes.
 void SplashScreen.preventAutoHideAsync();

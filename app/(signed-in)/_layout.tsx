@@ -9,10 +9,10 @@ import { useSessionUser } from "@/context/SessionContext";
 import { SyncProvider } from "@/context/SyncContext";
 import { TaggingProvider } from "@/context/TaggingContext";
 import { UndoProvider } from "@/context/UndoContext";
-import { useMissingContactsQuestion } from "@/hooks/useMissingContactsQuestion";
-import { useStackOptions } from "@/hooks/useStackOptions";
-import { useStorageWarnings } from "@/hooks/useStorageWarnings";
-import { useSyncBanner } from "@/hooks/useSyncBanner";
+import { useSyncBanner } from "@/hooks/account/useSyncBanner";
+import { useMissingContactsQuestion } from "@/hooks/contacts/useMissingContactsQuestion";
+import { useStackOptions } from "@/hooks/shell/useStackOptions";
+import { useStorageWarnings } from "@/hooks/shell/useStorageWarnings";
 
 export default function SignedInLayout() {
   const user = useSessionUser();

@@ -1,6 +1,6 @@
 import { Stack } from "expo-router";
 import { TypedEmailProvider } from "@/context/TypedEmailContext";
-import { useStackOptions } from "@/hooks/useStackOptions";
+import { useStackOptions } from "@/hooks/shell/useStackOptions";
 
 export default function SignInLayout() {
   const stackOptions = useStackOptions();

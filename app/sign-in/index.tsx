@@ -5,8 +5,8 @@ import { Welcome } from "@/components/account/Welcome";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { useExpiredEmail, useSessionStore, useSignInApi } from "@/context/SessionContext";
-import { useEnterAppOnceSignedIn } from "@/hooks/useEnterApp";
-import { useSignInForm } from "@/hooks/useSignInForm";
+import { useEnterAppOnceSignedIn } from "@/hooks/account/useEnterApp";
+import { useSignInForm } from "@/hooks/account/useSignInForm";
 
 // Leaves the field as the only thing in a browser whose label says "password".
 const NAMED_BY_ITS_TEXT = Platform.select({ web: { "aria-label": undefined } });

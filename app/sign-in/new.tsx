@@ -1,8 +1,8 @@
 import { SignInForm } from "@/components/account/SignInForm";
 import { useSessionStore, useSignInApi } from "@/context/SessionContext";
-import { useEnterAppOnceSignedIn } from "@/hooks/useEnterApp";
-import { useGoBack } from "@/hooks/useGoBack";
-import { useSignInForm } from "@/hooks/useSignInForm";
+import { useEnterAppOnceSignedIn } from "@/hooks/account/useEnterApp";
+import { useSignInForm } from "@/hooks/account/useSignInForm";
+import { useGoBack } from "@/hooks/shell/useGoBack";
 
 export default function SignUpRoute() {
   useEnterAppOnceSignedIn();

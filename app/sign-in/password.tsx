@@ -2,8 +2,8 @@ import { Redirect } from "expo-router";
 import { SignInForm } from "@/components/account/SignInForm";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { useSession, useSessionStore } from "@/context/SessionContext";
-import { useEnterApp } from "@/hooks/useEnterApp";
-import { useSignInForm } from "@/hooks/useSignInForm";
+import { useEnterApp } from "@/hooks/account/useEnterApp";
+import { useSignInForm } from "@/hooks/account/useSignInForm";
 import { showNotice } from "@/services/notices";
 import { httpAccountApi } from "@/services/session/accountApi";
 

@@ -2,7 +2,7 @@ import { MailedProofActions } from "@/components/account/MailedProofActions";
 import { SignInForm } from "@/components/account/SignInForm";
 import { SwitchAccountSheet } from "@/components/account/SwitchAccountSheet";
 import { useSignInApi } from "@/context/SessionContext";
-import { useMailedProof } from "@/hooks/useMailedProof";
+import { useMailedProof } from "@/hooks/account/useMailedProof";
 
 const WORDING = {
   ask: {

@@ -2,8 +2,8 @@ import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
 import { TabCapsule, type CapsuleTab } from "@/components/shell/TabCapsule";
 import { UndoBar } from "@/components/tags/UndoBar";
 import { useUndoOffer } from "@/context/UndoContext";
-import { useHasWaitingBatch } from "@/hooks/useHasWaitingBatch";
-import { useKeyboardShown } from "@/hooks/useKeyboardShown";
+import { useHasWaitingBatch } from "@/hooks/sending/useHasWaitingBatch";
+import { useKeyboardShown } from "@/hooks/shell/useKeyboardShown";
 
 const TABS: readonly CapsuleTab[] = [
   { name: "contacts", label: "Contacts", icon: "account-multiple-outline" },

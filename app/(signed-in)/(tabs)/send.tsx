@@ -14,17 +14,17 @@ import { TemplatePickerSheet } from "@/components/templates/TemplatePickerSheet"
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Page } from "@/components/ui/Page";
 import { useBatches } from "@/context/ComposerContext";
-import { useCanText } from "@/hooks/useCanText";
-import { useComposing } from "@/hooks/useComposing";
-import { useContactSearch } from "@/hooks/useContactSearch";
-import { useContactsGate } from "@/hooks/useContactsGate";
-import { useDraftActions } from "@/hooks/useDraftActions";
-import { useDraftProblems } from "@/hooks/useDraftProblems";
-import { useOpenBatch } from "@/hooks/useOpenBatch";
-import { useTemplateGroups } from "@/hooks/useTemplateGroups";
-import { useTemplateInComposer } from "@/hooks/useTemplateInComposer";
-import { useTemplateOffer } from "@/hooks/useTemplateOffer";
-import { useWhileFocused } from "@/hooks/useWhileFocused";
+import { useContactSearch } from "@/hooks/contacts/useContactSearch";
+import { useContactsGate } from "@/hooks/contacts/useContactsGate";
+import { useCanText } from "@/hooks/sending/useCanText";
+import { useComposing } from "@/hooks/sending/useComposing";
+import { useDraftActions } from "@/hooks/sending/useDraftActions";
+import { useDraftProblems } from "@/hooks/sending/useDraftProblems";
+import { useOpenBatch } from "@/hooks/sending/useOpenBatch";
+import { useTemplateInComposer } from "@/hooks/sending/useTemplateInComposer";
+import { useTemplateOffer } from "@/hooks/sending/useTemplateOffer";
+import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
+import { useTemplateGroups } from "@/hooks/templates/useTemplateGroups";
 import { isUnfinished } from "@/logic/sending/batchSummary";
 
 export default function SendRoute() {

@@ -8,7 +8,7 @@ import { MenuRow } from "@/components/ui/MenuRow";
 import { Page } from "@/components/ui/Page";
 import { usePreference } from "@/context/DeviceContext";
 import { useSessionUser } from "@/context/SessionContext";
-import { useFeedback } from "@/hooks/useFeedback";
+import { useFeedback } from "@/hooks/settings/useFeedback";
 
 const THEME_CHOICES = [
   { value: "light", label: "Light" },

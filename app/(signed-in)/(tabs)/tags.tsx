@@ -13,8 +13,8 @@ import { Column, Row } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
 import { SearchField } from "@/components/ui/SearchField";
 import { SPACE, TOUCH_TARGET } from "@/constants/tokens";
-import { useTagBrowser } from "@/hooks/useTagBrowser";
-import { useTagCommands } from "@/hooks/useTagCommands";
+import { useTagBrowser } from "@/hooks/tags/useTagBrowser";
+import { useTagCommands } from "@/hooks/tags/useTagCommands";
 
 export default function TagsRoute() {
   const { tree, rows, query, matchCount, isAnyOpen, ...browser } = useTagBrowser();

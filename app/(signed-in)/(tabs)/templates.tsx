@@ -7,9 +7,9 @@ import { TemplateMenu } from "@/components/templates/TemplateMenu";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
-import { useStartMessage } from "@/hooks/useStartMessage";
-import { useTemplateActions } from "@/hooks/useTemplateActions";
-import { useTemplateGroups } from "@/hooks/useTemplateGroups";
+import { useStartMessage } from "@/hooks/sending/useStartMessage";
+import { useTemplateActions } from "@/hooks/templates/useTemplateActions";
+import { useTemplateGroups } from "@/hooks/templates/useTemplateGroups";
 import { landingPlace, templateListRows } from "@/logic/templates/templateGroups";
 
 export default function TemplatesRoute() {

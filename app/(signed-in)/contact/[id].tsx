@@ -12,12 +12,12 @@ import { UndoBar } from "@/components/tags/UndoBar";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Page } from "@/components/ui/Page";
 import { useUndoOffer } from "@/context/UndoContext";
-import { useContact } from "@/hooks/useContact";
-import { useContactsGate } from "@/hooks/useContactsGate";
-import { useContactTags } from "@/hooks/useContactTags";
-import { useGoBack } from "@/hooks/useGoBack";
-import { usePracticeSheet } from "@/hooks/usePracticeSheet";
-import { useReachContact } from "@/hooks/useReachContact";
+import { useContact } from "@/hooks/contacts/useContact";
+import { useContactsGate } from "@/hooks/contacts/useContactsGate";
+import { useContactTags } from "@/hooks/contacts/useContactTags";
+import { useReachContact } from "@/hooks/contacts/useReachContact";
+import { usePracticeSheet } from "@/hooks/sending/usePracticeSheet";
+import { useGoBack } from "@/hooks/shell/useGoBack";
 import type { Contact } from "@/types/contact";
 
 export default function ContactRoute() {

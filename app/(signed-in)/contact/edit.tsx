@@ -6,11 +6,11 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { Page } from "@/components/ui/Page";
 import { UnsavedChangesSheet } from "@/components/ui/UnsavedChangesSheet";
-import { useContact } from "@/hooks/useContact";
-import { useContactEditor } from "@/hooks/useContactEditor";
-import { useContactsGate } from "@/hooks/useContactsGate";
-import { useGoBack } from "@/hooks/useGoBack";
-import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { useContact } from "@/hooks/contacts/useContact";
+import { useContactEditor } from "@/hooks/contacts/useContactEditor";
+import { useContactsGate } from "@/hooks/contacts/useContactsGate";
+import { useGoBack } from "@/hooks/shell/useGoBack";
+import { useLeaveGuard } from "@/hooks/shell/useLeaveGuard";
 import type { Contact } from "@/types/contact";
 
 export default function ContactEditorRoute() {

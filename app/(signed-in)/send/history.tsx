@@ -5,9 +5,9 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
 import { useBatches } from "@/context/ComposerContext";
-import { useGoBack } from "@/hooks/useGoBack";
-import { useOpenBatch } from "@/hooks/useOpenBatch";
-import { useWhileFocused } from "@/hooks/useWhileFocused";
+import { useOpenBatch } from "@/hooks/sending/useOpenBatch";
+import { useGoBack } from "@/hooks/shell/useGoBack";
+import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
 import { isUnfinished } from "@/logic/sending/batchSummary";
 
 export default function SendHistoryRoute() {

@@ -10,9 +10,9 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { layout } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
 import { useAddressBook } from "@/context/AddressBookContext";
-import { useGoBack } from "@/hooks/useGoBack";
-import { usePracticeSheet } from "@/hooks/usePracticeSheet";
-import { useSendQueue } from "@/hooks/useSendQueue";
+import { usePracticeSheet } from "@/hooks/sending/usePracticeSheet";
+import { useSendQueue } from "@/hooks/sending/useSendQueue";
+import { useGoBack } from "@/hooks/shell/useGoBack";
 import { turnOf } from "@/logic/sending/sendItems";
 import { copyText } from "@/services/clipboard";
 

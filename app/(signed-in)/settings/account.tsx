@@ -9,9 +9,9 @@ import { Column } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
 import { useSessionUser } from "@/context/SessionContext";
 import { useUnmatchedCount } from "@/context/TaggingContext";
-import { useAccountExits } from "@/hooks/useAccountExits";
-import { useGoBack } from "@/hooks/useGoBack";
-import { useSyncDetails } from "@/hooks/useSyncDetails";
+import { useAccountExits } from "@/hooks/account/useAccountExits";
+import { useSyncDetails } from "@/hooks/account/useSyncDetails";
+import { useGoBack } from "@/hooks/shell/useGoBack";
 import { describeUnmatched } from "@/logic/sync/wording";
 
 export default function AccountRoute() {

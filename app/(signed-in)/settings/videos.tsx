@@ -3,7 +3,7 @@ import { VideoLibrary } from "@/components/settings/VideoLibrary";
 import { AppText } from "@/components/ui/AppText";
 import { Page } from "@/components/ui/Page";
 import { HOW_TO_VIDEOS } from "@/constants/howToVideos";
-import { useGoBack } from "@/hooks/useGoBack";
+import { useGoBack } from "@/hooks/shell/useGoBack";
 
 export default function VideoLibraryRoute() {
   const router = useRouter();

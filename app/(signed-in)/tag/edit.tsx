@@ -7,7 +7,7 @@ import { Field } from "@/components/ui/Field";
 import { Column } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
 import { UnsavedChangesSheet } from "@/components/ui/UnsavedChangesSheet";
-import { useTagEditor, type TagEditorParams } from "@/hooks/useTagEditor";
+import { useTagEditor, type TagEditorParams } from "@/hooks/tags/useTagEditor";
 
 export default function TagEditorRoute() {
   const { tree, node, ...editor } = useTagEditor(useLocalSearchParams<TagEditorParams>());

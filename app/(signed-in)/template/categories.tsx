@@ -8,9 +8,9 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { MenuSheet } from "@/components/ui/MenuSheet";
 import { Page } from "@/components/ui/Page";
 import { QuestionSheet } from "@/components/ui/QuestionSheet";
-import { useCategories } from "@/hooks/useCategories";
-import { useGoBack } from "@/hooks/useGoBack";
-import { useTemplateGroups } from "@/hooks/useTemplateGroups";
+import { useGoBack } from "@/hooks/shell/useGoBack";
+import { useCategories } from "@/hooks/templates/useCategories";
+import { useTemplateGroups } from "@/hooks/templates/useTemplateGroups";
 import { countTemplatesIn } from "@/logic/templates/categoryRules";
 
 export default function CategoriesRoute() {

@@ -8,7 +8,7 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { Field } from "@/components/ui/Field";
 import { Page } from "@/components/ui/Page";
 import { UnsavedChangesSheet } from "@/components/ui/UnsavedChangesSheet";
-import { useTemplateEditor } from "@/hooks/useTemplateEditor";
+import { useTemplateEditor } from "@/hooks/templates/useTemplateEditor";
 
 export default function TemplateEditorRoute() {
   const { id, from } = useLocalSearchParams<{ id?: string; from?: "message" }>();

@@ -5,7 +5,7 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { Page } from "@/components/ui/Page";
 import { HOW_TO_VIDEOS } from "@/constants/howToVideos";
 import { VIDEO_FILES } from "@/constants/videoFiles";
-import { useGoBack } from "@/hooks/useGoBack";
+import { useGoBack } from "@/hooks/shell/useGoBack";
 
 export default function VideoRoute() {
   const router = useRouter();

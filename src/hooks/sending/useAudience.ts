@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 import { useTagIndex } from "@/context/TaggingContext";
+import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
 import { resolveAudience } from "@/logic/sending/audience";
 import type { Draft } from "@/types/draft";
-import { useWhileFocused } from "./useWhileFocused";
 
 /** Who the draft is for. Typing never works it out again. */
 export function useAudience({ source, filter, picks }: Draft) {

@@ -3,13 +3,13 @@ import { useState } from "react";
 import { useAddressBook } from "@/context/AddressBookContext";
 import { usePreference } from "@/context/DeviceContext";
 import { useTagIndex } from "@/context/TaggingContext";
+import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
 import { keepOnly, newestFirst } from "@/logic/contacts/listOrder";
 import { filterFromParams, filterToParams, type FilterParams } from "@/logic/filter/filterParams";
 import { matchFilter } from "@/logic/filter/matchFilter";
 import type { Directory } from "@/types/contact";
 import { NO_FILTER, type TagFilter } from "@/types/tagFilter";
 import { useContactSearch } from "./useContactSearch";
-import { useWhileFocused } from "./useWhileFocused";
 
 function useAddressFilter() {
   const router = useRouter();

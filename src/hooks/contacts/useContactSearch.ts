@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { useAddressBook } from "@/context/AddressBookContext";
+import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
 import { createContactSearch, type ContactSearch } from "@/logic/contacts/search";
 import type { Directory } from "@/types/contact";
-import { useWhileFocused } from "./useWhileFocused";
 
 const AFTER_FIRST_PAINT_MS = 300;
 const PEOPLE_PER_TURN = 150;

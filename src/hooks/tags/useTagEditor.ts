@@ -3,13 +3,13 @@ import { cleanName } from "@protocol/text";
 import { useAccountStorage, useRecordStore } from "@/context/RecordsContext";
 import { useTagTree } from "@/context/TaggingContext";
 import { useUndoableCommit } from "@/context/UndoContext";
+import { useGoBack } from "@/hooks/shell/useGoBack";
+import { useLeaveGuard } from "@/hooks/shell/useLeaveGuard";
 import { quoted } from "@/logic/tags/tagNames";
 import { createTag, editTag } from "@/logic/tags/tagRules";
 import { whereIs } from "@/logic/tags/tagWording";
 import { newId } from "@/services/newId";
 import { openTagsOf } from "@/services/openTags";
-import { useGoBack } from "./useGoBack";
-import { useLeaveGuard } from "./useLeaveGuard";
 import { useTagDialogs } from "./useTagDialogs";
 
 /** With no `id` it makes a new tag. `name` and `parent` fill the form in. */

@@ -1,10 +1,10 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useState } from "react";
 import type { MailProof, SessionReply } from "@protocol/api";
+import { useGoBack } from "@/hooks/shell/useGoBack";
 import type { SignInField } from "@/logic/signInForms";
 import { appHandOver } from "@/services/session/appHandOver";
 import { useFinishSignIn } from "./useFinishSignIn";
-import { useGoBack } from "./useGoBack";
 import { useSignInForm } from "./useSignInForm";
 
 interface Journey {

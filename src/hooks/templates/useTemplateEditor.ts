@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useDraft } from "@/context/ComposerContext";
 import { useLiveRecords } from "@/context/RecordsContext";
+import { useGoBack } from "@/hooks/shell/useGoBack";
+import { useLeaveGuard } from "@/hooks/shell/useLeaveGuard";
 import type { TemplateForm, TemplateFormErrors } from "@/logic/templates/templateRules";
 import { newId } from "@/services/newId";
 import { showNotice } from "@/services/notices";
 import { useCategories } from "./useCategories";
-import { useGoBack } from "./useGoBack";
-import { useLeaveGuard } from "./useLeaveGuard";
 import { useTemplateActions } from "./useTemplateActions";
 import { useTemplateGroups } from "./useTemplateGroups";
 

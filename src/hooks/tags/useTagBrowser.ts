@@ -3,11 +3,11 @@ import { useStore } from "zustand";
 import { useTreeRows } from "@/components/tags/useTreeRows";
 import { useAccountStorage } from "@/context/RecordsContext";
 import { useTagIndex } from "@/context/TaggingContext";
+import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
 import { countMembers } from "@/logic/filter/tagIndex";
 import type { TagNode } from "@/logic/tags/tagTree";
 import { openTagsOf } from "@/services/openTags";
 import { useKnowsPeople } from "./useKnowsPeople";
-import { useWhileFocused } from "./useWhileFocused";
 
 const SPOTLIGHT_MS = 2500;
 

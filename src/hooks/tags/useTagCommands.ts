@@ -1,12 +1,12 @@
 import { useRouter } from "expo-router";
 import { useTagTree } from "@/context/TaggingContext";
+import { useStartMessage } from "@/hooks/sending/useStartMessage";
 import { filterToParams } from "@/logic/filter/filterParams";
 import type { TagCommand } from "@/logic/tags/tagCommands";
 import { placeOf, type Place } from "@/logic/tags/tagRules";
 import { showNotice } from "@/services/notices";
 import { NO_FILTER } from "@/types/tagFilter";
 import { useMoveTag } from "./useMoveTag";
-import { useStartMessage } from "./useStartMessage";
 import { useTagDialogs } from "./useTagDialogs";
 
 const filterBy = (id: string) => ({ ...NO_FILTER, tagIds: [id] });

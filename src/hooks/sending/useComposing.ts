@@ -3,6 +3,7 @@ import { useMemo, useState } from "react";
 import { useStore } from "zustand";
 import { useAddressBook } from "@/context/AddressBookContext";
 import { useComposer, useDraft } from "@/context/ComposerContext";
+import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
 import { countMembers } from "@/logic/filter/tagIndex";
 import { lengthError } from "@/logic/sending/messageLength";
 import { buildCards, includedCards } from "@/logic/sending/previewCards";
@@ -10,7 +11,6 @@ import { listRecipients } from "@/logic/sending/recipients";
 import { bodyError } from "@/logic/sending/sendRules";
 import { copyText } from "@/services/clipboard";
 import { useAudience } from "./useAudience";
-import { useWhileFocused } from "./useWhileFocused";
 
 /** The Send tab's view of the draft. */
 export function useComposing() {
