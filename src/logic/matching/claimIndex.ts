@@ -45,7 +45,7 @@ export function indexClaims(links: Iterable<ContactTag>, memory: MatchMemory, no
       const { contactKey, nameHint } = link;
       const { deviceId, number } = splitContactKey(contactKey);
       claim = { contactKey, nameHint, deviceId, number, links: [], resolution: UNKNOWN };
-      claimsByKey.set(contactKey, [...(claimsByKey.get(contactKey) ?? []), claim]);
+      claimsByKey.set(contactKey, claimsByKey.get(contactKey)?.concat(claim) ?? [claim]);
       all.add(claim);
     }
     claim.links.push(link);
@@ -96,7 +96,13 @@ export function indexClaims(links: Iterable<ContactTag>, memory: MatchMemory, no
     return matchedByKey || after.nameHint === last.name ? [[key, { ...last, renamed: false }]] : [];
   }
 
-  for (const link of links) file(link);
+  // One person's links are stored together, which saves looking most of them up.
+  let latest: Claim | undefined;
+  for (const link of links) {
+    const isSame = latest?.contactKey === link.contactKey && latest.nameHint === link.nameHint;
+    if (isSame) latest?.links.push(link);
+    else latest = file(link);
+  }
 
   return {
     all: all as ReadonlySet<Claim>,

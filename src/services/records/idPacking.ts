@@ -1,5 +1,6 @@
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-const AS_IT_IS = "=";
+const ESCAPED = "=";
+const HEX = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, "0"));
 
 /** The same few ids come up thousands of times, and this way they also share one string. */
 function remembering(convert: (text: string) => string) {
@@ -11,18 +12,17 @@ function remembering(convert: (text: string) => string) {
   };
 }
 
-/** A UUID's 36 characters as 22, in base 64. Any other text is marked, and kept as it is. */
+/** A UUID's 36 characters as 22, in base 64. Any other text is marked and escaped. */
 export const packId = remembering((id) => {
-  if (!UUID.test(id)) return AS_IT_IS + id;
+  if (!UUID.test(id)) return ESCAPED + encodeURIComponent(id);
   const bytes = id.replace(/-?(\w\w)/g, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
   return btoa(bytes).slice(0, 22);
 });
 
 export const unpackId = remembering((packed) => {
-  if (packed.startsWith(AS_IT_IS)) return packed.slice(1);
-  const hex = [...atob(`${packed}==`)].map((byte) =>
-    byte.charCodeAt(0).toString(16).padStart(2, "0")
-  );
+  if (packed.startsWith(ESCAPED)) return decodeURIComponent(packed.slice(1));
+  const bytes = atob(`${packed}==`);
+  const hex = Array.from(bytes, (byte) => HEX[byte.charCodeAt(0)]);
   if (hex.length !== 16) throw new Error("A stored id is cut short");
   return hex.join("").replace(/(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
 });

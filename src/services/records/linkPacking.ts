@@ -13,17 +13,17 @@ export interface LinkGroup {
 
 const DELETED = 1;
 const QUEUED = 2;
-const LINK = /^\w+,-?\w+(,[0-3](,\w*,\w*)?)?$/;
+const LINK = /^(\w+),(-?\w+)(?:,([0-3])(?:,(\w*),(\w*))?)?$/;
 
 /**
- * Links are most of what the app stores, so each text is written once. `links` has a line for each
+ * Links are most of what the app stores, so each text is written once. `links` has a part for each
  * of `keys`, and a link is numbers in base 36: its place in `tags` and its time, then any flags,
  * then the places in `notes` of any hint and refusal.
  */
 export const packedLinksSchema = z.object({
   keys: z.array(z.string()),
-  links: z.array(z.string()),
-  tags: z.array(z.string()),
+  links: z.string(),
+  tags: z.string(),
   notes: z.array(z.string())
 });
 
@@ -56,20 +56,23 @@ export function packLinks(groups: LinkGroup[]): PackedLinks {
 
   return {
     keys: groups.map((group) => group.contactKey),
-    links: groups.map((group) => group.entries.map(pack).join(" ")),
-    tags: Array.from(tags.keys(), packId),
+    links: groups.map((group) => group.entries.map(pack).join(" ")).join(";"),
+    tags: Array.from(tags.keys(), packId).join(" "),
     notes: [...notes.keys()]
   };
 }
 
 export function unpackLinks(packed: PackedLinks, userId: string): LinkGroup[] {
-  const { keys, links, notes } = packed;
-  const tagIds = packed.tags.map(unpackId);
+  const { keys, notes } = packed;
+  const links = packed.links.split(";");
+  const tagIds = packed.tags.split(" ").map(unpackId);
   if (keys.length !== links.length) throw new Error("Some stored links are missing");
 
   function unpack(link: string, contactKey: string): LinkEntry {
-    if (!LINK.test(link)) throw new Error("A stored link is cut short");
-    const [tag = "", time = "", flags = 0, hint, refusal] = link.split(",");
+    const parts = LINK.exec(link);
+    if (!parts) throw new Error("A stored link is cut short");
+    // By place, because array destructuring runs an iterator, which is slow with no JIT.
+    const { 1: tag = "", 2: time = "", 3: flags = 0, 4: hint, 5: refusal } = parts;
     const tagId = textAt(tagIds, tag);
     const unrefused: PushState = Number(flags) & QUEUED ? "queued" : "pushed";
     return {

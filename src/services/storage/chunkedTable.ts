@@ -19,7 +19,7 @@ export interface ChunkedTable<Row> {
 
 interface Chunk {
   name: string;
-  keys: Set<string>;
+  keys: string[];
 }
 
 /**
@@ -34,51 +34,58 @@ export function openChunkedTable<Row>(
   const prefix = `${layout.name}/`;
   const rows = new Map<string, Row>();
   const chunks = new Map<string, Chunk>();
-  const chunkByKey = new Map<string, Chunk>();
+  // Made at the first edit, since most starts only read.
+  let chunkByKey: Map<string, Chunk> | undefined;
   let damaged = false;
 
   function chunkNamed(name: string): Chunk {
-    const chunk = chunks.get(name) ?? { name, keys: new Set() };
+    const chunk = chunks.get(name) ?? { name, keys: [] };
     chunks.set(name, chunk);
     return chunk;
-  }
-
-  function place(row: Row, chunk: Chunk) {
-    const key = keyOf(row);
-    rows.set(key, row);
-    chunk.keys.add(key);
-    chunkByKey.set(key, chunk);
   }
 
   for (const name of storage.names(prefix)) {
     const stored = storage.read(name, layout.decoder);
     if (stored === undefined) damaged = true;
     const chunk = chunkNamed(name);
-    for (const row of stored ?? []) place(row, chunk);
+    stored?.forEach((row) => {
+      const key = keyOf(row);
+      rows.set(key, row);
+      chunk.keys.push(key);
+    });
   }
 
-  function save({ name, keys }: Chunk) {
-    if (keys.size === 0) storage.remove(name);
-    else storage.write(name, layout.encode([...keys].map((key) => rows.get(key) as Row)));
+  function indexChunks() {
+    const index = new Map<string, Chunk>();
+    chunks.forEach((chunk) => chunk.keys.forEach((key) => index.set(key, chunk)));
+    return index;
+  }
+
+  function save(chunk: Chunk) {
+    chunk.keys = chunk.keys.filter((key) => rows.has(key));
+    if (chunk.keys.length === 0) storage.remove(chunk.name);
+    else storage.write(chunk.name, layout.encode(chunk.keys.map((key) => rows.get(key) as Row)));
   }
 
   function update(changedRows: Iterable<Row>, removedKeys: Iterable<string> = []) {
     const touched = new Set<Chunk>();
     let firstWithRoom = 0;
     const chunkWithRoom = () => {
-      while (chunkNamed(prefix + firstWithRoom).keys.size >= rowsPerChunk) firstWithRoom += 1;
+      while (chunkNamed(prefix + firstWithRoom).keys.length >= rowsPerChunk) firstWithRoom += 1;
       return chunkNamed(prefix + firstWithRoom);
     };
 
     for (const key of removedKeys) {
-      const chunk = chunkByKey.get(key);
-      if (!chunk || !rows.delete(key)) continue;
-      chunk.keys.delete(key);
-      touched.add(chunk);
+      const chunk = (chunkByKey ??= indexChunks()).get(key);
+      if (chunk && rows.delete(key)) touched.add(chunk);
     }
     for (const row of changedRows) {
-      const chunk = chunkByKey.get(keyOf(row)) ?? chunkWithRoom();
-      place(row, chunk);
+      const key = keyOf(row);
+      const known = (chunkByKey ??= indexChunks()).get(key);
+      const chunk = known ?? chunkWithRoom();
+      if (!known || (!rows.has(key) && !chunk.keys.includes(key))) chunk.keys.push(key);
+      rows.set(key, row);
+      chunkByKey.set(key, chunk);
       touched.add(chunk);
     }
     touched.forEach(save);

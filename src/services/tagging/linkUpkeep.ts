@@ -17,6 +17,8 @@ import type { AddressBookState } from "@/services/addressBook/addressBookStore";
 import type { RecordStore } from "@/services/records/recordStore";
 
 const CLAIMS_PER_TURN = 200;
+/** A long review lets the screen show its list first. */
+const AFTER_PAINT_MS = 1000;
 const NONE_DELETED: DeletedContacts = { count: 0, claims: [] };
 
 export interface LooseEnds {
@@ -91,8 +93,8 @@ export function openLinkUpkeep(options: UpkeepOptions) {
     if (due.size > 0 || mayRemoveUnasked()) options.onSettleDue();
   }
 
-  function schedule() {
-    timer ??= setTimeout(takeTurn, 0);
+  function schedule(delay = 0) {
+    timer ??= setTimeout(takeTurn, delay);
   }
 
   function removeDeleted() {
@@ -129,7 +131,8 @@ export function openLinkUpkeep(options: UpkeepOptions) {
     queue(changed: Iterable<Claim>, hasUnmatched: boolean) {
       for (const claim of changed) unreviewed.add(claim);
       areLooseEndsStale ||= hasUnmatched;
-      if (unreviewed.size > 0 || areLooseEndsStale) schedule();
+      if (unreviewed.size > CLAIMS_PER_TURN) schedule(AFTER_PAINT_MS);
+      else if (unreviewed.size > 0 || areLooseEndsStale) schedule();
     },
     finishReview: () => review(unreviewed),
     settle() {

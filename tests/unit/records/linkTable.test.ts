@@ -45,13 +45,13 @@ test("any links come back from storage exactly as they went in, through any edit
 
 test("a stored link that is cut short or points nowhere is rejected, not guessed at", () => {
   const unpacking =
-    (links, tags = ["=tag"]) =>
+    (links, tags = "=tag") =>
     () =>
       unpackLinks({ keys: ["key"], links, tags, notes: [] }, "u");
 
-  expect(unpacking(["0,1"])).not.toThrow();
-  expect(unpacking(["0"])).toThrow("cut short");
-  expect(unpacking(["0,1"], ["AAAAAA"])).toThrow("cut short");
-  expect(unpacking(["5,1"])).toThrow("missing");
-  expect(unpacking([])).toThrow("missing");
+  expect(unpacking("0,1")).not.toThrow();
+  expect(unpacking("0")).toThrow("cut short");
+  expect(unpacking("0,1", "AAAAAA")).toThrow("cut short");
+  expect(unpacking("5,1")).toThrow("missing");
+  expect(unpacking("0,1;0,1")).toThrow("missing");
 });
