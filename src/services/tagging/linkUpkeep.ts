@@ -94,7 +94,8 @@ export function openLinkUpkeep(options: UpkeepOptions) {
   }
 
   function schedule(delay = 0) {
-    timer ??= setTimeout(takeTurn, delay);
+    clearTimeout(timer);
+    timer = setTimeout(takeTurn, delay);
   }
 
   function removeDeleted() {
