@@ -21,7 +21,6 @@ export function TemplateCard({ template, onGrab, onEdit, onUse, onMenu }: Templa
   return (
     <OutlinedCard style={styles.card}>
       <Words>
-        {" "}
         <Tappable label={`Edit ${title}: ${template.body}`} onPress={onEdit} style={styles.summary}>
           <TemplateSummary template={template} />
         </Tappable>
