@@ -11,7 +11,7 @@ const preferencesSchema = z.object({
   sortMode: z.enum(["az", "added"])
 });
 
-export type Preferences = z.output<typeof preferencesSchema>;
+type Preferences = z.output<typeof preferencesSchema>;
 
 async function openDevice() {
   const storage = await openDeviceStorage();

@@ -14,7 +14,7 @@ export interface MailedSecrets {
 }
 
 /** A link or code that was found good, and is not yet used up. */
-export interface CheckedProof {
+interface CheckedProof {
   token_hash: string;
   user_id: string;
   purpose: string;

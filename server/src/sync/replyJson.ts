@@ -1,6 +1,6 @@
 import { RECORD_KINDS, type RecordKind } from "@protocol/records";
 
-export interface StoredJson {
+interface StoredJson {
   kind: RecordKind;
   body: string;
 }

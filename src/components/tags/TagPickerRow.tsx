@@ -17,7 +17,6 @@ export interface TagChoice {
   mark?: ReactNode;
   /** A second line, which is spoken too. */
   detail?: string;
-  disabled?: boolean;
   /** A further control, beside the row. */
   end?: ReactNode;
 }
@@ -32,7 +31,7 @@ interface TagPickerRowProps {
 
 export function TagPickerRow({ row, label, choice, onToggle }: TagPickerRowProps) {
   const { name, depth, children } = row.node;
-  const { checked, mark, detail, disabled, end, onPress } = choice;
+  const { checked, mark, detail, end, onPress } = choice;
   const note = [detail, levelNote(depth)].filter(Boolean).join(" · ");
   const spoken = [label, detail, depth > 0 && `level ${depth + 1}`];
 
@@ -45,7 +44,6 @@ export function TagPickerRow({ row, label, choice, onToggle }: TagPickerRowProps
             role={checked === undefined ? "button" : "checkbox"}
             label={spoken.filter(Boolean).join(", ")}
             aria-checked={checked}
-            disabled={disabled}
             onPress={onPress}
             style={styles.choice}
           >

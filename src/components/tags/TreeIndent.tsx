@@ -4,10 +4,10 @@ import { IconAction } from "@/components/ui/IconAction";
 import { themedStyles } from "@/components/ui/themedStyles";
 import { SPACE, TOUCH_TARGET } from "@/constants/tokens";
 
-export const INDENT_STEP = SPACE.md;
+const INDENT_STEP = SPACE.md;
 
 /** Deeper rows are indented no further and show their level instead, so their names keep room. */
-export const DEEPEST_INDENT = 4;
+const DEEPEST_INDENT = 4;
 
 export function indentOf(depth: number): number {
   return Math.min(depth, DEEPEST_INDENT) * INDENT_STEP;

@@ -2,7 +2,7 @@ import { useState } from "react";
 import type { TagNode, TagTree } from "@/logic/tags/tagTree";
 import { searchTree, visibleRows } from "@/logic/tags/treeRows";
 
-export interface OpenTags {
+interface OpenTags {
   isOpen: (node: TagNode) => boolean;
   toggle: (node: TagNode) => void;
 }

@@ -9,10 +9,8 @@ export function useContactTags(contactId: string) {
   const index = useTagIndex();
   const sheet = useBulkTagging([contactId]);
   const position = index.directory.positionOf.get(contactId);
-  const tags = (position === undefined ? [] : tagsOfPerson(index, position))
-    .flatMap((id) => index.tree.nodes.get(id) ?? [])
-    .sort((a, b) => a.index - b.index)
-    .map(({ id }) => ({ id, label: tagLabel(index.tree, id) }));
+  const tagIds = position === undefined ? [] : tagsOfPerson(index, position);
+  const tags = tagIds.map((id) => ({ id, label: tagLabel(index.tree, id) }));
 
   return {
     tags,

@@ -23,7 +23,7 @@ export interface Destination {
 }
 
 /** The links to try in turn, and what to tell the user if none opens. */
-export interface HandOff {
+interface HandOff {
   links: string[];
   otherwise: string;
 }

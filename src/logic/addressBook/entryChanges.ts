@@ -2,7 +2,7 @@ import type { EntryChange } from "@/types/contactEdit";
 import type { EntryKey } from "./repeats";
 
 /** A new entry has no `id`. One that keeps its label has no `label`, as not all can be written. */
-export interface EntryToWrite {
+interface EntryToWrite {
   id?: string;
   label?: string;
   text: string;

@@ -9,7 +9,7 @@ import { emailKey, type EntryKey } from "./repeats";
  * Android gives ids to other people, a household shares a number, and strangers share a name. So
  * the name must agree, and one number or email too if there were any.
  */
-export function isSamePerson(opened: Contact, current: Contact, numberKey: EntryKey): boolean {
+function isSamePerson(opened: Contact, current: Contact, numberKey: EntryKey): boolean {
   const nameOf = (contact: Contact) => foldText(personalName(contact) || contact.company || "");
   const keysOf = ({ phones, emails }: Contact) => [
     ...phones.map(({ number }) => numberKey(number)),

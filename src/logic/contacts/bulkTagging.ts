@@ -19,7 +19,7 @@ export interface TagChanges {
   created: readonly NewTag[];
 }
 
-export type Coverage = boolean | "mixed";
+type Coverage = boolean | "mixed";
 
 export const NO_TAG_CHANGES: TagChanges = { add: [], remove: [], created: [] };
 

@@ -1,7 +1,7 @@
 import type { TagFilter } from "@/types/tagFilter";
 import type { TagTree } from "../tags/tagTree";
 
-export type TagStance = "included" | "leftOut" | "ignored";
+type TagStance = "included" | "leftOut" | "ignored";
 
 const MOST_QUICK_TAGS = 12;
 

@@ -3,7 +3,7 @@ import { digitsOf, numberForms, type HomePrefixes } from "./numberForms";
 import type { Contact } from "@/types/contact";
 
 /** What a person is found by, or what a query asks for. */
-export interface SearchTerms {
+interface SearchTerms {
   /** Matched from their start. */
   words: string[];
   /** Digits only, matched anywhere. */

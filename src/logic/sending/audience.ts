@@ -5,7 +5,7 @@ import type { Contact, Directory } from "@/types/contact";
 import type { Draft } from "@/types/draft";
 import { locateMarks } from "./personMarks";
 
-export interface Audience {
+interface Audience {
   people: readonly Contact[];
   /** How many picked people are no longer in the address book. */
   lost: number;

@@ -1,7 +1,7 @@
 import { countPeople, formatNumber } from "@/logic/counting";
 import type { QueueState, SendBatch } from "@/types/sendBatch";
 
-export type Tally = Record<QueueState["results"][number], number>;
+type Tally = Record<QueueState["results"][number], number>;
 
 export const RESULT_WORDS = {
   sent: "sent",

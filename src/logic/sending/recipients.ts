@@ -11,7 +11,7 @@ export interface Recipient {
   repeats?: Contact;
 }
 
-export interface RecipientList {
+interface RecipientList {
   recipients: readonly Recipient[];
   numberless: readonly Contact[];
 }

@@ -8,7 +8,7 @@ import type { PreviewCard } from "./previewCards";
 import { placeholdersIn, renderMessage, withoutPlaceholders } from "./rendering";
 
 export const RECIPIENT_LIMITS = { individual: 200, group: 30 } as const;
-export const LARGE_GROUP = 10;
+const LARGE_GROUP = 10;
 
 export function bodyError(body: string): string | undefined {
   return body.trim() === "" ? "Write what you want to say first." : lengthError(body);

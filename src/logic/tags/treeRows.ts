@@ -10,7 +10,7 @@ export interface TreeRow {
   isContext: boolean;
 }
 
-export interface TreeSearch {
+interface TreeSearch {
   matches: ReadonlySet<TagNode>;
   /** Every tag with a match inside it. */
   ancestors: ReadonlySet<TagNode>;

@@ -14,7 +14,7 @@ export interface UndoStep {
   tagsBefore: readonly Tag[];
 }
 
-export interface CurrentRecords {
+interface CurrentRecords {
   entries<Kind extends RecordKind>(kind: Kind): Entries<Kind>;
   live<Kind extends RecordKind>(kind: Kind): RecordOf<Kind>[];
 }

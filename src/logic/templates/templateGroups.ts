@@ -10,7 +10,7 @@ export interface TemplateGroup {
   templates: Template[];
 }
 
-export type TemplateListRow =
+type TemplateListRow =
   | { key: string; group: TemplateGroup; template?: undefined }
   | { key: string; group: TemplateGroup; template: Template };
 

@@ -9,7 +9,7 @@ import { canRead, type AddressBook } from "./addressBookStore";
 import type { FirstSeenTimes } from "./firstSeenTimes";
 
 /** `outdated` says that the contact is still there, but is no longer what was opened. */
-export type SaveOutcome =
+type SaveOutcome =
   { ok: true; contactId: string } | { ok: false; message: string; outdated?: boolean };
 
 /** Runs around the write to an existing contact, once it is known to be the right person. */

@@ -7,7 +7,7 @@ import { openRecordTables } from "./recordTables";
 import { openSyncCursor, type SyncCursor } from "./syncCursor";
 import { indexUnsent, summariseUnsent, type UnsentIndexes } from "./unsentIndex";
 
-export interface RecordChange<Kind extends RecordKind> {
+interface RecordChange<Kind extends RecordKind> {
   before: RecordOf<Kind> | undefined;
   after: RecordOf<Kind> | undefined;
 }

@@ -5,7 +5,7 @@ import type { ScopedStorage } from "@/services/storage/scopedStorage";
 import type { RecordEntry, RecordTable } from "@/types/recordEdits";
 import { openLinkTable } from "./linkTable";
 
-export type RecordTables = { [Kind in RecordKind]: RecordTable<Kind> };
+type RecordTables = { [Kind in RecordKind]: RecordTable<Kind> };
 
 // Shapes only: a record that breaks one of the server's limits must still open on the phone.
 const text = z.string();

@@ -5,7 +5,7 @@ import { noAnswer, RequestFailure } from "./requestFailure";
 const TIMEOUT_MS = 15_000;
 const errorBodySchema = z.object({ message: z.string() });
 
-export interface Bearer {
+interface Bearer {
   token: string;
   onExpired(): void;
 }

@@ -5,7 +5,7 @@ import type { ScopedStorage } from "@/services/storage/scopedStorage";
 import { httpAccountApi } from "./accountApi";
 import { createApiClient } from "./apiClient";
 
-export type Session = Pick<SessionReply, "token" | "user">;
+type Session = Pick<SessionReply, "token" | "user">;
 
 export interface TokenVault {
   read(): Promise<string | null>;

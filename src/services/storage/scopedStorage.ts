@@ -7,7 +7,7 @@ const envelopeSchema = z.object({ format: z.literal(STORAGE_FORMAT), data: z.unk
 const SET_ASIDE = "setAside/";
 
 /** The part of AsyncStorage that the app uses. */
-export interface KeyValueStore {
+interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
   setItem(key: string, value: string): Promise<void>;

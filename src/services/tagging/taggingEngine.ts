@@ -15,7 +15,7 @@ import type { RecordEdits } from "@/types/recordEdits";
 import { openLinkUpkeep, type LooseEnds } from "./linkUpkeep";
 import { openMatchMemory } from "./matchMemory";
 
-export interface TaggingState extends LooseEnds {
+interface TaggingState extends LooseEnds {
   index: TagIndex;
 }
 
