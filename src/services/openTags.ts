@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import { ancestorsOf, type TagNode, type TagTree } from "@/logic/tags/tagTree";
+import { ancestorsOf, nodeOf, type TagNode, type TagTree } from "@/logic/tags/tagTree";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
 import { openStoredState } from "@/services/storage/storedState";
 
@@ -31,7 +31,7 @@ function createOpenTags(storage: ScopedStorage) {
     setAllOpen: (open: boolean) => state.setState({ openByDefault: open, exceptions: [] }),
     /** For a tag that has just been put inside `parentId`. */
     reveal(tree: TagTree, tagId: string, parentId: string | null) {
-      const parent = parentId === null ? undefined : tree.nodes.get(parentId);
+      const parent = nodeOf(tree, parentId);
       if (parent) setOpen([parent, ...ancestorsOf(tree, parent)], true);
       spotlight.setState({ tagId });
     }

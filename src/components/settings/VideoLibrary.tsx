@@ -2,6 +2,7 @@ import { Heading } from "@/components/ui/Heading";
 import { Column } from "@/components/ui/Layout";
 import { MenuRow } from "@/components/ui/MenuRow";
 import type { HowToVideo, VideoId } from "@/constants/howToVideos";
+import { groupBy } from "@/logic/groupBy";
 
 interface VideoLibraryProps {
   videos: readonly HowToVideo[];
@@ -9,22 +10,19 @@ interface VideoLibraryProps {
 }
 
 export function VideoLibrary({ videos, onOpen }: VideoLibraryProps) {
-  const groups = [...new Set(videos.map((video) => video.group))];
-
-  return groups.map((group) => (
+  const groups = groupBy(videos, ({ group }) => [group]);
+  return [...groups].map(([group, inGroup]) => (
     <Column key={group} gap="xs">
       <Heading>{group}</Heading>
-      {videos
-        .filter((video) => video.group === group)
-        .map(({ id, title }) => (
-          <MenuRow
-            key={id}
-            icon="play-circle-outline"
-            endIcon="chevron-right"
-            label={title}
-            onPress={() => onOpen(id)}
-          />
-        ))}
+      {inGroup.map(({ id, title }) => (
+        <MenuRow
+          key={id}
+          icon="play-circle-outline"
+          endIcon="chevron-right"
+          label={title}
+          onPress={() => onOpen(id)}
+        />
+      ))}
     </Column>
   ));
 }

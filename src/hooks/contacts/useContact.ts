@@ -1,5 +1,5 @@
 import { useAddressBook } from "@/context/AddressBookContext";
-import { contactWithId } from "@/logic/addressBook/sameContacts";
+import { contactWithId } from "@/logic/contacts/directory";
 import type { Contact } from "@/types/contact";
 
 export function useContact(contactId: string | undefined): Contact | undefined {

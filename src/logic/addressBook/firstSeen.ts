@@ -15,6 +15,7 @@ export const UNDATED = 0;
 export const MARK_LENGTH = 5;
 const MARK_RANGE = 36 ** MARK_LENGTH;
 
+// A stored format of its own: one character shorter than `shortHash`, as every contact has two.
 function markOf(text: string): string {
   return (MurmurHash3(text).result() % MARK_RANGE).toString(36).padStart(MARK_LENGTH, "0");
 }

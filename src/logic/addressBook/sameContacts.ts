@@ -1,3 +1,4 @@
+import { contactWithId } from "@/logic/contacts/directory";
 import type { Contact, Directory, Phone } from "@/types/contact";
 
 function isSamePhone(a: Phone, b: Phone | undefined): boolean {
@@ -15,11 +16,6 @@ function hasSameFields(a: Contact, b: Contact): boolean {
     a.phones.every((phone, index) => isSamePhone(phone, b.phones[index])) &&
     a.emails.every((email, index) => email === b.emails[index])
   );
-}
-
-export function contactWithId(directory: Directory, contactId: string): Contact | undefined {
-  const position = directory.positionOf.get(contactId);
-  return position === undefined ? undefined : directory.contacts[position];
 }
 
 export function holdsExactly(directory: Directory, contacts: readonly Contact[]): boolean {

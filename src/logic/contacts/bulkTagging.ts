@@ -1,4 +1,5 @@
 import type { Tag } from "@protocol/records";
+import { withId } from "@/logic/withId";
 import type { RecordDraft, Ruling } from "@/types/recordEdits";
 import { countOf } from "../counting";
 import { tagsOfPerson, type TagIndex } from "../filter/tagIndex";
@@ -47,7 +48,7 @@ export function cycleTag(changes: TagChanges, tagId: string, now: Coverage): Tag
   const shown = coverageAfter(changes, tagId, now);
   const next = shown === true ? false : shown === false && now === "mixed" ? now : true;
   const listed = (ids: readonly string[], wanted: boolean) =>
-    ids.filter((id) => id !== tagId).concat(next === wanted && next !== now ? tagId : []);
+    withId(ids, tagId, next === wanted && next !== now);
   return { ...changes, add: listed(changes.add, true), remove: listed(changes.remove, false) };
 }
 

@@ -11,3 +11,12 @@ export function buildDirectory(unsorted: readonly Contact[]): Directory {
   contacts.forEach((contact, position) => positionOf.set(contact.deviceContactId, position));
   return { contacts, positionOf };
 }
+
+export function contactWithId(directory: Directory, contactId: string): Contact | undefined {
+  const position = directory.positionOf.get(contactId);
+  return position === undefined ? undefined : directory.contacts[position];
+}
+
+export function contactsWithIds(directory: Directory, ids: Iterable<string>): Contact[] {
+  return [...ids].flatMap((id) => contactWithId(directory, id) ?? []);
+}

@@ -1,3 +1,4 @@
+import { withId } from "@/logic/withId";
 import type { TagFilter } from "@/types/tagFilter";
 import type { TagTree } from "../tags/tagTree";
 
@@ -13,12 +14,10 @@ export function stanceOf(filter: TagFilter, tagId: string): TagStance {
 /** Gives the tag that stance, or takes it out of the filter if it has it already. */
 export function toggleStance(filter: TagFilter, tagId: string, stance: TagStance): TagFilter {
   const next = stanceOf(filter, tagId) === stance ? "ignored" : stance;
-  const listed = (ids: readonly string[], wanted: TagStance) =>
-    ids.filter((id) => id !== tagId).concat(next === wanted ? tagId : []);
   return {
     ...filter,
-    tagIds: listed(filter.tagIds, "included"),
-    withoutIds: listed(filter.withoutIds, "leftOut")
+    tagIds: withId(filter.tagIds, tagId, next === "included"),
+    withoutIds: withId(filter.withoutIds, tagId, next === "leftOut")
   };
 }
 

@@ -1,5 +1,5 @@
 import { TypedFastBitSet } from "typedfastbitset";
-import type { TagNode, TagTree } from "@/logic/tags/tagTree";
+import { nodeOf, type TagNode, type TagTree } from "@/logic/tags/tagTree";
 import type { Directory } from "@/types/contact";
 
 /** One bit for each position in the directory. */
@@ -114,10 +114,6 @@ export function countMembers(index: TagIndex): ReadonlyMap<string, number> {
 
 function inTreeOrder(a: TagNode, b: TagNode): number {
   return a.index - b.index;
-}
-
-function nodeOf(tree: TagTree, tagId: string | null): TagNode | undefined {
-  return tagId === null ? undefined : tree.nodes.get(tagId);
 }
 
 function directPeople(index: TagIndex, tagId: string): PeopleSet {

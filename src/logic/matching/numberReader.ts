@@ -7,7 +7,7 @@ import {
   type NumberingPlan
 } from "libphonenumber-js/min";
 import { normalizeNumber } from "@/logic/contacts/phoneNumbers";
-import { groupBy } from "./groupBy";
+import { groupBy } from "@/logic/groupBy";
 
 /** The library's plans have more than its types declare. A test holds this file to the parser. */
 interface FullPlan extends NumberingPlan {

@@ -1,7 +1,7 @@
 import { primaryPhone } from "@/logic/contacts/phoneNumbers";
+import { groupBy } from "@/logic/groupBy";
 import type { Contact, Directory } from "@/types/contact";
 import { shortHash } from "./digests";
-import { groupBy } from "./groupBy";
 
 const NOBODY: readonly number[] = [];
 

@@ -1,7 +1,7 @@
 import { contactsAt } from "@/logic/contacts/listOrder";
 import { matchFilter, isEmptyFilter } from "@/logic/filter/matchFilter";
 import type { TagIndex } from "@/logic/filter/tagIndex";
-import type { Contact, Directory } from "@/types/contact";
+import type { Contact } from "@/types/contact";
 import type { Draft } from "@/types/draft";
 import { locateMarks } from "./personMarks";
 
@@ -9,11 +9,6 @@ interface Audience {
   people: readonly Contact[];
   /** How many picked people are no longer in the address book. */
   lost: number;
-}
-
-export function contactsWithIds(directory: Directory, ids: Iterable<string>): Contact[] {
-  const positions = [...ids].flatMap((id) => directory.positionOf.get(id) ?? []);
-  return contactsAt(directory, positions);
 }
 
 /** Who the draft is for right now, in A–Z order. */

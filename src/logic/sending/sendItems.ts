@@ -1,4 +1,4 @@
-import { contactWithId } from "@/logic/addressBook/sameContacts";
+import { contactWithId } from "@/logic/contacts/directory";
 import { displayName } from "@/logic/contacts/names";
 import { splitContactKey } from "@/logic/matching/claim";
 import type { Directory } from "@/types/contact";

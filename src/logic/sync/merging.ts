@@ -1,5 +1,6 @@
 import { SOFT_DELETE_LIFETIME_MS } from "@protocol/limits";
 import type { RecordKind, RecordOf } from "@protocol/records";
+import { groupBy } from "@/logic/groupBy";
 import type { Entries, RecordEntry } from "@/types/recordEdits";
 
 const SLICE_SIZE = 1000;
@@ -45,13 +46,9 @@ export function expiredDeletes(entries: Iterable<RecordEntry<RecordKind>>, now: 
  * share a stored chunk, and in the server's order every slice would rewrite every chunk.
  */
 export function inSlices<Item extends RecordOf<RecordKind>>(records: readonly Item[]): Item[][] {
-  const groups = new Map<string, Item[]>();
-  for (const record of records) {
-    const key = "contactKey" in record ? record.contactKey : record.id;
-    const group = groups.get(key);
-    if (group) group.push(record);
-    else groups.set(key, [record]);
-  }
+  const groups = groupBy(records, (record) => [
+    "contactKey" in record ? record.contactKey : record.id
+  ]);
 
   const slices: Item[][] = [];
   for (const group of groups.values()) {

@@ -3,7 +3,7 @@ import { cleanName, nameKey } from "@protocol/text";
 import { placeAmong } from "@/logic/ordering";
 import type { Ruling } from "@/types/recordEdits";
 import { quoted } from "./tagNames";
-import { childrenOf, isWithin, type TagNode, type TagTree } from "./tagTree";
+import { childrenOf, isWithin, nodeOf, type TagNode, type TagTree } from "./tagTree";
 import { siblingsBesides, TAG_IS_GONE, treeEdits, type TagDraft } from "./treeEdits";
 
 export interface Place {
@@ -54,7 +54,7 @@ export function moveTag(tree: TagTree, id: string, place: Place): Ruling {
 /** Why the tag can't go inside `parentId`, if it can't. */
 export function placeRefusal(tree: TagTree, tag: TagDraft, parentId: string | null) {
   const node = tree.nodes.get(tag.id);
-  const parent = parentId === null ? undefined : tree.nodes.get(parentId);
+  const parent = nodeOf(tree, parentId);
   if (parentId !== null && !parent) return "The tag it was to go inside has been deleted.";
   if (node && parent === node) return `${quoted(node.name)} can't go inside itself.`;
   if (node && parent && isWithin(parent, node)) {
@@ -82,7 +82,7 @@ function nameRefusal(tree: TagTree, tag: TagDraft, parentId: string | null): str
     (node) => node.key === key && node.id !== tag.id
   );
   if (!namesake) return undefined;
-  const parent = parentId === null ? undefined : tree.nodes.get(parentId);
+  const parent = nodeOf(tree, parentId);
   const where = parent ? `inside ${quoted(parent.name)}` : "at the top level";
   return `There is already a tag named ${quoted(namesake.name)} ${where}.`;
 }

@@ -1,5 +1,6 @@
 import type { Tag } from "@protocol/records";
 import { nameKey } from "@protocol/text";
+import { groupBy } from "@/logic/groupBy";
 import { bySortIndex, compareText } from "@/logic/ordering";
 
 export interface TagNode {
@@ -126,6 +127,11 @@ function numberNamesakes(siblings: readonly TagNode[]): void {
   }
 }
 
+/** Undefined for the top level, and for a tag that is gone. */
+export function nodeOf(tree: TagTree, id: string | null): TagNode | undefined {
+  return id === null ? undefined : tree.nodes.get(id);
+}
+
 export function parentOf(tree: TagTree, node: TagNode): TagNode | undefined {
   return parentIn(tree.nodes, node);
 }
@@ -180,13 +186,6 @@ function shortestLabel(tree: TagTree, node: TagNode): string {
 
 function namesakesOf(tree: TagTree, node: TagNode): readonly TagNode[] {
   let namesakes = namesakesByTree.get(tree);
-  if (!namesakes) {
-    namesakesByTree.set(tree, (namesakes = new Map<string, TagNode[]>()));
-    for (const each of tree.order) {
-      const group = namesakes.get(each.key);
-      if (group) group.push(each);
-      else namesakes.set(each.key, [each]);
-    }
-  }
+  if (!namesakes) namesakesByTree.set(tree, (namesakes = groupBy(tree.order, ({ key }) => [key])));
   return namesakes.get(node.key) ?? [];
 }

@@ -1,8 +1,9 @@
 import { isAvailableAsync, sendSMSAsync } from "expo-sms";
 import { Platform } from "react-native";
+import type { PhonePlatform } from "@/types/deviceContacts";
 import type { SheetOutcome } from "@/types/sendBatch";
 
-export function sheetPlatform(): "ios" | "android" {
+export function sheetPlatform(): PhonePlatform {
   return Platform.OS === "android" ? "android" : "ios";
 }
 

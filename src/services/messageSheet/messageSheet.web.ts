@@ -1,8 +1,9 @@
 import { readPracticeDevice } from "@/services/practice/practiceStorage";
+import type { PhonePlatform } from "@/types/deviceContacts";
 import type { SheetOutcome } from "@/types/sendBatch";
 import { practiceSheet, showPracticeSheet } from "./practiceSheet";
 
-export function sheetPlatform(): "ios" | "android" {
+export function sheetPlatform(): PhonePlatform {
   return readPracticeDevice().platform;
 }
 

@@ -7,6 +7,7 @@ import {
   withNewTags
 } from "@/logic/contacts/bulkTagging";
 import { buildDirectory } from "@/logic/contacts/directory";
+import { buildDirectory } from "@/logic/contacts/directory";
 import { quickTagIds, toggleStance } from "@/logic/contacts/filterEditing";
 import { contactIdsAt } from "@/logic/contacts/listOrder";
 import { pillsThatFit, rowTags } from "@/logic/contacts/rowTags";
