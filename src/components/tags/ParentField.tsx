@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { AppText } from "@/components/ui/AppText";
+import { FieldLabel } from "@/components/ui/FieldLabel";
 import { Glyph } from "@/components/ui/Glyph";
 import { Column, layout } from "@/components/ui/Layout";
 import { Tappable } from "@/components/ui/Tappable";
@@ -23,9 +24,7 @@ export function ParentField({ tree, tagId, parentId, onChange }: ParentFieldProp
 
   return (
     <Column gap="xs">
-      <AppText aria-hidden strong size="secondary" tone="muted">
-        Parent
-      </AppText>
+      <FieldLabel>Parent</FieldLabel>
       <Tappable label={`Parent: ${parent}`} onPress={() => setIsPicking(true)} style={styles.box}>
         <AppText style={layout.fill}>{parent}</AppText>
         <Glyph name="chevron-down" tone="muted" />

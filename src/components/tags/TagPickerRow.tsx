@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
 import { layout, Words } from "@/components/ui/Layout";
 import { Tappable } from "@/components/ui/Tappable";
 import { Tick } from "@/components/ui/Tick";
 import { SPACE } from "@/constants/tokens";
 import type { TreeRow } from "@/logic/tags/treeRows";
-import { levelNote, TreeIndent } from "./TreeIndent";
+import { TagRowText } from "./TagRowText";
+import { TreeIndent } from "./TreeIndent";
 
 /** What one tag's row shows and does. */
 export interface TagChoice {
@@ -32,7 +32,6 @@ interface TagPickerRowProps {
 export function TagPickerRow({ row, label, choice, onToggle }: TagPickerRowProps) {
   const { name, depth, children } = row.node;
   const { checked, mark, detail, end, onPress } = choice;
-  const note = [detail, levelNote(depth)].filter(Boolean).join(" · ");
   const spoken = [label, detail, depth > 0 && `level ${depth + 1}`];
 
   return (
@@ -48,17 +47,12 @@ export function TagPickerRow({ row, label, choice, onToggle }: TagPickerRowProps
             style={styles.choice}
           >
             <View style={layout.fill}>
-              <AppText
-                strong={!row.isContext && (children.length > 0 || depth === 0)}
-                tone={row.isContext ? "muted" : "text"}
-              >
-                {name}
-              </AppText>
-              {note !== "" && (
-                <AppText size="pill" tone="muted">
-                  {note}
-                </AppText>
-              )}
+              <TagRowText
+                {...{ name, depth }}
+                childCount={children.length}
+                isContext={row.isContext}
+                details={[detail]}
+              />
             </View>
             {mark ?? (checked !== undefined && <Tick checked={checked} />)}
           </Tappable>

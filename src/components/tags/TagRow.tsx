@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
 import { DragHandle } from "@/components/ui/DragHandle";
 import { IconAction } from "@/components/ui/IconAction";
 import { Words } from "@/components/ui/Layout";
 import { Tappable } from "@/components/ui/Tappable";
 import { countOf, countPeople } from "@/logic/counting";
 import { commandsFor, TAG_COMMANDS, type Reach, type TagCommand } from "@/logic/tags/tagCommands";
-import { levelNote, TreeIndent } from "./TreeIndent";
+import { TagRowText } from "./TagRowText";
+import { TreeIndent } from "./TreeIndent";
 
 export const TAG_ROW_HEIGHT = 56;
 
@@ -30,7 +30,6 @@ export function TagRow(props: TagRowProps) {
   const { id, name, label, depth, childCount, peopleCount, open, isContext, onAction } = props;
   const people = peopleCount !== undefined && countPeople(peopleCount);
   const tags = childCount > 0 && countOf(childCount, "tag");
-  const detail = [people, tags, levelNote(depth)].filter(Boolean).join(" · ");
   const state = open !== undefined && (open ? "open" : "closed");
   const spoken = [label, people, tags, `level ${depth + 1}`, state];
   const actions = commandsFor(props).map((name) => ({ name, label: TAG_COMMANDS[name] }));
@@ -51,17 +50,7 @@ export function TagRow(props: TagRowProps) {
             onLongPress={() => onAction("openMenu", id)}
             style={styles.words}
           >
-            <AppText
-              strong={!isContext && (childCount > 0 || depth === 0)}
-              tone={isContext ? "muted" : "text"}
-            >
-              {name}
-            </AppText>
-            {detail !== "" && (
-              <AppText size="pill" tone="muted">
-                {detail}
-              </AppText>
-            )}
+            <TagRowText {...{ name, depth, childCount, isContext }} details={[people, tags]} />
           </Tappable>
         </Words>
         <View style={styles.controls}>

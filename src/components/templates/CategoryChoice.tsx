@@ -1,4 +1,4 @@
-import { AppText } from "@/components/ui/AppText";
+import { FieldLabel } from "@/components/ui/FieldLabel";
 import { Column, Row } from "@/components/ui/Layout";
 import { PillButton } from "@/components/ui/Pill";
 import type { TemplateGroup } from "@/logic/templates/templateGroups";
@@ -15,9 +15,7 @@ export function CategoryChoice({ groups, categoryId, onChange, onCreate }: Categ
 
   return (
     <Column gap="xs">
-      <AppText aria-hidden strong size="secondary" tone="muted">
-        Category
-      </AppText>
+      <FieldLabel>Category</FieldLabel>
       <Row wrap gap="xs" role="radiogroup" aria-label="Category">
         {groups.map((group) => (
           <PillButton

@@ -1,8 +1,8 @@
 import type { Ref } from "react";
 import { Platform, TextInput, View, type TextInputProps, type TextStyle } from "react-native";
 import { CORNER, FONT, SPACE, TEXT_SIZE } from "@/constants/tokens";
-import { AppText } from "./AppText";
 import { BROWSER_TEXT_SCALE } from "./browserTextScale";
+import { FieldLabel } from "./FieldLabel";
 import { LiveText } from "./LiveText";
 import { themedStyles, usePalette } from "./themedStyles";
 
@@ -23,11 +23,7 @@ export function Field({ label, hideLabel, error, style, ...input }: FieldProps) 
 
   return (
     <View style={styles.field}>
-      {!hideLabel && (
-        <AppText aria-hidden strong size="secondary" tone="muted">
-          {label}
-        </AppText>
-      )}
+      {!hideLabel && <FieldLabel>{label}</FieldLabel>}
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
