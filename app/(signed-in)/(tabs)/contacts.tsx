@@ -2,6 +2,7 @@ import { useLocalSearchParams, useRouter } from "expo-router";
 import { useState } from "react";
 import { ContactBrowser } from "@/components/contacts/ContactBrowser";
 import { ContactsGate } from "@/components/contacts/ContactsGate";
+import { HeaderActions } from "@/components/contacts/HeaderActions";
 import { LimitedAccessNote } from "@/components/contacts/LimitedAccessNote";
 import { ListSummary } from "@/components/contacts/ListSummary";
 import { NoContactsMatch, NoContactsYet } from "@/components/contacts/NoContacts";
@@ -9,7 +10,6 @@ import { SelectionFooter } from "@/components/contacts/SelectionFooter";
 import { BulkTagSheet } from "@/components/filter/BulkTagSheet";
 import { TagFilterBar } from "@/components/filter/TagFilterBar";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { IconAction } from "@/components/ui/IconAction";
 import { Page } from "@/components/ui/Page";
 import { useBulkTagging } from "@/hooks/contacts/useBulkTagging";
 import { useContactResults } from "@/hooks/contacts/useContactResults";
@@ -56,21 +56,17 @@ function ContactsTab() {
   const hasContacts = index.directory.contacts.length > 0;
   const isEmptyTag = filter.tagIds.length === 1 && counts.get(filter.tagIds[0]!) === 0;
 
-  const actions = picked.selection ? (
-    <>
-      <ActionButton
-        kind="link"
-        label={picked.allInView ? "Deselect all" : "Select all"}
-        disabled={positions.length === 0}
-        onPress={picked.toggleAll}
-      />
-      <IconAction icon="close" label="Stop selecting" onPress={picked.stop} />
-    </>
-  ) : (
-    <>
-      {hasContacts && <ActionButton kind="link" label="Select" onPress={picked.start} />}
-      <IconAction icon="plus" label="Add contact" onPress={addContact} />
-    </>
+  const actions = (
+    <HeaderActions
+      hasContacts={hasContacts}
+      isSelecting={picked.selection !== undefined}
+      listedCount={positions.length}
+      allInView={picked.allInView}
+      onAdd={addContact}
+      onSelect={picked.start}
+      onToggleAll={picked.toggleAll}
+      onStopSelecting={picked.stop}
+    />
   );
 
   const footer = picked.selection ? (

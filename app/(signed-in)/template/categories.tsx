@@ -1,13 +1,12 @@
 import { useState } from "react";
+import { CategoryMenu } from "@/components/templates/CategoryMenu";
 import { CategoryNameSheet } from "@/components/templates/CategoryNameSheet";
 import { CategoryRow } from "@/components/templates/CategoryRow";
-import { moveMenuItems } from "@/components/templates/moveMenuItems";
+import { DeleteCategorySheet } from "@/components/templates/DeleteCategorySheet";
 import { ReorderList } from "@/components/templates/ReorderList";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { MenuSheet } from "@/components/ui/MenuSheet";
 import { Page } from "@/components/ui/Page";
-import { QuestionSheet } from "@/components/ui/QuestionSheet";
 import { useGoBack } from "@/hooks/shell/useGoBack";
 import { useCategories } from "@/hooks/templates/useCategories";
 import { useTemplateGroups } from "@/hooks/templates/useTemplateGroups";
@@ -16,7 +15,7 @@ import { countTemplatesIn } from "@/logic/templates/categoryRules";
 export default function CategoriesRoute() {
   const goBack = useGoBack("/templates");
   const groups = useTemplateGroups();
-  const { categories, name, move, remove } = useCategories();
+  const { categories, saveName, move, remove } = useCategories();
   const [open, setOpen] = useState<{ sheet: "menu" | "name" | "delete"; id?: string }>();
   const position = categories.findIndex((one) => one.id === open?.id);
   const category = categories[position];
@@ -55,39 +54,26 @@ export default function CategoriesRoute() {
       {open?.sheet === "name" && (
         <CategoryNameSheet
           currentName={category?.name}
-          onSave={(typed) => name(typed, category?.id).refusal}
+          onSave={(typed) => saveName(typed, category?.id).refusal}
           onClose={close}
         />
       )}
       {open?.sheet === "menu" && category && (
-        <MenuSheet
-          title={category.name}
+        <CategoryMenu
+          name={category.name}
+          position={position}
+          categoryCount={categories.length}
+          onRename={() => setOpen({ ...open, sheet: "name" })}
+          onMove={(to) => move(position, to)}
+          onDelete={() => setOpen({ ...open, sheet: "delete" })}
           onClose={close}
-          items={[
-            {
-              label: "Rename",
-              icon: "pencil-outline",
-              onPress: () => setOpen({ ...open, sheet: "name" })
-            },
-            ...moveMenuItems(position, categories.length, (to) => move(position, to)),
-            {
-              label: "Delete category",
-              icon: "trash-can-outline",
-              danger: true,
-              onPress: () => setOpen({ ...open, sheet: "delete" })
-            }
-          ]}
         />
       )}
       {open?.sheet === "delete" && category && (
-        <QuestionSheet
-          title={`Delete “${category.name}”?`}
-          message="Its templates are kept, and become uncategorised."
+        <DeleteCategorySheet
+          name={category.name}
+          onDelete={() => remove(category)}
           onClose={close}
-          answers={[
-            { label: "Keep category", onPress: close },
-            { label: "Delete category", kind: "danger", onPress: () => remove(category) }
-          ]}
         />
       )}
     </Page>

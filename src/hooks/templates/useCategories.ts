@@ -12,7 +12,7 @@ export function useCategories() {
   return {
     categories,
     /** Renames a category, or makes one. Returns its id, or why the name is refused. */
-    name(name: string, existingId?: string): { id?: string; refusal?: string } {
+    saveName(name: string, existingId?: string): { id?: string; refusal?: string } {
       const id = existingId ?? newId();
       const ruling = nameCategory(categories, id, name);
       if (!ruling.ok) return { refusal: ruling.message };

@@ -56,7 +56,7 @@ export function useTemplateEditor(id: string | undefined, startsFromMessage: boo
       guard.leave(goBack);
     },
     fileUnderNewCategory(name: string) {
-      const named = categories.name(name);
+      const named = categories.saveName(name);
       if (named.id) change({ categoryId: named.id });
       return named.refusal;
     }
