@@ -1,5 +1,6 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useState } from "react";
+import { BulkTagSheet } from "@/components/contacts/BulkTagSheet";
 import { ContactBrowser } from "@/components/contacts/ContactBrowser";
 import { ContactsGate } from "@/components/contacts/ContactsGate";
 import { HeaderActions } from "@/components/contacts/HeaderActions";
@@ -7,7 +8,6 @@ import { LimitedAccessNote } from "@/components/contacts/LimitedAccessNote";
 import { ListSummary } from "@/components/contacts/ListSummary";
 import { NoContactsMatch, NoContactsYet } from "@/components/contacts/NoContacts";
 import { SelectionFooter } from "@/components/contacts/SelectionFooter";
-import { BulkTagSheet } from "@/components/filter/BulkTagSheet";
 import { TagFilterBar } from "@/components/filter/TagFilterBar";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Page } from "@/components/ui/Page";

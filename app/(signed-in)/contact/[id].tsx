@@ -1,12 +1,12 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useState } from "react";
+import { BulkTagSheet } from "@/components/contacts/BulkTagSheet";
 import { ChannelButtons } from "@/components/contacts/ChannelButtons";
 import { ContactFields } from "@/components/contacts/ContactFields";
 import { ContactHeader } from "@/components/contacts/ContactHeader";
 import { ContactTags } from "@/components/contacts/ContactTags";
 import { DestinationSheet } from "@/components/contacts/DestinationSheet";
 import { MissingContact } from "@/components/contacts/MissingContact";
-import { BulkTagSheet } from "@/components/filter/BulkTagSheet";
 import { PracticeSheet } from "@/components/sending/PracticeSheet";
 import { UndoBar } from "@/components/tags/UndoBar";
 import { ActionButton } from "@/components/ui/ActionButton";

@@ -4,7 +4,7 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { Row } from "@/components/ui/Layout";
 import { PillButton } from "@/components/ui/Pill";
 import { SPACE } from "@/constants/tokens";
-import { quickTagIds, stanceOf, toggleStance } from "@/logic/contacts/filterEditing";
+import { quickTagIds, stanceOf, toggleStance } from "@/logic/filter/filterEditing";
 import { tagLabel, type TagTree } from "@/logic/tags/tagTree";
 import type { TagFilter } from "@/types/tagFilter";
 

@@ -1,6 +1,6 @@
 import type { GlyphName } from "@/components/ui/Glyph";
 import { MenuSheet } from "@/components/ui/MenuSheet";
-import { commandsFor, reachOf, TAG_COMMANDS, type TagCommand } from "@/logic/tags/tagCommands";
+import { commandsFor, roomToMove, TAG_COMMANDS, type TagCommand } from "@/logic/tags/tagCommands";
 import { tagLabel, type TagNode, type TagTree } from "@/logic/tags/tagTree";
 
 const ICONS: Record<TagCommand, GlyphName> = {
@@ -22,7 +22,7 @@ interface TagMenuSheetProps {
 }
 
 export function TagMenuSheet({ tree, node, onCommand, onClose }: TagMenuSheetProps) {
-  const items = commandsFor(reachOf(tree, node)).map((command) => ({
+  const items = commandsFor(roomToMove(tree, node)).map((command) => ({
     label: TAG_COMMANDS[command],
     icon: ICONS[command],
     danger: command === "delete",

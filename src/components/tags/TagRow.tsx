@@ -4,7 +4,12 @@ import { IconAction } from "@/components/ui/IconAction";
 import { Words } from "@/components/ui/Layout";
 import { Tappable } from "@/components/ui/Tappable";
 import { countOf, countPeople } from "@/logic/counting";
-import { commandsFor, TAG_COMMANDS, type Reach, type TagCommand } from "@/logic/tags/tagCommands";
+import {
+  commandsFor,
+  TAG_COMMANDS,
+  type RoomToMove,
+  type TagCommand
+} from "@/logic/tags/tagCommands";
 import { TagRowText } from "./TagRowText";
 import { TreeIndent } from "./TreeIndent";
 
@@ -12,7 +17,7 @@ export const TAG_ROW_HEIGHT = 56;
 
 export type TagRowAction = TagCommand | "toggle" | "showPeople" | "openMenu";
 
-export interface TagRowProps extends Reach {
+export interface TagRowProps extends RoomToMove {
   id: string;
   name: string;
   /** The name, with enough of its path to be unique. */

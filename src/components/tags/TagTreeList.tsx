@@ -4,7 +4,7 @@ import DraggableFlatList, { type RenderItemParams } from "react-native-draggable
 import { layout } from "@/components/ui/Layout";
 import { SPACE } from "@/constants/tokens";
 import { NO_KEYED_ROWS, rekey } from "@/logic/tags/rowKeys";
-import { reachOf } from "@/logic/tags/tagCommands";
+import { roomToMove } from "@/logic/tags/tagCommands";
 import type { Place } from "@/logic/tags/tagRules";
 import { isWithin, tagLabel, type TagNode, type TagTree } from "@/logic/tags/tagTree";
 import type { TreeRow } from "@/logic/tags/treeRows";
@@ -61,7 +61,7 @@ export function TagTreeList(props: TagTreeListProps) {
         peopleCount={counts?.get(node.id)}
         open={item.open}
         isContext={item.isContext}
-        {...reachOf(tree, node)}
+        {...roomToMove(tree, node)}
         look={isActive ? "lifted" : lookOf(node)}
         dropZone={aim?.zone}
         isDropRefused={Boolean(aim?.refusal)}

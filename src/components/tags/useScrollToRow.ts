@@ -2,8 +2,8 @@ import { useEffect, useRef } from "react";
 import type { ViewToken } from "react-native";
 import type { FlatList } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
+import { useSteadyCallback } from "@/components/ui/useSteadyCallback";
 import type { TreeRow } from "@/logic/tags/treeRows";
-import { useSteadyCallback } from "./useSteadyCallback";
 
 /** Long enough for the list to lay out changed rows, and for the Undo bar to take its room. */
 const SETTLE_MS = 150;

@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import type { DraggableFlatListProps } from "react-native-draggable-flatlist";
 import { useAnimatedReaction } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { useSteadyCallback } from "@/components/ui/useSteadyCallback";
 import type { KeyedRows } from "@/logic/tags/rowKeys";
 import { landingOf, spotUnder, type DropSpot } from "@/logic/tags/tagDrop";
 import type { Place } from "@/logic/tags/tagRules";
@@ -10,7 +11,6 @@ import type { TagTree } from "@/logic/tags/tagTree";
 import type { TreeRow } from "@/logic/tags/treeRows";
 import { distanceDragged, type DragValues } from "./dragValues";
 import type { RowLayouts } from "./rowLayouts";
-import { useSteadyCallback } from "./useSteadyCallback";
 
 type ListProps = DraggableFlatListProps<TreeRow>;
 

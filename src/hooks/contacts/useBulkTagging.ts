@@ -1,4 +1,4 @@
-import type { BulkTagging } from "@/components/filter/BulkTagSheet";
+import type { BulkTagging } from "@/components/contacts/BulkTagSheet";
 import { useRecordStore } from "@/context/RecordsContext";
 import { useTaggingEngine, useTagIndex } from "@/context/TaggingContext";
 import { useUndoableCommit } from "@/context/UndoContext";

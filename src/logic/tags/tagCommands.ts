@@ -14,20 +14,19 @@ export const TAG_COMMANDS = {
 
 export type TagCommand = keyof typeof TAG_COMMANDS;
 
-/** Where there is for a tag to go. */
-export interface Reach {
+export interface RoomToMove {
   isFirst: boolean;
   isLast: boolean;
   isOnlyTag: boolean;
 }
 
-export function reachOf(tree: TagTree, node: TagNode): Reach {
+export function roomToMove(tree: TagTree, node: TagNode): RoomToMove {
   const siblings = childrenOf(tree, node.parentId);
   const isOnlyTag = tree.order.length === 1;
   return { isFirst: siblings[0] === node, isLast: siblings.at(-1) === node, isOnlyTag };
 }
 
-export function commandsFor({ isFirst, isLast, isOnlyTag }: Reach): TagCommand[] {
+export function commandsFor({ isFirst, isLast, isOnlyTag }: RoomToMove): TagCommand[] {
   const isPointless: Partial<Record<TagCommand, boolean>> = {
     up: isFirst,
     down: isLast,

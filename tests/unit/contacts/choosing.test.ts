@@ -7,11 +7,10 @@ import {
   withNewTags
 } from "@/logic/contacts/bulkTagging";
 import { buildDirectory } from "@/logic/contacts/directory";
-import { buildDirectory } from "@/logic/contacts/directory";
-import { quickTagIds, toggleStance } from "@/logic/contacts/filterEditing";
 import { contactIdsAt } from "@/logic/contacts/listOrder";
 import { pillsThatFit, rowTags } from "@/logic/contacts/rowTags";
 import { NOBODY_SELECTED, selectedPositions, withSelected } from "@/logic/contacts/selection";
+import { quickTagIds, toggleStance } from "@/logic/filter/filterEditing";
 import { buildTagTree } from "@/logic/tags/tagTree";
 import { NO_FILTER } from "@/types/tagFilter";
 import { aContact, idOf, LONG_AGO, someTags } from "../../support/builders";

@@ -1,6 +1,6 @@
+import type { TagTree } from "@/logic/tags/tagTree";
 import { withId } from "@/logic/withId";
 import type { TagFilter } from "@/types/tagFilter";
-import type { TagTree } from "../tags/tagTree";
 
 type TagStance = "included" | "leftOut" | "ignored";
 
