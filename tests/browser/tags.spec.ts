@@ -1,5 +1,6 @@
 import { aContact, aLink, aTag, idOf, someTags } from "../support/builders";
-import { fingerOn, slide, tagTreeOn } from "./support/tagTree";
+import { fingerOn, slide } from "./support/pointers";
+import { tagTreeOn } from "./support/tagTree";
 import { expect, test } from "./support/test";
 
 const ana = aContact("Ana Diaz", "+12025550101");

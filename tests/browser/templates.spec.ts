@@ -1,5 +1,5 @@
 import { aCategory, aTemplate, idOf } from "../support/builders";
-import { fingerOn, mouseOn, slide } from "./support/tagTree";
+import { fingerOn, mouseOn, slide } from "./support/pointers";
 import { expect, test } from "./support/test";
 
 const categories = ["Events", "Leads"].map((name, sortIndex) => aCategory(name, { sortIndex }));

@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { contactTagId } from "@protocol/records";
 import type { Contact } from "@/types/contact";
 
+export const DAY = 24 * 60 * 60 * 1000;
 export const LONG_AGO = "2026-01-01T00:00:00.000Z";
 
 const synced = { userId: "", updatedAt: LONG_AGO, deleted: false };

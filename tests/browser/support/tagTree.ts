@@ -1,33 +1,8 @@
 import { expect } from "@playwright/test";
 import { idOf } from "../../support/builders";
+import { mouseOn, slide } from "./pointers";
 
 const ZONES = { before: 0.12, inside: 0.5, after: 0.88 };
-
-/** A finger, through the browser's own touch input. */
-export async function fingerOn(page) {
-  const session = await page.context().newCDPSession(page);
-  const send = (type, touchPoints) =>
-    session.send("Input.dispatchTouchEvent", { type, touchPoints });
-  return {
-    press: (point) => send("touchStart", [point]),
-    moveTo: (point) => send("touchMove", [point]),
-    lift: () => send("touchEnd", [])
-  };
-}
-
-export function mouseOn({ mouse }) {
-  return {
-    press: ({ x, y }) => mouse.move(x, y).then(() => mouse.down()),
-    moveTo: ({ x, y }) => mouse.move(x, y),
-    lift: () => mouse.up()
-  };
-}
-
-export async function slide(pointer, from, to) {
-  for (const share of [0.2, 0.4, 0.6, 0.8, 1]) {
-    await pointer.moveTo({ x: from.x, y: from.y + (to.y - from.y) * share });
-  }
-}
 
 /** The Tags tab. Tags are named by their path in `someTags`. */
 export function tagTreeOn(page, pointer = mouseOn(page)) {

@@ -12,7 +12,6 @@ import { memoryKeyValueStore } from "../../support/memoryKeyValueStore";
 
 export const TAG_NAMES = ["Buyers", "Family", "Gym"];
 export const LANDLINE = "+12025550100";
-export const DAY = 24 * 60 * 60 * 1000;
 
 beforeEach(() => vi.useFakeTimers({ now: Date.parse("2026-06-01T00:00:00Z") }));
 afterEach(() => vi.useRealTimers());

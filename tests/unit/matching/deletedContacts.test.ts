@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from "vitest";
-import { aTag } from "../../support/builders";
-import { anAccount, DAY, LANDLINE, person, withFirstTagged } from "./account";
+import { aTag, DAY } from "../../support/builders";
+import { anAccount, LANDLINE, person, withFirstTagged } from "./account";
 
 const ana = person(7, "Ana", "+12025550101");
 const other = person(8, "Other", "+12025550102");

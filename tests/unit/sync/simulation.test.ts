@@ -1,11 +1,10 @@
 import fc from "fast-check";
 import { afterEach, expect, test, vi } from "vitest";
 import { RECORD_KINDS } from "@protocol/records";
-import { aCategory, aContact, aLink, aTag, aTemplate } from "../../support/builders";
+import { aCategory, aContact, aLink, aTag, aTemplate, DAY } from "../../support/builders";
 import { httpBackend, memoryBackend, pullAll } from "../../support/syncBackends";
 import { syncingPhone } from "../../support/syncingPhone";
 
-const DAY = 86_400_000;
 const ana = aContact("Ana", "+12025550101");
 
 // Few records, so that the phones keep colliding. Each edit writes a `mark` of its own.

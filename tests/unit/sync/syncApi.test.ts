@@ -1,9 +1,8 @@
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from "vitest";
-import { aCategory, aContact, aLink, aTag, aTemplate, LONG_AGO } from "../../support/builders";
+import { aCategory, aContact, aLink, aTag, aTemplate, DAY, LONG_AGO } from "../../support/builders";
 import { memoryBackend, PASSWORD, pullAll, SYNC_BACKENDS } from "../../support/syncBackends";
 
 const LATER = "2026-02-01T00:00:00.000Z";
-const DAY = 86_400_000;
 const manyTags = (count, from = 0) => Array.from({ length: count }, (_, n) => aTag(`T${from + n}`));
 
 describe.each(SYNC_BACKENDS)("SyncApi $name", ({ start }) => {

@@ -1,10 +1,9 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { RequestFailure } from "@/services/session/requestFailure";
-import { aContact, aLink, aTag, aTemplate } from "../../support/builders";
+import { aContact, aLink, aTag, aTemplate, DAY } from "../../support/builders";
 import { memoryBackend, pullAll } from "../../support/syncBackends";
 import { syncingPhone } from "../../support/syncingPhone";
 
-const DAY = 86_400_000;
 let backend, session, server, phone, requests;
 
 /** Lists the phone's requests, and calls `during` while each reply is on its way back. */

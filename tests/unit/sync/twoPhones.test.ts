@@ -1,11 +1,10 @@
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from "vitest";
 import { mergeTag } from "@/logic/tags/tagRemoval";
 import { buildTagTree } from "@/logic/tags/tagTree";
-import { aContact, aLink, aTag, aTemplate, idOf, LONG_AGO } from "../../support/builders";
+import { aContact, aLink, aTag, aTemplate, DAY, idOf, LONG_AGO } from "../../support/builders";
 import { PASSWORD, pullAll, SYNC_BACKENDS } from "../../support/syncBackends";
 import { syncingPhone } from "../../support/syncingPhone";
 
-const DAY = 86_400_000;
 const wait = (milliseconds) => vi.setSystemTime(Date.now() + milliseconds);
 const treeOf = (phone) => buildTagTree(phone.records.live("tags"));
 const outline = (phone) => treeOf(phone).order.map((node) => "-".repeat(node.depth) + node.name);
