@@ -6,7 +6,7 @@ import { runExpo } from "./expoCli";
 const OUTPUT = resolve("build/web");
 const STAMP = resolve("build/web.stamp");
 const INPUTS = [
-  ...["app", "assets", "protocol", "public", "src"],
+  ...["app", "assets", "plugins", "protocol", "public", "src"],
   ...["app.json", "babel.config.js", "metro.config.js", "package-lock.json", ".env", ".env.local"]
 ];
 
@@ -24,7 +24,7 @@ function fingerprint(): string {
   return hash.update(JSON.stringify(settings.sort())).digest("hex");
 }
 
-/** Builds the production browser bundle if it is stale, and returns its folder. */
+/** The folder of the browser build, which is made again whenever one of its inputs has changed. */
 export async function ensureWebBuild(): Promise<string> {
   const wanted = fingerprint();
   const isBuilt = existsSync(join(OUTPUT, "index.html")) && existsSync(STAMP);
