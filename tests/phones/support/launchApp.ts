@@ -33,6 +33,7 @@ export async function launchApp(route = "/", { records = undefined, signedIn = t
   render(createElement(ExpoRoot, { context: getMockContext("./app"), location: route }));
   running = true;
   await settle();
+  expectNoLooseText();
 }
 
 /** The records that a restart would find. */
@@ -45,6 +46,7 @@ export async function storedRecords(kind) {
 export async function press(name, role = "button") {
   const control = await screen.findByRole(role, { name });
   expectNamedControls();
+  expectNoLooseText();
   fireEvent.press(control);
   await settle();
 }
@@ -65,6 +67,14 @@ export function expectNamedControls() {
     .filter((control) => control.props.testID !== "toast-container")
     .filter(lacksNameOrRole);
   expect(unnamed.map(({ type, props }) => `${type} ${Object.keys(props)}`)).toEqual([]);
+}
+
+/** A phone refuses text outside a Text, which the test renderer lets pass. */
+function expectNoLooseText() {
+  const loose = screen.UNSAFE_root.findAllByType("View").flatMap(({ children }) =>
+    children.filter((child) => typeof child === "string")
+  );
+  expect(loose).toEqual([]);
 }
 
 let running = false;
