@@ -23,7 +23,7 @@ export interface TagChoice {
 
 interface TagPickerRowProps {
   row: TreeRow;
-  /** The name, with enough of its path to be unique. */
+  /** From `tagLabel`, so that two tags of one name are spoken differently. */
   label: string;
   choice: TagChoice;
   onToggle: () => void;

@@ -20,7 +20,7 @@ export type TagRowAction = TagCommand | "toggle" | "showPeople" | "openMenu";
 export interface TagRowProps extends RoomToMove {
   id: string;
   name: string;
-  /** The name, with enough of its path to be unique. */
+  /** From `tagLabel`, so that two tags of one name are spoken differently. */
   label: string;
   depth: number;
   childCount: number;

@@ -7,7 +7,7 @@ import { themedStyles } from "./themedStyles";
 
 interface PillProps {
   label: string;
-  /** Adds a ring and a tick, so colour is never the only signal. */
+  /** Outlined and ticked, for those who can't tell the colours apart. */
   selected?: boolean;
   icon?: GlyphName;
   endIcon?: GlyphName;

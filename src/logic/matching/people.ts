@@ -37,7 +37,7 @@ export function peopleIn(
 
   const namesByNumber = new Map<string, Map<string, number[]>>();
 
-  /** Entries with the same name and number are one person. */
+  /** Someone entered twice, under one name, counts once among those who share a number. */
   function holdersByName(number: string): ReadonlyMap<string, readonly number[]> {
     let names = namesByNumber.get(number);
     if (!names) {

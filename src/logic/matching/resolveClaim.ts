@@ -4,8 +4,8 @@ import type { People } from "./people";
 const GONE: Resolution = { kind: "gone" };
 
 /**
- * Decides whose links these are. Any doubt leaves them unmatched, because a tag on the wrong
- * person is worse than no tag. `recall` is called only when the key alone does not settle it.
+ * Decides whose links these are. Any doubt leaves them unmatched, because a wrong match would
+ * have someone texted by mistake. `recall` is called only when the key alone does not settle it.
  */
 export function resolveClaim(
   claim: Claim,

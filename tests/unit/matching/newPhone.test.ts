@@ -126,7 +126,7 @@ describe("on a new phone", () => {
     expect(await shownOnNewPhone([person(7, "Ana", LANDLINE)], now)).toEqual({});
   });
 
-  test("entries with the same name and number are one person, tagged once", async () => {
+  test("someone entered twice has the tag on one entry only", async () => {
     const now = [person(1, "Ana", MOBILE), person(2, "ana", "202-555-0101")];
     expect(await shownOnNewPhone([person(7, "Ana", MOBILE)], now)).toEqual({ 1: ["Buyers"] });
   });

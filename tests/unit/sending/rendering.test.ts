@@ -57,7 +57,7 @@ describe("length", () => {
     expect(countSegments("a".repeat(307))).toBe(3);
   });
 
-  test("text outside the SMS alphabet is counted as carriers count it", () => {
+  test("one character beyond the SMS alphabet makes every segment shorter", () => {
     expect(countSegments(`${"a".repeat(150)}🎉`)).toBe(3);
     expect(countSegments("я".repeat(70))).toBe(1);
     expect(countSegments("я".repeat(71))).toBe(2);
