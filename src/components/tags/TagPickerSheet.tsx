@@ -83,6 +83,8 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
         <FlashList
           key={matchCount === undefined ? "all" : "found"}
           data={rows}
+          // Every row drawn ahead slows opening and closing the sheet.
+          drawDistance={SPACE.xxl}
           ListHeaderComponent={
             matchCount === undefined ? <View style={styles.header}>{header}</View> : null
           }
