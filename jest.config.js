@@ -9,7 +9,7 @@ const fakes = readdirSync(`${__dirname}/tests/phones/fakes`).map((file) => [
 
 const SHIPPED_UNCOMPILED = [
   ...["react-native", "@react-native", "expo", "@expo", "standard-navigation"],
-  ...["toastify-react-native", "@shopify/flash-list", "@noble"]
+  ...["toastify-react-native", "@shopify/flash-list"]
 ];
 
 function projectFor(platform) {

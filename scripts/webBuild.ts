@@ -7,7 +7,15 @@ const OUTPUT = resolve("build/web");
 const STAMP = resolve("build/web.stamp");
 const INPUTS = [
   ...["app", "assets", "plugins", "protocol", "public", "src"],
-  ...["app.json", "babel.config.js", "metro.config.js", "package-lock.json", ".env", ".env.local"]
+  ...[
+    "app.json",
+    "babel.config.js",
+    "metro.config.js",
+    "package-lock.json",
+    "patches",
+    ".env",
+    ".env.local"
+  ]
 ];
 
 function filesIn(path: string): string[] {
