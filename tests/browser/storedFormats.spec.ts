@@ -1,0 +1,46 @@
+import fixture from "../fixtures/device-1.json";
+import { closeSheet } from "./support/sending";
+import { tagTreeOn } from "./support/tagTree";
+import { expect, test } from "./support/test";
+
+test("all that format 1 stored opens, with no help from the server", async ({
+  page,
+  phone,
+  faults
+}) => {
+  faults.allow(/ERR_FAILED/);
+  await page.route("**/sync*", (route) => route.abort());
+  await page.goto("/theme.js");
+  await page.evaluate((values) => Object.assign(localStorage, values), fixture.values);
+  const session = { token: "unused", user: fixture.user };
+  await phone.open("/contacts", { contacts: fixture.addressBook, session });
+
+  await expect(page.locator("html")).toHaveAttribute("data-theme", "dark");
+  await expect(page.getByTestId("contact-row")).toHaveText([
+    /Zoë Abara$/,
+    /Ana Diaz.*Clients$/,
+    /Bob Ek.*Café 🎉$/,
+    /Cy Fox.*Café 🎉$/,
+    /Noor Ali.*Unsynced$/
+  ]);
+
+  await phone.tab("Tags").click();
+  await tagTreeOn(page).expectRows(["Clients", "-Café 🎉", "Family", "Unsynced"]);
+  await phone.tab("Templates").click();
+  await expect(page.getByRole("main")).toContainText(/Events.*Invite.*Hi {First Name},\sFriday\?/s);
+
+  await page.goto("/send/preview");
+  const cards = page.getByTestId("preview-card");
+  await expect(cards).toHaveText([/Half written, Ana, by hand.*edited/, /Zoë Abara.*Put back/]);
+
+  await page.goto("/send/history");
+  await page.getByRole("button", { name: /^Paused.*1 sent, 2 pending/ }).click();
+  await expect(page.getByText("Did the text to Bob Ek go?")).toBeVisible();
+  await phone.button("Sent, open next").click();
+  await closeSheet(page, "Hi Cy");
+
+  await page.goto("/settings/account");
+  await expect(page.getByText(/2 changes/)).toBeVisible();
+  const keys = await page.evaluate(() => Object.keys(localStorage));
+  expect(keys.filter((key) => key.includes("setAside"))).toEqual([]);
+});
