@@ -23,8 +23,19 @@ test("nothing is cut off on a small phone with its text at 200%", async ({ page,
   const browser = await page.context().newCDPSession(page);
   await browser.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
   const tap = (name) => phone.button(name).click();
-  const tick = (name) => page.getByRole("dialog").getByRole("checkbox", { name }).click();
   const close = () => page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
+
+  /** So few rows fit that the wanted one may not be drawn until the list is scrolled. */
+  async function choose(role, name) {
+    const row = page.getByRole("dialog").getByRole(role, { name });
+    await page.getByRole("dialog").hover();
+    await expect(async () => {
+      if ((await row.count()) === 0) await page.mouse.wheel(0, 120);
+      await expect(row).toBeVisible({ timeout: 500 });
+    }).toPass({ intervals: [0] });
+    await row.click();
+  }
+  const tick = (name) => choose("checkbox", name);
 
   async function expectWhole(heading) {
     await page.getByRole("heading", { name: heading, exact: true }).waitFor();
@@ -45,10 +56,7 @@ test("nothing is cut off on a small phone with its text at 200%", async ({ page,
   await expectUsable("Buyers");
   await tap("Merge into…");
   await expectUsable(/^Merge/);
-  await page
-    .getByRole("dialog")
-    .getByRole("button", { name: /^Closed/ })
-    .click();
+  await choose("button", /^Closed/);
   await expectUsable(/^Merge/);
   await close();
   await tap("Actions for Clients");

@@ -40,6 +40,7 @@ interface TagPickerSheetProps {
 export function TagPickerSheet(props: TagPickerSheetProps) {
   const { title, tree, choiceFor, onClose, hiddenId, header, footer, error, onCreate } = props;
   const hidden = hiddenId === undefined ? undefined : tree.nodes.get(hiddenId);
+  const [hasScrolled, setHasScrolled] = useState(false);
   const [startsOpen] = useState(tree.order.length <= MOST_TAGS_SHOWN_OPEN);
   const [flipped, setFlipped] = useState(() =>
     ancestorIds(tree, startsOpen ? [] : props.revealIds)
@@ -83,8 +84,9 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
         <FlashList
           key={matchCount === undefined ? "all" : "found"}
           data={rows}
-          // Every row drawn ahead slows opening and closing the sheet.
-          drawDistance={SPACE.xxl}
+          // Every row drawn ahead slows opening and closing the sheet, so they wait for a scroll.
+          drawDistance={hasScrolled ? undefined : SPACE.xxl}
+          onScroll={() => setHasScrolled(true)}
           ListHeaderComponent={
             matchCount === undefined ? <View style={styles.header}>{header}</View> : null
           }
