@@ -7,6 +7,7 @@ export default defineConfig({
   resolve: { alias: { "@": folder("src"), "@protocol": folder("protocol") } },
   test: {
     include: ["tests/unit/**/*.test.ts", "tests/server/**/*.test.ts"],
+    maxWorkers: "100%",
     testTimeout: 60_000,
     hookTimeout: 60_000
   }
