@@ -65,8 +65,12 @@ module.exports = defineConfig([
     rules: { "import/no-unresolved": "off" }
   },
   {
-    // Playwright's `use` is not a hook, and Jest's mock factories can only `require`.
+    // Playwright's fixtures take `{}` and a `use` that is no hook; Jest's mocks can only `require`.
     files: ["tests/**"],
-    rules: { "react-hooks/rules-of-hooks": "off", "@typescript-eslint/no-require-imports": "off" }
+    rules: {
+      "no-empty-pattern": "off",
+      "react-hooks/rules-of-hooks": "off",
+      "@typescript-eslint/no-require-imports": "off"
+    }
   }
 ]);

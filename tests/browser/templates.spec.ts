@@ -51,7 +51,7 @@ test("a template is written, checked, filed, synced and used", async ({ page, ph
 
   await page.getByLabel("Title").fill("Invite");
   await message.press("Home");
-  for (const _letter of "Hi ") await message.press("ArrowRight");
+  for (let step = 0; step < "Hi ".length; step += 1) await message.press("ArrowRight");
   await page.getByRole("button", { name: /First Name/ }).click();
   await expect(page.getByText("Hi Jamie, see you Friday")).toBeVisible();
   await phone.button("New category").click();
