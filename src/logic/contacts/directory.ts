@@ -1,11 +1,12 @@
 import { sortKey } from "./alphabet";
+import { compareText } from "@/logic/ordering";
 import type { Contact, Directory } from "@/types/contact";
 
 /** People with the same name keep the address book's order. */
 export function buildDirectory(unsorted: readonly Contact[]): Directory {
   const contacts = unsorted
     .map((contact) => ({ contact, key: sortKey(contact) }))
-    .sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0))
+    .sort((a, b) => compareText(a.key, b.key))
     .map(({ contact }) => contact);
   const positionOf = new Map<string, number>();
   contacts.forEach((contact, position) => positionOf.set(contact.deviceContactId, position));
