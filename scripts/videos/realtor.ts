@@ -1,5 +1,5 @@
 // The account in every video and screenshot: a realtor's tags and templates, on the practice people.
-import { normalizeNumber, primaryPhone } from "@/logic/contacts/phoneNumbers";
+import { normalizeNumber, primaryPhone } from "@/logic/numbers/phoneNumbers";
 import { PRACTICE_PEOPLE } from "@/services/practice/practicePeople";
 import { aCategory, aLink, aTemplate, idOf, someTags } from "../../tests/support/builders";
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Heading } from "@/components/ui/Heading";
 import { Column, OutlinedCard } from "@/components/ui/Layout";
-import { phoneLabelText } from "@/logic/addressBook/phoneLabels";
-import { primaryPhone } from "@/logic/contacts/phoneNumbers";
+import { phoneLabelText } from "@/logic/numbers/phoneLabels";
+import { primaryPhone } from "@/logic/numbers/phoneNumbers";
 import type { Contact } from "@/types/contact";
 
 export function ContactFields({ contact }: { contact: Contact }) {

@@ -10,7 +10,7 @@ import { PillButton } from "@/components/ui/Pill";
 import { SPACE } from "@/constants/tokens";
 import { blankRow, type FormRow } from "@/logic/addressBook/contactForm";
 import type { FormErrors } from "@/logic/addressBook/formReading";
-import { PHONE_LABELS, phoneLabelText } from "@/logic/addressBook/phoneLabels";
+import { PHONE_LABELS, phoneLabelText } from "@/logic/numbers/phoneLabels";
 import type { ListField } from "@/types/contactEdit";
 
 const LOOKS = {

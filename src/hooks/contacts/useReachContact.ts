@@ -7,7 +7,7 @@ import {
   handOffFor,
   type Channel
 } from "@/logic/addressBook/channels";
-import { dialableNumber } from "@/logic/sending/dialableNumber";
+import { dialableNumber } from "@/logic/numbers/dialableNumber";
 import {
   canSendTexts,
   openMessageSheet,

@@ -1,5 +1,5 @@
-import { isMobile } from "@/logic/contacts/phoneNumbers";
-import { dialableNumber } from "@/logic/sending/dialableNumber";
+import { isMobile } from "@/logic/numbers/phoneNumbers";
+import { dialableNumber } from "@/logic/numbers/dialableNumber";
 import type { Contact } from "@/types/contact";
 import type { PhonePlatform } from "@/types/deviceContacts";
 import {
@@ -10,7 +10,7 @@ import {
   mailLink,
   whatsAppLink
 } from "./outsideLinks";
-import { phoneLabelText } from "./phoneLabels";
+import { phoneLabelText } from "@/logic/numbers/phoneLabels";
 
 export const CHANNELS = ["text", "call", "video", "email", "whatsApp", "instagram"] as const;
 

@@ -1,5 +1,5 @@
-import { normalizeNumber } from "@/logic/contacts/phoneNumbers";
-import { dialableNumber } from "@/logic/sending/dialableNumber";
+import { normalizeNumber } from "@/logic/numbers/phoneNumbers";
+import { dialableNumber } from "@/logic/numbers/dialableNumber";
 import { instagramProfileUrl } from "./instagram";
 
 const KEYS_WITH_CODE = /^(?=.*\d)\d*[*#,;][\d*#+,;]+$/;

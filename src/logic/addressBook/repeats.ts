@@ -1,5 +1,5 @@
-import { digitsOf, homePrefixesOf, numberForms } from "@/logic/contacts/numberForms";
-import { isMobile } from "@/logic/contacts/phoneNumbers";
+import { digitsOf, homePrefixesOf, numberForms } from "@/logic/numbers/numberForms";
+import { isMobile } from "@/logic/numbers/phoneNumbers";
 import type { Phone } from "@/types/contact";
 
 /** Equal for two ways of writing one number, or one address. */

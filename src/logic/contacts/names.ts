@@ -1,4 +1,4 @@
-import { primaryPhone } from "./phoneNumbers";
+import { primaryPhone } from "@/logic/numbers/phoneNumbers";
 import type { Contact } from "@/types/contact";
 
 const FIRST_LETTER = /\p{L}/u;

@@ -1,4 +1,4 @@
-import { homePrefixesOf } from "./numberForms";
+import { homePrefixesOf } from "@/logic/numbers/numberForms";
 import { termsOfContact, termsOfQuery } from "./searchTerms";
 import type { Directory } from "@/types/contact";
 

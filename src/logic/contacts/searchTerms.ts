@@ -1,5 +1,5 @@
 import { foldText } from "../foldText";
-import { digitsOf, numberForms, type HomePrefixes } from "./numberForms";
+import { digitsOf, numberForms, type HomePrefixes } from "@/logic/numbers/numberForms";
 import type { Contact } from "@/types/contact";
 
 /** What a person is found by, or what a query asks for. */

@@ -1,5 +1,5 @@
 import { displayName } from "./names";
-import { primaryPhone } from "./phoneNumbers";
+import { primaryPhone } from "@/logic/numbers/phoneNumbers";
 import type { Contact, Directory } from "@/types/contact";
 
 /** By id, each person as they were when the user chose them. */

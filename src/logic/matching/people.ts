@@ -1,4 +1,4 @@
-import { primaryPhone } from "@/logic/contacts/phoneNumbers";
+import { primaryPhone } from "@/logic/numbers/phoneNumbers";
 import { groupBy } from "@/logic/groupBy";
 import type { Contact, Directory } from "@/types/contact";
 import { shortHash } from "./digests";

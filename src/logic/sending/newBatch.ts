@@ -1,4 +1,4 @@
-import { normalizeNumber } from "@/logic/contacts/phoneNumbers";
+import { normalizeNumber } from "@/logic/numbers/phoneNumbers";
 import { makeContactKey } from "@/logic/matching/claim";
 import type { Draft } from "@/types/draft";
 import type { ItemContent, SendBatch } from "@/types/sendBatch";

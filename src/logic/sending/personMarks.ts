@@ -1,8 +1,8 @@
-import { primaryPhone } from "@/logic/contacts/phoneNumbers";
+import { primaryPhone } from "@/logic/numbers/phoneNumbers";
 import { nameDigester, SHORT_HASH_LENGTH, shortHash } from "@/logic/matching/digests";
 import type { Contact, Directory } from "@/types/contact";
 import type { PersonMark } from "@/types/draft";
-import { dialableNumber } from "./dialableNumber";
+import { dialableNumber } from "@/logic/numbers/dialableNumber";
 
 const digestName = nameDigester("draft");
 const NO_NAME = digestName({ deviceContactId: "", phones: [], emails: [] });

@@ -1,5 +1,5 @@
 import { displayName } from "@/logic/contacts/names";
-import { isMobile } from "@/logic/contacts/phoneNumbers";
+import { isMobile } from "@/logic/numbers/phoneNumbers";
 import { countOf, formatNumber } from "@/logic/counting";
 import type { Directory } from "@/types/contact";
 import type { Draft, PersonMark, Wording } from "@/types/draft";

@@ -1,7 +1,7 @@
-import { primaryPhone } from "@/logic/contacts/phoneNumbers";
-import { numberReader } from "@/logic/matching/numberReader";
+import { primaryPhone } from "@/logic/numbers/phoneNumbers";
+import { numberReader } from "@/logic/numbers/numberReader";
 import type { Contact, Phone } from "@/types/contact";
-import { dialableNumber, isSameNumber, numberEnding } from "./dialableNumber";
+import { dialableNumber, isSameNumber, numberEnding } from "@/logic/numbers/dialableNumber";
 
 export interface Recipient {
   contact: Contact;

@@ -3,7 +3,7 @@ import { displayName } from "@/logic/contacts/names";
 import { splitContactKey } from "@/logic/matching/claim";
 import type { Directory } from "@/types/contact";
 import type { ItemContent, SendBatch, SendItem } from "@/types/sendBatch";
-import { dialableNumber } from "./dialableNumber";
+import { dialableNumber } from "@/logic/numbers/dialableNumber";
 import { currentPosition } from "./queue";
 
 export function itemAt(

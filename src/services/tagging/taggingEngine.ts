@@ -4,7 +4,7 @@ import { indexClaims, type Reach, type Remembering } from "@/logic/matching/clai
 import { nameDigester } from "@/logic/matching/digests";
 import { copiesOf, planTagging, type TagChange } from "@/logic/matching/linkEdits";
 import { beforeEditing } from "@/logic/matching/linkRepairs";
-import { numberReader } from "@/logic/matching/numberReader";
+import { numberReader } from "@/logic/numbers/numberReader";
 import { peopleIn } from "@/logic/matching/people";
 import { buildTagTree } from "@/logic/tags/tagTree";
 import type { UndoStep } from "@/logic/tags/undoRules";

@@ -2,9 +2,9 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { contactOnCard } from "@/logic/addressBook/cardReading";
 import { instagramHandle, instagramProfileUrl } from "@/logic/addressBook/instagram";
-import { phoneLabelText } from "@/logic/addressBook/phoneLabels";
+import { phoneLabelText } from "@/logic/numbers/phoneLabels";
 import { distinctPhones, numberKeyIn } from "@/logic/addressBook/repeats";
-import { primaryPhone } from "@/logic/contacts/phoneNumbers";
+import { primaryPhone } from "@/logic/numbers/phoneNumbers";
 import { aCard } from "../../support/contactCards";
 
 const usKey = numberKeyIn("US");

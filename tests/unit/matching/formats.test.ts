@@ -2,9 +2,9 @@ import fc from "fast-check";
 import examples from "libphonenumber-js/examples.mobile.json";
 import { getCountries, getExampleNumber } from "libphonenumber-js/min";
 import { describe, expect, test, vi } from "vitest";
-import * as phoneNumbers from "@/logic/contacts/phoneNumbers";
+import * as phoneNumbers from "@/logic/numbers/phoneNumbers";
 import { nameDigester } from "@/logic/matching/digests";
-import { numberReader } from "@/logic/matching/numberReader";
+import { numberReader } from "@/logic/numbers/numberReader";
 import { aContact } from "../../support/builders";
 
 describe("reading numbers in bulk", () => {

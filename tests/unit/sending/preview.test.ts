@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 import { buildDirectory } from "@/logic/contacts/directory";
 import { buildTagIndex } from "@/logic/filter/tagIndex";
 import { resolveAudience } from "@/logic/sending/audience";
-import { dialableNumber, isSameNumber } from "@/logic/sending/dialableNumber";
+import { dialableNumber, isSameNumber } from "@/logic/numbers/dialableNumber";
 import * as drafts from "@/logic/sending/draft";
 import { newBatch } from "@/logic/sending/newBatch";
 import { markOf } from "@/logic/sending/personMarks";

@@ -6,7 +6,7 @@ import {
   type CountryCode,
   type NumberingPlan
 } from "libphonenumber-js/min";
-import { normalizeNumber } from "@/logic/contacts/phoneNumbers";
+import { normalizeNumber } from "./phoneNumbers";
 import { groupBy } from "@/logic/groupBy";
 
 /** The library's plans have more than its types declare. A test holds this file to the parser. */
