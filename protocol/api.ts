@@ -30,6 +30,8 @@ export const sessionReplySchema = z.object({
 });
 
 const recordListsSchema = z.object({
+  doNotText: z.array(RECORD_SCHEMAS.doNotText),
+  joins: z.array(RECORD_SCHEMAS.joins),
   tags: z.array(RECORD_SCHEMAS.tags),
   contactTags: z.array(RECORD_SCHEMAS.contactTags),
   categories: z.array(RECORD_SCHEMAS.categories),

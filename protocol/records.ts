@@ -35,6 +35,8 @@ export const RECORD_SCHEMAS = {
     parentId: optionalId,
     sortIndex,
     createdAt: timeSchema,
+    /** On a tag that a merge deleted: the tag that took its people. */
+    mergedInto: recordId.optional(),
     ...syncedFields
   }),
   contactTags: z
@@ -43,6 +45,10 @@ export const RECORD_SCHEMAS = {
       tagId: recordId,
       contactKey: boundedText("A contact's key", TEXT_LIMITS.contactKey),
       nameHint: boundedText("A name hint", TEXT_LIMITS.nameHint).nullable().default(null),
+      /** No contact of another name had this number when the link was made. */
+      sole: z.boolean().optional(),
+      /** Deleted along with its contact or its tag, and comes back if they do. */
+      parked: z.boolean().optional(),
       ...syncedFields
     })
     .refine(
@@ -57,10 +63,28 @@ export const RECORD_SCHEMAS = {
     body: templateBodySchema,
     sortIndex,
     ...syncedFields
+  }),
+  /** Says that two cards are one person. Only phones read the id, which holds both cards. */
+  joins: z.object({
+    id: z.string().regex(/^[!-~]{1,100}$/, "A join's id is 1 to 100 printable ASCII characters."),
+    ...syncedFields
+  }),
+  /** The id is the number itself, so that nothing done to a contact or a tag can lift it. */
+  doNotText: z.object({
+    id: z.string().regex(/^\+?\d{1,17}$/, "A number is 1 to 17 digits, after an optional +."),
+    ...syncedFields
   })
 };
 
-export const RECORD_KINDS = ["tags", "contactTags", "categories", "templates"] as const;
+/** In the order that they are stored and pushed, so that Do not text never waits behind the rest. */
+export const RECORD_KINDS = [
+  "doNotText",
+  "joins",
+  "tags",
+  "contactTags",
+  "categories",
+  "templates"
+] as const;
 
 export type RecordKind = (typeof RECORD_KINDS)[number];
 export type RecordOf<Kind extends RecordKind> = z.output<(typeof RECORD_SCHEMAS)[Kind]>;
@@ -70,7 +94,9 @@ export type Tag = RecordOf<"tags">;
 export type ContactTag = RecordOf<"contactTags">;
 export type TemplateCategory = RecordOf<"categories">;
 export type Template = RecordOf<"templates">;
+export type Join = RecordOf<"joins">;
+export type DoNotText = RecordOf<"doNotText">;
 
 export function emptyRecordLists(): RecordLists {
-  return { tags: [], contactTags: [], categories: [], templates: [] };
+  return { doNotText: [], joins: [], tags: [], contactTags: [], categories: [], templates: [] };
 }

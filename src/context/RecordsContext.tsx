@@ -1,13 +1,13 @@
 import type { PropsWithChildren } from "react";
 import { createStore, useStore } from "zustand";
-import type { RecordLists } from "@protocol/records";
+import type { RecordKind, RecordLists } from "@protocol/records";
 import { openRecordStore } from "@/services/records/recordStore";
 import { openAccountStorage } from "@/services/storage/phoneStorage";
 import { requiredContext } from "./requiredContext";
 import { useOpened } from "./useOpened";
 
 // Links are too many to copy on each change; the tagging context indexes them instead.
-const LISTED_KINDS = ["tags", "categories", "templates"] as const;
+const LISTED_KINDS = ["doNotText", "tags", "categories", "templates"] as const;
 
 type LiveLists = Pick<RecordLists, (typeof LISTED_KINDS)[number]>;
 
@@ -15,6 +15,7 @@ async function openAccountRecords(userId: string) {
   const storage = await openAccountStorage(userId);
   const records = openRecordStore(storage, userId);
   const lists = createStore<LiveLists>(() => ({
+    doNotText: records.live("doNotText"),
     tags: records.live("tags"),
     categories: records.live("categories"),
     templates: records.live("templates")
@@ -46,4 +47,9 @@ export function useRecordStore() {
 
 export function useLiveRecords<Kind extends keyof LiveLists>(kind: Kind): LiveLists[Kind] {
   return useStore(useAccountRecords().lists, (lists) => lists[kind]);
+}
+
+/** The kinds that this phone may not have all of: before its first sync, or after damage. */
+export function useMissingKinds(): readonly RecordKind[] {
+  return useStore(useRecordStore().cursor, (cursor) => cursor.missing);
 }

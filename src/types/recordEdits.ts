@@ -25,7 +25,5 @@ export interface Entries<Kind extends RecordKind> {
 
 export interface RecordTable<Kind extends RecordKind> {
   rows: Entries<Kind>;
-  /** Whether stored records were set aside while opening. */
-  damaged: boolean;
   update(put: readonly RecordEntry<Kind>[], drop: readonly string[]): void;
 }

@@ -35,7 +35,7 @@ export async function syncingPhone(backend, session, disk = memoryKeyValueStore(
         records: phone.records,
         storage: phone.storage,
         settleBeforePush: () => phone.settleBeforePush(),
-        breathe: async () => {}
+        letScreenDraw: async () => {}
       });
     },
     sync: () => phone.engine.sync(),

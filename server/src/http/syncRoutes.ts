@@ -1,3 +1,4 @@
+import { RECORD_KINDS } from "@protocol/records";
 import { Hono } from "hono";
 import { compress } from "hono/compress";
 import { z } from "zod";
@@ -16,12 +17,7 @@ const AS_JSON = { "content-type": "application/json" };
 // Not z.array, which would walk an overlong list before its length is refused.
 const list = z.custom<unknown[]>(Array.isArray, "Each kind of record must be a list.").optional();
 // Strict, because a misspelt list would otherwise be acknowledged and not stored.
-const pushBody = z.strictObject({
-  tags: list,
-  contactTags: list,
-  categories: list,
-  templates: list
-});
+const pushBody = z.strictObject(Object.fromEntries(RECORD_KINDS.map((kind) => [kind, list])));
 const sinceSchema = z.iso
   .datetime({ offset: true, error: "`since` must be the `lastSyncAt` of an earlier reply." })
   .transform((time) => Date.parse(time));

@@ -5,9 +5,17 @@ import type { Entries, RecordEntry } from "@/types/recordEdits";
 
 const SLICE_SIZE = 1000;
 
-function isSameRecord<Item extends object>(a: Item, b: Item): boolean {
-  for (const field in a) if (a[field] !== b[field]) return false;
-  return true;
+type Fields = Record<string, unknown>;
+
+/** A flag that is left out equals one that is false. */
+function changedFields(a: Fields, b: Fields): string[] {
+  return Object.keys({ ...a, ...b }).filter((field) => (a[field] ?? false) !== (b[field] ?? false));
+}
+
+export function isOnlyReordered(before: Fields, draft: object): boolean {
+  if (!("sortIndex" in draft)) return false;
+  const { userId, updatedAt } = before;
+  return changedFields(before, { ...draft, userId, updatedAt }).join() === "sortIndex";
 }
 
 /** The server's version replaces a record, unless that has an unsent edit or is the same. */
@@ -18,7 +26,9 @@ export function takenFromServer<Kind extends RecordKind>(
   return arrived
     .filter((record) => {
       const mine = entries.get(record.id);
-      return !mine || (mine.pushState === "pushed" && !isSameRecord(record, mine.record));
+      return (
+        !mine || (mine.pushState === "pushed" && changedFields(record, mine.record).length > 0)
+      );
     })
     .map((record) => ({ record, pushState: "pushed" }));
 }

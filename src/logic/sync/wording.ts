@@ -6,6 +6,8 @@ export function describeRefused(
   tagName: (id: string) => string | undefined
 ): string {
   if (kind === "contactTags") return `“${tagName(record.tagId) ?? "A deleted tag"}” on a contact`;
+  if (kind === "doNotText") return `Do not text for ${record.id}`;
+  if (kind === "joins") return "A match between two contacts";
   const subject =
     kind === "templates"
       ? `Template “${record.title}”`

@@ -13,7 +13,9 @@ export interface LinkGroup {
 
 const DELETED = 1;
 const QUEUED = 2;
-const LINK = /^(\w+),(-?\w+)(?:,([0-3])(?:,(\w*),(\w*))?)?$/;
+const SOLE = 4;
+const PARKED = 8;
+const LINK = /^(\w+),(-?\w+)(?:,([\da-f])(?:,(\w*),(\w*))?)?$/;
 
 /**
  * Links are most of what the app stores, so each text is written once. `links` has a part for each
@@ -48,9 +50,15 @@ export function packLinks(groups: LinkGroup[]): PackedLinks {
 
   function pack({ record, pushState }: LinkEntry): string {
     const link = `${placeIn(tags, record.tagId)},${Date.parse(record.updatedAt).toString(36)}`;
-    const flags = (record.deleted ? DELETED : 0) | (pushState === "queued" ? QUEUED : 0);
+    const flags = (
+      (record.deleted ? DELETED : 0) |
+      (pushState === "queued" ? QUEUED : 0) |
+      (record.sole ? SOLE : 0) |
+      (record.parked ? PARKED : 0)
+    ).toString(36);
     const refusal = typeof pushState === "string" ? null : pushState.refused;
-    if (record.nameHint === null && refusal === null) return flags ? `${link},${flags}` : link;
+    if (record.nameHint === null && refusal === null)
+      return flags === "0" ? link : `${link},${flags}`;
     return `${link},${flags},${placeIn(notes, record.nameHint)},${placeIn(notes, refusal)}`;
   }
 
@@ -72,9 +80,10 @@ export function unpackLinks(packed: PackedLinks, userId: string): LinkGroup[] {
     const parts = LINK.exec(link);
     if (!parts) throw new Error("A stored link is cut short");
     // By place, because array destructuring runs an iterator, which is slow with no JIT.
-    const { 1: tag = "", 2: time = "", 3: flags = 0, 4: hint, 5: refusal } = parts;
+    const { 1: tag = "", 2: time = "", 3: flagDigit = "0", 4: hint, 5: refusal } = parts;
     const tagId = textAt(tagIds, tag);
-    const unrefused: PushState = Number(flags) & QUEUED ? "queued" : "pushed";
+    const flags = parseInt(flagDigit, 36);
+    const unrefused: PushState = flags & QUEUED ? "queued" : "pushed";
     return {
       pushState: refusal ? { refused: textAt(notes, refusal) } : unrefused,
       record: {
@@ -82,9 +91,11 @@ export function unpackLinks(packed: PackedLinks, userId: string): LinkGroup[] {
         tagId,
         contactKey,
         nameHint: hint ? textAt(notes, hint) : null,
+        sole: flags & SOLE ? true : undefined,
+        parked: flags & PARKED ? true : undefined,
         userId,
         updatedAt: new Date(parseInt(time, 36)).toISOString(),
-        deleted: (Number(flags) & DELETED) !== 0
+        deleted: (flags & DELETED) !== 0
       }
     };
   }

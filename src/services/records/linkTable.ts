@@ -4,13 +4,18 @@ import type { RecordTable } from "@/types/recordEdits";
 import { packedLinksSchema, packLinks, unpackLinks, type LinkGroup } from "./linkPacking";
 
 /** Finds a link through its contact key, since indexing every link by id would slow each start. */
-export function openLinkTable(storage: ScopedStorage, userId: string): RecordTable<"contactTags"> {
+export function openLinkTable(
+  storage: ScopedStorage,
+  userId: string,
+  onDamaged?: () => void
+): RecordTable<"contactTags"> {
   const groups = openChunkedTable<LinkGroup>(storage, {
     name: "contactTags",
     rowsPerChunk: 80,
     keyOf: (group) => group.contactKey,
     encode: packLinks,
-    decoder: packedLinksSchema.transform((packed) => unpackLinks(packed, userId))
+    decoder: packedLinksSchema.transform((packed) => unpackLinks(packed, userId)),
+    onDamaged
   });
 
   function get(id: string) {
@@ -26,7 +31,6 @@ export function openLinkTable(storage: ScopedStorage, userId: string): RecordTab
   }
 
   return {
-    damaged: groups.damaged,
     rows: { get, values },
     update(put, drop) {
       const changed = new Set<LinkGroup>();

@@ -1,10 +1,11 @@
 import { z } from "zod";
 import { RECORD_KINDS, type RecordKind, type RecordOf } from "@protocol/records";
+import { isOnlyReordered } from "@/logic/sync/merging";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
 import type { Entries, RecordDraft, RecordEdits, RecordEntry } from "@/types/recordEdits";
 import type { UnsentSummary } from "@/types/syncStatus";
 import { openRecordTables } from "./recordTables";
-import { openSyncCursor, type SyncCursor } from "./syncCursor";
+import { downloadAgain, openSyncCursor, type SyncCursor } from "./syncCursor";
 import { indexUnsent, summariseUnsent, type UnsentIndexes } from "./unsentIndex";
 
 interface RecordChange<Kind extends RecordKind> {
@@ -24,8 +25,6 @@ export type EntryUpdates = {
 /** One account's synced records. Every change shows at once and is stored in the background. */
 export interface RecordStore {
   userId: string;
-  /** Whether stored records were set aside while opening. */
-  damaged: boolean;
   entries<Kind extends RecordKind>(kind: Kind): Entries<Kind>;
   live<Kind extends RecordKind>(kind: Kind): RecordOf<Kind>[];
   /** Stamps and queues the user's edits, and returns the edits that undo them. */
@@ -47,8 +46,8 @@ export function openRecordStore(
   userId: string,
   phoneClock: () => number = Date.now
 ): RecordStore {
-  const tables = openRecordTables(storage, userId);
-  const damaged = RECORD_KINDS.some((kind) => tables[kind].damaged);
+  const cursor = openSyncCursor(storage);
+  const tables = openRecordTables(storage, userId, (kind) => downloadAgain(cursor, kind));
   const unsent = Object.fromEntries(
     RECORD_KINDS.map((kind) => [kind, indexUnsent<RecordKind>(tables[kind].rows.values())])
   ) as UnsentIndexes;
@@ -71,7 +70,8 @@ export function openRecordStore(
   }
 
   function apply(updates: EntryUpdates, origin: RecordEvent["origin"]) {
-    const event: RecordEvent = { origin, tags: [], contactTags: [], categories: [], templates: [] };
+    const lists = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, []]));
+    const event = { ...lists, origin } as RecordEvent;
     // Writing can stop at any value, so a tag is stored before it gains links, and deleted after.
     const deletesTag = updates.tags?.put.some(({ record }) => record.deleted);
     const kinds = deletesTag ? [...RECORD_KINDS].reverse() : RECORD_KINDS;
@@ -86,8 +86,9 @@ export function openRecordStore(
     const lastDrafts = new Map(drafts.map((draft) => [(draft as { id?: string }).id ?? "", draft]));
     for (const [id, draft] of lastDrafts) {
       const before = tables[kind].rows.get(id)?.record;
+      // A reorder barely moves the stamp, so it loses to any real edit made on another phone.
       const updatedAt =
-        before && before.updatedAt >= time
+        before && (before.updatedAt >= time || isOnlyReordered(before, draft))
           ? new Date(Date.parse(before.updatedAt) + 1).toISOString()
           : time;
       put.push({ record: { ...draft, userId, updatedAt } as RecordOf<Kind>, pushState: "queued" });
@@ -98,8 +99,7 @@ export function openRecordStore(
 
   return {
     userId,
-    damaged,
-    cursor: openSyncCursor(storage, damaged),
+    cursor,
     now,
     entries: (kind) => tables[kind].rows,
     live: (kind) =>

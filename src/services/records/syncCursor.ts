@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
-import { timeSchema } from "@protocol/records";
+import { RECORD_KINDS, timeSchema, type RecordKind } from "@protocol/records";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
 import { openStoredState } from "@/services/storage/storedState";
 
@@ -10,14 +10,27 @@ const cursorSchema = z.object({
   /** Changes when the server is restored from a backup. */
   epoch: z.string().optional(),
   /** When a sync last finished. */
-  syncedAt: timeSchema.optional()
+  syncedAt: timeSchema.optional(),
+  /** The kinds that may be incomplete here until a pull from the start has been stored. */
+  missing: z.array(z.enum(RECORD_KINDS))
 });
 
 export type SyncCursor = StoreApi<z.output<typeof cursorSchema>>;
 
-/** Damage rewinds the stored cursor, so the full pull that repairs it survives a restart. */
-export function openSyncCursor(storage: ScopedStorage, damaged: boolean): SyncCursor {
-  const cursor: SyncCursor = openStoredState(storage, "syncCursor", cursorSchema, {});
-  if (damaged) cursor.setState({ since: undefined });
-  return cursor;
+/** Format 1's cursor may have passed kinds and fields that its release ignored, so it starts over. */
+function fromFormat1(data: unknown) {
+  const { since, ...rest } = cursorSchema.omit({ missing: true }).parse(data);
+  return { ...rest, missing: since === undefined ? RECORD_KINDS : [] };
+}
+
+export function openSyncCursor(storage: ScopedStorage): SyncCursor {
+  const newPhone = { missing: [...RECORD_KINDS] };
+  return openStoredState(storage, "syncCursor", cursorSchema, newPhone, { fromFormat1 });
+}
+
+export function downloadAgain(cursor: SyncCursor, kind: RecordKind): void {
+  cursor.setState(({ missing }) => ({
+    since: undefined,
+    missing: [...new Set([...missing, kind])]
+  }));
 }

@@ -1,7 +1,7 @@
 import type { z } from "zod";
-import type { ScopedStorage } from "./scopedStorage";
+import type { ReadOptions, ScopedStorage } from "./scopedStorage";
 
-export interface TableLayout<Row> {
+export interface TableLayout<Row> extends ReadOptions {
   name: string;
   rowsPerChunk: number;
   keyOf(row: Row): string;
@@ -45,7 +45,7 @@ export function openChunkedTable<Row>(
   }
 
   for (const name of storage.names(prefix)) {
-    const stored = storage.read(name, layout.decoder);
+    const stored = storage.read(name, layout.decoder, layout);
     if (stored === undefined) damaged = true;
     const chunk = chunkNamed(name);
     stored?.forEach((row) => {

@@ -37,7 +37,7 @@ async function merge<Kind extends RecordKind>(run: SyncRun, kind: Kind, pulled: 
     const put = takenFromServer(entries, slice);
     if (put.length === 0) continue;
     run.records.applyFromSync({ [kind]: { put } });
-    await run.breathe();
+    await run.letScreenDraw();
   }
   const drop = pulled.isWhole ? absentFromServer(entries, arrived) : [];
   if (drop.length > 0) run.records.applyFromSync({ [kind]: { put: [], drop } });
@@ -50,7 +50,7 @@ async function queueEverything<Kind extends RecordKind>(run: SyncRun, kind: Kind
       .filter((record) => entries.get(record.id)?.record === record)
       .map((record) => ({ record, pushState: "queued" }));
     run.records.applyFromSync({ [kind]: { put } });
-    await run.breathe();
+    await run.letScreenDraw();
   }
 }
 
@@ -78,5 +78,6 @@ export async function pull(run: SyncRun): Promise<void> {
   }
   for (const kind of RECORD_KINDS) await merge(run, kind, pulled);
   // On a full disk the cursor stays put, and the push still rescues the user's edits.
-  if (await run.flush()) records.cursor.setState({ since: last.lastSyncAt, epoch: last.epoch });
+  if (await run.flush())
+    records.cursor.setState({ since: last.lastSyncAt, epoch: last.epoch, missing: [] });
 }

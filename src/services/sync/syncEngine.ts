@@ -16,14 +16,14 @@ interface SyncParts {
   storage: Pick<ScopedStorage, "flush">;
   /** Called between a complete pull and its push. */
   settleBeforePush(): void;
-  breathe?(): Promise<void>;
+  letScreenDraw?(): Promise<void>;
 }
 
 const nextTask = () => new Promise<void>((resolve) => setTimeout(resolve));
 
 /** Decides when one session syncs: one sync at a time, with retries, and never after it stops. */
 export function createSyncEngine(parts: SyncParts) {
-  const { api, records, storage, settleBeforePush, breathe = nextTask } = parts;
+  const { api, records, storage, settleBeforePush, letScreenDraw = nextTask } = parts;
   const status = createStore<SyncStatus>(() => ({
     isSyncing: false,
     isOffline: false,
@@ -50,7 +50,7 @@ export function createSyncEngine(parts: SyncParts) {
       pull: (position) => unlessStopped(api.pull(position)),
       push: (batch) => unlessStopped(api.push(batch))
     },
-    breathe: () => unlessStopped(breathe()),
+    letScreenDraw: () => unlessStopped(letScreenDraw()),
     flush: () =>
       unlessStopped(
         storage.flush().then(

@@ -8,5 +8,5 @@ export interface SyncRun {
   /** Whether all that was written so far is safely stored. */
   flush(): Promise<boolean>;
   /** Lets the screen draw between slices of a long job. */
-  breathe(): Promise<void>;
+  letScreenDraw(): Promise<void>;
 }

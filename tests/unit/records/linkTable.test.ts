@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { contactTagId } from "@protocol/records";
 import { unpackLinks } from "@/services/records/linkPacking";
 import { openLinkTable } from "@/services/records/linkTable";
@@ -14,6 +14,8 @@ const link = fc
     contactKey: text,
     nameHint: fc.option(text),
     updatedAt: fc.date({ noInvalidDate: true }).map((date) => date.toISOString()),
+    sole: fc.constantFrom(true, undefined),
+    parked: fc.constantFrom(true, undefined),
     deleted: fc.boolean()
   })
   .map((fields) => ({ ...fields, id: contactTagId(fields.tagId, fields.contactKey), userId: "u" }));
@@ -35,8 +37,9 @@ test("any links come back from storage exactly as they went in, through any edit
       for (const entry of put) expected.set(entry.record.id, entry);
     }
 
-    const { rows, damaged } = openLinkTable(await openScopedStorage(disk, "test"), "u");
-    expect(damaged).toBe(false);
+    const onDamaged = vi.fn();
+    const { rows } = openLinkTable(await openScopedStorage(disk, "test"), "u", onDamaged);
+    expect(onDamaged).not.toHaveBeenCalled();
     expect([...rows.values()]).toHaveLength(expected.size);
     for (const [id, entry] of expected) expect(rows.get(id)).toEqual(entry);
   });

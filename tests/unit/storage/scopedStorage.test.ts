@@ -20,7 +20,7 @@ describe("stored values", () => {
   it.each([
     ["cut short", '{"format":1,"data":"hel'],
     ["of the wrong shape", '{"format":1,"data":7}'],
-    ["from a later format", '{"format":2,"data":"hello"}']
+    ["from a later format", '{"format":3,"data":"hello"}']
   ])("are set aside and reported when %s", async (_fault, text) => {
     const disk = memoryKeyValueStore({ [KEY]: text });
     const storage = await openScopedStorage(disk, "user/a");

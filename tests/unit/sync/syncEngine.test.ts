@@ -128,7 +128,7 @@ test("pulls everything again after damage, even if the app restarts first", asyn
   const key = [...phone.disk.values.keys()].find((name) => name.includes("/tags/"));
   phone.disk.values.set(key, "{broken");
   await phone.launch();
-  expect([phone.records.damaged, phone.tagNames()]).toEqual([true, []]);
+  expect([phone.records.cursor.getState().missing, phone.tagNames()]).toEqual([["tags"], []]);
   await phone.launch();
   await phone.sync();
   expect([phone.records.damaged, phone.tagNames()]).toEqual([false, ["A"]]);
