@@ -9,13 +9,15 @@ import { useFontScale } from "@/components/ui/useFontScale";
 import { describeFilter } from "@/logic/filter/describeFilter";
 import { hasChoiceOfMatch } from "@/logic/filter/filterEditing";
 import { isEmptyFilter, missingTagIds } from "@/logic/filter/matchFilter";
+import type { TagIndex } from "@/logic/filter/tagIndex";
 import type { TagTree } from "@/logic/tags/tagTree";
 import { NO_FILTER, type TagFilter } from "@/types/tagFilter";
 import { FilterPickerSheet } from "./FilterPickerSheet";
 import { FilterPills } from "./FilterPills";
 
 interface TagFilterBarProps {
-  tree: TagTree;
+  index?: TagIndex;
+  tree?: TagTree;
   filter: TagFilter;
   onChange: (filter: TagFilter) => void;
   /** People in each tag's subtree, for the picker. */
@@ -30,7 +32,9 @@ const MATCHES = [
 ] as const;
 const MATCH_WIDTH = 104;
 
-export function TagFilterBar({ tree, filter, onChange, counts, matchCount }: TagFilterBarProps) {
+export function TagFilterBar(props: TagFilterBarProps) {
+  const { index, filter, onChange, counts, matchCount } = props;
+  const tree = index?.tree ?? props.tree!;
   const [picking, setPicking] = useState(false);
   const fontScale = useFontScale();
   if (tree.order.length === 0 && isEmptyFilter(filter)) return null;
