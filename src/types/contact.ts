@@ -7,7 +7,9 @@ export interface Phone {
 export interface Contact {
   deviceContactId: string;
   firstName?: string;
+  middleName?: string;
   lastName?: string;
+  nickname?: string;
   company?: string;
   phones: Phone[];
   emails: string[];

@@ -10,7 +10,11 @@ export interface CardEntry {
 export interface ContactCard {
   id: string;
   givenName: CardText;
+  middleName?: CardText;
   familyName: CardText;
+  /** On iOS. Android has `extraNames` instead. */
+  nickname?: CardText;
+  extraNames?: (CardEntry & { name?: CardText })[];
   company: CardText;
   phones: (CardEntry & { number?: string })[];
   emails: (CardEntry & { address?: string })[];

@@ -35,7 +35,9 @@ export function contactOnCard(card: ContactCard, keyOf: EntryKey): Contact {
   return {
     deviceContactId: card.id,
     firstName: card.givenName || undefined,
+    middleName: card.middleName || undefined,
     lastName: card.familyName || undefined,
+    nickname: card.nickname || card.extraNames?.find(({ name }) => name)?.name || undefined,
     company: card.company || undefined,
     phones: distinctPhones(phones, keyOf),
     emails: distinctEmails(card.emails.map(({ address }) => address ?? "")),

@@ -3,7 +3,7 @@ import {
   isSupportedCountry,
   Metadata,
   parseDigits
-} from "libphonenumber-js/min";
+} from "libphonenumber-js/max";
 
 /** How a region's own numbers start: "44" from abroad and "0" at home, in the UK. */
 export interface HomePrefixes {

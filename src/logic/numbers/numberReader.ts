@@ -1,19 +1,6 @@
-import {
-  getCountries,
-  getCountryCallingCode,
-  isSupportedCountry,
-  Metadata,
-  type CountryCode,
-  type NumberingPlan
-} from "libphonenumber-js/min";
+import { getCountryCallingCode, isSupportedCountry, type CountryCode } from "libphonenumber-js/max";
+import { countriesWithCode, planOf, splitCallingCode } from "./countries";
 import { normalizeNumber } from "./phoneNumbers";
-import { groupBy } from "@/logic/groupBy";
-
-/** The library's plans have more than its types declare. A test holds this file to the parser. */
-interface FullPlan extends NumberingPlan {
-  nationalNumberPattern(): string;
-  nationalPrefixForParsing(): string | undefined;
-}
 
 /** The E.164 form of a national number, or undefined where only the parser can tell. */
 type Shortcut = (digits: string) => string | undefined;
@@ -26,7 +13,6 @@ const PLAIN_NUMBER = /^\+?\d+$/;
  * needs no more than its punctuation dropped and its country's code added.
  */
 export function numberReader(region: string): (number: string) => string {
-  const countriesByCode = groupBy(getCountries(), (country) => [getCountryCallingCode(country)]);
   const shortcuts = new Map<string, Shortcut>();
   const parsed = new Map<string, string>();
   const fromHome = isSupportedCountry(region) ? homeShortcut(region) : undefined;
@@ -34,7 +20,7 @@ export function numberReader(region: string): (number: string) => string {
   function homeShortcut(home: CountryCode): Shortcut {
     const plan = planOf(home);
     const code = getCountryCallingCode(home);
-    const shortcut = shortcutFor(code, countriesByCode.get(code) ?? []);
+    const shortcut = shortcutFor(code);
     const dialsAbroad = opening(plan.IDDPrefix());
     const prefix = opening(plan.nationalPrefixForParsing());
     const pattern = entire(plan.nationalNumberPattern());
@@ -48,14 +34,10 @@ export function numberReader(region: string): (number: string) => string {
   }
 
   function fromAnywhere(digits: string): string | undefined {
-    for (let length = 1; length <= 3; length++) {
-      const code = digits.slice(0, length);
-      const countries = countriesByCode.get(code);
-      if (!countries) continue;
-      if (!shortcuts.has(code)) shortcuts.set(code, shortcutFor(code, countries));
-      return shortcuts.get(code)?.(digits.slice(length));
-    }
-    return undefined;
+    const full = splitCallingCode(digits);
+    if (!full) return undefined;
+    if (!shortcuts.has(full.code)) shortcuts.set(full.code, shortcutFor(full.code));
+    return shortcuts.get(full.code)?.(full.national);
   }
 
   function withoutParsing(number: string): string | undefined {
@@ -72,23 +54,14 @@ export function numberReader(region: string): (number: string) => string {
 }
 
 /** Takes only what every country with this calling code would read as it stands. */
-function shortcutFor(code: string, countries: readonly CountryCode[]): Shortcut {
-  const plans = countries.map(planOf);
+function shortcutFor(code: string): Shortcut {
+  const plans = countriesWithCode(code).map(planOf);
   const lengths = plans
     .map((plan) => plan.possibleLengths())
     .reduce((common, next) => common.filter((length) => next.includes(length)));
-  const metadata = new Metadata();
-  // Given a calling code, it selects that code's main country, as the parser does.
-  metadata.selectNumberingPlan(code as CountryCode);
-  const prefix = opening((metadata.numberingPlan as FullPlan).nationalPrefixForParsing());
+  const prefix = opening(planOf(code).nationalPrefixForParsing());
   return (digits) =>
     lengths.includes(digits.length) && !prefix.test(digits) ? `+${code}${digits}` : undefined;
-}
-
-function planOf(country: CountryCode): FullPlan {
-  const metadata = new Metadata();
-  metadata.selectNumberingPlan(country);
-  return metadata.numberingPlan as FullPlan;
 }
 
 function opening(pattern: string | undefined): RegExp {

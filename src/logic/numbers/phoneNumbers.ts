@@ -1,4 +1,4 @@
-import { isSupportedCountry, parseDigits, parsePhoneNumberFromString } from "libphonenumber-js/min";
+import { isSupportedCountry, parseDigits, parsePhoneNumberFromString } from "libphonenumber-js/max";
 import type { Contact, Phone } from "@/types/contact";
 
 const MOBILE_LABELS = new Set(["mobile", "iphone", "workmobile", "cell"]);
