@@ -1,23 +1,24 @@
 import { TEXT_LIMITS } from "@protocol/limits";
+import { tagNameSchema } from "@protocol/records";
 import { cleanName, nameKey } from "@protocol/text";
-import type { TagNode } from "./tagTree";
 
-/** Every name that these tags are shown or stored under. */
-export function keysInUse(nodes: readonly TagNode[]): Set<string> {
-  const keys = new Set<string>();
-  for (const node of nodes) {
-    keys.add(node.key);
-    if (node.name !== node.tag.name) keys.add(nameKey(node.tag.name));
-  }
-  return keys;
+/** Why a typed name can't be a tag's. Stored names are not held to this, so old ones still sync. */
+export function nameProblem(name: string): string | undefined {
+  const parsed = tagNameSchema.safeParse(name);
+  if (!parsed.success) return parsed.error.issues[0]!.message;
+  return nameKey(name) === "" ? "A tag's name can't be empty." : undefined;
 }
 
-/** The first of "Hot (2)", "Hot (3)"… that is free, cut to fit. Adds it to `taken`. */
+/** "Hot (2)", cut to fit. */
+export function numberedName(name: string, number: number): string {
+  const ending = ` (${number})`;
+  return cleanName([...name].slice(0, TEXT_LIMITS.tagName - ending.length).join("") + ending);
+}
+
+/** The first of "Hot (2)", "Hot (3)"… that is free. Adds its key to `taken`. */
 export function claimNumberedName(name: string, taken: Set<string>): string {
   for (let number = 2; ; number++) {
-    const ending = ` (${number})`;
-    const start = [...name].slice(0, TEXT_LIMITS.tagName - ending.length).join("");
-    const numbered = cleanName(start + ending);
+    const numbered = numberedName(name, number);
     if (!taken.has(nameKey(numbered))) {
       taken.add(nameKey(numbered));
       return numbered;

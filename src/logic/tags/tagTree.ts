@@ -1,7 +1,10 @@
 import type { Tag } from "@protocol/records";
 import { nameKey } from "@protocol/text";
 import { groupBy } from "@/logic/groupBy";
-import { bySortIndex, compareText } from "@/logic/ordering";
+import { bySortIndex } from "@/logic/ordering";
+import type { RecordDraft } from "@/types/recordEdits";
+import { byAge, traceMerges } from "./tagMerges";
+import { numberedName } from "./tagNames";
 
 export interface TagNode {
   id: string;
@@ -24,13 +27,19 @@ export interface TagTree {
   /** Depth first, as the fully opened tree reads. */
   order: readonly TagNode[];
   roots: readonly TagNode[];
+  /** From each merged tag's id to the live tag that now stands for it. */
+  forwards: ReadonlyMap<string, string>;
+  /** Tags shown as "Name (2)" because sync gave them an older sibling's name. */
+  clashes: readonly TagNode[];
+  /** What the tree was built from. */
+  records: readonly Tag[];
 }
 
 interface GrowingNode extends TagNode {
   children: GrowingNode[];
 }
 
-const PATH_SEPARATOR = " › ";
+export const PATH_SEPARATOR = " › ";
 const LONGEST_LABEL_PATH = 6;
 
 // An edit replaces only the records it touches, so rebuilding the tree folds only those names.
@@ -39,12 +48,17 @@ const namesakesByTree = new WeakMap<TagTree, Map<string, TagNode[]>>();
 const labels = new WeakMap<TagNode, string>();
 
 /**
- * Reads live tags as a tree. Edits merged from several phones can leave a cycle, a missing parent
- * or same-named siblings; each is repaired the same way whatever the order of `tags`.
+ * Reads tag records, deleted ones included, as a tree. Edits from several phones can leave a cycle,
+ * a missing parent or same-named siblings; each is repaired the same way whatever their order.
  */
-export function buildTagTree(tags: readonly Tag[]): TagTree {
+export function buildTagTree(records: readonly Tag[]): TagTree {
   const nodes = new Map<string, GrowingNode>();
-  for (const tag of tags) nodes.set(tag.id, nodeFor(tag));
+  const merged = new Map<string, Tag>();
+  for (const tag of records) {
+    if (!tag.deleted) nodes.set(tag.id, nodeFor(tag));
+    else if (tag.mergedInto) merged.set(tag.id, tag);
+  }
+  const forwards = forwardMerged(nodes, merged);
   breakCycles(nodes);
 
   const roots: GrowingNode[] = [];
@@ -55,9 +69,13 @@ export function buildTagTree(tags: readonly Tag[]): TagTree {
   }
 
   const order: GrowingNode[] = [];
+  const clashes: TagNode[] = [];
   const waiting: GrowingNode[] = [];
   const enter = (siblings: GrowingNode[], depth: number) => {
-    if (siblings.length > 1) numberNamesakes(siblings.sort((a, b) => bySortIndex(a.tag, b.tag)));
+    if (siblings.length > 1) {
+      siblings.sort((a, b) => bySortIndex(a.tag, b.tag));
+      clashes.push(...numberNamesakes(siblings));
+    }
     for (let at = siblings.length - 1; at >= 0; at--) {
       siblings[at]!.depth = depth;
       waiting.push(siblings[at]!);
@@ -72,7 +90,20 @@ export function buildTagTree(tags: readonly Tag[]): TagTree {
     const node = order[at]!;
     node.end = node.children[node.children.length - 1]?.end ?? at + 1;
   }
-  return { nodes, order, roots };
+  return { nodes, order, roots, forwards, clashes, records };
+}
+
+/** The tree as it will be once these tags are stored. */
+export function treeWith(tree: TagTree, drafts: readonly RecordDraft<"tags">[]): TagTree {
+  if (drafts.length === 0) return tree;
+  const records = new Map(tree.records.map((tag) => [tag.id, tag]));
+  for (const draft of drafts) records.set(draft.id, { userId: "", updatedAt: "", ...draft });
+  return buildTagTree([...records.values()]);
+}
+
+/** The live tag that an id stands for: itself, or what it was merged into. Undefined if deleted. */
+export function liveTagId(tree: TagTree, id: string): string | undefined {
+  return tree.nodes.has(id) ? id : tree.forwards.get(id);
 }
 
 function nodeFor(tag: Tag): GrowingNode {
@@ -86,9 +117,17 @@ function parentIn<Node extends TagNode>(nodes: ReadonlyMap<string, Node>, node: 
   return node.parentId === null ? undefined : nodes.get(node.parentId);
 }
 
-/** By creation, so that a rename or a move never changes which of two tags is the older. */
-function byAge(a: TagNode, b: TagNode): number {
-  return compareText(a.tag.createdAt, b.tag.createdAt) || compareText(a.id, b.id);
+/** Also moves into the target any tag that another phone put inside a merged one. */
+function forwardMerged(nodes: Map<string, GrowingNode>, merged: ReadonlyMap<string, Tag>) {
+  const { ends, revived } = traceMerges(merged);
+  for (const tag of revived) nodes.set(tag.id, nodeFor(tag));
+  const forwards = new Map([...ends].filter(([id, end]) => id !== end && nodes.has(end)));
+  if (forwards.size > 0) {
+    for (const node of nodes.values()) {
+      if (node.parentId !== null) node.parentId = forwards.get(node.parentId) ?? node.parentId;
+    }
+  }
+  return forwards;
 }
 
 function breakCycles(nodes: ReadonlyMap<string, GrowingNode>): void {
@@ -103,28 +142,32 @@ function breakCycles(nodes: ReadonlyMap<string, GrowingNode>): void {
 
     let oldest = node;
     for (let member = parentIn(nodes, node)!; member !== node; member = parentIn(nodes, member)!) {
-      if (byAge(member, oldest) < 0) oldest = member;
+      if (byAge(member.tag, oldest.tag) < 0) oldest = member;
     }
     oldest.parentId = null;
   }
 }
 
-function numberNamesakes(siblings: readonly TagNode[]): void {
+/** Renames all but the oldest of each name, and returns those it renamed. */
+function numberNamesakes(siblings: readonly TagNode[]): TagNode[] {
   const taken = new Set(siblings.map((node) => node.key));
-  if (taken.size === siblings.length) return;
+  if (taken.size === siblings.length) return [];
 
+  const renamed: TagNode[] = [];
   const lastNumbers = new Map<string, number>();
-  for (const node of [...siblings].sort(byAge)) {
+  for (const node of [...siblings].sort((a, b) => byAge(a.tag, b.tag))) {
     const storedKey = node.key;
     let number = (lastNumbers.get(storedKey) ?? 0) + 1;
     if (number > 1) {
-      while (taken.has(`${storedKey} (${number})`)) number++;
-      node.name = `${node.name} (${number})`;
-      node.key = `${storedKey} (${number})`;
+      while (taken.has(nameKey(numberedName(node.name, number)))) number++;
+      node.name = numberedName(node.name, number);
+      node.key = nameKey(node.name);
       taken.add(node.key);
+      renamed.push(node);
     }
     lastNumbers.set(storedKey, number);
   }
+  return renamed;
 }
 
 /** Undefined for the top level, and for a tag that is gone. */
@@ -171,7 +214,7 @@ export function tagLabel(tree: TagTree, id: string): string {
 
 function shortestLabel(tree: TagTree, node: TagNode): string {
   const path = [node.name];
-  let rivals = namesakesOf(tree, node).filter((other) => other !== node);
+  let rivals = tagsNamed(tree, node.key).filter((other) => other !== node);
   for (let above = parentOf(tree, node); above && rivals.length > 0;) {
     if (path.length === LONGEST_LABEL_PATH) {
       return `${["…", ...path].join(PATH_SEPARATOR)} (level ${node.depth + 1})`;
@@ -184,8 +227,9 @@ function shortestLabel(tree: TagTree, node: TagNode): string {
   return path.join(PATH_SEPARATOR);
 }
 
-function namesakesOf(tree: TagTree, node: TagNode): readonly TagNode[] {
+/** Every tag, at any depth, whose name has this `nameKey`. */
+export function tagsNamed(tree: TagTree, wanted: string): readonly TagNode[] {
   let namesakes = namesakesByTree.get(tree);
   if (!namesakes) namesakesByTree.set(tree, (namesakes = groupBy(tree.order, ({ key }) => [key])));
-  return namesakes.get(node.key) ?? [];
+  return namesakes.get(wanted) ?? [];
 }

@@ -1,6 +1,7 @@
+import { nameKey } from "@protocol/text";
 import { placeAmong } from "@/logic/ordering";
 import type { RecordDraft, RecordEdits } from "@/types/recordEdits";
-import { claimNumberedName, keysInUse } from "./tagNames";
+import { claimNumberedName } from "./tagNames";
 import { childrenOf, type TagNode, type TagTree } from "./tagTree";
 
 export type TagDraft = RecordDraft<"tags">;
@@ -55,6 +56,16 @@ export function adopt(
   });
   const settled = siblings.map((node) => node.tag);
   return { drafts: placeAmong(settled, arrivals, position), renamings };
+}
+
+/** Every name that these tags are shown or stored under. */
+export function keysInUse(nodes: readonly TagNode[]): Set<string> {
+  const keys = new Set<string>();
+  for (const node of nodes) {
+    keys.add(node.key);
+    if (!hasOwnName(node)) keys.add(nameKey(node.tag.name));
+  }
+  return keys;
 }
 
 /** False for a tag that the repair shows as "Name (2)". */

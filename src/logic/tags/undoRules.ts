@@ -1,9 +1,9 @@
 import type { RecordKind, RecordOf, Tag } from "@protocol/records";
 import { nameKey } from "@protocol/text";
 import type { Entries, RecordEdits } from "@/types/recordEdits";
-import { claimNumberedName, keysInUse, quoted } from "./tagNames";
+import { claimNumberedName, quoted } from "./tagNames";
 import { buildTagTree, childrenOf, type TagTree } from "./tagTree";
-import { cycleCuts, hasOwnName } from "./treeEdits";
+import { cycleCuts, hasOwnName, keysInUse } from "./treeEdits";
 
 export interface UndoStep {
   /** What the action wrote. */
