@@ -6,17 +6,19 @@ import { themedStyles } from "@/components/ui/themedStyles";
 import { CORNER, SPACE } from "@/constants/tokens";
 
 interface UndoBarProps {
+  /** Differs for each change, so that the same words are spoken again. */
+  id: number;
   message: string;
   onUndo: () => void;
   onDismiss: () => void;
 }
 
-export function UndoBar({ message, onUndo, onDismiss }: UndoBarProps) {
+export function UndoBar({ id, message, onUndo, onDismiss }: UndoBarProps) {
   const styles = useStyles();
   return (
     <Row wrap role="region" aria-label="Last change" gap="xs" style={styles.bar}>
       <Words style={styles.message}>
-        <LiveText urgent size="secondary">
+        <LiveText key={id} urgent size="secondary">
           {message}
         </LiveText>
       </Words>

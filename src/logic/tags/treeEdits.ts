@@ -2,7 +2,7 @@ import { nameKey } from "@protocol/text";
 import { placeAmong } from "@/logic/ordering";
 import type { RecordDraft, RecordEdits } from "@/types/recordEdits";
 import { claimNumberedName } from "./tagNames";
-import { childrenOf, type TagNode, type TagTree } from "./tagTree";
+import { childrenOf, liveTagId, type TagNode, type TagTree } from "./tagTree";
 
 export type TagDraft = RecordDraft<"tags">;
 
@@ -19,7 +19,7 @@ export function siblingsBesides(tree: TagTree, parentId: string | null, id: stri
 
 /** Tags that show at the top level only because the repair cut their cycle there. */
 export function cycleCuts(tree: TagTree): TagNode[] {
-  return tree.roots.filter(({ tag }) => tag.parentId !== null && tree.nodes.has(tag.parentId));
+  return tree.roots.filter(({ tag }) => tag.parentId !== null && liveTagId(tree, tag.parentId));
 }
 
 /**

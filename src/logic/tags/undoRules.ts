@@ -1,17 +1,17 @@
-import type { RecordKind, RecordOf, Tag } from "@protocol/records";
+import { RECORD_KINDS, type RecordKind, type RecordOf, type Tag } from "@protocol/records";
 import { nameKey } from "@protocol/text";
 import type { Entries, RecordEdits } from "@/types/recordEdits";
 import { claimNumberedName, quoted } from "./tagNames";
-import { buildTagTree, childrenOf, type TagTree } from "./tagTree";
-import { cycleCuts, hasOwnName, keysInUse } from "./treeEdits";
+import { childrenOf, liveTagId, treeWith, type TagTree } from "./tagTree";
+import { cycleCuts, keysInUse } from "./treeEdits";
 
 export interface UndoStep {
-  /** What the action wrote. */
+  /** What the change wrote. */
   made: RecordEdits;
   /** The same records as they were; one that did not exist yet counts as deleted. */
   previous: RecordEdits;
-  /** The live tags just before, which tell old repairs from trouble that undoing would cause. */
-  tagsBefore: readonly Tag[];
+  /** Tells repairs that were already there from trouble that undoing would cause. */
+  treeBefore: TagTree;
 }
 
 interface CurrentRecords {
@@ -21,48 +21,77 @@ interface CurrentRecords {
 
 /** The fields of each kind, grouped where one means nothing without the other. */
 const UNDONE_TOGETHER: { [Kind in RecordKind]: (keyof RecordOf<Kind>)[][] } = {
-  tags: [["deleted"], ["name"], ["parentId", "sortIndex"]],
-  contactTags: [["deleted"], ["nameHint"]],
+  tags: [["deleted", "mergedInto"], ["name"], ["parentId", "sortIndex"]],
+  contactTags: [
+    ["deleted", "parked"],
+    ["nameHint", "sole"]
+  ],
   categories: [["deleted"], ["name"], ["sortIndex"]],
-  templates: [["deleted"], ["title"], ["body"], ["categoryId", "sortIndex"]]
+  templates: [["deleted"], ["title"], ["body"], ["categoryId", "sortIndex"]],
+  joins: [["deleted"]],
+  doNotText: [["deleted"]]
 };
 
+/** What Undo needs to know about `made`. Call it before those edits are stored. */
+export function undoStepFor(made: RecordEdits, records: CurrentRecords, tree: TagTree): UndoStep {
+  const previous = RECORD_KINDS.map((kind) => [
+    kind,
+    listed(made, kind).map(
+      (draft) =>
+        records.entries(kind).get(draft.id)?.record ?? {
+          ...draft,
+          deleted: true,
+          parked: undefined
+        }
+    )
+  ]);
+  return { made, previous: Object.fromEntries(previous), treeBefore: tree };
+}
+
 /**
- * Takes back what the action changed and nothing else, so edits made since, here or on another
+ * Takes back what the change wrote and nothing else, so edits made since, here or on another
  * phone, stay. `notes` tells the user wherever that kept things from being exactly as they were.
  */
 export function planUndo(
   step: UndoStep,
-  records: CurrentRecords
+  records: CurrentRecords,
+  treeNow: TagTree
 ): { edits: RecordEdits; notes: string[] } {
   const notes: string[] = [];
-  const links = takeBack("contactTags", step, records);
-  const noteKept = ({ name }: Tag) =>
+  const noteKept = (name: string) =>
     notes.push(`${quoted(name)} has been changed since, and stays as it is.`);
-  const tags = new Map(takeBack("tags", step, records, noteKept).map((tag) => [tag.id, tag]));
+  const links = takeBack("contactTags", step, records);
+  const restored = takeBack("tags", step, records, (tag) => noteKept(tag.name));
+  const tags = new Map(restored.map((tag) => [tag.id, tag]));
 
   keepTagsInUse(tags, links, records, notes);
+  let tree = treeWith(treeNow, [...tags.values()]);
   if (tags.size > 0) {
-    const others = records.live("tags").filter((tag) => !tags.has(tag.id));
-    const treeWith = () => buildTagTree([...others, ...tags.values()].filter(isLive));
-    const [tree, before] = [treeWith(), buildTagTree(step.tagsBefore)];
-    const reshaped = liftStrays(tags, tree, before, notes);
-    renameClashes(tags, reshaped ? treeWith() : tree, before, notes);
+    const isReshaped = liftStrays(tags, tree, step.treeBefore, notes);
+    if (isReshaped) tree = treeWith(treeNow, [...tags.values()]);
+    renameClashes(tags, tree, step.treeBefore, notes);
   }
 
-  const hasTag = (id: string) => isLive(tags.get(id) ?? records.entries("tags").get(id)?.record);
-  const edits: RecordEdits = {
+  const contactTags = links.filter((link) => link.deleted || liveTagId(tree, link.tagId));
+  if (contactTags.length !== links.length) notes.push("A tag has been deleted since.");
+  const edits: Required<RecordEdits> = {
     tags: [...tags.values()],
-    contactTags: links.filter((link) => link.deleted || hasTag(link.tagId)),
-    categories: takeBack("categories", step, records),
-    templates: takeBack("templates", step, records)
+    contactTags,
+    categories: takeBack("categories", step, records, (category) => noteKept(category.name)),
+    templates: takeBack("templates", step, records, (template) => noteKept(template.title)),
+    joins: takeBack("joins", step, records),
+    doNotText: takeBack("doNotText", step, records)
   };
-  if (edits.contactTags?.length !== links.length) notes.push("A tag has been deleted since.");
   return { edits, notes };
 }
 
-function isLive(record: { deleted: boolean } | undefined): boolean {
-  return record !== undefined && !record.deleted;
+function listed<Kind extends RecordKind>(edits: RecordEdits, kind: Kind) {
+  return (edits[kind] ?? []) as readonly unknown[] as readonly RecordOf<Kind>[];
+}
+
+/** Also true of a parked link, which can still come back. */
+export function isInUse(record: { deleted: boolean; parked?: boolean }): boolean {
+  return !record.deleted || record.parked === true;
 }
 
 function takeBack<Kind extends RecordKind>(
@@ -72,42 +101,47 @@ function takeBack<Kind extends RecordKind>(
   onKept?: (record: RecordOf<Kind>) => void
 ) {
   type Item = RecordOf<Kind>;
-  const listed = (edits: RecordEdits) => (edits[kind] ?? []) as readonly unknown[] as Item[];
-  const made = new Map(listed(step.made).map((record) => [record.id, record]));
+  const made = new Map(listed(step.made, kind).map((record) => [record.id, record]));
   const groups: (keyof Item)[][] = UNDONE_TOGETHER[kind];
 
-  return listed(step.previous).flatMap((before) => {
+  return listed(step.previous, kind).flatMap((before) => {
     const after = made.get(before.id)!;
     const current = records.entries(kind).get(before.id)?.record ?? { ...after, deleted: true };
-    const differs = (from: Item) => (field: keyof Item) => from[field] !== after[field];
+    // An optional flag may come back from storage as false or as absent.
+    const differs = (from: Item) => (field: keyof Item) =>
+      (from[field] ?? false) !== (after[field] ?? false);
     const changed = groups.filter((group) => group.some(differs(before)));
     const undone = changed.filter((group) => !group.some(differs(current)));
 
     const restored = { ...current };
     for (const field of undone.flat()) restored[field] = before[field];
-    if (undone.length > 0 && (isLive(current) || isLive(restored))) return [restored];
+    if (undone.length > 0 && (isInUse(current) || isInUse(restored))) return [restored];
     if (changed.length > 0) onKept?.(current);
     return [];
   });
 }
 
-/** A tag that the action created stays if it has since been given people or children. */
+/** A tag that the change created stays if it has since been given people or children. */
 function keepTagsInUse(
   tags: Map<string, Tag>,
   links: readonly { id: string }[],
   records: CurrentRecords,
   notes: string[]
 ): void {
-  const going = [...tags.values()].filter((tag) => tag.deleted);
-  if (going.length === 0) return;
+  const isGoing = (tag: Tag | undefined): tag is Tag => Boolean(tag?.deleted && !tag.mergedInto);
+  if (![...tags.values()].some(isGoing)) return;
   const undoneLinks = new Set(links.map((link) => link.id));
-  const inUse = new Set([
+  const usedIds = new Set([
     ...records.live("contactTags").flatMap((link) => (undoneLinks.has(link.id) ? [] : link.tagId)),
-    ...records.live("tags").flatMap((tag) => (tags.has(tag.id) ? [] : tag.parentId))
+    ...records.live("tags").flatMap((tag) => (tags.has(tag.id) ? [] : (tag.parentId ?? [])))
   ]);
-  for (const tag of going.filter(({ id }) => inUse.has(id))) {
-    tags.delete(tag.id);
+  for (const id of usedIds) {
+    const tag = tags.get(id);
+    if (!isGoing(tag)) continue;
+    tags.delete(id);
     notes.push(`${quoted(tag.name)} stays, because it has been used since.`);
+    // The loop reaches this too, so a path that was created together stays together.
+    if (tag.parentId !== null) usedIds.add(tag.parentId);
   }
 }
 
@@ -120,7 +154,7 @@ function liftStrays(tags: Map<string, Tag>, tree: TagTree, before: TagTree, note
   const noteCount = notes.length;
 
   for (const { id, tag } of tree.roots) {
-    const lostParent = tag.parentId !== null && !tree.nodes.has(tag.parentId);
+    const lostParent = tag.parentId !== null && !liveTagId(tree, tag.parentId);
     if (lostParent && tags.has(id) && before.nodes.get(id)?.parentId === tag.parentId) {
       lift(tag, "the tag it was in has been deleted");
     }
@@ -128,7 +162,7 @@ function liftStrays(tags: Map<string, Tag>, tree: TagTree, before: TagTree, note
   const oldCuts = new Set(cycleCuts(before).map((node) => node.id));
   for (const cut of cycleCuts(tree).filter((node) => !oldCuts.has(node.id))) {
     let member = cut;
-    do member = tree.nodes.get(member.tag.parentId!)!;
+    do member = tree.nodes.get(liveTagId(tree, member.tag.parentId!)!)!;
     while (member !== cut && !tags.has(member.id));
     if (tags.has(member.id)) lift(member.tag, "the tag it was in is now inside it");
   }
@@ -138,12 +172,12 @@ function liftStrays(tags: Map<string, Tag>, tree: TagTree, before: TagTree, note
 /** Numbers each restored tag whose name has been taken since. */
 function renameClashes(tags: Map<string, Tag>, tree: TagTree, before: TagTree, notes: string[]) {
   const takenByParent = new Map<string | null, Set<string>>();
-  for (const node of tree.order) {
-    if (hasOwnName(node) || before.nodes.get(node.id)?.name === node.name) continue;
+  for (const node of tree.clashes) {
+    if (before.nodes.get(node.id)?.name === node.name) continue;
     const siblings = childrenOf(tree, node.parentId);
     const key = nameKey(node.tag.name);
     const { id, tag } = tags.has(node.id) ? node : siblings.find((other) => other.key === key)!;
-    if (tags.get(id) !== tag) continue;
+    if (tags.get(id)?.name !== tag.name) continue;
 
     const others = siblings.filter((other) => other !== node);
     const taken = takenByParent.get(node.parentId) ?? keysInUse(others);

@@ -3,7 +3,7 @@ import { buildDirectory } from "@/logic/contacts/directory";
 import { matchFilter } from "@/logic/filter/matchFilter";
 import { deleteTag, mergeTag } from "@/logic/tags/tagRemoval";
 import { createTag, editTag, moveTag } from "@/logic/tags/tagRules";
-import { planUndo } from "@/logic/tags/undoRules";
+import { planUndo, undoStepFor } from "@/logic/tags/undoRules";
 import { openRecordStore } from "@/services/records/recordStore";
 import { openScopedStorage } from "@/services/storage/scopedStorage";
 import { openTaggingEngine } from "@/services/tagging/taggingEngine";
@@ -34,10 +34,10 @@ export async function openTagAccount({ tags = [], links = [], contacts = [] }) {
 
   function apply(ruling) {
     if (!ruling.ok) return ruling;
-    const tagsBefore = records.live("tags");
-    const step = { made: ruling.edits, previous: records.commit(ruling.edits), tagsBefore };
+    const step = undoStepFor(ruling.edits, records, tree());
+    records.commit(ruling.edits);
     function undo() {
-      const { edits, notes } = planUndo(step, records);
+      const { edits, notes } = planUndo(step, records, tree());
       records.commit(edits);
       return notes;
     }
