@@ -2,11 +2,11 @@ import { useRouter } from "expo-router";
 import { useState } from "react";
 import { ContactsGate } from "@/components/contacts/ContactsGate";
 import { LimitedAccessNote } from "@/components/contacts/LimitedAccessNote";
+import { PickPeopleSheet } from "@/components/contacts/PickPeopleSheet";
 import { CannotTextNote } from "@/components/sending/CannotTextNote";
 import { MessageProblems, PeopleProblems } from "@/components/sending/DraftProblems";
 import { MessageStep } from "@/components/sending/MessageStep";
 import { ModeStep } from "@/components/sending/ModeStep";
-import { PickPeopleSheet } from "@/components/sending/PickPeopleSheet";
 import { RecipientsStep } from "@/components/sending/RecipientsStep";
 import { TemplateOfferSheet } from "@/components/sending/TemplateOfferSheet";
 import { WaitingBatchNote } from "@/components/sending/WaitingBatchNote";
@@ -14,7 +14,7 @@ import { TemplatePickerSheet } from "@/components/templates/TemplatePickerSheet"
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Page } from "@/components/ui/Page";
 import { useBatches } from "@/context/ComposerContext";
-import { useContactSearch } from "@/hooks/contacts/useContactSearch";
+import { usePickList } from "@/hooks/contacts/usePickList";
 import { useContactsGate } from "@/hooks/contacts/useContactsGate";
 import { useCanText } from "@/hooks/sending/useCanText";
 import { useComposing } from "@/hooks/sending/useComposing";
@@ -31,7 +31,7 @@ export default function SendRoute() {
   const router = useRouter();
   const { gate, limited } = useContactsGate();
   const composing = useComposing();
-  const { draft, people, directory } = composing;
+  const { draft, people } = composing;
   const actions = useDraftActions();
   const problems = useDraftProblems(composing);
   const canText = useCanText();
@@ -41,13 +41,8 @@ export default function SendRoute() {
   const offerTemplate = useTemplateInComposer();
   const offer = useTemplateOffer();
   const [picking, setPicking] = useState<"people" | "template">();
-  const [query, setQuery] = useState("");
-  const found = useContactSearch(query);
-
-  function closePicker() {
-    setPicking(undefined);
-    setQuery("");
-  }
+  const list = usePickList();
+  const closePicker = () => setPicking(undefined);
 
   const history = (
     <ActionButton
@@ -78,8 +73,7 @@ export default function SendRoute() {
       <RecipientsStep
         source={draft.source}
         filter={draft.filter}
-        tree={composing.tree}
-        memberCounts={composing.memberCounts}
+        index={composing.index}
         people={people}
         error={composing.peopleError}
         onSource={actions.setSource}
@@ -98,13 +92,7 @@ export default function SendRoute() {
       <MessageProblems {...problems} />
 
       {picking === "people" && (
-        <PickPeopleSheet
-          {...{ directory, query, found }}
-          picked={people}
-          onQuery={setQuery}
-          onPick={actions.pick}
-          onClose={closePicker}
-        />
+        <PickPeopleSheet list={list} picked={people} onPick={actions.pick} onClose={closePicker} />
       )}
       {picking === "template" && (
         <TemplatePickerSheet

@@ -52,7 +52,7 @@ export function PeopleProblems(props: DraftProblemsProps) {
 export function MessageProblems(props: DraftProblemsProps) {
   const { wording, recipientCount, onRemovePlaceholders, onSwitchToIndividual } = props;
   const largeGroup = largeGroupWarning(wording.mode, recipientCount);
-  const unknownBraces = unknownBracesIn(wording.body);
+  const unknownBraces = unknownBracesIn(wording.body)[0];
 
   return (
     <>

@@ -1,9 +1,12 @@
 import { useEffect, useRef, useState } from "react";
 import type { TextInput } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Callout } from "@/components/ui/Callout";
 import { Field } from "@/components/ui/Field";
 import { Column, Row } from "@/components/ui/Layout";
 import { PillButton } from "@/components/ui/Pill";
 import { LONGEST_TYPED_TEXT } from "@/logic/sending/messageLength";
+import { fixNearMisses, placeholderProblem } from "@/logic/sending/nearMisses";
 import { PLACEHOLDERS } from "@/logic/sending/rendering";
 import { SegmentCounter } from "./SegmentCounter";
 
@@ -27,6 +30,7 @@ export function MessageField({ value, onChangeText, ...field }: MessageFieldProp
   const lastTyped = useRef(value);
   // Set only just after an insertion: a cursor that is always controlled jumps while typing.
   const [placedCursor, setPlacedCursor] = useState<TextRange>();
+  const problem = placeholderProblem(value);
 
   // Text that came from elsewhere, such as a template, has no cursor yet.
   useEffect(() => {
@@ -63,6 +67,17 @@ export function MessageField({ value, onChangeText, ...field }: MessageFieldProp
         }}
       />
       <SegmentCounter text={value} />
+      {problem && (
+        <Callout urgent tone="warning" message={problem.message}>
+          {problem.fix && (
+            <ActionButton
+              kind="link"
+              label={problem.fix}
+              onPress={() => onChangeText(fixNearMisses(value))}
+            />
+          )}
+        </Callout>
+      )}
       <Row wrap gap="xs">
         {PLACEHOLDERS.map(({ token }) => (
           <PillButton

@@ -7,7 +7,7 @@ import { Column, Row, Words } from "@/components/ui/Layout";
 import { LiveText } from "@/components/ui/LiveText";
 import { countPeople } from "@/logic/counting";
 import { listNames } from "@/logic/sending/nameList";
-import type { TagTree } from "@/logic/tags/tagTree";
+import type { TagIndex } from "@/logic/filter/tagIndex";
 import type { Contact } from "@/types/contact";
 import type { Draft } from "@/types/draft";
 import type { TagFilter } from "@/types/tagFilter";
@@ -20,8 +20,7 @@ const SOURCES = [
 interface RecipientsStepProps {
   source: Draft["source"];
   filter: TagFilter;
-  tree: TagTree;
-  memberCounts: ReadonlyMap<string, number>;
+  index: TagIndex;
   people: readonly Contact[];
   error?: string;
   onSource: (source: Draft["source"]) => void;
@@ -30,7 +29,7 @@ interface RecipientsStepProps {
 }
 
 export function RecipientsStep(props: RecipientsStepProps) {
-  const { source, filter, tree, memberCounts, people, error } = props;
+  const { source, filter, index, people, error } = props;
   const byTag = source !== "picked";
   const counted = `${source === "everyone" ? "Everyone, " : ""}${countPeople(people.length)}`;
   const isForNobody = people.length === 0;
@@ -46,14 +45,13 @@ export function RecipientsStep(props: RecipientsStepProps) {
       />
       {byTag && (
         <TagFilterBar
-          tree={tree}
+          index={index}
           filter={filter}
-          counts={memberCounts}
           matchCount={people.length}
           onChange={props.onFilter}
         />
       )}
-      {source === "filter" && tree.order.length === 0 && (
+      {source === "filter" && index.tree.order.length === 0 && (
         <AppText size="secondary" tone="muted">
           Once you have tags, you can text everyone in one at a stroke.
         </AppText>

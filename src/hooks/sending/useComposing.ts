@@ -4,7 +4,6 @@ import { useStore } from "zustand";
 import { useAddressBook } from "@/context/AddressBookContext";
 import { useComposer, useDraft } from "@/context/ComposerContext";
 import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
-import { countMembers } from "@/logic/filter/tagIndex";
 import { lengthError } from "@/logic/sending/messageLength";
 import { buildCards, includedCards } from "@/logic/sending/previewCards";
 import { listRecipients } from "@/logic/sending/recipients";
@@ -29,7 +28,6 @@ export function useComposing() {
       buildCards(index.directory, recipients, { mode: "group", body: "", cardChanges })
     );
   }, [people, region, index, cardChanges]);
-  const memberCounts = useMemo(() => countMembers(index), [index]);
 
   const isForNobody = people.length === 0;
   return {
@@ -38,9 +36,7 @@ export function useComposing() {
     people,
     lost,
     included,
-    memberCounts,
-    tree: index.tree,
-    directory: index.directory,
+    index,
     peopleError: wasRefused && isForNobody ? "Choose at least one person first." : undefined,
     messageError: wasRefused ? bodyError(body) : lengthError(body),
     openPreview() {

@@ -24,7 +24,7 @@ export function buildCards(
   recipients: readonly Recipient[],
   { mode, body, cardChanges }: Pick<Draft, "mode" | "body" | "cardChanges">
 ): PreviewCard[] {
-  const placeholders = mode === "individual" ? placeholdersIn(body) : [];
+  const placeholders = mode === "individual" ? [...new Set(placeholdersIn(body))] : [];
   const marks = new Map<string | undefined, PersonMark>();
   for (const [position, mark] of locateMarks(directory, cardChanges.keys()).found) {
     marks.set(directory.contacts[position]?.deviceContactId, mark);

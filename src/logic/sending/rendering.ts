@@ -8,48 +8,86 @@ export const PLACEHOLDERS = [
 
 export type Placeholder = (typeof PLACEHOLDERS)[number];
 
-type PlaceholderValues = Pick<Contact, Placeholder["field"]>;
+export type PlaceholderValues = Pick<Contact, Placeholder["field"]>;
 
-const BRACED = /(\{[^{}\n]*\})/;
-const LINE_BREAK = /[\r\n]/;
+/** Doubled braces count as one piece, so that "{{First Name}}" is never half filled in. */
+const BRACED = /(\{{1,3}[^{}\n]*\}{1,3})/;
+const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 const BY_TOKEN = new Map(PLACEHOLDERS.map((each) => [each.token.toLowerCase(), each]));
 
-const placeholderFor = (piece: string) => BY_TOKEN.get(piece.toLowerCase());
-
-export function valueFor({ field }: Placeholder, contact: PlaceholderValues): string {
-  return contact[field]?.trim() ?? "";
+/** Pasted text may hold a no-break space or an invisible mark where a plain space is seen. */
+export function placeholderFor(piece: string): Placeholder | undefined {
+  if (!piece.startsWith("{")) return undefined;
+  return BY_TOKEN.get(piece.replace(INVISIBLE, "").replace(/\s+/g, " ").toLowerCase());
 }
 
+export function valueFor({ field }: Placeholder, values: PlaceholderValues): string {
+  return values[field]?.trim() ?? "";
+}
+
+/** Every use of a placeholder, in order. */
 export function placeholdersIn(body: string): Placeholder[] {
-  const used = new Set(body.split(BRACED).map(placeholderFor));
-  return PLACEHOLDERS.filter((placeholder) => used.has(placeholder));
+  return body.split(BRACED).flatMap((piece) => placeholderFor(piece) ?? []);
 }
 
-/** The first thing in braces that is not a placeholder, and so is probably a slip. */
-export function unknownBracesIn(body: string): string | undefined {
-  return body.split(BRACED).find((piece, index) => index % 2 === 1 && !placeholderFor(piece));
+/** Whatever is in braces and is not a placeholder. */
+export function unknownBracesIn(body: string): string[] {
+  return body.split(BRACED).filter((piece, index) => index % 2 === 1 && !placeholderFor(piece));
 }
 
-/** Joins the two sides of a missing value with one space at most, and none at a line's edge. */
+const SPACES = " \t\u00a0\u202f\u3000";
+const COMMAS = ",，、،";
+const PAIRS = ["()", "[]", "（）", "“”", '""', "«»", "「」"];
+/** Not the start of a smiley, a decimal or ".com". */
+const OPENING_MARK = /^(?:[,，、،。！？؟：；]+|[!?]+|[.…]+(?![\p{L}\p{N}])|[;:](?=\s|$))/u;
+const OPENING_DASH = /^[-–—]+(?=\s)/;
+const AFTER_SENTENCE = /(?:^|[\r\n.…!?:;。！？؟：；])$/;
+
+function withoutEnding(text: string, characters: string): string {
+  let end = text.length;
+  while (end > 0 && characters.includes(text.charAt(end - 1))) end -= 1;
+  return text.slice(0, end);
+}
+
+const withoutIndent = (text: string) => text.replace(/^[^\S\r\n]+/, "");
+
+/** Joins the two sides of a missing value, dropping the space or punctuation that was there for it. */
 function closeGap(before: string, after: string): string {
-  const left = before.replace(/ +$/, "");
-  const right = after.replace(/^ +/, "");
-  const spaced = left !== before || right !== after;
-  const atEdge = LINE_BREAK.test(left.slice(-1) + right.slice(0, 1));
-  return left + (spaced && !atEdge ? " " : "") + right;
+  const left = withoutEnding(before, SPACES);
+  const right = withoutIndent(after);
+  if (PAIRS.includes(left.slice(-1) + right.slice(0, 1))) {
+    return closeGap(left.slice(0, -1), right.slice(1));
+  }
+  const startsLine = /(?:^|[\r\n])$/.test(left.slice(-1));
+  const mark = (OPENING_MARK.exec(right) ?? (startsLine ? OPENING_DASH.exec(right) : null))?.[0];
+  const withoutComma = withoutEnding(left, COMMAS + SPACES);
+
+  if (mark && AFTER_SENTENCE.test(left.slice(-1))) {
+    const rest = right.slice(mark.length);
+    return left + (startsLine ? withoutIndent(rest) : rest);
+  }
+  if (mark || /^(?:$|[\r\n)\]])/.test(right)) return withoutComma + right;
+  const isSpaced = left !== before || right !== after;
+  return left + (isSpaced && !startsLine && !/[([]$/.test(left.slice(-1)) ? " " : "") + right;
 }
 
-/** Values go in as they are: nothing inside one is read as a placeholder or tidied. */
-export function renderMessage(body: string, contact: PlaceholderValues): string {
-  let text = "";
-  let afterGap = false;
+/** Values go in as they are: nothing inside one is read as a placeholder. */
+export function renderMessage(body: string, values: PlaceholderValues): string {
+  // The stretches of text between missing values.
+  const stretches: string[] = [];
+  let stretch = "";
   for (const piece of body.split(BRACED)) {
     const placeholder = placeholderFor(piece);
-    const next = placeholder ? valueFor(placeholder, contact) : piece;
-    text = afterGap ? closeGap(text, next) : text + next;
-    afterGap = placeholder ? next === "" : afterGap && next.trim() === "";
+    const text = placeholder ? valueFor(placeholder, values) : piece;
+    const isGap = placeholder !== undefined && text === "";
+    const followsGap = stretches.length > 0 && withoutIndent(stretch) === "";
+    if (isGap && !followsGap) {
+      stretches.push(stretch);
+      stretch = "";
+    }
+    stretch += text;
   }
-  return text.trim();
+  return [...stretches, stretch].reduce(closeGap).trim();
 }
 
 export function withoutPlaceholders(body: string): string {

@@ -1,6 +1,0 @@
-declare module "split-sms" {
-  export function split(
-    message: string,
-    options: { summary: true }
-  ): { characterSet: "GSM" | "Unicode"; parts: unknown[] };
-}
