@@ -1,11 +1,13 @@
 import MurmurHash3 from "imurmurhash";
-import { displayName } from "@/logic/contacts/names";
+import { foldedName, shortHash } from "@/logic/matching/digests";
+import { compareTraits } from "@/logic/matching/samePerson";
+import { numberEnding } from "@/logic/numbers/sameNumber";
 import type { Contact } from "@/types/contact";
 
-/** When a contact was first seen. It holds two short digests, and nothing that can be read back. */
-export interface Sighting {
+/** When a contact was first seen. It holds short digests, and nothing that can be read back. */
+export interface FirstSeen {
   idMark: string;
-  /** Recognises someone whose id has changed, as Android's do on a sync or a merge. */
+  /** Three characters for the name and two for the first number, for when the id changes hands. */
   personMark: string;
   time: number;
 }
@@ -14,57 +16,79 @@ export const UNDATED = 0;
 
 export const MARK_LENGTH = 5;
 const MARK_RANGE = 36 ** MARK_LENGTH;
+const NAME_LENGTH = 3;
 
-// A stored format of its own: one character shorter than `shortHash`, as every contact has two.
-function markOf(text: string): string {
-  return (MurmurHash3(text).result() % MARK_RANGE).toString(36).padStart(MARK_LENGTH, "0");
+/** Stands for a `personMark` until the contact is next read. */
+export const NO_MARK = "-".repeat(MARK_LENGTH);
+
+// A stored format of its own: one character shorter than `shortHash`, as every contact has one.
+function idMarkOf({ deviceContactId }: Contact): string {
+  const hash = MurmurHash3(deviceContactId).result() % MARK_RANGE;
+  return hash.toString(36).padStart(MARK_LENGTH, "0");
 }
 
-export function sightingOf(contact: Contact, time: number): Sighting {
-  const lastDigits = contact.phones[0]?.number.replace(/\D/g, "").slice(-7) ?? "";
-  return {
-    idMark: markOf(contact.deviceContactId),
-    personMark: markOf(`${displayName(contact)}|${lastDigits}`),
-    time
-  };
+export function firstSeenAt(time: number, contact: Contact): FirstSeen {
+  const name = shortHash(foldedName(contact)).slice(-NAME_LENGTH);
+  const number = shortHash(numberEnding(contact.phones[0]?.number ?? ""));
+  const personMark = name + number.slice(NAME_LENGTH - MARK_LENGTH);
+  return { idMark: idMarkOf(contact), personMark, time };
+}
+
+function isStranger(stored: FirstSeen, now: FirstSeen, id: string): boolean {
+  const traitsIn = ({ personMark }: FirstSeen) => ({
+    id,
+    name: personMark.slice(0, NAME_LENGTH),
+    numbers: [personMark.slice(NAME_LENGTH)]
+  });
+  return (
+    stored.personMark !== NO_MARK && compareTraits(traitsIn(stored), traitsIn(now)) === "other"
+  );
 }
 
 /**
- * Dates a read of the address book, giving `time` to those never seen before. Nobody is forgotten
- * for being absent, so a short read does not make people look new when they return.
+ * Finds each contact's date, and who is new. Nobody is forgotten for being absent, so a short read
+ * does not make people look new when they return. `mayHaveChanged` says whose id can't be trusted.
  */
-export function dateContacts(
-  known: ReadonlyMap<string, Sighting>,
+export function findDates(
+  known: ReadonlyMap<string, FirstSeen>,
   contacts: readonly Contact[],
-  time: number
+  mayHaveChanged: (contact: Contact) => boolean
 ) {
   const addedAt = new Map<string, number>();
-  const idMarks = contacts.map((contact) => markOf(contact.deviceContactId));
-  const added: Sighting[] = [];
-  const replaced: Sighting[] = [];
-  let absent: Map<string, Sighting> | undefined;
+  const updated: FirstSeen[] = [];
+  const present = new Set<FirstSeen>();
+  const unknown: Contact[] = [];
 
-  contacts.forEach((contact, index) => {
-    let sighting = known.get(idMarks[index] as string);
-    if (!sighting) {
-      sighting = sightingOf(contact, time);
-      absent ??= absentPeople(known, new Set(idMarks));
-      const earlier = absent.get(sighting.personMark);
-      if (earlier) {
-        sighting.time = earlier.time;
-        replaced.push(earlier);
-      }
-      added.push(sighting);
+  for (const contact of contacts) {
+    const id = contact.deviceContactId;
+    const stored = known.get(idMarkOf(contact));
+    const mustCheck = stored && (stored.personMark === NO_MARK || mayHaveChanged(contact));
+    const now = mustCheck ? firstSeenAt(stored.time, contact) : undefined;
+    if (!stored || (now && isStranger(stored, now, id))) {
+      unknown.push(contact);
+      continue;
     }
-    if (sighting.time !== UNDATED) addedAt.set(contact.deviceContactId, sighting.time);
-  });
-  return { addedAt, added, replaced };
-}
-
-function absentPeople(known: ReadonlyMap<string, Sighting>, present: ReadonlySet<string>) {
-  const absent = new Map<string, Sighting>();
-  for (const sighting of known.values()) {
-    if (!present.has(sighting.idMark)) absent.set(sighting.personMark, sighting);
+    present.add(stored);
+    if (now && now.personMark !== stored.personMark) updated.push(now);
+    if (stored.time !== UNDATED) addedAt.set(id, stored.time);
   }
-  return absent;
+
+  const absent = new Map<string, FirstSeen>();
+  if (unknown.length > 0) {
+    known.forEach((stored) => present.has(stored) || absent.set(stored.personMark, stored));
+  }
+  const newcomers: Contact[] = [];
+  const oldIdMarks: string[] = [];
+  for (const contact of unknown) {
+    const now = firstSeenAt(UNDATED, contact);
+    const earlier = absent.get(now.personMark);
+    if (!earlier) {
+      newcomers.push(contact);
+      continue;
+    }
+    updated.push({ ...now, time: earlier.time });
+    oldIdMarks.push(earlier.idMark);
+    if (earlier.time !== UNDATED) addedAt.set(contact.deviceContactId, earlier.time);
+  }
+  return { addedAt, newcomers, updated, oldIdMarks };
 }

@@ -1,25 +1,15 @@
-import { personalName } from "@/logic/contacts/names";
-import { foldText } from "@/logic/foldText";
+import { compareContacts } from "@/logic/matching/samePerson";
 import type { Contact } from "@/types/contact";
 import type { ContactEdit } from "@/types/contactEdit";
 import { entriesOf, FIELD_NAMES, isSameEntry, LIST_FIELDS, TEXT_FIELDS } from "./contactForm";
 import { emailKey, type EntryKey } from "./repeats";
 
-/**
- * Android gives ids to other people, a household shares a number, and strangers share a name. So
- * the name must agree, and one number or email too if there were any.
- */
-function isSamePerson(opened: Contact, current: Contact, numberKey: EntryKey): boolean {
-  const nameOf = (contact: Contact) => foldText(personalName(contact) || contact.company || "");
-  const keysOf = ({ phones, emails }: Contact) => [
-    ...phones.map(({ number }) => numberKey(number)),
-    ...emails.map(emailKey)
-  ];
-  const before = keysOf(opened);
-  return (
-    nameOf(opened) === nameOf(current) &&
-    (before.length === 0 || keysOf(current).some((key) => before.includes(key)))
-  );
+/** Writing to the wrong contact can't be undone, so after an outside edit an email must agree too. */
+function isStillTheirs(opened: Contact, current: Contact): boolean {
+  const likeness = compareContacts(opened, current);
+  const emails = opened.emails.map(emailKey);
+  const sharesEmail = current.emails.some((email) => emails.includes(emailKey(email)));
+  return likeness === "same" || (likeness === "edited" && sharesEmail);
 }
 
 /** Why an edit of `opened` must not be written to what the phone now holds under its id. */
@@ -27,9 +17,9 @@ export function clashWith(
   current: Contact,
   opened: Contact,
   edit: ContactEdit,
-  numberKey: EntryKey
+  _numberKey?: EntryKey
 ): string | undefined {
-  if (!isSamePerson(opened, current, numberKey)) {
+  if (!isStillTheirs(opened, current)) {
     return "Not saved. The name or numbers changed outside the app, so this may now be someone else.";
   }
   const field =

@@ -1,5 +1,4 @@
-import { displayName } from "./names";
-import { primaryPhone } from "@/logic/numbers/phoneNumbers";
+import { compareContacts } from "@/logic/matching/samePerson";
 import type { Contact, Directory } from "@/types/contact";
 
 /** By id, each person as they were when the user chose them. */
@@ -7,13 +6,10 @@ export type Selection = ReadonlyMap<string, Contact>;
 
 export const NOBODY_SELECTED: Selection = new Map();
 
-/** Android hands old ids to strangers, so the name or the number must still agree too. */
+/** An id alone is not enough, because Android hands old ids to strangers. */
 export function isSelected(selection: Selection, contact: Contact): boolean {
   const chosen = selection.get(contact.deviceContactId);
-  if (!chosen) return false;
-  if (chosen === contact || displayName(chosen) === displayName(contact)) return true;
-  const number = primaryPhone(chosen)?.number;
-  return number !== undefined && number === primaryPhone(contact)?.number;
+  return chosen !== undefined && compareContacts(chosen, contact) !== "other";
 }
 
 export function withSelected(

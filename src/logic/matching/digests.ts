@@ -1,4 +1,5 @@
 import MurmurHash3 from "imurmurhash";
+import { normalizeText } from "@protocol/text";
 import type { Contact } from "@/types/contact";
 
 // Digests are stored and synced, so nothing here may change, or share code with search folding.
@@ -6,6 +7,7 @@ import type { Contact } from "@/types/contact";
 export const SHORT_HASH_LENGTH = 6;
 const SHORT_HASH_RANGE = 36 ** SHORT_HASH_LENGTH;
 
+const NEEDS_FOLDING = /[^ -~]| {2}/;
 const BEYOND_ASCII = /[^ -~]/g;
 const ACCENTS = /[\u0300-\u036f]/g;
 const PLAIN_FORMS: Record<string, string> = {
@@ -34,10 +36,16 @@ export function nameDigester(userId: string): (contact: Contact) => string {
   };
 }
 
-function foldedName({ firstName = "", lastName = "", company = "", emails }: Contact): string {
+/** The name, else the company, else the email, without case, accents or extra spaces. */
+export function foldedName({
+  firstName = "",
+  lastName = "",
+  company = "",
+  emails
+}: Contact): string {
   const name = `${firstName} ${lastName}`.trim() || company.trim() || (emails[0] ?? "").trim();
-  return name
-    .normalize("NFKD")
+  if (!NEEDS_FOLDING.test(name)) return name.toLowerCase();
+  return normalizeText(name, "NFKD")
     .toLowerCase()
     .replace(ACCENTS, "")
     .replace(/\s+/g, " ")

@@ -1,66 +1,85 @@
-import { primaryPhone } from "@/logic/numbers/phoneNumbers";
+import { groupBy } from "@/logic/groupBy";
 import { nameDigester, SHORT_HASH_LENGTH, shortHash } from "@/logic/matching/digests";
+import { compareTraits, type Likeness, type Traits } from "@/logic/matching/samePerson";
+import { dialableNumber } from "@/logic/numbers/dialableNumber";
+import { primaryPhone } from "@/logic/numbers/phoneNumbers";
 import type { Contact, Directory } from "@/types/contact";
 import type { PersonMark } from "@/types/draft";
-import { dialableNumber } from "@/logic/numbers/dialableNumber";
 
 const digestName = nameDigester("draft");
+const digestNumber = (number = "") => shortHash(dialableNumber(number));
 const NO_NAME = digestName({ deviceContactId: "", phones: [], emails: [] });
-const NO_NUMBER = shortHash("");
+const NO_NUMBER = digestNumber();
 const NUMBER_AT = NO_NAME.length;
 const ID_AT = NUMBER_AT + SHORT_HASH_LENGTH;
 
-const namePart = (mark: PersonMark) => mark.slice(0, NUMBER_AT);
-const numberPart = (mark: PersonMark) => mark.slice(NUMBER_AT, ID_AT);
-const bothParts = (mark: PersonMark) => mark.slice(0, ID_AT);
-const idPart = (mark: PersonMark) => mark.slice(ID_AT);
-
 const marks = new WeakMap<Contact, PersonMark>();
-const positionsByDigests = new WeakMap<Directory, Map<string, number>>();
+const namesakes = new WeakMap<Directory, Map<string, number[]>>();
 
-/** Digests of the name and the number, then the id. An id alone may pass to a stranger. */
+/** Digests of the name and the number, then the id. This is a stored format. */
 export function markOf(contact: Contact): PersonMark {
   let mark = marks.get(contact);
   if (mark === undefined) {
-    const number = dialableNumber(primaryPhone(contact)?.number ?? "");
-    mark = digestName(contact) + shortHash(number) + contact.deviceContactId;
-    marks.set(contact, mark);
+    const number = digestNumber(primaryPhone(contact)?.number);
+    marks.set(contact, (mark = digestName(contact) + number + contact.deviceContactId));
   }
   return mark;
 }
 
-function findByDigests(directory: Directory, mark: PersonMark): number | undefined {
-  let positions = positionsByDigests.get(directory);
-  if (!positions) {
-    positions = new Map(directory.contacts.map((each, at) => [bothParts(markOf(each)), at]));
-    positionsByDigests.set(directory, positions);
+function traitsIn(mark: PersonMark, numbers = [mark.slice(NUMBER_AT, ID_AT)]): Traits {
+  const name = mark.slice(0, NUMBER_AT);
+  return {
+    id: mark.slice(ID_AT),
+    name: name === NO_NAME ? "" : name,
+    numbers: numbers.filter((number) => number !== NO_NUMBER)
+  };
+}
+
+function compareWith(mark: PersonMark, contact: Contact | undefined): Likeness {
+  if (!contact) return "other";
+  if (markOf(contact) === mark) return "same";
+  const numbers = contact.phones.map(({ number }) => digestNumber(number));
+  return compareTraits(traitsIn(mark), traitsIn(markOf(contact), numbers));
+}
+
+function positionsNamedAs(mark: PersonMark, directory: Directory): number[] {
+  let byName = namesakes.get(directory);
+  if (!byName) {
+    const nameAt = (at: number) => [markOf(directory.contacts[at] as Contact).slice(0, NUMBER_AT)];
+    namesakes.set(directory, (byName = groupBy(directory.contacts.keys(), nameAt)));
   }
-  return positions.get(bothParts(mark));
+  return byName.get(mark.slice(0, NUMBER_AT)) ?? [];
+}
+
+/** The person's own entry if it is unchanged, else one just like it, else their entry as edited. */
+function findMarked(directory: Directory, mark: PersonMark) {
+  const { contacts, positionOf } = directory;
+  const position = positionOf.get(mark.slice(ID_AT)) ?? -1;
+  const likeness = compareWith(mark, contacts[position]);
+  if (likeness === "same") return { position, likeness };
+  const isTwin = (at: number) => compareWith(mark, contacts[at]) === "same";
+  const twin = positionsNamedAs(mark, directory).find(isTwin);
+  return twin === undefined ? { position, likeness } : { position: twin, likeness: "same" };
 }
 
 /**
- * Where the marked person is now: under the same id and unchanged, else under a new id with the
- * same name and number, else under the same id with only one of the two edited.
+ * The marks whose people are still in the address book, by their position in it. A `doubtful`
+ * position has the mark's id and number under another name, so it may be someone else.
  */
-function findMarked(directory: Directory, mark: PersonMark): number | undefined {
-  const position = directory.positionOf.get(idPart(mark));
-  const holder = position === undefined ? undefined : directory.contacts[position];
-  const now = holder ? markOf(holder) : "";
-  if (now === mark) return position;
-
-  const sameNumber = numberPart(mark) !== NO_NUMBER && numberPart(now) === numberPart(mark);
-  const sameName = namePart(mark) !== NO_NAME && namePart(now) === namePart(mark);
-  return findByDigests(directory, mark) ?? (sameName || sameNumber ? position : undefined);
-}
-
-/** The marks whose people are still in the address book, by their position in it. */
 export function locateMarks(directory: Directory, stored: Iterable<PersonMark>) {
   const found = new Map<number, PersonMark>();
+  const doubtful = new Set<number>();
   let lost = 0;
   for (const mark of stored) {
-    const position = findMarked(directory, mark);
-    if (position === undefined) lost += 1;
-    else found.set(position, mark);
+    const { position, likeness } = findMarked(directory, mark);
+    if (likeness === "other") lost += 1;
+    else if (likeness !== "doubtful") {
+      found.set(position, mark);
+      doubtful.delete(position);
+    } else if (!found.has(position)) {
+      found.set(position, mark);
+      doubtful.add(position);
+    }
   }
-  return { found, lost };
+  return { found, doubtful, lost };
 }

@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { openFirstSeenTimes } from "@/services/addressBook/firstSeenTimes";
 import { openScopedStorage } from "@/services/storage/scopedStorage";
+import fixture from "../../fixtures/device-1.json";
 import { aContact, idOf } from "../../support/builders";
 import { memoryKeyValueStore } from "../../support/memoryKeyValueStore";
 
@@ -44,11 +45,44 @@ describe("first-seen times", () => {
     expect(await app.read([ANA, BOB], 3)).toEqual({});
   });
 
+  it.each([
+    ["an empty address book", [], true],
+    ["limited access", [ANA], false]
+  ])("dates contacts that are added one by one after starting with %s", async (_, first, whole) => {
+    const app = anInstall();
+    await app.read(first, 1, whole);
+    await app.read([...first, BOB], 2, whole);
+    const dates = await app.read([...first, BOB, LEE], 3, whole);
+    expect(dates).toEqual({ "Bob Diaz": 2, "Lee Park": 3 });
+  });
+
+  it("gives a stranger who takes over an id a date of their own", async () => {
+    const times = openFirstSeenTimes(await openScopedStorage(memoryKeyValueStore(), "device"));
+    const read = (now, ...contacts) =>
+      Object.fromEntries(times.noteRead(contacts, { whole: true, now }));
+    const carl = aContact("Carl Ito", "202-555-0177", { deviceContactId: "Bob Diaz" });
+    read(1, ANA);
+    read(2, ANA, BOB);
+    const dates = read(3, ANA, carl, { ...BOB, deviceContactId: "9" });
+    expect(dates).toEqual({ "Bob Diaz": 3, 9: 2 });
+  });
+
+  it("keeps format 1's dates, also when the ids change afterwards", async () => {
+    const app = anInstall(memoryKeyValueStore(fixture.values));
+    const time = 1799220696796;
+    expect(await app.read(fixture.addressBook, 1)).toEqual({ 5: time });
+    const renumbered = fixture.addressBook.map((one, at) => ({
+      ...one,
+      deviceContactId: `9${at}`
+    }));
+    expect(await app.read(renumbered, 2)).toEqual({ 94: time });
+  });
+
   it("dates a contact made in the app, even before the other contacts have arrived", async () => {
     const app = anInstall();
     await app.create(LEE, 1);
     await app.read([LEE], 2);
-    expect(await app.read([ANA, BOB, LEE], 3)).toEqual({ "Lee Park": 1 });
+    expect(await app.read([...people(6), LEE], 3)).toEqual({ "Lee Park": 1 });
   });
 
   it("follows people who are renamed or get new ids, without growing", async () => {
