@@ -1,4 +1,5 @@
 import removeAccents from "remove-accents";
+import { normalizeText } from "@protocol/text";
 
 const BEYOND_ASCII = /[^ -~]/;
 // Accents, Hebrew and Arabic vowel points, and the invisible marks that come with pasted text.
@@ -10,8 +11,7 @@ const PLAIN_FORMS: Record<string, string> = { ß: "ss", ς: "σ", "‘": "'", "�
 /** Lower case, without accents, and with one kind of apostrophe: for searching and sorting. */
 export function foldText(text: string): string {
   if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
-  return text
-    .normalize("NFKD")
+  return normalizeText(text, "NFKD")
     .toLowerCase()
     .replace(MARKS, "")
     .replace(VARIANT_LETTERS, (letter) => PLAIN_FORMS[letter] ?? removeAccents(letter));

@@ -1,7 +1,10 @@
 import {
   getCountries,
   getCountryCallingCode,
+  isSupportedCountry,
   Metadata,
+  parsePhoneNumberFromString,
+  type PhoneNumber,
   type CountryCode,
   type NumberingPlan
 } from "libphonenumber-js/max";
@@ -20,12 +23,32 @@ export interface FullNumber {
   national: string;
 }
 
+// The shared calling codes whose main country doesn't come first in the alphabet.
+const MAIN_COUNTRIES: Record<string, string> = {
+  1: "US",
+  7: "RU",
+  212: "MA",
+  358: "FI",
+  590: "GP",
+  599: "CW"
+};
+
 let countriesByCode: Map<string, CountryCode[]> | undefined;
 const trunkPrefixes = new Map<string, string>();
 
 export function countriesWithCode(code: string): readonly CountryCode[] {
   countriesByCode ??= groupBy(getCountries(), (country) => [getCountryCallingCode(country)]);
   return countriesByCode.get(code) ?? [];
+}
+
+/** The country whose plan the others with this calling code share. */
+export function mainCountryOf(code: string): string {
+  return MAIN_COUNTRIES[code] ?? countriesWithCode(code)[0] ?? "";
+}
+
+/** Slow: avoid it in bulk. With an unknown country, only a number with a "+" is read. */
+export function parseNumber(number: string, country: string): PhoneNumber | undefined {
+  return parsePhoneNumberFromString(number, isSupportedCountry(country) ? country : undefined);
 }
 
 /** Splits the digits that follow a "+". Undefined if they start with no country's code. */

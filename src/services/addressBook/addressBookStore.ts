@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
-import { holdsExactly } from "@/logic/addressBook/sameContacts";
-import { buildDirectory } from "@/logic/contacts/directory";
+import { afterRead, buildDirectory, withContact } from "@/logic/contacts/directory";
+import { homeCountryOf } from "@/logic/numbers/homeCountry";
 import type { ContactsAccess, Directory } from "@/types/contact";
 import type { DeviceContacts } from "@/types/deviceContacts";
 import type { FirstSeenTimes } from "./firstSeenTimes";
@@ -9,8 +9,11 @@ export interface AddressBookState {
   /** After a failed read, `directory` is what the last good one found. */
   status: "loading" | "ready" | "failed";
   access: ContactsAccess;
+  /** The phone's own setting. Only the keys of links rest on it. */
   region: string;
-  /** Empty without access. It keeps its identity when a read finds no change. */
+  /** The likely country of numbers that are written without a country code. */
+  homeCountry: string;
+  /** Empty without access. It and each contact keep their identity until they change. */
   directory: Directory;
   /** First-seen times by contact id. Contacts that were there before the app have none. */
   addedAt: ReadonlyMap<string, number>;
@@ -29,6 +32,7 @@ export function openAddressBook(
     status: "loading",
     access: "undetermined",
     region: device.region(),
+    homeCountry: device.region(),
     directory: buildDirectory([]),
     addedAt: new Map()
   }));
@@ -40,7 +44,8 @@ export function openAddressBook(
       if (canRead(access) && !canRead(before.access)) store.setState({ status: "loading", access });
       const contacts = canRead(access) ? await device.readAll() : [];
       const region = device.region();
-      const unchanged = holdsExactly(before.directory, contacts);
+      const directory = afterRead(before.directory, contacts);
+      const unchanged = directory === before.directory;
       const settled = before.status === "ready" && store.getState() === before;
       if (unchanged && settled && access === before.access && region === before.region) return;
 
@@ -49,12 +54,29 @@ export function openAddressBook(
         status: "ready",
         access,
         region,
-        directory: unchanged ? before.directory : buildDirectory(contacts),
+        homeCountry: homeCountryOf(directory.contacts, region).country,
+        directory,
         addedAt: firstSeen.noteRead(contacts, { whole: access === "granted", now: now() })
       });
     } catch {
       store.setState({ status: "failed" });
     }
+  }
+
+  async function readOne(contactId: string) {
+    const before = store.getState();
+    if (before.status !== "ready" || !canRead(before.access)) return read();
+    const contact = (await device.reread(contactId)).current;
+    if (contact.deviceContactId !== contactId) return read();
+
+    const directory = withContact(before.directory, contact);
+    if (directory === before.directory) return;
+    const isNew = !before.directory.positionOf.has(contactId);
+    const dated = isNew && firstSeen.noteRead([contact], { whole: false, now: now() });
+    store.setState({
+      directory,
+      addedAt: dated ? new Map([...before.addedAt, ...dated]) : before.addedAt
+    });
   }
 
   let latest = Promise.resolve();
@@ -72,7 +94,12 @@ export function openAddressBook(
     return latest;
   }
 
-  return { store, refresh };
+  /** Reads only the contact that was just saved, or the whole book if that one can't be read. */
+  function refreshOne(contactId: string): Promise<void> {
+    return (latest = latest.then(() => readOne(contactId)).catch(read));
+  }
+
+  return { store, refresh, refreshOne };
 }
 
 export type AddressBook = ReturnType<typeof openAddressBook>;

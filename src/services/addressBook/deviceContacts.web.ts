@@ -24,14 +24,16 @@ function region(): string {
 }
 
 function shownOf(stored: Contact, keyOf: EntryKey): Contact {
-  const { deviceContactId, firstName, lastName, company, phones, emails, instagram } = stored;
+  const { deviceContactId, firstName, middleName, lastName, nickname, company, instagram } = stored;
   return {
     deviceContactId,
     firstName: firstName || undefined,
+    middleName: middleName || undefined,
     lastName: lastName || undefined,
+    nickname: nickname || undefined,
     company: company || undefined,
-    phones: distinctPhones(phones, keyOf),
-    emails: distinctEmails(emails),
+    phones: distinctPhones(stored.phones, keyOf),
+    emails: distinctEmails(stored.emails),
     instagram: instagram ? (instagramHandle(instagram) ?? instagram) : undefined
   };
 }

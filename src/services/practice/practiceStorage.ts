@@ -27,9 +27,19 @@ export function grantPracticeAccess(): void {
   writePractice("device", { ...readPracticeDevice(), contactsAccess: "granted" });
 }
 
+type StoredContact = Omit<Contact, "phones" | "emails"> & Partial<Contact>;
+
 // Checking every field of a large address book would distort the start-up benchmark.
-const addressBookSchema = z.custom<readonly Contact[]>(Array.isArray);
+const addressBookSchema = z.custom<readonly StoredContact[]>(Array.isArray);
 
 export function readPracticeContacts(): readonly Contact[] {
-  return readPractice("addressBook", addressBookSchema) ?? PRACTICE_PEOPLE;
+  return readPractice("addressBook", addressBookSchema)?.map(withLists) ?? PRACTICE_PEOPLE;
+}
+
+/** A missing list counts as empty. */
+function withLists(stored: StoredContact): Contact {
+  const { phones, emails } = stored;
+  return phones && emails
+    ? (stored as Contact)
+    : { ...stored, phones: phones ?? [], emails: emails ?? [] };
 }
