@@ -100,3 +100,8 @@ export type DoNotText = RecordOf<"doNotText">;
 export function emptyRecordLists(): RecordLists {
   return { doNotText: [], joins: [], tags: [], contactTags: [], categories: [], templates: [] };
 }
+
+/** A merged tag is never purged, since links and filters may still reach its target through it. */
+export function isKeptForGood(record: RecordOf<RecordKind>): boolean {
+  return "mergedInto" in record && record.mergedInto !== undefined;
+}

@@ -1,5 +1,7 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { createThrowawayDatabase } from "./throwawayDatabase";
+import { ensureWebBuild } from "./webBuild";
 
 export interface ServerProcess {
   url: string;
@@ -41,4 +43,16 @@ export async function startServerProcess(
       return child.exitCode;
     }
   };
+}
+
+/** Serves what `npm run preview` serves, on a free port and with throwaway data. */
+export async function startThrowawayPreview(): Promise<{ url: string; stop(): Promise<void> }> {
+  const WEB_DIR = await ensureWebBuild();
+  const { env, remove } = await createThrowawayDatabase(undefined);
+  const { url, stop } = await startServerProcess(["--import", "tsx", "server/src/main.ts"], {
+    ...env,
+    WEB_DIR,
+    AUTH_TRIES_PER_HOUR: "100000"
+  });
+  return { url, stop: () => stop().then(remove) };
 }

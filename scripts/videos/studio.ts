@@ -1,7 +1,7 @@
 import { chromium, type Browser, type Page } from "@playwright/test";
 import { practicePhone } from "../../tests/browser/support/practicePhone";
 import { findChromium } from "../chromium";
-import { startThrowawayPreview } from "../previewProcess";
+import { startThrowawayPreview } from "../serverProcess";
 import { controlsOn, type Controls } from "./controls";
 import { REALTOR_TAGS, realtorRecords, type TaggedPeople } from "./realtor";
 

@@ -1,8 +1,9 @@
 import { useEffect, useMemo, type PropsWithChildren } from "react";
+import { AppState } from "react-native";
 import { useStore } from "zustand";
+import { watchConnection } from "@/services/sync/connectivity";
 import { httpSyncApi } from "@/services/sync/httpSyncApi";
 import { createSyncEngine, type SyncEngine } from "@/services/sync/syncEngine";
-import { keepInSync } from "@/services/sync/syncTriggers";
 import type { SyncStatus } from "@/types/syncStatus";
 import { useAccountStorage, useRecordStore } from "./RecordsContext";
 import { requiredContext } from "./requiredContext";
@@ -12,6 +13,22 @@ import { useTaggingEngine } from "./TaggingContext";
 const [SyncContext, useSyncEngine] = requiredContext<SyncEngine>("SyncProvider");
 
 export { useSyncEngine };
+
+/** Syncs at launch, on foreground, on reconnect and after edits, until told to stop. */
+function keepInSync(engine: SyncEngine): () => void {
+  engine.start();
+  const stopWatching = watchConnection(engine.setConnected);
+  const appState = AppState.addEventListener("change", (state) => {
+    const isLeavingWithEdits = state === "background" && engine.status.getState().queued > 0;
+    if (state === "active" || isLeavingWithEdits) void engine.sync();
+  });
+
+  return () => {
+    appState.remove();
+    stopWatching();
+    engine.stop();
+  };
+}
 
 export function SyncProvider({ children }: PropsWithChildren) {
   const sessions = useSessionStore();

@@ -15,7 +15,9 @@ export interface UnsentSummary {
 
 export interface SyncStatus extends UnsentSummary {
   isSyncing: boolean;
-  /** The phone lost its connection, or the last sync failed. */
+  /** How many records the running sync has downloaded. */
+  downloaded: number;
+  /** The phone lost its connection, or the last sync could not reach the server. */
   isOffline: boolean;
   /** Why the last sync failed, in words for the user. */
   problem?: string;

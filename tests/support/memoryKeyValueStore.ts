@@ -17,3 +17,15 @@ export function memoryKeyValueStore(initial = {}) {
   };
   return store;
 }
+
+/** What the disk would hold if the app were killed before `work`, or after any one of its writes. */
+export async function disksIfKilled(disk, work) {
+  const copy = () => memoryKeyValueStore(Object.fromEntries(disk.values));
+  const disks = [copy()];
+  const { setItem, removeItem } = disk;
+  disk.setItem = (key, text) => setItem(key, text).then(() => disks.push(copy()));
+  disk.removeItem = (key) => removeItem(key).then(() => disks.push(copy()));
+  await work();
+  Object.assign(disk, { setItem, removeItem });
+  return disks;
+}

@@ -8,14 +8,18 @@ import { countOf } from "@/logic/counting";
 
 interface SyncBannerProps {
   isOffline: boolean;
+  hasFailed: boolean;
   refusedCount: number;
   onReview: () => void;
 }
 
-export function SyncBanner({ isOffline, refusedCount, onReview }: SyncBannerProps) {
+export function SyncBanner({ isOffline, hasFailed, refusedCount, onReview }: SyncBannerProps) {
   const styles = useStyles();
-  if (!isOffline && refusedCount === 0) return null;
+  if (!isOffline && !hasFailed && refusedCount === 0) return null;
   const tone = isOffline ? "muted" : "warning";
+  const failure = hasFailed
+    ? "Sync failed — trying again"
+    : `${countOf(refusedCount, "change")} failed to sync`;
 
   return (
     <Row gap="xs" style={styles.banner}>
@@ -27,9 +31,7 @@ export function SyncBanner({ isOffline, refusedCount, onReview }: SyncBannerProp
         maxFontSizeMultiplier={BAR_TEXT_GROWTH}
         style={styles.message}
       >
-        {isOffline
-          ? "Offline — changes will sync"
-          : `${countOf(refusedCount, "change")} failed to sync`}
+        {isOffline ? "Offline — changes will sync" : failure}
       </LiveText>
       {!isOffline && <ActionButton kind="link" label="Review" onPress={onReview} />}
     </Row>

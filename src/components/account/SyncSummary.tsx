@@ -16,11 +16,12 @@ interface SyncSummaryProps {
 export function SyncSummary({ status, syncedAt, onSync }: SyncSummaryProps) {
   const { isOffline, isSyncing, problem, queued, refused } = status;
   const onlineIcon = queued + refused > 0 ? "cloud-upload-outline" : "cloud-check-outline";
+  const icon = problem ? "cloud-alert-outline" : onlineIcon;
 
   return (
     <OutlinedCard gap="md">
       <Row gap="md">
-        <Glyph name={isOffline ? "cloud-off-outline" : onlineIcon} size={28} tone="accent" />
+        <Glyph name={isOffline ? "cloud-off-outline" : icon} size={28} tone="accent" />
         <View style={layout.fill}>
           <LiveText>{describeUnsent(status)}</LiveText>
           <AppText size="secondary" tone="muted">

@@ -1,5 +1,6 @@
 import { useStore } from "zustand";
-import { useLiveRecords, useRecordStore } from "@/context/RecordsContext";
+import type { RecordKind } from "@protocol/records";
+import { useLiveRecords, useMissingKinds, useRecordStore } from "@/context/RecordsContext";
 import { useSyncEngine, useSyncStatus } from "@/context/SyncContext";
 import { describeRefused } from "@/logic/sync/wording";
 
@@ -23,4 +24,13 @@ export function useSyncDetails() {
       onRetry: () => void engine.retryRefused()
     }
   };
+}
+
+/** The props of `FirstSyncNote`, for as long as the account may hold more of `kind` than is here. */
+export function useFirstSync(kind: RecordKind) {
+  const engine = useSyncEngine();
+  const isMissing = useMissingKinds().includes(kind);
+  const downloaded = useSyncStatus((status) => (isMissing ? status.downloaded : 0));
+  const problem = useSyncStatus((status) => (status.isSyncing ? undefined : status.problem));
+  return isMissing ? { downloaded, problem, onRetry: () => void engine.sync() } : undefined;
 }

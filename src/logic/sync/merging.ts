@@ -1,5 +1,5 @@
 import { SOFT_DELETE_LIFETIME_MS } from "@protocol/limits";
-import type { RecordKind, RecordOf } from "@protocol/records";
+import { isKeptForGood, type RecordKind, type RecordOf } from "@protocol/records";
 import { groupBy } from "@/logic/groupBy";
 import type { Entries, RecordEntry } from "@/types/recordEdits";
 
@@ -47,7 +47,7 @@ export function expiredDeletes(entries: Iterable<RecordEntry<RecordKind>>, now: 
   const cutoff = new Date(Date.parse(now) - SOFT_DELETE_LIFETIME_MS).toISOString();
   return [...entries]
     .filter(({ record }) => record.deleted && record.updatedAt < cutoff)
-    .filter(({ pushState }) => pushState === "pushed")
+    .filter(({ record, pushState }) => pushState === "pushed" && !isKeptForGood(record))
     .map(({ record }) => record.id);
 }
 

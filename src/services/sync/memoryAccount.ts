@@ -1,7 +1,7 @@
 import type { PullReply, PushReply } from "@protocol/api";
 import { arrivalWins, clampStamp } from "@protocol/lastWriteWins";
 import { SOFT_DELETE_LIFETIME_MS } from "@protocol/limits";
-import { emptyRecordLists, RECORD_KINDS, RECORD_SCHEMAS } from "@protocol/records";
+import { emptyRecordLists, isKeptForGood, RECORD_KINDS, RECORD_SCHEMAS } from "@protocol/records";
 import type { RecordKind, RecordLists, RecordOf } from "@protocol/records";
 
 type AnyRecord = RecordOf<RecordKind>;
@@ -78,7 +78,8 @@ export function readFromAccount(
 
 export function purgeAccount(account: MemoryAccount, now: number): void {
   for (const [key, { record, receipt }] of account.rows) {
-    if (!record.deleted || receipt > now - SOFT_DELETE_LIFETIME_MS) continue;
+    if (!record.deleted || isKeptForGood(record) || receipt > now - SOFT_DELETE_LIFETIME_MS)
+      continue;
     account.rows.delete(key);
     account.newestPurged = Math.max(account.newestPurged, receipt);
   }

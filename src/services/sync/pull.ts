@@ -1,7 +1,18 @@
 import type { PullReply } from "@protocol/api";
 import { RECORD_KINDS, type RecordKind, type RecordOf } from "@protocol/records";
 import { absentFromServer, inSlices, takenFromServer } from "@/logic/sync/merging";
-import type { SyncRun } from "./syncRun";
+import type { RecordStore } from "@/services/records/recordStore";
+import type { SyncApi } from "./syncApi";
+
+/** What the steps of one sync work with. */
+export interface SyncRun {
+  api: Pick<SyncApi, "pull" | "push">;
+  records: RecordStore;
+  /** Whether all that was written so far is safely stored. */
+  flush(): Promise<boolean>;
+  /** Lets the screen draw between slices of a long job. */
+  letScreenDraw(): Promise<void>;
+}
 
 interface Download {
   pages: PullReply[];
@@ -62,22 +73,32 @@ function lowerFutureStamps<Kind extends RecordKind>(run: SyncRun, kind: Kind, se
   if (put.length > 0) run.records.applyFromSync({ [kind]: { put } });
 }
 
+/** A phone that had missed a purge holds nothing pushed that a backup taken after it lacks. */
+async function mayHoldMoreThanBackup(run: SyncRun, since?: string): Promise<boolean> {
+  return since === undefined || !(await run.api.pull({ since })).reset;
+}
+
 /** Brings in what changed on the server, and leaves every unsent edit as it is. */
 export async function pull(run: SyncRun): Promise<void> {
   const { records } = run;
-  const { since, epoch } = records.cursor.getState();
-  const pulled = await download(run, since, epoch);
+  const { since, epoch, startOver } = records.cursor.getState();
+  const pulled = await download(run, startOver ? undefined : since, epoch);
   const { last } = pulled;
 
   records.setServerTime(last.serverTime);
   for (const kind of RECORD_KINDS) lowerFutureStamps(run, kind, last.serverTime);
-  if (last.epoch !== epoch) {
+  if (last.epoch !== epoch && (await mayHoldMoreThanBackup(run, since))) {
     // A restored server may lack anything, so nothing here counts as pushed any more.
     for (const kind of RECORD_KINDS) await queueEverything(run, kind);
-    if (await run.flush()) records.cursor.setState({ since: undefined, epoch: last.epoch });
+    if (await run.flush()) records.cursor.setState({ startOver: true, epoch: last.epoch });
   }
   for (const kind of RECORD_KINDS) await merge(run, kind, pulled);
   // On a full disk the cursor stays put, and the push still rescues the user's edits.
-  if (await run.flush())
-    records.cursor.setState({ since: last.lastSyncAt, epoch: last.epoch, missing: [] });
+  if (!(await run.flush())) return;
+  records.cursor.setState({
+    since: last.lastSyncAt,
+    epoch: last.epoch,
+    startOver: false,
+    missing: []
+  });
 }

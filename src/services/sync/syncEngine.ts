@@ -1,14 +1,17 @@
 import { createStore } from "zustand/vanilla";
+import { RECORD_KINDS } from "@protocol/records";
 import type { RecordStore } from "@/services/records/recordStore";
 import { explainFailure, RequestFailure } from "@/services/session/requestFailure";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
 import type { SyncStatus } from "@/types/syncStatus";
+import type { SyncRun } from "./pull";
 import type { SyncApi } from "./syncApi";
 import { syncOnce } from "./syncOnce";
-import type { SyncRun } from "./syncRun";
 
 const AFTER_EDIT_MS = 500;
 const RETRY_MS = { first: 3_000, longest: 5 * 60_000 };
+/** No answer at all, or a proxy's word that it got none. */
+const UNREACHABLE = [undefined, 502, 504];
 
 interface SyncParts {
   api: SyncApi;
@@ -26,6 +29,7 @@ export function createSyncEngine(parts: SyncParts) {
   const { api, records, storage, settleBeforePush, letScreenDraw = nextTask } = parts;
   const status = createStore<SyncStatus>(() => ({
     isSyncing: false,
+    downloaded: 0,
     isOffline: false,
     ...records.unsent()
   }));
@@ -47,7 +51,13 @@ export function createSyncEngine(parts: SyncParts) {
   const run: SyncRun = {
     records,
     api: {
-      pull: (position) => unlessStopped(api.pull(position)),
+      async pull(position) {
+        const page = await unlessStopped(api.pull(position));
+        const before = position.page === undefined ? 0 : status.getState().downloaded;
+        const downloaded = RECORD_KINDS.reduce((sum, kind) => sum + page[kind].length, before);
+        status.setState({ downloaded });
+        return page;
+      },
       push: (batch) => unlessStopped(api.push(batch))
     },
     letScreenDraw: () => unlessStopped(letScreenDraw()),
@@ -67,7 +77,8 @@ export function createSyncEngine(parts: SyncParts) {
 
   function reportFailure(error: unknown) {
     const failure = error instanceof RequestFailure ? error : undefined;
-    status.setState({ isOffline: true, problem: explainFailure(error) });
+    const isUnreachable = failure !== undefined && UNREACHABLE.includes(failure.status);
+    status.setState({ isOffline: isUnreachable, problem: explainFailure(error) });
     syncIn(Math.max(retryMs, failure?.retryAfterMs ?? 0));
     retryMs = Math.min(retryMs * 2, RETRY_MS.longest);
   }

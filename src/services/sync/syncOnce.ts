@@ -1,10 +1,38 @@
-import { RECORD_KINDS } from "@protocol/records";
+import type { PushReply } from "@protocol/api";
+import { RECORD_KINDS, type RecordKind, type RecordLists, type RecordOf } from "@protocol/records";
 import { expiredDeletes } from "@/logic/sync/merging";
-import { pull } from "./pull";
-import { push } from "./push";
-import type { SyncRun } from "./syncRun";
+import { inPushBatches, settledByReply } from "@/logic/sync/pushing";
+import { pull, type SyncRun } from "./pull";
 
 const DAY_LENGTH = "2026-01-01".length;
+
+function settle<Kind extends RecordKind>(
+  { records }: SyncRun,
+  kind: Kind,
+  sent: RecordLists,
+  reply: PushReply
+) {
+  const put = settledByReply(
+    records.entries(kind),
+    sent[kind] as RecordOf<Kind>[],
+    reply.current[kind] as RecordOf<Kind>[],
+    reply.refused.filter((refusal) => refusal.kind === kind)
+  );
+  return [kind, { put }] as const;
+}
+
+/** Sends what is queued now. Later edits wait for the next sync, which checks their stamps. */
+async function push(run: SyncRun): Promise<void> {
+  const { records } = run;
+  const queue = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, records.queued(kind)]));
+
+  for (const batch of inPushBatches(queue as RecordLists)) {
+    const reply = await run.api.push(batch);
+    records.applyFromSync(
+      Object.fromEntries(RECORD_KINDS.map((kind) => settle(run, kind, batch, reply)))
+    );
+  }
+}
 
 function forgetExpiredDeletes({ records }: SyncRun) {
   for (const kind of RECORD_KINDS) {

@@ -1,4 +1,4 @@
-import { startThrowawayPreview } from "../../../scripts/previewProcess";
+import { startThrowawayPreview } from "../../../scripts/serverProcess";
 
 export default async function servePreview() {
   const preview = await startThrowawayPreview();

@@ -1,7 +1,8 @@
+import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { z } from "zod";
 import { openScopedStorage } from "@/services/storage/scopedStorage";
-import { memoryKeyValueStore } from "../../support/memoryKeyValueStore";
+import { disksIfKilled, memoryKeyValueStore } from "../../support/memoryKeyValueStore";
 
 const KEY = "groupTexting/user/a/note";
 
@@ -31,6 +32,60 @@ describe("stored values", () => {
 
     expect(disk.values.get("groupTexting/user/a/setAside/note/1")).toBe(text);
     expect(storage.health.getState().setAside).toEqual(["note"]);
+  });
+
+  it("are upgraded from format 1 as they are read, with nothing written", async () => {
+    const disk = memoryKeyValueStore({ [KEY]: '{"format":1,"data":"old"}' });
+    const storage = await openScopedStorage(disk, "user/a");
+    const read = () => storage.read("note", z.array(z.string()), { fromFormat1: (old) => [old] });
+
+    expect([read(), disk.bytesWritten]).toEqual([["old"], 0]);
+    storage.write("note", ["new"]);
+    expect(read()).toEqual(["new"]);
+  });
+
+  it("are reported when they go missing", async () => {
+    const disk = memoryKeyValueStore();
+    const before = await openScopedStorage(disk, "user/a");
+    before.write("note", "kept");
+    await before.flush();
+    disk.values.delete(KEY);
+
+    const storage = await openScopedStorage(disk, "user/a");
+    expect(storage.read("note", z.string())).toBeUndefined();
+    await storage.flush();
+    expect(storage.health.getState().setAside).toEqual(["note"]);
+  });
+
+  it("never look lost or damaged, at whichever write the app is killed", async () => {
+    const step = fc.record({
+      name: fc.constantFrom(..."abcd"),
+      value: fc.option(fc.nat(9)),
+      pause: fc.nat(6)
+    });
+    const property = fc.asyncProperty(
+      fc.array(step, { maxLength: 20, size: "max" }),
+      async (steps) => {
+        const disk = memoryKeyValueStore();
+        const storage = await openScopedStorage(disk, "user/a");
+        const disks = await disksIfKilled(disk, async () => {
+          for (const { name, value, pause } of steps) {
+            if (value === null) storage.remove(name);
+            else storage.write(name, value);
+            for (let tick = 0; tick < pause; tick++) await Promise.resolve();
+          }
+          await storage.flush();
+        });
+        for (const left of disks) {
+          const reopened = await openScopedStorage(left, "user/a");
+          for (const name of reopened.names("")) expect(reopened.read(name, z.int())).toBeDefined();
+        }
+        const last = await openScopedStorage(disk, "user/a");
+        for (const name of "abcd")
+          expect(last.read(name, z.int())).toBe(storage.read(name, z.int()));
+      }
+    );
+    await fc.assert(property, { seed: 1 });
   });
 
   it("are not overwritten while their damaged copy can't be stored", async () => {

@@ -1,6 +1,7 @@
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from "vitest";
 import { mergeTag } from "@/logic/tags/tagRemoval";
 import { buildTagTree } from "@/logic/tags/tagTree";
+import { downloadAgain } from "@/services/records/syncCursor";
 import { aContact, aLink, aTag, aTemplate, DAY, idOf, LONG_AGO } from "../../support/builders";
 import { PASSWORD, pullAll, SYNC_BACKENDS } from "../../support/syncBackends";
 import { syncingPhone } from "../../support/syncingPhone";
@@ -139,6 +140,60 @@ describe.each(SYNC_BACKENDS)("two phones, $name", ({ start }) => {
     expect(onServer.tags.filter((tag) => !tag.deleted)).toMatchObject([{ name: "Renamed" }]);
     expect(onServer.templates).toMatchObject([{ title: "Hi" }]);
     expect([one.tagNames(), two.tagNames()]).toEqual([["Renamed"], ["Renamed"]]);
+  });
+
+  test.each(["as it is", "after damage"])(
+    "leave a purged untagging alone when a long-idle phone meets a restored server %s",
+    async (state) => {
+      const link = aLink("A", aContact("Ana", "+12025550101"));
+      one.edit({ contactTags: [link] });
+      await syncInTurn(one, two);
+      wait(1000);
+      one.edit({ contactTags: [{ ...link, deleted: true }] });
+      await one.sync();
+      two.edit({ tags: [aTag("Unpushed")] });
+      wait(31 * DAY);
+      await backend.purge();
+      await backend.backUp()();
+      if (state === "after damage") downloadAgain(two.records.cursor, "templates");
+      await syncInTurn(two, one);
+
+      for (const phone of [one, two]) {
+        expect(phone.records.live("contactTags")).toEqual([]);
+        expect(phone.tagNames()).toEqual(["A", "B", "Unpushed"]);
+      }
+    }
+  );
+
+  test.each([
+    ["move", { parentId: idOf("B") }],
+    ["merge", { deleted: true, mergedInto: idOf("B") }],
+    ["deletion", { deleted: true }]
+  ])("keep one's %s when the other only reorders that tag later", async (_, change) => {
+    one.edit({ tags: [aTag("A", change)] });
+    await one.sync();
+    wait(DAY);
+    two.edit({ tags: [aTag("A", { sortIndex: 5000 })] });
+    two.edit({ tags: [aTag("A", { sortIndex: 6000 })] });
+    await syncInTurn(two, one);
+    for (const phone of [one, two]) {
+      expect(phone.records.entries("tags").get(idOf("A")).record).toMatchObject(change);
+    }
+  });
+
+  test("share a reorder, a join and a number on Do not text", async () => {
+    const edits = {
+      tags: [aTag("A", { sortIndex: 5000 })],
+      joins: [{ id: "5550101abcd+5550102abcd", deleted: false }],
+      doNotText: [{ id: "+12025550101", deleted: false }]
+    };
+    one.edit(edits);
+    await syncInTurn(one, two);
+    await two.launch();
+    for (const [kind, [record]] of Object.entries(edits)) {
+      const { userId, updatedAt, ...fields } = record;
+      expect(two.records.entries(kind).get(record.id).record).toMatchObject(fields);
+    }
   });
 
   test("keep edits through a 401, away from the next account, until their owner returns", async () => {
