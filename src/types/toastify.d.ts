@@ -8,6 +8,6 @@ declare module "toastify-react-native" {
     useModal: boolean;
     showProgressBar: boolean;
     position: "top" | "bottom";
-    bottomOffset: number;
+    topOffset: number;
   }): React.ReactNode;
 }

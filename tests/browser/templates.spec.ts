@@ -75,6 +75,18 @@ test("a template is written, checked, filed, synced and used", async ({ page, ph
   );
 });
 
+test("each Save brings the form's error into view", async ({ page, phone }) => {
+  await phone.open("/template/edit");
+  await page.getByLabel("Template message").fill("A line\n".repeat(40));
+  for (let round = 0; round < 2; round += 1) {
+    await phone.button("New category").scrollIntoViewIfNeeded();
+    await expect(page.getByLabel("Title")).not.toBeInViewport();
+    await phone.button("Save template").click();
+    await expect(page.getByLabel("Title")).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole("alert")).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test("templates and categories move by drag and by menu", async ({ page, phone }) => {
   const templates = [...filed("Events", "Invite", "Thanks"), ...filed("Leads", "Intro", "Nudge")];
   await phone.open("/templates", { records: { categories, templates } });

@@ -1,25 +1,25 @@
 import { View } from "react-native";
 import ToastManager from "toastify-react-native";
+import { Glyph } from "@/components/ui/Glyph";
+import { layout, Row } from "@/components/ui/Layout";
 import { LiveText } from "@/components/ui/LiveText";
 import { themedStyles } from "@/components/ui/themedStyles";
-import { CORNER, SPACE } from "@/constants/tokens";
+import { BAR_TEXT_GROWTH, CORNER, SPACE } from "@/constants/tokens";
 
 function Notice({ text }: { text: string }) {
   return (
-    <View style={useStyles().notice}>
-      <LiveText urgent size="secondary" tone="onAccent">
+    <Row testID="notice" style={useStyles().notice}>
+      <Glyph name="information-outline" size={20} tone="muted" />
+      <LiveText urgent size="secondary" maxFontSizeMultiplier={BAR_TEXT_GROWTH} style={layout.fill}>
         {text}
       </LiveText>
-    </View>
+    </Row>
   );
 }
 
-// Clear of the tab bar and the main button, and far from the header and the search box.
-const ABOVE_MAIN_BUTTON = 152;
-
 const RENDERERS = { default: ({ text1 }: { text1: string }) => <Notice text={text1} /> };
 
-/** Shows what `showNotice` is given. Taps pass through it to the screen. */
+/** Shows what `showNotice` is given, over the title and so clear of the main button. Taps pass through it. */
 export function NoticeHost() {
   return (
     <View style={useStyles().host}>
@@ -27,21 +27,24 @@ export function NoticeHost() {
         config={RENDERERS}
         useModal={false}
         showProgressBar={false}
-        position="bottom"
-        bottomOffset={ABOVE_MAIN_BUTTON}
+        position="top"
+        topOffset={4}
       />
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  host: { position: "absolute", bottom: 0, start: 0, end: 0, pointerEvents: "none" },
+  host: { position: "absolute", top: 0, start: 0, end: 0, pointerEvents: "none" },
   notice: {
+    alignSelf: "stretch",
+    minHeight: SPACE.xxl,
     marginHorizontal: SPACE.md,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
-    borderRadius: CORNER.md,
-    backgroundColor: palette.accent,
+    padding: SPACE.sm,
+    borderRadius: CORNER.sm,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.field,
     pointerEvents: "none"
   }
 }));

@@ -1,6 +1,8 @@
+import { use } from "react";
 import { ActivityIndicator } from "react-native-paper";
 import { CORNER, MAIN_BUTTON_HEIGHT, SPACE } from "@/constants/tokens";
 import { AppText } from "./AppText";
+import { FormErrorsContext } from "./FormScroll";
 import { Glyph, type GlyphName } from "./Glyph";
 import { Tappable, type TappableProps } from "./Tappable";
 import { themedStyles, usePalette } from "./themedStyles";
@@ -17,15 +19,32 @@ export interface ActionButtonProps extends TappableProps {
 }
 
 export function ActionButton(props: ActionButtonProps) {
-  const { label, spokenLabel, kind = "main", icon, busy, disabled, style, ...rest } = props;
+  const {
+    label,
+    spokenLabel,
+    kind = "main",
+    icon,
+    busy,
+    disabled,
+    style,
+    onPress,
+    ...rest
+  } = props;
   const styles = useStyles();
   const palette = usePalette();
   const tone = TONES[kind];
+  const errors = use(FormErrorsContext);
+
+  function press() {
+    onPress?.();
+    if (kind === "main") errors.showFirst?.();
+  }
 
   return (
     <Tappable
       {...rest}
       label={spokenLabel ?? label}
+      onPress={press}
       aria-busy={busy}
       disabled={disabled || busy}
       style={[styles.button, styles[kind], style]}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { CORNER, SPACE } from "@/constants/tokens";
+import { useErrorInView } from "./FormScroll";
 import { Glyph, type GlyphName } from "./Glyph";
 import { layout, Row } from "./Layout";
 import { LiveText } from "./LiveText";
@@ -24,8 +25,9 @@ interface CalloutProps {
 
 /** A note, warning or error that stays on the page. */
 export function Callout({ message, tone = "muted", icon, urgent, children }: CalloutProps) {
+  const view = useErrorInView(tone === "danger" ? message : undefined);
   return (
-    <View style={useStyles().callout}>
+    <View ref={view} style={useStyles().callout}>
       <Row>
         <Glyph name={icon ?? ICONS[tone]} size={20} tone={tone} />
         <LiveText

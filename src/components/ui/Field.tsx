@@ -3,6 +3,7 @@ import { Platform, TextInput, View, type TextInputProps, type TextStyle } from "
 import { CORNER, FONT, SPACE, TEXT_SIZE } from "@/constants/tokens";
 import { BROWSER_TEXT_SCALE } from "./browserTextScale";
 import { FieldLabel } from "./FieldLabel";
+import { useErrorInView } from "./FormScroll";
 import { LiveText } from "./LiveText";
 import { themedStyles, usePalette } from "./themedStyles";
 
@@ -20,9 +21,10 @@ const growWithText = Platform.select({ web: { fieldSizing: "content" } as TextSt
 export function Field({ label, hideLabel, error, style, ...input }: FieldProps) {
   const styles = useStyles();
   const palette = usePalette();
+  const view = useErrorInView(error);
 
   return (
-    <View style={styles.field}>
+    <View ref={view} collapsable={false} style={styles.field}>
       {!hideLabel && <FieldLabel>{label}</FieldLabel>}
       <TextInput
         aria-label={label}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { SPACE } from "@/constants/tokens";
+import { FormScroll } from "./FormScroll";
 import { Heading } from "./Heading";
 import { IconAction } from "./IconAction";
 import { layout } from "./Layout";
@@ -20,11 +21,11 @@ interface PageProps {
 
 export function Page({ title, onBack, actions, footer, list, children }: PageProps) {
   const styles = useStyles();
-  const sides = list ? styles.listSides : styles.sides;
+  const bottom = footer ? <View style={styles.footer}>{footer}</View> : null;
 
   return (
     <View role="main" style={styles.page}>
-      <View style={[styles.header, onBack ? styles.backSides : sides]}>
+      <View style={[styles.header, onBack && styles.withBack]}>
         {onBack && <IconAction icon="arrow-left" label="Back" tone="text" onPress={onBack} />}
         <Heading level={1} style={styles.title}>
           {title}
@@ -32,16 +33,15 @@ export function Page({ title, onBack, actions, footer, list, children }: PagePro
         {actions && <View style={styles.actions}>{actions}</View>}
       </View>
       {list ? (
-        <View style={layout.fill}>{children}</View>
+        <>
+          <View style={layout.fill}>{children}</View>
+          {bottom}
+        </>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, sides]}
-        >
+        <FormScroll footer={bottom} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FormScroll>
       )}
-      {footer ? <View style={[styles.footer, sides]}>{footer}</View> : null}
     </View>
   );
 }
@@ -53,13 +53,18 @@ const useStyles = themedStyles((palette) => ({
     flexWrap: "wrap",
     alignContent: "center",
     alignItems: "center",
-    minHeight: 56
+    minHeight: 56,
+    paddingHorizontal: SPACE.md
   },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   actions: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, marginStart: "auto" },
-  sides: { paddingHorizontal: SPACE.lg },
-  listSides: { paddingHorizontal: SPACE.md },
-  backSides: { paddingStart: SPACE.xs, paddingEnd: SPACE.md },
-  content: { flexGrow: 1, gap: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
-  footer: { gap: SPACE.xs, paddingVertical: SPACE.sm }
+  withBack: { paddingStart: SPACE.xs },
+  content: {
+    flexGrow: 1,
+    gap: SPACE.lg,
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.lg
+  },
+  footer: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm }
 }));

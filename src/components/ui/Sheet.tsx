@@ -1,7 +1,10 @@
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { useLayoutEffect, type ReactNode } from "react";
+import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet, View } from "react-native";
+import type { GestureResponderEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_WIDTH, CORNER, SPACE } from "@/constants/tokens";
+import { useDoubleTapGuard } from "./doubleTap";
+import { FormErrorsContext, FormScroll } from "./FormScroll";
 import { Heading } from "./Heading";
 import { IconAction } from "./IconAction";
 import { layout, Row, SCROLLS_BY_KEYBOARD } from "./Layout";
@@ -17,18 +20,22 @@ interface SheetProps {
   children?: ReactNode;
 }
 
+const NO_FORM = {};
+
 /** Every dialog and menu. It is open for as long as it is rendered. */
 export function Sheet({ title, onClose, footer, list, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottom = footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null;
+
+  // A keyboard that is already up would cover the sheet, which hears only of one that opens later.
+  useLayoutEffect(() => {
+    if (Platform.OS !== "web") Keyboard.dismiss();
+  }, []);
 
   return (
     <Overlay label={title} onClose={onClose}>
-      <View
-        style={styles.scrim}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-      />
+      <Scrim onPress={onClose} />
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.stage, { paddingTop: insets.top + SPACE.lg }]}
@@ -43,21 +50,34 @@ export function Sheet({ title, onClose, footer, list, children }: SheetProps) {
             <IconAction icon="close" label="Close" tone="muted" onPress={onClose} />
           </Row>
           {list ? (
-            <View style={[layout.fill, styles.content]}>{children}</View>
+            <FormErrorsContext value={NO_FORM}>
+              <View style={[layout.fill, styles.content]}>{children}</View>
+              {bottom}
+            </FormErrorsContext>
           ) : (
-            <ScrollView
+            <FormScroll
               {...SCROLLS_BY_KEYBOARD}
-              keyboardShouldPersistTaps="handled"
+              footer={bottom}
               contentContainerStyle={styles.content}
             >
               {children}
-            </ScrollView>
+            </FormScroll>
           )}
-          {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Overlay>
   );
+}
+
+/** Not a control: the keyboard and screen readers have Close. */
+function Scrim({ onPress }: { onPress: () => void }) {
+  const { view, accepts } = useDoubleTapGuard();
+  const press = (event: GestureResponderEvent) => accepts(event) && onPress();
+  const pressing = Platform.select<object>({
+    web: { onClick: press },
+    default: { onStartShouldSetResponder: () => true, onResponderRelease: press }
+  });
+  return <View ref={view} testID="scrim" style={useStyles().scrim} {...pressing} />;
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -1,7 +1,8 @@
-import type { KeyboardEvent, ReactNode, Ref } from "react";
+import type { KeyboardEvent, ReactNode } from "react";
 import { Platform, Pressable, StyleSheet } from "react-native";
-import type { PressableProps, Role, StyleProp, View, ViewStyle } from "react-native";
+import type { PressableProps, Role, StyleProp, ViewStyle } from "react-native";
 import { TOUCH_TARGET } from "@/constants/tokens";
+import { useDoubleTapGuard } from "./doubleTap";
 
 export interface TappableProps extends Omit<PressableProps, "style" | "children" | "onPress"> {
   /** What a screen reader says. It should include any words shown on the control. */
@@ -10,16 +11,19 @@ export interface TappableProps extends Omit<PressableProps, "style" | "children"
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
-  ref?: Ref<View>;
+  /** For a control that is meant to be tapped again and again, each tap counting. */
+  repeatable?: boolean;
 }
 
-/** The base of every control: named, thumb-sized, and visibly pressed. */
-export function Tappable({ label, role = "button", onPress, style, ...rest }: TappableProps) {
+/** The base of every control: named, thumb-sized, visibly pressed, and acting once on a double tap. */
+export function Tappable(props: TappableProps) {
+  const { label, role = "button", onPress, style, repeatable, disabled, ...rest } = props;
+  const { view, isWaiting, accepts } = useDoubleTapGuard({ disabled: !!disabled, repeatable });
   // react-native-web presses only buttons with the space bar.
   const spaceBar = Platform.OS === "web" &&
     role !== "button" && {
       onKeyDown(event: KeyboardEvent) {
-        if (event.key !== " " || event.target !== event.currentTarget || rest.disabled) return;
+        if (event.key !== " " || event.target !== event.currentTarget || disabled) return;
         event.preventDefault();
         onPress?.();
       }
@@ -27,14 +31,17 @@ export function Tappable({ label, role = "button", onPress, style, ...rest }: Ta
 
   return (
     <Pressable
+      ref={view}
       role={role}
       aria-label={label}
-      onPress={onPress && (() => onPress())}
+      disabled={disabled || undefined}
+      aria-disabled={isWaiting}
+      onPress={onPress && ((event) => accepts(event) && onPress())}
       style={({ pressed }) => [
         styles.target,
         style,
         pressed && styles.pressed,
-        rest.disabled && styles.disabled
+        disabled && styles.disabled
       ]}
       {...spaceBar}
       {...rest}

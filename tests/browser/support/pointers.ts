@@ -18,6 +18,15 @@ export function mouseOn({ mouse }) {
   };
 }
 
+/** Taps the middle of `control`, then whatever is there `gap` milliseconds later. */
+export async function doubleTap(control, gap = 150) {
+  await control.click({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  await control.page().mouse.click(x + width / 2, y + height / 2);
+  await control.page().waitForTimeout(gap);
+  await control.page().mouse.click(x + width / 2, y + height / 2);
+}
+
 export async function slide(pointer, from, to) {
   for (const share of [0.2, 0.4, 0.6, 0.8, 1]) {
     await pointer.moveTo({ x: from.x, y: from.y + (to.y - from.y) * share });

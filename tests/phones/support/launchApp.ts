@@ -2,6 +2,7 @@ import { act, configure, fireEvent, render, screen } from "@testing-library/reac
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
 import { createElement } from "react";
+import { DOUBLE_TAP_MS } from "@/components/ui/doubleTap";
 import { openRecordStore } from "@/services/records/recordStore";
 import { openAccountStorage } from "@/services/storage/phoneStorage";
 import { storeSession } from "./signIn";
@@ -42,13 +43,28 @@ export async function storedRecords(kind) {
   return openRecordStore(await openAccountStorage(TEST_USER.id), TEST_USER.id).live(kind);
 }
 
-/** Presses a control, after checking that all on screen can be used with a screen reader. */
+/**
+ * Presses a control, after checking that all on screen can be used with a screen reader. Like a
+ * user, it pauses before pressing the same one again.
+ */
 export async function press(name, role = "button") {
   const control = await screen.findByRole(role, { name });
   expectNamedControls();
   expectNoLooseText();
+  if (control.props.accessibilityState?.disabled) await settle(DOUBLE_TAP_MS);
   fireEvent.press(control);
   await settle();
+}
+
+/** Taps one spot twice, 150 ms apart. `landsOn` names the button that is there the second time. */
+export async function doubleTap(name, landsOn = name) {
+  await settle(DOUBLE_TAP_MS);
+  for (const target of [name, landsOn]) {
+    const touch = { pageX: 200, pageY: 700, timestamp: Date.now() };
+    const control = screen.getAllByRole("button", { name: target }).at(-1);
+    fireEvent.press(control, { nativeEvent: touch });
+    await settle(150);
+  }
 }
 
 export async function type(label, text) {
