@@ -1,22 +1,40 @@
 import { useState, type PropsWithChildren } from "react";
 import { createStore, useStore } from "zustand";
 import type { Template } from "@protocol/records";
+import type { AddressBook } from "@/services/addressBook/addressBookStore";
 import { openMessageSheet } from "@/services/messageSheet/messageSheet";
+import { newId } from "@/services/newId";
+import type { RecordStore } from "@/services/records/recordStore";
+import { isScreenReaderOn } from "@/services/screenReader";
 import { openBatchStore } from "@/services/sending/batchStore";
 import { openDraftStore } from "@/services/sending/draftStore";
 import { createQueueRunner } from "@/services/sending/queueRunner";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
 import type { Draft } from "@/types/draft";
 import type { SendBatch } from "@/types/sendBatch";
-import { useAccountStorage } from "./RecordsContext";
+import { useAddressBookActions, useAddressBookStore } from "./AddressBookContext";
+import { useAccountStorage, useRecordStore } from "./RecordsContext";
 import { requiredContext } from "./requiredContext";
 
-function openComposer(storage: ScopedStorage) {
+function openComposer(
+  storage: ScopedStorage,
+  records: RecordStore,
+  addressBook: Pick<AddressBook, "store" | "refresh">
+) {
   const batches = openBatchStore(storage);
   return {
     batches,
     draft: openDraftStore(storage),
-    queue: createQueueRunner({ batches, flush: storage.flush, openSheet: openMessageSheet }),
+    queue: createQueueRunner({
+      batches,
+      records,
+      addressBook,
+      flush: storage.flush,
+      openSheet: openMessageSheet,
+      isScreenReaderOn,
+      clock: Date.now,
+      newId
+    }),
     /** A template that waits for the user's leave to replace what they wrote. */
     offered: createStore<{ template?: Template }>(() => ({})),
     /** Counts the fresh starts, each of which shows Send from its top. */
@@ -31,7 +49,10 @@ export { useComposer };
 
 export function ComposerProvider({ children }: PropsWithChildren) {
   const storage = useAccountStorage();
-  const [composer] = useState(() => openComposer(storage));
+  const records = useRecordStore();
+  const store = useAddressBookStore();
+  const { refresh } = useAddressBookActions();
+  const [composer] = useState(() => openComposer(storage, records, { store, refresh }));
   return <ComposerContext value={composer}>{children}</ComposerContext>;
 }
 

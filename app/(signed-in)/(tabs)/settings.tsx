@@ -7,8 +7,11 @@ import { Column } from "@/components/ui/Layout";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { Page } from "@/components/ui/Page";
 import { usePreference } from "@/context/DeviceContext";
+import { useLiveRecords } from "@/context/RecordsContext";
 import { useSessionUser } from "@/context/SessionContext";
+import { usePrivacyPolicy } from "@/hooks/account/usePrivacyPolicy";
 import { useFeedback } from "@/hooks/settings/useFeedback";
+import { countOf } from "@/logic/counting";
 
 const THEME_CHOICES = [
   { value: "light", label: "Light" },
@@ -21,12 +24,24 @@ export default function SettingsRoute() {
   const user = useSessionUser();
   const [theme, setTheme] = usePreference("theme");
   const feedback = useFeedback();
+  const openPrivacyPolicy = usePrivacyPolicy();
+  const listedCount = useLiveRecords("doNotText").length;
 
   return (
     <Page title="Settings">
       <Column>
         <Heading>Theme</Heading>
         <BoxSwitch label="Theme" options={THEME_CHOICES} value={theme} onChange={setTheme} />
+      </Column>
+      <Column gap="xs">
+        <Heading>Sending</Heading>
+        <MenuRow
+          icon="message-off-outline"
+          endIcon="chevron-right"
+          label="Do not text"
+          detail={countOf(listedCount, "number")}
+          onPress={() => router.push("/settings/do-not-text")}
+        />
       </Column>
       <Column gap="xs">
         <Heading>Your account</Heading>
@@ -58,6 +73,12 @@ export default function SettingsRoute() {
             )}
           </Callout>
         )}
+        <MenuRow
+          icon="shield-lock-outline"
+          endIcon="open-in-new"
+          label="Privacy policy"
+          onPress={openPrivacyPolicy}
+        />
       </Column>
     </Page>
   );

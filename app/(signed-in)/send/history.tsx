@@ -1,20 +1,20 @@
+import { useRouter } from "expo-router";
 import { FlatList } from "react-native";
 import { BatchRow } from "@/components/sending/BatchRow";
 import { useCardList } from "@/components/sending/useCardList";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
-import { useBatches } from "@/context/ComposerContext";
-import { useOpenBatch } from "@/hooks/sending/useOpenBatch";
+import { queueRoute, useHistory } from "@/hooks/sending/useSends";
 import { useGoBack } from "@/hooks/shell/useGoBack";
-import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
 import { isUnfinished } from "@/logic/sending/batchSummary";
 
 export default function SendHistoryRoute() {
   const goBack = useGoBack("/send");
-  const openBatch = useOpenBatch();
+  const router = useRouter();
+  const openBatch = (id: string) => router.navigate(queueRoute(id));
   const list = useCardList();
-  const batches = useWhileFocused(useBatches((all) => all));
+  const batches = useHistory();
   const waitingFirst = [
     ...batches.filter(isUnfinished),
     ...batches.filter((batch) => !isUnfinished(batch))

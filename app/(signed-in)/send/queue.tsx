@@ -1,64 +1,136 @@
 import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
 import { View } from "react-native";
+import { BulkTagSheet } from "@/components/contacts/BulkTagSheet";
+import { BatchActions } from "@/components/sending/BatchActions";
 import { PracticeSheet } from "@/components/sending/PracticeSheet";
 import { QueueControls } from "@/components/sending/QueueControls";
 import { QueueProgress } from "@/components/sending/QueueProgress";
 import { QueueTurn } from "@/components/sending/QueueTurn";
 import { ResultList } from "@/components/sending/ResultList";
+import { UndoBar } from "@/components/tags/UndoBar";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { layout } from "@/components/ui/Layout";
+import { Column, layout } from "@/components/ui/Layout";
+import { MenuSheet } from "@/components/ui/MenuSheet";
 import { Page } from "@/components/ui/Page";
+import { QuestionSheet } from "@/components/ui/QuestionSheet";
 import { useAddressBook } from "@/context/AddressBookContext";
+import { useUndoOffer } from "@/context/UndoContext";
+import { useBulkTagging } from "@/hooks/contacts/useBulkTagging";
+import { useBatchActions } from "@/hooks/sending/useBatchActions";
+import { useCanText } from "@/hooks/sending/useCanText";
+import { useDoNotText } from "@/hooks/sending/useDoNotText";
 import { usePracticeSheet } from "@/hooks/sending/usePracticeSheet";
 import { useSendQueue } from "@/hooks/sending/useSendQueue";
 import { useGoBack } from "@/hooks/shell/useGoBack";
-import { turnOf } from "@/logic/sending/sendItems";
+import { countOf } from "@/logic/counting";
 import { copyText } from "@/services/clipboard";
 
-const TITLES = { draft: "Sending", sending: "Sending", paused: "Paused", done: "Summary" } as const;
+const TITLES = { draft: "Waiting", sending: "Sending", paused: "Paused", done: "Summary" } as const;
 
 /** A plain screen, because iOS can't show the message sheet over a modal. */
 export default function QueueRoute() {
   const { id = "" } = useLocalSearchParams<{ id?: string }>();
   const goBack = useGoBack("/send");
   const queue = useSendQueue(id);
-  const directory = useAddressBook((book) => book.directory);
-  const practiceSheet = usePracticeSheet();
-
-  if (!queue) {
-    return (
-      <Page list title="Summary" onBack={goBack}>
-        <EmptyState icon="history" title="This batch is no longer in your history">
-          <ActionButton label="Go back" onPress={goBack} />
-        </EmptyState>
-      </Page>
-    );
-  }
-
-  const { batch, contents, phase, cause, controls } = queue;
-  const turn = turnOf(directory, batch, contents);
-  const isAtRest = phase === "paused" || phase === "done";
+  if (queue) return <Queue {...queue} onBack={goBack} />;
 
   return (
-    <Page
-      list
-      title={TITLES[batch.status]}
-      onBack={goBack}
-      footer={<QueueControls {...{ batch, phase }} {...controls} onLeave={goBack} />}
-    >
-      <QueueProgress batch={batch} />
-      <View style={layout.fill}>
-        {practiceSheet ? (
-          <PracticeSheet {...practiceSheet} />
-        ) : (
-          <ResultList
-            {...{ batch, directory }}
-            contents={isAtRest ? contents : []}
-            header={<QueueTurn {...{ phase, cause, turn }} onCopy={copyText} />}
-          />
-        )}
-      </View>
+    <Page list title="Summary" onBack={goBack}>
+      <EmptyState icon="history" title="This batch is no longer in your history">
+        <ActionButton label="Go back" onPress={goBack} />
+      </EmptyState>
     </Page>
   );
+}
+
+type QueueProps = NonNullable<ReturnType<typeof useSendQueue>> & { onBack: () => void };
+
+function Queue({ controls, onBack, ...queue }: QueueProps) {
+  const { batch, items, rest, phase, question } = queue;
+  const directory = useAddressBook((book) => book.directory);
+  const doNotText = useDoNotText();
+  const practiceSheet = usePracticeSheet();
+  const actions = useBatchActions(batch, items);
+  const undoOffer = useUndoOffer({ sinceOpened: true });
+  const [dialog, setDialog] = useState<{ menuAt?: number; tagIds?: string[]; cancel?: true }>({});
+  const close = () => setDialog({});
+
+  const isAtRest = phase === "draft" || phase === "paused" || phase === "done";
+  const cannotText = (!useCanText() && phase !== "done") || queue.cause === "unavailable";
+  const menu = dialog.menuAt !== undefined && actions.rowMenu(dialog.menuAt);
+  const header = (
+    <Column>
+      <QueueTurn
+        {...{ ...queue, directory }}
+        cause={queue.cause ?? (cannotText ? "unavailable" : undefined)}
+      />
+      {isAtRest && (
+        <BatchActions
+          {...{ batch, rest }}
+          onTextAgain={actions.textAgain}
+          onTag={() =>
+            actions.withPeople((people) =>
+              setDialog({ tagIds: people.map((each) => each.deviceContactId) })
+            )
+          }
+          onChangeRest={actions.changeRest}
+          onCancelRest={() => setDialog({ cancel: true })}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <>
+      <Page
+        list
+        title={TITLES[batch.status]}
+        onBack={onBack}
+        footer={
+          <QueueControls {...{ batch, phase, rest, question }} {...controls} onLeave={onBack} />
+        }
+      >
+        <QueueProgress batch={batch} />
+        <View style={layout.fill}>
+          {practiceSheet ? (
+            <PracticeSheet {...practiceSheet} />
+          ) : (
+            <ResultList
+              {...{ batch, directory, doNotText, header }}
+              items={isAtRest ? items : []}
+              onMenu={(menuAt) => setDialog({ menuAt })}
+              onCopy={cannotText ? copyText : undefined}
+            />
+          )}
+        </View>
+        {menu && <MenuSheet {...menu} onClose={close} />}
+        {dialog.tagIds && <TagThesePeople contactIds={dialog.tagIds} onClose={close} />}
+        {dialog.cancel && rest && (
+          <QuestionSheet
+            title="Cancel the rest?"
+            message={`${countOf(rest.left, "waiting text")} won't be sent. You can try them again from History.`}
+            onClose={close}
+            answers={[
+              { kind: "second", label: "Keep them waiting", onPress: close },
+              {
+                kind: "danger",
+                label: `Cancel ${countOf(rest.left, "text")}`,
+                onPress() {
+                  close();
+                  actions.cancelRest();
+                }
+              }
+            ]}
+          />
+        )}
+      </Page>
+      {undoOffer && isAtRest && <UndoBar {...undoOffer} />}
+    </>
+  );
+}
+
+function TagThesePeople({ contactIds, onClose }: { contactIds: string[]; onClose: () => void }) {
+  return <BulkTagSheet {...useBulkTagging(contactIds)} onClose={onClose} />;
 }

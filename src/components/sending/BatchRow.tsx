@@ -4,24 +4,24 @@ import { Column, layout, OutlinedCard, Row } from "@/components/ui/Layout";
 import { Pill } from "@/components/ui/Pill";
 import { Tappable } from "@/components/ui/Tappable";
 import { SPACE } from "@/constants/tokens";
-import { describeResults, describeStart, isUnfinished } from "@/logic/sending/batchSummary";
+import { describeBatch, describeResults, isUnfinished } from "@/logic/sending/batchSummary";
 import type { SendBatch } from "@/types/sendBatch";
 
 export function BatchRow({ batch, onOpen }: { batch: SendBatch; onOpen(id: string): void }) {
   const results = describeResults(batch);
-  const when = `${describeStart(batch)} · ${batch.mode === "group" ? "Group" : "Individual"}`;
-  const isWaiting = isUnfinished(batch);
+  const when = describeBatch(batch);
+  const state = batch.status === "draft" ? "Waiting" : isUnfinished(batch) && "Paused";
 
   return (
     <Tappable
-      label={`${isWaiting ? "Paused, " : ""}${results}, ${batch.excerpt}, ${when}`}
+      label={`${state ? `${state}, ` : ""}${results}, ${batch.excerpt}, ${when}`}
       onPress={() => onOpen(batch.id)}
     >
       <OutlinedCard>
         <Row>
           <Column gap="xs" style={layout.fill}>
             <Row wrap style={{ rowGap: SPACE.xs }}>
-              {isWaiting && <Pill small selected tone="warning" icon="pause" label="Paused" />}
+              {state && <Pill small selected tone="warning" icon="pause" label={state} />}
               <AppText strong>{results}</AppText>
             </Row>
             <AppText size="secondary" numberOfLines={2}>

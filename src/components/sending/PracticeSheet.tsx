@@ -1,4 +1,4 @@
-import type { PracticeSheetProps } from "@/types/practiceSheet";
+import type { PracticeSheetProps } from "@/types/sendBatch";
 
 /** A phone has a message sheet of its own. */
 export function PracticeSheet(_: PracticeSheetProps) {

@@ -6,7 +6,7 @@ import { Heading } from "@/components/ui/Heading";
 import { Row } from "@/components/ui/Layout";
 import { themedStyles } from "@/components/ui/themedStyles";
 import { CORNER, SPACE } from "@/constants/tokens";
-import type { PracticeSheetProps } from "@/types/practiceSheet";
+import type { PracticeSheetProps } from "@/types/sendBatch";
 import { TextBubble } from "./TextBubble";
 
 /** Stands in for the phone's sheet. It leaves the progress and Stop in reach. */

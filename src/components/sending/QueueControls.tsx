@@ -4,64 +4,98 @@ import { Row } from "@/components/ui/Layout";
 import { useFontScale } from "@/components/ui/useFontScale";
 import { SPACE } from "@/constants/tokens";
 import { formatNumber } from "@/logic/counting";
-import { tallyResults, type QueuePhase } from "@/logic/sending/batchSummary";
-import type { SendBatch, SheetAnswer } from "@/types/sendBatch";
+import { countResults, nextBatchLabel, type WaitingSend } from "@/logic/sending/batchSummary";
+import type { NumberQuestion } from "@/logic/sending/gate";
+import type { NumberAnswer, QueuePhase, SendBatch, SheetAnswer } from "@/types/sendBatch";
 
 interface QueueControlsProps {
   batch: SendBatch;
   phase: QueuePhase;
+  rest?: WaitingSend;
+  question?: NumberQuestion;
   onStop: () => void;
   onResume: () => void;
   onAnswer: (said: SheetAnswer) => void;
-  onCancelRest: () => void;
+  onAnswerNumber: (said: NumberAnswer) => void;
   onRetry: () => void;
+  onNextBatch: () => void;
   onLeave: () => void;
+}
+
+interface Choice {
+  label: string;
+  onPress?: () => void;
 }
 
 const SECOND_BUTTON_WIDTH = 120;
 
-export function QueueControls({ batch, phase, ...on }: QueueControlsProps) {
-  const { pending, cancelled, failed } = tallyResults(batch.results);
-  const share = { flexGrow: 1, flexBasis: SECOND_BUTTON_WIDTH * useFontScale() };
-  const second = (label: string, onPress: () => void) => (
-    <ActionButton kind="second" label={label} onPress={onPress} style={share} />
-  );
+/** The main button, then the others. The main one never takes the place of Stop. */
+function choicesFor({
+  batch,
+  phase,
+  rest,
+  question,
+  ...on
+}: QueueControlsProps): [Choice, ...Choice[]] {
+  const stop = { label: "Stop", onPress: on.onStop };
+  const later = { label: "Finish later", onPress: on.onLeave };
+  const isLast = batch.mode === "group" || countResults(batch, "pending") === 1;
+  const sent = {
+    label: isLast ? "Sent, finish" : "Sent, open next",
+    onPress: () => on.onAnswer("sent")
+  };
 
-  if (phase === "done") {
-    const unsent = cancelled + failed;
-    const retry = batch.mode === "group" ? "Try again" : `Try again with ${formatNumber(unsent)}`;
-    return (
-      <>
-        {unsent > 0 && <ActionButton kind="second" label={retry} onPress={on.onRetry} />}
-        <ActionButton label="Done" onPress={on.onLeave} />
-      </>
-    );
+  switch (phase) {
+    case "draft":
+      return [{ label: nextBatchLabel(batch), onPress: on.onResume }, later];
+    case "waiting":
+      return [{ label: "Waiting…" }, stop];
+    case "gap":
+      return [{ label: "Open next", onPress: on.onResume }, stop];
+    case "asking":
+      return [sent, { label: "Not sent", onPress: () => on.onAnswer("cancelled") }, stop];
+    case "pausedAsking":
+      return [sent, { label: "Not sent", onPress: () => on.onAnswer("keep") }, later];
+    case "paused":
+      return [{ label: "Resume", onPress: on.onResume }, later];
+    case "checking": {
+      const answer = (label: string, said: NumberAnswer) => ({
+        label,
+        onPress: () => on.onAnswerNumber(said)
+      });
+      return question?.newNumber
+        ? [answer("Use the new number", "newNumber"), answer("Skip", "skip"), stop]
+        : [answer("Skip", "skip"), answer("Text it anyway", "oldNumber"), stop];
+    }
+    case "done": {
+      const unsent = countResults(batch, "cancelled", "failed");
+      const label = batch.mode === "group" ? "Try again" : `Try again with ${formatNumber(unsent)}`;
+      const retry = unsent > 0 ? [{ label, onPress: on.onRetry }] : [];
+      if (!rest) return [{ label: "Done", onPress: on.onLeave }, ...retry];
+      const next = rest.next.status === "draft" ? nextBatchLabel(rest.next) : "Open paused batch";
+      return [{ label: next, onPress: on.onNextBatch }, ...retry, later];
+    }
   }
+}
 
-  // Resume never takes the place of Stop, so a double tap on Stop can't open a sheet.
-  const isLast = batch.mode === "group" || pending === 1;
+export function QueueControls(props: QueueControlsProps) {
+  const share = { flexGrow: 1, flexBasis: SECOND_BUTTON_WIDTH * useFontScale() };
+  const [main, ...others] = choicesFor(props);
+
   return (
     <>
-      <Row wrap gap="xs" style={styles.seconds}>
-        {phase === "asking" && second("Not sent", () => on.onAnswer("cancelled"))}
-        {phase === "pausedAsking" && second("Not sent", () => on.onAnswer("keep"))}
-        {phase === "paused" && second("Cancel the rest", on.onCancelRest)}
-        {batch.status === "paused" ? second("Finish later", on.onLeave) : second("Stop", on.onStop)}
-      </Row>
-      {phase === "waiting" && (
-        <ActionButton disabled label="Waiting…" spokenLabel="Waiting for the sheet" />
+      {others.length > 0 && (
+        <Row wrap gap="xs" style={styles.others}>
+          {others.map((choice) => (
+            <ActionButton key={choice.label} kind="second" {...choice} style={share} />
+          ))}
+        </Row>
       )}
-      {phase === "paused" && <ActionButton label="Resume" onPress={on.onResume} />}
-      {(phase === "asking" || phase === "pausedAsking") && (
-        <ActionButton
-          label={isLast ? "Sent, finish" : "Sent, open next"}
-          onPress={() => on.onAnswer("sent")}
-        />
-      )}
+      <ActionButton {...main} disabled={!main.onPress} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  seconds: { alignItems: "stretch", rowGap: SPACE.xs }
+  others: { alignItems: "stretch", rowGap: SPACE.xs }
 });

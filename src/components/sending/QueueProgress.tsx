@@ -6,17 +6,17 @@ import { themedStyles } from "@/components/ui/themedStyles";
 import { CORNER, SPACE, BAR_TEXT_GROWTH } from "@/constants/tokens";
 import {
   countIncluded,
+  countResults,
   describeResults,
-  describeStart,
-  describeTurn,
-  tallyResults
+  describeTurn
 } from "@/logic/sending/batchSummary";
 import type { SendBatch } from "@/types/sendBatch";
 
 export function QueueProgress({ batch }: { batch: SendBatch }) {
   const styles = useStyles();
   const isDone = batch.status === "done";
-  const handled = 1 - tallyResults(batch.results).pending / countIncluded(batch.results);
+  const part = batch.parts > 1 ? `Batch ${batch.part} of ${batch.parts} · ` : "";
+  const handled = 1 - countResults(batch, "pending") / countIncluded(batch);
 
   return (
     <Column gap="xs" style={styles.progress}>
@@ -26,9 +26,11 @@ export function QueueProgress({ batch }: { batch: SendBatch }) {
       <View aria-hidden style={styles.track}>
         <View style={[styles.filled, { width: `${100 * handled}%` }]} />
       </View>
-      <AppText size="secondary" tone="muted">
-        {isDone ? describeStart(batch) : describeResults(batch)}
-      </AppText>
+      {!isDone && (
+        <AppText size="secondary" tone="muted">
+          {part + describeResults(batch)}
+        </AppText>
+      )}
     </Column>
   );
 }

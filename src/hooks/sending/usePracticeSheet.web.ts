@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { practiceSheet } from "@/services/messageSheet/practiceSheet";
-import type { PracticeSheetProps } from "@/types/practiceSheet";
+import type { PracticeSheetProps } from "@/types/sendBatch";
 
 export function usePracticeSheet(): PracticeSheetProps | undefined {
   // The browser's Back button can leave with the sheet up. It then never reports, as on a kill.

@@ -1,22 +1,20 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback, useMemo } from "react";
+import { useFocusEffect, useRouter } from "expo-router";
+import { useCallback } from "react";
 import { AppState } from "react-native";
 import { useStore } from "zustand";
 import { useBatches, useComposer } from "@/context/ComposerContext";
-import { phaseOf } from "@/logic/sending/batchSummary";
+import { waitingSends } from "@/logic/sending/batchSummary";
 import { currentPosition } from "@/logic/sending/queue";
 import { sheetPlatform } from "@/services/messageSheet/messageSheet";
-import type { SheetAnswer } from "@/types/sendBatch";
+import type { NumberAnswer, QueuePhase, SheetAnswer } from "@/types/sendBatch";
 
 /** One batch and its controls. It runs only while the screen that calls this is in front. */
 export function useSendQueue(id: string) {
+  const router = useRouter();
   const { batches, queue } = useComposer();
-  const batch = useBatches((all) => all.find((each) => each.id === id));
-  const isAwaited = useStore(queue.state, ({ awaited }) => awaited?.batchId === id);
-  const cause = useStore(queue.state, ({ problem }) =>
-    problem?.batchId === id ? problem.cause : undefined
-  );
-  const contents = useMemo(() => batches.contentsOf(id), [batches, id]);
+  const history = useBatches((all) => all);
+  const items = useBatches(() => batches.itemsOf(id));
+  const { awaited, gap, question, problem } = useStore(queue.state);
 
   useFocusEffect(
     useCallback(() => {
@@ -31,19 +29,39 @@ export function useSendQueue(id: string) {
     }, [queue, id])
   );
 
+  const batch = history.find((each) => each.id === id);
   if (!batch) return undefined;
-  const position = currentPosition(batch);
+  const own = <About extends { batchId: string }>(about?: About) =>
+    about?.batchId === id ? about : undefined;
+  const rest = waitingSends(history).find(({ next }) => next.sendId === batch.sendId);
+
+  function phaseOf({ status, sheetOpened }: NonNullable<typeof batch>): QueuePhase {
+    if (status === "paused") return sheetOpened ? "pausedAsking" : "paused";
+    if (status !== "sending") return status;
+    if (sheetOpened) return own(awaited) ? "waiting" : "asking";
+    return own(question) ? "checking" : own(gap) ? "gap" : "waiting";
+  }
+
   return {
     batch,
-    contents: contents ?? [],
-    phase: phaseOf(batch, isAwaited),
-    cause: contents ? cause : ("unreadable" as const),
+    items: items ?? [],
+    /** What still waits in this batch's send. */
+    rest,
+    phase: phaseOf(batch),
+    cause: items ? own(problem)?.cause : ("unreadable" as const),
+    question: own(question),
+    waitsForTap: own(gap)?.untilTap ?? false,
     controls: {
       onStop: () => queue.stop(id),
       onResume: () => queue.resume(id),
-      onAnswer: (said: SheetAnswer) => queue.answer(id, position, said),
-      onCancelRest: () => void batches.step(id, { type: "cancelRest" }),
-      onRetry: () => void batches.step(id, { type: "retryUnsent" })
+      onAnswer: (said: SheetAnswer) => queue.answer(id, currentPosition(batch), said),
+      onAnswerNumber: (said: NumberAnswer) => question && queue.answerNumber(question, said),
+      onRetry: () => void batches.step(id, { type: "retryUnsent" }),
+      onNextBatch() {
+        if (!rest) return;
+        router.setParams({ id: rest.next.id });
+        if (rest.next.status === "draft") queue.resume(rest.next.id);
+      }
     }
   };
 }

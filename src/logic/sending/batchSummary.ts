@@ -1,55 +1,124 @@
 import { countPeople, formatNumber } from "@/logic/counting";
-import type { QueueState, SendBatch } from "@/types/sendBatch";
+import type { ItemStatus, LeftOutReason, QueueState, SendBatch, SendItem } from "@/types/sendBatch";
+import { positionsWith } from "./queue";
 
-type Tally = Record<QueueState["results"][number], number>;
+const COUNTED_AS = [
+  "sent",
+  "cancelled",
+  "failed",
+  "skipped",
+  "pending",
+  "with no number",
+  "left out"
+] as const;
 
-export const RESULT_WORDS = {
-  sent: "sent",
-  cancelled: "cancelled",
-  failed: "failed",
-  pending: "pending",
-  excluded: "left out"
-} as const;
+export type ResultWord = (typeof COUNTED_AS)[number];
 
-export function tallyResults(results: QueueState["results"]): Tally {
-  const tally = { sent: 0, cancelled: 0, failed: 0, pending: 0, excluded: 0 };
-  for (const result of results) tally[result] += 1;
-  return tally;
+/** Each result's word, and the reason where the word alone doesn't give it. */
+const RESULTS: Record<ItemStatus, { word: ResultWord; reason?: string }> = {
+  sent: { word: "sent" },
+  cancelled: { word: "cancelled" },
+  failed: { word: "failed" },
+  pending: { word: "pending" },
+  noNumber: { word: "with no number" },
+  excluded: { word: "left out" },
+  doNotText: { word: "skipped", reason: "On Do not text" },
+  repeat: { word: "skipped", reason: "Already got this message" },
+  numberChanged: { word: "skipped", reason: "Their number changed" },
+  contactGone: { word: "skipped", reason: "No longer in your contacts" },
+  replaced: { word: "skipped", reason: "Moved to the changed message" }
+};
+
+const LEFT_OUT: Record<LeftOutReason, string> = {
+  noNumber: "No number to text",
+  doNotText: "On Do not text",
+  repeat: "Already got this message",
+  sameNumber: "Same number as someone else",
+  leftOutTag: "Their number is in a tag that was left out",
+  shortCode: "A short code or emergency number",
+  byHand: "You left them out"
+};
+
+export function explainResult(result: ItemStatus, { leftOut }: SendItem) {
+  return {
+    word: RESULTS[result].word,
+    reason: leftOut ? LEFT_OUT[leftOut] : RESULTS[result].reason
+  };
+}
+
+export function countResults({ results }: QueueState, ...words: ResultWord[]): number {
+  return results.filter((result) => words.includes(RESULTS[result].word)).length;
 }
 
 /** "2 sent, 1 cancelled". */
-export function describeResults({ results }: QueueState): string {
-  const tally = tallyResults(results);
-  return (Object.keys(RESULT_WORDS) as (keyof Tally)[])
-    .filter((result) => result === "sent" || tally[result] > 0)
-    .map((result) => `${formatNumber(tally[result])} ${RESULT_WORDS[result]}`)
-    .join(", ");
+export function describeResults(state: QueueState): string {
+  return COUNTED_AS.flatMap((word) => {
+    const count = countResults(state, word);
+    return count > 0 || word === "sent" ? `${formatNumber(count)} ${word}` : [];
+  }).join(", ");
 }
 
-export function countIncluded(results: QueueState["results"]): number {
-  return results.length - tallyResults(results).excluded;
+/** Those whom Preview let through. */
+export function countIncluded(state: QueueState): number {
+  return state.results.length - countResults(state, "left out", "with no number");
 }
 
 /** "4 of 12". */
 export function describeTurn(state: QueueState): string {
-  const total = countIncluded(state.results);
-  if (state.mode === "group") return `One text to ${countPeople(total)}`;
-  return `${total - tallyResults(state.results).pending + 1} of ${total}`;
+  const pending = countResults(state, "pending");
+  if (state.mode === "group") return `One text to ${countPeople(pending)}`;
+  return `${countIncluded(state) - pending + 1} of ${countIncluded(state)}`;
+}
+
+/** Positions in the order of the summary: those who missed it come first, and the sent last. */
+export function summaryOrder(state: QueueState): number[] {
+  return [
+    ...positionsWith(state, "failed", "cancelled"),
+    ...positionsWith(state, "doNotText", "repeat", "numberChanged", "contactGone"),
+    ...positionsWith(state, "noNumber"),
+    ...positionsWith(state, "excluded"),
+    ...positionsWith(state, "pending", "replaced"),
+    ...positionsWith(state, "sent")
+  ];
+}
+
+/** "In Buyers · Batch 2 of 3 · Jan 6, 2027, 9:41 AM". */
+export function describeBatch({ audience, mode, part, parts, createdAt }: SendBatch): string {
+  return [
+    audience,
+    mode === "group" && "Group",
+    parts > 1 && `Batch ${part} of ${parts}`,
+    new Date(createdAt).toLocaleString("en-US", { dateStyle: "medium", timeStyle: "short" })
+  ]
+    .filter(Boolean)
+    .join(" · ");
 }
 
 export function isUnfinished({ status }: QueueState): boolean {
   return status !== "done";
 }
 
-export function describeStart({ createdAt }: SendBatch): string {
-  return new Date(createdAt).toLocaleString("en-US", { dateStyle: "medium", timeStyle: "short" });
+export interface WaitingSend {
+  /** The batch to go on with. */
+  next: SendBatch;
+  /** How many texts wait, in all of the send's batches. */
+  left: number;
 }
 
-/** "asking" follows a sheet that gave no result; "pausedAsking" also follows a stop or a restart. */
-export type QueuePhase = "waiting" | "asking" | "pausedAsking" | "paused" | "done";
-
-export function phaseOf({ status, sheetOpened }: QueueState, isSheetAwaited: boolean): QueuePhase {
-  if (status === "done") return "done";
-  if (status === "paused") return sheetOpened ? "pausedAsking" : "paused";
-  return sheetOpened && !isSheetAwaited ? "asking" : "waiting";
+/** The sends that still have texts waiting, in the order of `batches`. */
+export function waitingSends(batches: readonly SendBatch[]): WaitingSend[] {
+  const sends = new Map<string, WaitingSend>();
+  for (const batch of batches.filter(isUnfinished)) {
+    const { next = batch, left = 0 } = sends.get(batch.sendId) ?? {};
+    sends.set(batch.sendId, { next, left: left + countResults(batch, "pending") });
+  }
+  return [...sends.values()];
 }
+
+/** "Send next 200". */
+export function nextBatchLabel(batch: SendBatch): string {
+  return `Send next ${formatNumber(countResults(batch, "pending"))}`;
+}
+
+export const NOT_SYNCED =
+  "Your Do not text list hasn't reached this phone yet. Go online and let it sync, then send.";

@@ -1,22 +1,24 @@
 import type { SendBatch } from "@/types/sendBatch";
 import { isUnfinished } from "./batchSummary";
+import { DAY_MS } from "./texted";
 
-export const HISTORY_BOUND = { batches: 50, bytes: 250_000 } as const;
+export const HISTORY_BOUND = { days: 30, batches: 50, bytes: 250_000 } as const;
 
 /**
- * The finished batches that no longer fit, of those given newest first. An unfinished batch always
- * stays, and so does the one that has just finished, whose summary is on screen.
+ * The batches that no longer fit, of those given newest first. Those of the last 30 days always
+ * stay, as do those of an unfinished send and the one whose summary is on screen.
  */
 export function batchesToForget<Batch extends SendBatch & { bytes: number }>(
   batches: readonly Batch[],
-  justFinished: Batch
+  shown: Batch,
+  now: number
 ): Batch[] {
-  let count = 1;
-  let bytes = justFinished.bytes;
-  return batches.filter((batch) => {
-    if (isUnfinished(batch) || batch.id === justFinished.id) return false;
-    count += 1;
+  const kept = new Set([shown, ...batches.filter(isUnfinished)].map(({ sendId }) => sendId));
+  let bytes = 0;
+  return batches.filter((batch, index) => {
     bytes += batch.bytes;
-    return count > HISTORY_BOUND.batches || bytes > HISTORY_BOUND.bytes;
+    const fits = index < HISTORY_BOUND.batches && bytes <= HISTORY_BOUND.bytes;
+    const isRecent = Date.parse(batch.activeAt) > now - HISTORY_BOUND.days * DAY_MS;
+    return !fits && !isRecent && !kept.has(batch.sendId);
   });
 }

@@ -1,45 +1,75 @@
-import { normalizeNumber } from "@/logic/numbers/phoneNumbers";
-import { makeContactKey } from "@/logic/matching/claim";
+import { numberMap } from "@/logic/numbers/sameNumber";
+import type { ItemStatus, NewSend, SendBatch, SendItem } from "@/types/sendBatch";
 import type { Draft } from "@/types/draft";
-import type { ItemContent, SendBatch } from "@/types/sendBatch";
-import { groupTextOf } from "./draft";
 import { cardText, type PreviewCard } from "./previewCards";
+import { markOf } from "./personMarks";
+import { digestText } from "./texted";
 
-const EXCERPT_LENGTH = 80;
+export const BATCH_SIZE = 200;
+export const SEND_LIMIT = 2000;
+export const EXCERPT_LENGTH = 80;
 
-interface Occasion {
-  id: string;
-  now: string;
-  region: string;
+function firstResult({ leftOut }: SendItem): ItemStatus {
+  if (!leftOut) return "pending";
+  return leftOut === "noNumber" ? "noNumber" : "excluded";
 }
 
-/** Fixes the previewed texts and numbers. Nothing that happens to the contacts changes them after. */
+/** Fixes the previewed texts and numbers, in batches. The first also lists those left out. */
+export function newBatches(
+  { mode, templateId, message, audience, people }: NewSend,
+  now: string,
+  newId: () => string
+): { batch: SendBatch; items: SendItem[] }[] {
+  // Putting back one of two people who share a number asks for both texts, in either order.
+  const putBack = numberMap();
+  for (const each of people) if (each.putBack && !each.leftOut) putBack.add(each.number, true);
+
+  const items = people.map(({ contact, number, text, edited, leftOut }) => ({
+    mark: markOf(contact),
+    phone: number,
+    renderedText: leftOut ? "" : text,
+    edited,
+    putBack: putBack.has(number),
+    ...(leftOut && { leftOut })
+  }));
+  const included = items.filter((item) => !item.leftOut);
+  const parts = Math.ceil(included.length / BATCH_SIZE);
+  const shared = {
+    sendId: newId(),
+    parts,
+    mode,
+    templateId,
+    audience,
+    createdAt: now,
+    activeAt: now,
+    excerpt: [...message.trim().replace(/\s+/g, " ")].slice(0, EXCERPT_LENGTH).join(""),
+    messageDigest: digestText(message),
+    status: "draft",
+    sheetOpened: false
+  } as const;
+
+  return Array.from({ length: parts }, (_, index) => {
+    const own = included.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE);
+    if (index === 0) own.push(...items.filter((item) => item.leftOut));
+    const id = index === 0 ? shared.sendId : newId();
+    return { batch: { ...shared, id, part: index + 1, results: own.map(firstResult) }, items: own };
+  });
+}
+
 export function newBatch(
   draft: Draft,
   cards: readonly PreviewCard[],
-  { id, now, region }: Occasion
-): { batch: SendBatch; contents: ItemContent[] } {
-  const isGroup = draft.mode === "group";
-  const words = (isGroup ? groupTextOf(draft) : draft.body).trim().replace(/\s+/g, " ");
-  return {
-    batch: {
-      id,
-      mode: draft.mode,
-      templateId: draft.templateId,
-      createdAt: now,
-      status: "draft",
-      excerpt: [...words].slice(0, EXCERPT_LENGTH).join(""),
-      results: cards.map((card) => (card.excluded ? "excluded" : "pending")),
-      sheetOpened: false
-    },
-    contents: cards.map((card) => ({
-      contactKey: makeContactKey(
-        card.recipient.contact.deviceContactId,
-        normalizeNumber(card.recipient.phone.number, region)
-      ),
-      phone: card.recipient.dialable,
-      renderedText: card.excluded ? "" : cardText(card, draft),
-      edited: isGroup ? draft.groupText !== null : card.editedText !== undefined
-    }))
-  };
+  at: { id: string; now: string }
+) {
+  const people = cards.map((card) => ({
+    contact: card.recipient.contact,
+    number: card.recipient.dialable,
+    text: cardText(card, draft),
+    edited: card.editedText !== undefined,
+    putBack: true,
+    leftOut: card.excluded ? ("byHand" as const) : undefined
+  }));
+  const send = { ...draft, message: draft.body, audience: "", people };
+  const [first] = newBatches(send, at.now, () => at.id);
+  return { batch: first!.batch, contents: first!.items };
 }

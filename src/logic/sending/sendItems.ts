@@ -1,35 +1,46 @@
 import { contactWithId } from "@/logic/contacts/directory";
 import { displayName } from "@/logic/contacts/names";
-import { splitContactKey } from "@/logic/matching/claim";
-import type { Directory } from "@/types/contact";
-import type { ItemContent, SendBatch, SendItem } from "@/types/sendBatch";
 import { dialableNumber } from "@/logic/numbers/dialableNumber";
-import { currentPosition } from "./queue";
+import type { Contact, Directory } from "@/types/contact";
+import type { ItemStatus, SendBatch, SendItem } from "@/types/sendBatch";
+import { locateMarks } from "./personMarks";
 
-export function itemAt(
-  batch: SendBatch,
-  contents: readonly ItemContent[],
-  position: number
-): SendItem | undefined {
-  const content = contents[position];
-  const result = batch.results[position];
-  if (!content || !result) return undefined;
-  const excluded = result === "excluded";
-  return { ...content, batchId: batch.id, excluded, status: excluded ? "cancelled" : result };
+/** The contact whom a text was written for, if they are still in the address book. */
+export function contactOf(directory: Directory, { mark, contactId = "" }: SendItem) {
+  if (mark === undefined) return contactWithId(directory, contactId);
+  const [position] = locateMarks(directory, [mark]).found.keys();
+  return position === undefined ? undefined : directory.contacts[position];
 }
 
-/** History holds no names. An item is named only while its contact still has that number. */
-export function addresseeOf(directory: Directory, { contactKey, phone }: ItemContent) {
-  const contact = contactWithId(directory, splitContactKey(contactKey).deviceId);
-  const held = contact?.phones.find(({ number }) => dialableNumber(number) === phone);
-  return contact && held ? { name: displayName(contact), number: held.number } : { name: phone };
+export interface Addressee {
+  name: string;
+  number?: string;
+  contact?: Contact;
 }
 
-/** Who and what the next sheet is for. */
-export function turnOf(directory: Directory, batch: SendBatch, contents: readonly ItemContent[]) {
-  const content = contents[currentPosition(batch)];
-  if (!content) return undefined;
-  const addressee =
-    batch.mode === "group" ? { name: "the group" } : addresseeOf(directory, content);
-  return { ...addressee, text: content.renderedText };
+/** History holds no names, so someone who has left the address book shows as a number. */
+export function addresseeOf(directory: Directory, item: SendItem): Addressee {
+  const contact = contactOf(directory, item);
+  const held = contact?.phones.find(({ number }) => dialableNumber(number) === item.phone);
+  // Format 1 kept only an id, which may have passed to a stranger.
+  if (!contact || (!held && item.mark === undefined)) {
+    return { name: item.phone || "A deleted contact" };
+  }
+  return { name: displayName(contact), number: held?.number ?? item.phone, contact };
+}
+
+/** The contacts behind the items with these results, each once. */
+export function peopleOf(
+  directory: Directory,
+  { results }: SendBatch,
+  items: readonly SendItem[],
+  isWanted: (result: ItemStatus) => boolean
+): Map<Contact, SendItem> {
+  const people = new Map<Contact, SendItem>();
+  items.forEach((item, position) => {
+    const result = results[position];
+    const contact = result && isWanted(result) && addresseeOf(directory, item).contact;
+    if (contact) people.set(contact, item);
+  });
+  return people;
 }

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { readPractice, writePractice } from "@/services/practice/practiceStorage";
-import type { PracticeAction, PracticeSheetProps } from "@/types/practiceSheet";
+import type { PracticeAction, PracticeSheetProps } from "@/types/sendBatch";
 
 export const practiceSheet = createStore<{ shown?: PracticeSheetProps }>(() => ({}));
 

@@ -1,0 +1,92 @@
+import { dialableNumber } from "@/logic/numbers/dialableNumber";
+import { numberToText } from "@/logic/numbers/numberToText";
+import { normalizeNumber } from "@/logic/numbers/phoneNumbers";
+import type { Contact, Directory } from "@/types/contact";
+import type { PauseCause, SendBatch, SendItem, SkipReason } from "@/types/sendBatch";
+import { isListed, type DoNotTextList } from "./doNotText";
+import { sheetPositions } from "./queue";
+import { contactOf } from "./sendItems";
+import { digestText, isSamePlace, placeOf, REPEAT_MS, type TextedRecord } from "./texted";
+
+/** What the phone knows at the moment that a sheet would open. */
+export interface GateFacts {
+  /** Undefined while the account may hold numbers that this phone has not downloaded. */
+  doNotText: DoNotTextList | undefined;
+  /** Undefined when the address book can't be read. */
+  directory: Directory | undefined;
+  homeCountry: string;
+  texted: TextedRecord;
+}
+
+export interface NumberQuestion {
+  position: number;
+  /** Undefined if they are gone. */
+  contact?: Contact;
+  /** The number that they would be texted at now, if they have one. */
+  newNumber?: { written: string; dialable: string };
+}
+
+export type GateVerdict =
+  | { type: "open"; positions: number[]; numbers: string[]; text: string }
+  | { type: "skip"; position: number; reason: SkipReason }
+  | { type: "ask"; question: NumberQuestion }
+  | { type: "pause"; cause: PauseCause };
+
+/**
+ * Decides whether the batch's next sheet may open. Every sheet passes through here. `confirmed`
+ * holds the positions that the user has just chosen to text at their old number.
+ */
+export function checkNextSheet(
+  batch: SendBatch,
+  items: readonly SendItem[] | undefined,
+  { doNotText, directory, homeCountry, texted }: GateFacts,
+  confirmed: ReadonlySet<number>
+): GateVerdict {
+  if (!doNotText) return { type: "pause", cause: "notSynced" };
+  if (!directory) return { type: "pause", cause: "noContacts" };
+  const positions = sheetPositions(batch);
+  const numbers = new Set<string>();
+  let text = "";
+
+  for (const position of positions) {
+    const item = items?.[position];
+    if (!item) return { type: "pause", cause: "unreadable" };
+    const contact = contactOf(directory, item);
+    if (isListed(doNotText, item.phone, contact)) {
+      return { type: "skip", position, reason: "doNotText" };
+    }
+    if (alreadyGot(batch, position, item, texted)) {
+      return { type: "skip", position, reason: "repeat" };
+    }
+    if (!confirmed.has(position) && !(contact && holds(contact, item.phone, homeCountry))) {
+      const best = contact && numberToText(contact, homeCountry);
+      const newNumber = best && { written: best.phone.number, dialable: best.dialable };
+      return { type: "ask", question: { position, contact, newNumber } };
+    }
+    numbers.add(item.phone);
+    text = item.renderedText;
+  }
+  return { type: "open", positions, numbers: [...numbers], text };
+}
+
+/** A put back covers the texts that Preview could show, and none that went after it. */
+function alreadyGot(batch: SendBatch, position: number, item: SendItem, texted: TextedRecord) {
+  const previewedAt = Date.parse(batch.createdAt);
+  const place = placeOf(batch, position);
+  return texted.textsTo(item.phone).some((sent) => {
+    const counts = item.putBack
+      ? sent.send !== place.send && sent.at > previewedAt
+      : !isSamePlace(sent, place) && sent.at > previewedAt - REPEAT_MS;
+    return (
+      counts &&
+      (sent.message === batch.messageDigest || sent.text === digestText(item.renderedText))
+    );
+  });
+}
+
+/** Stricter than `isSameNumber`: adding an area code or a foreign country's code is a correction. */
+function holds({ phones }: Contact, dialable: string, homeCountry: string): boolean {
+  const held = phones.map(({ number }) => dialableNumber(number));
+  const inFull = (number: string) => normalizeNumber(number, homeCountry);
+  return held.includes(dialable) || held.map(inFull).includes(inFull(dialable));
+}
