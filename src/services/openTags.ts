@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import { ancestorsOf, nodeOf, type TagNode, type TagTree } from "@/logic/tags/tagTree";
+import { ancestorsOf, type TagNode, type TagTree } from "@/logic/tags/tagTree";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
 import { openStoredState } from "@/services/storage/storedState";
 
@@ -29,10 +29,10 @@ function createOpenTags(storage: ScopedStorage) {
     spotlight,
     setOpen,
     setAllOpen: (open: boolean) => state.setState({ openByDefault: open, exceptions: [] }),
-    /** For a tag that has just been put inside `parentId`. */
-    reveal(tree: TagTree, tagId: string, parentId: string | null) {
-      const parent = nodeOf(tree, parentId);
-      if (parent) setOpen([parent, ...ancestorsOf(tree, parent)], true);
+    /** For a tag that has just been made or changed, with the tree that shows it so. */
+    reveal(tree: TagTree, tagId: string) {
+      const node = tree.nodes.get(tagId);
+      if (node) setOpen(ancestorsOf(tree, node), true);
       spotlight.setState({ tagId });
     }
   };

@@ -1,24 +1,31 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { cleanName } from "@protocol/text";
+import { CreatePathRow } from "@/components/tags/CreatePathRow";
 import { TagDialog } from "@/components/tags/TagDialog";
 import { TagMatchCount } from "@/components/tags/TagMatchCount";
 import { TagMenuSheet } from "@/components/tags/TagMenuSheet";
 import type { TagRowAction } from "@/components/tags/TagRow";
 import { TagTreeList } from "@/components/tags/TagTreeList";
+import { UndoButton } from "@/components/tags/UndoButton";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { Callout } from "@/components/ui/Callout";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { Column, Row } from "@/components/ui/Layout";
+import { Column, layout, Row } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
 import { SearchField } from "@/components/ui/SearchField";
 import { useSteadyCallback } from "@/components/ui/useSteadyCallback";
 import { SPACE, TOUCH_TARGET } from "@/constants/tokens";
+import { useUndoHistory } from "@/context/UndoContext";
 import { useTagBrowser } from "@/hooks/tags/useTagBrowser";
 import { useTagCommands } from "@/hooks/tags/useTagCommands";
+import { quoted } from "@/logic/tags/tagNames";
+import { readPath, type TagPath } from "@/logic/tags/tagPaths";
 
 export default function TagsRoute() {
   const { tree, rows, query, matchCount, isAnyOpen, ...browser } = useTagBrowser();
   const commands = useTagCommands();
+  const undoHistory = useUndoHistory();
   const [menuId, setMenuId] = useState<string>();
   const menuNode = menuId === undefined ? undefined : tree.nodes.get(menuId);
   const isSearching = matchCount !== undefined;
@@ -35,11 +42,20 @@ export default function TagsRoute() {
     commands.create(matchCount === 0 ? cleanName(query) : undefined);
     browser.setQuery("");
   }
-  const newTag = <ActionButton icon="plus" label="New tag" onPress={create} />;
+  function createPath(path: TagPath) {
+    browser.setQuery("");
+    commands.createPath(path);
+  }
+  const footer = (
+    <Row>
+      <UndoButton {...undoHistory} />
+      <ActionButton icon="plus" label="New tag" onPress={create} style={layout.fill} />
+    </Row>
+  );
 
   if (tree.order.length === 0) {
     return (
-      <Page list title="Tags" footer={newTag}>
+      <Page list title="Tags" footer={footer}>
         <EmptyState
           icon="tag-multiple-outline"
           title="Create your first tag"
@@ -66,16 +82,18 @@ export default function TagsRoute() {
           {isSearching ? <TagMatchCount count={matchCount} /> : foldAll}
         </Row>
       }
-      footer={newTag}
+      footer={footer}
     >
-      <Column style={styles.search}>
+      <Column gap="xs" style={styles.search}>
+        {commands.clash && !isSearching && <ClashNote {...commands.clash} />}
         <SearchField label="Search tags" value={query} onChangeText={browser.setQuery} />
+        <CreatePathRow tree={tree} path={readPath(tree, query)} onCreate={createPath} />
       </Column>
       {matchCount === 0 ? (
         <EmptyState
           icon="tag-search-outline"
           title="No tag has that name"
-          message="Check the spelling, or choose New tag to create it."
+          message="Check the spelling, or create it above. A path such as Clients/Hot works too."
         />
       ) : (
         <TagTreeList
@@ -95,6 +113,22 @@ export default function TagsRoute() {
       )}
       {commands.dialog && <TagDialog {...commands.dialog} />}
     </Page>
+  );
+}
+
+interface ClashNoteProps {
+  name: string;
+  shownAs: string;
+  onMerge: () => void;
+  onKeepBoth: () => void;
+}
+
+function ClashNote({ name, shownAs, onMerge, onKeepBoth }: ClashNoteProps) {
+  return (
+    <Callout message={`Two tags are named ${quoted(name)}. The newer shows as ${quoted(shownAs)}.`}>
+      <ActionButton kind="link" label="Merge them" onPress={onMerge} />
+      <ActionButton kind="link" label="Keep both" onPress={onKeepBoth} />
+    </Callout>
   );
 }
 

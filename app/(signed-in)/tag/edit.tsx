@@ -45,6 +45,8 @@ export default function TagEditorRoute() {
         tree={tree}
         tagId={node?.id}
         parentId={editor.parentId}
+        created={editor.created}
+        draftTags={editor.draftTags}
         onChange={editor.setParent}
       />
       {node && (

@@ -1,72 +1,85 @@
+import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { Callout } from "@/components/ui/Callout";
 import { OutlinedCard } from "@/components/ui/Layout";
 import { MenuRow, type MenuRowProps } from "@/components/ui/MenuRow";
 import { QuestionSheet } from "@/components/ui/QuestionSheet";
 import { countOf } from "@/logic/counting";
+import { describeCost, type DeletionCost } from "@/logic/tags/deletionCosts";
 import { quoted } from "@/logic/tags/tagNames";
 import type { ChildrenFate } from "@/logic/tags/tagRemoval";
 import { tagLabel, type TagNode, type TagTree } from "@/logic/tags/tagTree";
-import { tagsInside, whereIs } from "@/logic/tags/tagWording";
+import { describeChildrenMoving, tagsInside } from "@/logic/tags/tagWording";
 
-export interface PeopleCounts {
-  /** With this very tag. */
-  direct: number;
-  subtree: number;
-}
-
-interface DeleteTagSheetProps {
+export interface DeleteTagSheetProps {
   tree: TagTree;
   node: TagNode;
-  /** Undefined while contacts can't be read. */
-  people: PeopleCounts | undefined;
-  onDelete: (children: ChildrenFate) => void;
+  costs: Record<ChildrenFate, DeletionCost>;
+  onDelete: (children: ChildrenFate, keepsPeopleInParent: boolean) => void;
   onClose: () => void;
 }
 
 const REASSURANCE = "No contact is deleted, and you can undo this.";
 
-function whoLoses(count: number | undefined, what: string): string {
-  if (count === undefined) return `Anyone tagged loses ${what}.`;
-  if (count === 0) return `Nobody on this phone loses ${what}.`;
-  return `${countOf(count, "person loses", "people lose")} ${what}.`;
-}
-
-export function DeleteTagSheet({ tree, node, people, onDelete, onClose }: DeleteTagSheetProps) {
+export function DeleteTagSheet({ tree, node, costs, onDelete, onClose }: DeleteTagSheetProps) {
+  const [keepsPeople, setKeepsPeople] = useState(false);
   const title = `Delete ${quoted(tagLabel(tree, node.id))}?`;
-  const keep = { label: "Keep it", kind: "second", onPress: onClose } as const;
+  const cancel = { label: "Keep it", kind: "second", onPress: onClose } as const;
   const inside = tagsInside(node);
+  const parent = node.parentId === null ? undefined : quoted(tagLabel(tree, node.parentId));
+  const costOf = (children: ChildrenFate, what: string) =>
+    describeCost(costs[children], what, keepsPeople ? undefined : parent);
+
+  const { losing, leavingParent, elsewhere } = costs.delete;
+  const mayLeaveParent = losing === undefined || leavingParent + elsewhere > 0;
+  const keepPeople = parent && mayLeaveParent && (
+    <MenuRow
+      role="checkbox"
+      aria-checked={keepsPeople}
+      icon={keepsPeople ? "check-circle" : "checkbox-blank-circle-outline"}
+      label={`Keep its people in ${parent}`}
+      onPress={() => setKeepsPeople(!keepsPeople)}
+    />
+  );
 
   if (inside === 0) {
+    const cost = costOf("delete", "this tag");
     return (
       <QuestionSheet
         title={title}
-        message={`${whoLoses(people?.direct, "this tag")} ${REASSURANCE}`}
-        answers={[keep, { label: "Delete tag", kind: "danger", onPress: () => onDelete("delete") }]}
+        message={elsewhere > 0 ? REASSURANCE : `${cost} ${REASSURANCE}`}
+        answers={[
+          cancel,
+          { label: "Delete tag", kind: "danger", onPress: () => onDelete("delete", keepsPeople) }
+        ]}
         onClose={onClose}
-      />
+      >
+        {elsewhere > 0 && <Callout tone="warning" message={cost} />}
+        {keepPeople}
+      </QuestionSheet>
     );
   }
 
-  const staying = `${countOf(inside, "tag stays", "tags stay")}, ${whereIs(tree, node.parentId)}.`;
   return (
     <QuestionSheet
       title={title}
       message={`It has ${countOf(inside, "tag")} inside. ${REASSURANCE}`}
-      answers={[keep]}
+      answers={[cancel]}
       onClose={onClose}
     >
+      {keepPeople}
       <Option
         icon="arrow-up-left"
         label="Move its children up"
-        detail={`${staying} ${whoLoses(people?.direct, quoted(node.name))}`}
-        onPress={() => onDelete("moveUp")}
+        detail={`${describeChildrenMoving(tree, node)} ${costOf("moveUp", quoted(node.name))}`}
+        onPress={() => onDelete("moveUp", keepsPeople)}
       />
       <Option
         danger
         icon="trash-can-outline"
         label="Delete its children too"
-        detail={`${countOf(inside + 1, "tag")} go. ${whoLoses(people?.subtree, "a tag")}`}
-        onPress={() => onDelete("delete")}
+        detail={`${countOf(inside + 1, "tag")} go. ${costOf("delete", "a tag")}`}
+        onPress={() => onDelete("delete", keepsPeople)}
       />
     </QuestionSheet>
   );

@@ -6,7 +6,9 @@ import { Column, layout } from "@/components/ui/Layout";
 import { Tappable } from "@/components/ui/Tappable";
 import { themedStyles } from "@/components/ui/themedStyles";
 import { CORNER, SPACE } from "@/constants/tokens";
-import { tagLabel, type TagTree } from "@/logic/tags/tagTree";
+import type { DraftTags } from "@/logic/tags/tagPaths";
+import { tagLabel, treeWith, type TagTree } from "@/logic/tags/tagTree";
+import type { TagDraft } from "@/logic/tags/treeEdits";
 import { ParentPickerSheet } from "./ParentPickerSheet";
 
 interface ParentFieldProps {
@@ -14,13 +16,18 @@ interface ParentFieldProps {
   /** The tag being edited, which is not offered, nor is anything inside it. */
   tagId: string | undefined;
   parentId: string | null;
-  onChange: (parentId: string | null) => void;
+  /** The parent and the levels above it, if they were typed here and are not stored yet. */
+  created: readonly TagDraft[];
+  draftTags: DraftTags;
+  onChange: (parentId: string | null, created?: readonly TagDraft[]) => void;
 }
 
-export function ParentField({ tree, tagId, parentId, onChange }: ParentFieldProps) {
+export function ParentField(props: ParentFieldProps) {
+  const { tree, tagId, parentId, created, draftTags, onChange } = props;
   const styles = useStyles();
   const [isPicking, setIsPicking] = useState(false);
-  const parent = parentId === null ? "Top level" : tagLabel(tree, parentId);
+  const label = parentId === null ? "Top level" : tagLabel(treeWith(tree, created), parentId);
+  const parent = created.length > 0 ? `${label} (new)` : label;
 
   return (
     <Column gap="xs">
@@ -38,8 +45,9 @@ export function ParentField({ tree, tagId, parentId, onChange }: ParentFieldProp
           tree={tree}
           parentId={parentId}
           hiddenId={tagId}
-          onPick={(picked) => {
-            onChange(picked);
+          draftTags={draftTags}
+          onPick={(picked, typedIn) => {
+            onChange(picked, typedIn);
             setIsPicking(false);
           }}
           onClose={() => setIsPicking(false)}

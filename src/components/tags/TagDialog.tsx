@@ -1,39 +1,40 @@
 import { useState } from "react";
 import { quoted } from "@/logic/tags/tagNames";
-import type { ChildrenFate } from "@/logic/tags/tagRemoval";
+import type { DraftTags } from "@/logic/tags/tagPaths";
 import { tagLabel, type TagNode, type TagTree } from "@/logic/tags/tagTree";
-import { DeleteTagSheet, type PeopleCounts } from "./DeleteTagSheet";
-import { MergeTagSheet } from "./MergeTagSheet";
+import type { TagDraft } from "@/logic/tags/treeEdits";
+import { DeleteTagSheet, type DeleteTagSheetProps } from "./DeleteTagSheet";
+import { MergeTagSheet, type MergeTagSheetProps } from "./MergeTagSheet";
 import { ParentPickerSheet } from "./ParentPickerSheet";
 
-export interface TagDialogProps {
-  kind: "move" | "merge" | "delete";
+interface MoveTagSheetProps {
   tree: TagTree;
   node: TagNode;
-  people: PeopleCounts | undefined;
+  draftTags: DraftTags;
   /** Answers with the reason if the move is refused. */
-  onMove: (parentId: string | null) => string | undefined;
-  onMerge: (targetId: string) => void;
-  onDelete: (children: ChildrenFate) => void;
+  onMove: (parentId: string | null, created?: readonly TagDraft[]) => string | undefined;
   onClose: () => void;
 }
 
-export function TagDialog({ kind, people, onMove, onMerge, onDelete, ...shared }: TagDialogProps) {
-  const [refusal, setRefusal] = useState<string>();
-  const { tree, node, onClose } = shared;
+export type TagDialogProps =
+  | ({ kind: "move" } & MoveTagSheetProps)
+  | ({ kind: "merge" } & MergeTagSheetProps)
+  | ({ kind: "delete" } & DeleteTagSheetProps);
 
-  if (kind === "delete") return <DeleteTagSheet {...shared} people={people} onDelete={onDelete} />;
-  if (kind === "merge") {
-    return <MergeTagSheet {...shared} peopleCount={people?.subtree} onMerge={onMerge} />;
-  }
+export function TagDialog(props: TagDialogProps) {
+  if (props.kind === "delete") return <DeleteTagSheet {...props} />;
+  return props.kind === "merge" ? <MergeTagSheet {...props} /> : <MoveTagSheet {...props} />;
+}
+
+function MoveTagSheet({ tree, node, draftTags, onMove, onClose }: MoveTagSheetProps) {
+  const [refusal, setRefusal] = useState<string>();
   return (
     <ParentPickerSheet
       title={`Move ${quoted(tagLabel(tree, node.id))} to…`}
-      tree={tree}
+      {...{ tree, draftTags, onClose }}
       parentId={node.parentId}
       error={refusal}
-      onPick={(parentId) => setRefusal(onMove(parentId))}
-      onClose={onClose}
+      onPick={(parentId, created) => setRefusal(onMove(parentId, created))}
     />
   );
 }

@@ -1,17 +1,15 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { cleanName, nameKey } from "@protocol/text";
+import { FlatList, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
-import { MenuRow } from "@/components/ui/MenuRow";
 import { SearchField } from "@/components/ui/SearchField";
 import { Sheet } from "@/components/ui/Sheet";
 import { SPACE } from "@/constants/tokens";
-import { quoted } from "@/logic/tags/tagNames";
+import { readPath, type TagPath } from "@/logic/tags/tagPaths";
 import { placeRefusal } from "@/logic/tags/tagRules";
-import { ancestorsOf, tagLabel, type TagNode, type TagTree } from "@/logic/tags/tagTree";
+import { isWithin, nodeOf, tagLabel, type TagNode, type TagTree } from "@/logic/tags/tagTree";
 import { searchTree } from "@/logic/tags/treeRows";
+import { CreatePathRow } from "./CreatePathRow";
 import { TagMatchCount } from "./TagMatchCount";
 import { TagPickerRow, type TagChoice } from "./TagPickerRow";
 import { toggled, useTreeRows } from "./useTreeRows";
@@ -26,23 +24,24 @@ interface TagPickerSheetProps {
   onClose: () => void;
   /** A tag that is being given a parent: it is left out, with its subtree. */
   hiddenId?: string;
-  /** Tags whose ancestors start open. */
+  /** Tags whose ancestors are open. */
   revealIds?: readonly string[];
   /** Rows above the tree, such as "Top level". They make way for a search. */
   header?: ReactNode;
   footer?: ReactNode;
   error?: string;
-  /** Offers to create the searched name at the top level. */
-  onCreate?: (name: string) => void;
+  onType?: (text: string) => void;
+  /** Offers to create a typed name or path. */
+  onCreate?: (path: TagPath) => void;
 }
 
 /** The one searchable tree picker. Its caller says what each row shows and does. */
 export function TagPickerSheet(props: TagPickerSheetProps) {
   const { title, tree, choiceFor, onClose, hiddenId, header, footer, error, onCreate } = props;
-  const hidden = hiddenId === undefined ? undefined : tree.nodes.get(hiddenId);
+  const hidden = nodeOf(tree, hiddenId ?? null);
   const [hasScrolled, setHasScrolled] = useState(false);
   const [startsOpen] = useState(tree.order.length <= MOST_TAGS_SHOWN_OPEN);
-  const [flipped, setFlipped] = useState(() =>
+  const [flipped, setFlipped] = useState<ReadonlySet<string>>(() =>
     ancestorIds(tree, startsOpen ? [] : props.revealIds)
   );
   const { query, setQuery, matchCount, rows, toggle } = useTreeRows(
@@ -53,81 +52,88 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
     },
     hidden
   );
-  const newName = cleanName(query);
-  const newKey = nameKey(query);
-  // A name in use at any depth is far more likely being looked for than wanted twice.
-  const canCreate = onCreate && newName !== "" && !tree.order.some((node) => node.key === newKey);
+  const path = readPath(tree, query);
+  const isInHidden = hidden && path?.parent && isWithin(path.parent, hidden);
 
   return (
     <Sheet list title={title} onClose={onClose} footer={footer}>
       <SearchField
         label={onCreate ? "Search or create a tag" : "Search tags"}
         value={query}
-        onChangeText={setQuery}
+        onChangeText={(text) => {
+          setQuery(text);
+          props.onType?.(text);
+        }}
       />
       {error ? <Callout tone="danger" message={error} /> : null}
-      {matchCount !== undefined && <TagMatchCount count={matchCount} />}
-      {hidden && matchCount === 0 && <HiddenMatchNote {...{ tree, hidden, query }} />}
-      {canCreate && (
-        <MenuRow
-          icon="plus"
-          label={`Create ${quoted(newName)}`}
-          onPress={() => onCreate(newName)}
-        />
-      )}
-      {rows.length === 0 && matchCount === undefined && (
-        <AppText tone="muted">
-          {onCreate ? "Type a name to create your first tag." : "There are no tags to choose from."}
-        </AppText>
-      )}
-      <View style={styles.list}>
-        <FlashList
-          key={matchCount === undefined ? "all" : "found"}
-          data={rows}
-          // Every row drawn ahead slows opening and closing the sheet, so they wait for a scroll.
-          drawDistance={hasScrolled ? undefined : SPACE.xxl}
-          onScroll={() => setHasScrolled(true)}
-          ListHeaderComponent={
-            matchCount === undefined ? <View style={styles.header}>{header}</View> : null
-          }
-          keyExtractor={(row) => row.node.id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item }) => (
-            <TagPickerRow
-              row={item}
-              label={tagLabel(tree, item.node.id)}
-              choice={choiceFor(item.node)}
-              onToggle={() => toggle(item.node)}
-            />
-          )}
-        />
-      </View>
+      <FlatList
+        key={matchCount === undefined ? "all" : "found"}
+        data={rows}
+        style={styles.list}
+        // Every row drawn ahead slows opening and closing the sheet, so they wait for a scroll.
+        windowSize={hasScrolled ? 5 : 1}
+        onScroll={() => setHasScrolled(true)}
+        keyExtractor={(row) => row.node.id}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <View style={styles.aside}>
+            {matchCount === undefined ? header : <TagMatchCount count={matchCount} />}
+            {hidden && matchCount === 0 && <HiddenMatchNote {...{ tree, hidden, query, path }} />}
+            {onCreate && !isInHidden && <CreatePathRow {...{ tree, path, onCreate }} />}
+          </View>
+        }
+        ListFooterComponent={
+          matchCount === undefined ? (
+            <AppText size="secondary" tone="muted" style={[styles.aside, styles.hint]}>
+              {hintFor(rows.length > 0, onCreate !== undefined)}
+            </AppText>
+          ) : null
+        }
+        renderItem={({ item }) => (
+          <TagPickerRow
+            row={item}
+            label={tagLabel(tree, item.node.id)}
+            choice={choiceFor(item.node)}
+            onToggle={() => toggle(item.node)}
+          />
+        )}
+      />
     </Sheet>
   );
 }
 
-/** Says why a tag that the search would have found is not offered. */
-function HiddenMatchNote({
-  tree,
-  hidden,
-  query
-}: {
+function hintFor(hasRows: boolean, canCreate: boolean): string {
+  if (canCreate) return "Type a name to create a tag, or Clients/Hot for one inside another.";
+  return hasRows ? "" : "There are no tags to choose from.";
+}
+
+interface HiddenMatchNoteProps {
   tree: TagTree;
   hidden: TagNode;
   query: string;
-}) {
-  const [match] = searchTree(tree, query)?.matches ?? [];
-  const message = match && placeRefusal(tree, hidden.tag, match.id);
+  path: TagPath | undefined;
+}
+
+/** Says why a tag that the search would have found or made is not offered. */
+function HiddenMatchNote({ tree, hidden, query, path }: HiddenMatchNoteProps) {
+  const [match = path?.parent] = searchTree(tree, query)?.matches ?? [];
+  const message = match && isWithin(match, hidden) && placeRefusal(tree, hidden.tag, match.id);
   return message ? <Callout urgent message={message} /> : null;
 }
 
-function ancestorIds(tree: TagTree, ids: readonly string[] = []): ReadonlySet<string> {
-  const nodes = ids.flatMap((id) => tree.nodes.get(id) ?? []);
-  return new Set(nodes.flatMap((node) => ancestorsOf(tree, node)).map((node) => node.id));
+function ancestorIds(tree: TagTree, ids: readonly string[] = []): Set<string> {
+  const ancestors = new Set<string>();
+  for (const id of ids) {
+    let above = tree.nodes.get(id)?.parentId;
+    for (; above && !ancestors.has(above); above = tree.nodes.get(above)?.parentId) {
+      ancestors.add(above);
+    }
+  }
+  return ancestors;
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1, marginHorizontal: -SPACE.sm },
-  header: { paddingHorizontal: SPACE.sm }
+  aside: { gap: SPACE.xs, paddingHorizontal: SPACE.sm },
+  hint: { paddingVertical: SPACE.sm }
 });

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { useTreeRows } from "@/components/tags/useTreeRows";
 import { useAccountStorage } from "@/context/RecordsContext";
@@ -17,7 +17,7 @@ export function useTagBrowser() {
   const knowsPeople = useKnowsPeople();
   const openTags = openTagsOf(useAccountStorage());
   const { openByDefault, exceptions } = useStore(openTags.state);
-  const spotlightId = useStore(openTags.spotlight, (state) => state.tagId);
+  const spotlightId = useWhileFocused(useStore(openTags.spotlight, (state) => state.tagId));
 
   useEffect(() => {
     if (spotlightId === undefined) return;
@@ -32,6 +32,14 @@ export function useTagBrowser() {
     isOpen,
     toggle: (node) => openTags.setOpen([node], !isOpen(node))
   });
+
+  // A search must not hide the tag that has just been made, renamed or moved.
+  const [checkedId, setCheckedId] = useState(spotlightId);
+  if (spotlightId !== checkedId) {
+    setCheckedId(spotlightId);
+    const isHidden = spotlightId && !browsing.rows.some(({ node }) => node.id === spotlightId);
+    if (isHidden) browsing.setQuery("");
+  }
 
   return {
     ...browsing,

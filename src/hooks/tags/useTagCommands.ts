@@ -4,9 +4,10 @@ import { useStartMessage } from "@/hooks/sending/useStartMessage";
 import { filterToParams } from "@/logic/filter/filterParams";
 import type { TagCommand } from "@/logic/tags/tagCommands";
 import { placeOf, type Place } from "@/logic/tags/tagRules";
+import { namesakeOf } from "@/logic/tags/treeEdits";
 import { showNotice } from "@/services/notices";
 import { NO_FILTER } from "@/types/tagFilter";
-import { useMoveTag } from "./useMoveTag";
+import { useTagChanges } from "./useTagChanges";
 import { useTagDialogs } from "./useTagDialogs";
 
 const filterBy = (id: string) => ({ ...NO_FILTER, tagIds: [id] });
@@ -15,7 +16,7 @@ const filterBy = (id: string) => ({ ...NO_FILTER, tagIds: [id] });
 export function useTagCommands() {
   const router = useRouter();
   const tree = useTagTree();
-  const move = useMoveTag();
+  const { move, createPath, keepNumbered } = useTagChanges();
   const { textFilter } = useStartMessage();
   const { ask, dialog } = useTagDialogs();
 
@@ -44,7 +45,17 @@ export function useTagCommands() {
     }
   }
 
+  const [clash] = tree.clashes;
+
   return {
+    /** Two tags that sync gave the same name and place. */
+    clash: clash && {
+      name: clash.tag.name,
+      shownAs: clash.name,
+      onMerge: () => ask("merge", clash.id, namesakeOf(tree, clash).id),
+      onKeepBoth: () => keepNumbered(clash)
+    },
+    createPath,
     run,
     drop,
     dialog,

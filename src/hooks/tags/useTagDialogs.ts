@@ -1,64 +1,74 @@
 import { useState } from "react";
 import type { TagDialogProps } from "@/components/tags/TagDialog";
-import { useRecordStore } from "@/context/RecordsContext";
 import { useTagIndex } from "@/context/TaggingContext";
-import { useUndoableCommit } from "@/context/UndoContext";
-import { quoted } from "@/logic/tags/tagNames";
-import { deleteTag, mergeTag, type ChildrenFate } from "@/logic/tags/tagRemoval";
-import { tagLabel } from "@/logic/tags/tagTree";
-import { describeDeletion, tagsInside } from "@/logic/tags/tagWording";
+import { countLosses } from "@/logic/tags/deletionCosts";
+import type { ChildrenFate } from "@/logic/tags/tagRemoval";
+import type { TagNode } from "@/logic/tags/tagTree";
+import { showNotice } from "@/services/notices";
+import { useDraftTags } from "./useDraftTags";
 import { useKnowsPeople } from "./useKnowsPeople";
-import { useMoveTag } from "./useMoveTag";
+import { useTagChanges } from "./useTagChanges";
 
-type DialogKind = TagDialogProps["kind"];
+interface Asked {
+  kind: TagDialogProps["kind"];
+  id: string;
+  targetId?: string;
+}
 
 /** Move to, Merge into and Delete. `onRemoved` runs once the tag has been merged or deleted. */
 export function useTagDialogs(onRemoved?: () => void) {
   const index = useTagIndex();
   const knowsPeople = useKnowsPeople();
-  const records = useRecordStore();
-  const commit = useUndoableCommit();
-  const move = useMoveTag();
-  const [asked, setAsked] = useState<{ kind: DialogKind; id: string }>();
+  const changes = useTagChanges();
+  const draftTags = useDraftTags();
+  const [asked, setAsked] = useState<Asked>();
 
   const { tree } = index;
-  const ask = (kind: DialogKind, id: string) => setAsked({ kind, id });
   const onClose = () => setAsked(undefined);
-  const node = asked && tree.nodes.get(asked.id);
-  if (!asked || !node) return { ask, dialog: undefined };
+  const askedNode = asked && tree.nodes.get(asked.id);
+  // Another phone deleted it. If it comes back, the dialog must not come back with it.
+  if (asked && !askedNode) onClose();
 
-  const dialog: TagDialogProps = {
-    kind: asked.kind,
-    tree,
-    node,
-    people: knowsPeople
-      ? {
-          direct: index.peopleByTag.get(node.id)?.size() ?? 0,
-          subtree: index.subtrees.get(node.id)?.count ?? 0
+  function finishRemoval(refusal: string | undefined) {
+    onClose();
+    if (refusal) showNotice(refusal);
+    else onRemoved?.();
+  }
+
+  function dialogFor({ kind, targetId }: Asked, node: TagNode): TagDialogProps {
+    const shared = { tree, node, onClose };
+    if (kind === "move") {
+      return {
+        ...{ kind, draftTags, ...shared },
+        onMove(parentId, created) {
+          const staysPut = parentId === node.parentId;
+          const refusal = staysPut ? undefined : changes.move(node.id, { parentId }, created);
+          if (!refusal) onClose();
+          return refusal;
         }
-      : undefined,
-    onClose,
-    onMove(parentId) {
-      const refusal = parentId === node.parentId ? undefined : move(node.id, { parentId });
-      if (!refusal) onClose();
-      return refusal;
-    },
-    onMerge(targetId) {
-      const ruling = mergeTag(tree, records.live("contactTags"), node.id, targetId);
-      if (!ruling.ok) return;
-      const [source, target] = [node.id, targetId].map((id) => quoted(tagLabel(tree, id)));
-      commit(`Merged ${source} into ${target}.`, ruling.edits);
-      onClose();
-      onRemoved?.();
-    },
-    onDelete(children: ChildrenFate) {
-      const ruling = deleteTag(tree, records.live("contactTags"), node.id, children);
-      if (!ruling.ok) return;
-      const alsoDeleted = children === "delete" ? tagsInside(node) : 0;
-      commit(describeDeletion(node, alsoDeleted, ruling.renamings), ruling.edits);
-      onClose();
-      onRemoved?.();
+      };
     }
+    if (kind === "merge") {
+      return {
+        ...{ kind, draftTags, targetId, ...shared },
+        peopleCount: knowsPeople ? (index.subtrees.get(node.id)?.count ?? 0) : undefined,
+        onMerge: (into, created) => finishRemoval(changes.merge(node.id, into, created))
+      };
+    }
+    const costOf = (children: ChildrenFate) =>
+      knowsPeople
+        ? { ...countLosses(index, node, children), elsewhere: 0 }
+        : { losing: undefined, leavingParent: 0, elsewhere: 0 };
+    return {
+      ...{ kind, ...shared },
+      costs: { moveUp: costOf("moveUp"), delete: costOf("delete") },
+      onDelete: (children, keepsPeople) =>
+        finishRemoval(changes.remove(node, children, keepsPeople))
+    };
+  }
+
+  return {
+    ask: (kind: Asked["kind"], id: string, targetId?: string) => setAsked({ kind, id, targetId }),
+    dialog: asked && askedNode && dialogFor(asked, askedNode)
   };
-  return { ask, dialog };
 }

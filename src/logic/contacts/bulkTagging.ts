@@ -1,42 +1,64 @@
-import type { Tag } from "@protocol/records";
+import { quoted } from "@/logic/tags/tagNames";
+import { readPath, type DraftTags } from "@/logic/tags/tagPaths";
+import {
+  isWithin,
+  liveTagId,
+  nodeOf,
+  subtreeOf,
+  tagLabel,
+  treeWith,
+  type TagNode,
+  type TagTree
+} from "@/logic/tags/tagTree";
+import type { TagDraft } from "@/logic/tags/treeEdits";
+import { searchTree } from "@/logic/tags/treeRows";
 import { withId } from "@/logic/withId";
-import type { RecordDraft, Ruling } from "@/types/recordEdits";
-import { countOf } from "../counting";
-import { tagsOfPerson, type TagIndex } from "../filter/tagIndex";
-import { quoted } from "../tags/tagNames";
-import { createTag } from "../tags/tagRules";
-import { buildTagTree, tagLabel, type TagTree } from "../tags/tagTree";
-
-export interface NewTag {
-  id: string;
-  name: string;
-  now: string;
-}
 
 /** What the user has chosen so far. It is saved together, so that one Undo takes all of it back. */
 export interface TagChanges {
   add: readonly string[];
   remove: readonly string[];
-  created: readonly NewTag[];
+  /** Tags typed in the sheet, which are not stored yet. */
+  created: readonly TagDraft[];
+}
+
+/** The ids of the tags that each selected person has. */
+export type TagsOfPeople = readonly (readonly string[])[];
+
+/** How many of the selected people have a tag itself, and how many are in it or in one inside it. */
+export interface Holders {
+  direct: number;
+  within: number;
 }
 
 type Coverage = boolean | "mixed";
 
 export const NO_TAG_CHANGES: TagChanges = { add: [], remove: [], created: [] };
 
-/** How many of these people have each tag itself, rather than one inside it. */
-export function countHolders(index: TagIndex, contactIds: readonly string[]): Map<string, number> {
-  const holders = new Map<string, number>();
-  for (const contactId of contactIds) {
-    const position = index.directory.positionOf.get(contactId);
-    if (position === undefined) continue;
-    for (const id of tagsOfPerson(index, position)) holders.set(id, (holders.get(id) ?? 0) + 1);
-  }
+export function hasTagChanges({ add, remove }: TagChanges): boolean {
+  return add.length + remove.length > 0;
+}
+
+/** Has an entry only for tags that find somebody. */
+export function countHolders(tree: TagTree, people: TagsOfPeople): Map<string, Holders> {
+  const holders = new Map<string, Holders & { lastPerson: number }>();
+  people.forEach((tagIds, person) => {
+    for (const tagId of tagIds) {
+      for (let node = nodeOf(tree, tagId); node; node = nodeOf(tree, node.parentId)) {
+        let counts = holders.get(node.id);
+        if (!counts) holders.set(node.id, (counts = { direct: 0, within: 0, lastPerson: -1 }));
+        if (node.id === tagId) counts.direct++;
+        if (counts.lastPerson === person) break;
+        counts.lastPerson = person;
+        counts.within++;
+      }
+    }
+  });
   return holders;
 }
 
-export function coverageOf(holders: number, people: number): Coverage {
-  return holders > 0 && (holders === people || "mixed");
+export function coverageOf(holders: Holders | undefined, peopleCount: number): Coverage {
+  return holders !== undefined && (holders.direct === peopleCount || "mixed");
 }
 
 export function coverageAfter(changes: TagChanges, tagId: string, now: Coverage): Coverage {
@@ -52,32 +74,104 @@ export function cycleTag(changes: TagChanges, tagId: string, now: Coverage): Tag
   return { ...changes, add: listed(changes.add, true), remove: listed(changes.remove, false) };
 }
 
-/** The tree as it will be with these top-level tags, and the edits that make it so. */
-export function withNewTags(tree: TagTree, created: readonly NewTag[]): Ruling<{ tree: TagTree }> {
-  const drafts: RecordDraft<"tags">[] = [];
-  let grown = tree;
-  for (const tag of created) {
-    const ruling = createTag(grown, { ...tag, parentId: null });
-    if (!ruling.ok) return ruling;
-    const tags = new Map<string, Tag>(grown.order.map((node) => [node.id, node.tag]));
-    for (const draft of ruling.edits.tags ?? []) {
-      drafts.push(draft);
-      tags.set(draft.id, { ...draft, userId: "", updatedAt: tag.now });
-    }
-    grown = buildTagTree([...tags.values()]);
-  }
-  return { ok: true, edits: { tags: drafts }, tree: grown };
+/** Adds the last of a path's new tags. */
+export function withNewPath(changes: TagChanges, tags: readonly TagDraft[]): TagChanges {
+  const created = [...changes.created, ...tags];
+  return { ...changes, created, add: [...changes.add, tags.at(-1)!.id] };
 }
 
-/** "Added “VIP” to 12 people." */
-export function describeTagChanges(tree: TagTree, changes: TagChanges, who: string): string {
-  const name = ([first = "", ...more]: readonly string[]) =>
-    more.length === 0 ? quoted(tagLabel(tree, first)) : countOf(more.length + 1, "tag");
-  const { add, remove } = changes;
-  if (add.length > 0 && remove.length > 0) {
-    return `Added ${name(add)} and removed ${name(remove)} for ${who}.`;
+/**
+ * What saving should make of text that was typed but never tapped. It is not `isSure` when the text
+ * may have been only a search. Undefined if there is nothing to add.
+ */
+export function readTypedTag(
+  tree: TagTree,
+  changes: TagChanges,
+  text: string,
+  isTicked: (tagId: string) => boolean,
+  draftTags: DraftTags
+): { changes: TagChanges; isSure: boolean } | { problem: string } | undefined {
+  const path = readPath(tree, text);
+  if (!path || path.found.some(({ id }) => isTicked(id) || changes.remove.includes(id))) {
+    return undefined;
   }
-  if (add.length > 0) return `Added ${name(add)} to ${who}.`;
-  if (remove.length > 0) return `Removed ${name(remove)} from ${who}.`;
-  return `Created ${name(changes.created.map((tag) => tag.id))}.`;
+  if (path.problem) return { problem: path.problem };
+  const [found, other] = path.found;
+  if (other) {
+    return {
+      problem: `Several tags are named ${quoted(other.name)}. Tap one, or clear the search.`
+    };
+  }
+  if (found) {
+    const add = [...changes.add, found.id];
+    return { changes: { ...changes, add }, isSure: !hasTagChanges(changes) };
+  }
+  const isSure = searchTree(tree, text)?.matches.size === 0;
+  return { changes: withNewPath(changes, draftTags(tree, path)), isSure };
+}
+
+/** The new tags that are still wanted: those being added, and the levels above them. */
+export function tagsToCreate({ add, created }: TagChanges): TagDraft[] {
+  const wanted = new Set<string | null>(add);
+  // A level always comes before the ones inside it.
+  for (const tag of [...created].reverse()) if (wanted.has(tag.id)) wanted.add(tag.parentId);
+  return created.filter((tag) => wanted.has(tag.id));
+}
+
+/** The changes in terms of today's tags, after any merge. Undefined if one to add was deleted. */
+export function inLiveTags(tree: TagTree, changes: TagChanges): TagChanges | undefined {
+  if (changes.add.some((id) => !liveTagId(tree, id))) return undefined;
+  const live = (ids: readonly string[]) => [
+    ...new Set(ids.flatMap((id) => liveTagId(tree, id) ?? []))
+  ];
+  const add = live(changes.add);
+  return { ...changes, add, remove: live(changes.remove).filter((id) => !add.includes(id)) };
+}
+
+export interface Staying {
+  /** The removed tags that would still find some of these people. */
+  parentIds: string[];
+  /** The tags inside them that keep those people there. */
+  throughIds: string[];
+  count: number;
+}
+
+/**
+ * Who would still be in `removedIds` through tags inside them. Adding one of those in the same
+ * save means moving people down a level, so that parent is passed over.
+ */
+export function whoStays(
+  tree: TagTree,
+  people: TagsOfPeople,
+  { add, remove }: TagChanges,
+  removedIds = remove
+): Staying | undefined {
+  const nodesOf = (ids: readonly string[]) => ids.flatMap((id) => tree.nodes.get(id) ?? []);
+  const parents = nodesOf(removedIds).filter(
+    (parent) => parent.children.length > 0 && !nodesOf(add).some((node) => isWithin(node, parent))
+  );
+  if (parents.length === 0) return undefined;
+
+  const kept = new Set(parents.flatMap((parent) => subtreeOf(tree, parent)).map(({ id }) => id));
+  for (const id of remove) kept.delete(id);
+  const staying = people.filter((tagIds) => tagIds.some((id) => kept.has(id)));
+  if (staying.length === 0) return undefined;
+
+  const held = new Set(staying.flat());
+  const through = nodesOf([...kept].filter((id) => held.has(id)));
+  const hasStayers = (parent: TagNode) => through.some((node) => isWithin(node, parent));
+  return {
+    parentIds: parents.filter(hasStayers).map(({ id }) => id),
+    throughIds: through.map(({ id }) => id),
+    count: staying.length
+  };
+}
+
+/** One person's tags as they will be after the changes, in the tree's order. */
+export function labelsAfter(tree: TagTree, held: readonly string[], changes: TagChanges) {
+  const grown = treeWith(tree, changes.created);
+  return [...new Set([...held, ...changes.add])]
+    .flatMap((id) => (changes.remove.includes(id) ? [] : (grown.nodes.get(id) ?? [])))
+    .sort((a, b) => a.index - b.index)
+    .map(({ id }) => ({ id, label: tagLabel(grown, id) }));
 }

@@ -38,7 +38,7 @@ export function spotUnder(
 /** What letting go would do. There is no `place` while the tag would stay where it is. */
 export function landingOf(tree: TagTree, node: TagNode, over: TagNode, zone: DropSpot["zone"]) {
   const place = placeForDrop(tree, node, over, zone);
-  const refusal = place && placeRefusal(tree, node.tag, place.parentId);
+  const refusal = place && placeRefusal(tree, { ...node.tag, name: node.name }, place.parentId);
   const destination =
     place && (zone === "inside" ? whereIs(tree, over.id) : describePlace(tree, node.id, place));
   return { node, over, zone, place, refusal, destination };

@@ -2,7 +2,7 @@ import { contactTagId, type ContactTag } from "@protocol/records";
 import type { RecordDraft, Ruling } from "@/types/recordEdits";
 import { quoted } from "./tagNames";
 import { placeOf } from "./tagRules";
-import { isWithin, subtreeOf, type TagNode, type TagTree } from "./tagTree";
+import { isWithin, liveTagId, subtreeOf, type TagNode, type TagTree } from "./tagTree";
 import {
   adopt,
   siblingsBesides,
@@ -14,13 +14,15 @@ import {
 
 export type ChildrenFate = "moveUp" | "delete";
 
-// `links` is every live link, matched on this phone or not, so that other phones lose nothing.
+// `links` is every live or parked link, found on this phone or not, so other phones lose nothing.
 
+/** Its links are parked, so that its people return if another phone's later edit revives it. */
 export function deleteTag(
   tree: TagTree,
   links: readonly ContactTag[],
   id: string,
-  children: ChildrenFate
+  children: ChildrenFate,
+  keepsPeopleInParent = false
 ): Ruling<{ renamings: Renaming[] }> {
   const node = tree.nodes.get(id);
   if (!node) return TAG_IS_GONE;
@@ -33,9 +35,14 @@ export function deleteTag(
     children === "moveUp" ? node.children : [],
     placeOf(tree, node).position
   );
+  const parked = links
+    .filter((link) => !link.deleted && goingIds.has(link.tagId))
+    .map((link) => ({ ...link, deleted: true, parked: true }));
+  const heirId = keepsPeopleInParent ? node.parentId : null;
+  const kept = copyLinks(tree, links, (tagId) => (goingIds.has(tagId) ? heirId : null));
   const edits = {
-    ...treeEdits(tree, [...going.map(({ tag }) => asDeleted(tag)), ...drafts]),
-    contactTags: links.filter((link) => goingIds.has(link.tagId)).map(asDeleted)
+    ...treeEdits(tree, [...going.map(({ tag }) => ({ ...tag, deleted: true })), ...drafts]),
+    contactTags: [...kept, ...parked]
   };
   return { ok: true, edits, renamings };
 }
@@ -78,27 +85,34 @@ export function mergeTag(
       else moved.push(child);
     }
     movedCount += moved.length;
-    drafts.push(asDeleted(from.tag), ...adopt(into.id, residents, moved).drafts);
+    drafts.push({ ...from.tag, deleted: true, mergedInto: into.id });
+    drafts.push(...adopt(into.id, residents, moved).drafts);
   }
 
-  const edits = { ...treeEdits(tree, drafts), contactTags: passLinksOn(links, heirs) };
+  const copies = copyLinks(tree, links, (tagId) => heirs.get(tagId));
+  const originals = links
+    .filter((link) => heirs.has(link.tagId))
+    .map((link) => ({ ...link, deleted: true, parked: undefined }));
+  const edits = { ...treeEdits(tree, drafts), contactTags: [...copies, ...originals] };
   return { ok: true, edits, joinedCount: pairs.length - 1, movedCount };
 }
 
-function passLinksOn(links: readonly ContactTag[], heirs: ReadonlyMap<string, string>) {
-  const heirIds = new Set(heirs.values());
-  const held = new Set(links.filter((link) => heirIds.has(link.tagId)).map((link) => link.id));
-  const drafts: RecordDraft<"contactTags">[] = [];
+/**
+ * Each link again, for its tag's heir. A link that the heir already has is written afresh, since
+ * another phone may be deleting it in a merge the other way. A parked link never replaces a live one.
+ */
+function copyLinks(
+  tree: TagTree,
+  links: readonly ContactTag[],
+  heirOf: (tagId: string) => string | null | undefined
+): RecordDraft<"contactTags">[] {
+  const copies = new Map<string, ContactTag>();
   for (const link of links) {
-    const tagId = heirs.get(link.tagId);
-    if (tagId === undefined) continue;
-    drafts.push(asDeleted(link));
+    const tagId = heirOf(liveTagId(tree, link.tagId) ?? link.tagId);
+    if (!tagId) continue;
     const id = contactTagId(tagId, link.contactKey);
-    if (!held.has(id)) drafts.push({ ...link, id, tagId });
+    if (!link.deleted || !copies.has(id)) copies.set(id, { ...link, id, tagId });
   }
-  return drafts;
-}
-
-function asDeleted<Item extends { deleted: boolean }>(record: Item): Item {
-  return { ...record, deleted: true };
+  for (const link of links) if (!link.deleted && copies.has(link.id)) copies.set(link.id, link);
+  return [...copies.values()];
 }

@@ -1,9 +1,8 @@
-import { tagNameSchema } from "@protocol/records";
 import { cleanName, nameKey } from "@protocol/text";
 import { placeAmong } from "@/logic/ordering";
 import type { Ruling } from "@/types/recordEdits";
-import { quoted } from "./tagNames";
-import { childrenOf, isWithin, nodeOf, type TagNode, type TagTree } from "./tagTree";
+import { nameProblem, quoted } from "./tagNames";
+import { childrenOf, isWithin, nodeOf, treeWith, type TagNode, type TagTree } from "./tagTree";
 import { siblingsBesides, TAG_IS_GONE, treeEdits, type TagDraft } from "./treeEdits";
 
 export interface Place {
@@ -20,9 +19,16 @@ interface NewTag {
 }
 
 export function createTag(tree: TagTree, { id, name, parentId, now }: NewTag): Ruling {
-  const parsed = tagNameSchema.safeParse(name);
-  if (!parsed.success) return { ok: false, message: parsed.error.issues[0]!.message };
-  const draft = { id, name: parsed.data, parentId, sortIndex: 0, createdAt: now, deleted: false };
+  const problem = nameProblem(name);
+  if (problem) return { ok: false, message: problem };
+  const draft = {
+    id,
+    name: cleanName(name),
+    parentId,
+    sortIndex: 0,
+    createdAt: now,
+    deleted: false
+  };
   return put(tree, draft, { parentId });
 }
 
@@ -37,9 +43,9 @@ export function editTag(
   const staysPut = parentId === node.parentId;
   if (staysPut && cleanName(name) === node.name) return { ok: true, edits: {} };
 
-  const parsed = tagNameSchema.safeParse(name);
-  if (!parsed.success) return { ok: false, message: parsed.error.issues[0]!.message };
-  const draft = { ...node.tag, name: parsed.data };
+  const problem = nameProblem(name);
+  if (problem) return { ok: false, message: problem };
+  const draft = { ...node.tag, name: cleanName(name) };
   if (!staysPut) return put(tree, draft, { parentId });
   const message = nameRefusal(tree, draft, parentId);
   return message ? { ok: false, message } : { ok: true, edits: treeEdits(tree, [draft]) };
@@ -48,7 +54,24 @@ export function editTag(
 /** The subtree goes with the tag. */
 export function moveTag(tree: TagTree, id: string, place: Place): Ruling {
   const node = tree.nodes.get(id);
-  return node ? put(tree, node.tag, place) : TAG_IS_GONE;
+  if (!node) return TAG_IS_GONE;
+  // "VIP (2)" keeps its number wherever it goes.
+  const name = place.parentId === node.parentId ? node.tag.name : node.name;
+  return put(tree, { ...node.tag, name }, place);
+}
+
+/** Runs a rule on the tree as it will be with the `created` tags, and stores those with its edits. */
+export function afterCreating<Extra>(
+  tree: TagTree,
+  created: readonly TagDraft[],
+  rule: (grown: TagTree) => Ruling<Extra>
+): Ruling<Extra> {
+  const result = rule(treeWith(tree, created));
+  if (!result.ok) return result;
+  return {
+    ...result,
+    edits: { ...result.edits, tags: [...created, ...(result.edits.tags ?? [])] }
+  };
 }
 
 /** Why the tag can't go inside `parentId`, if it can't. */

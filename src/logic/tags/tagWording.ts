@@ -28,10 +28,26 @@ export function describeMove(tree: TagTree, node: TagNode, place: Place): string
   return `${quoted(node.name)} is now ${describePlace(tree, node.id, place)}.`;
 }
 
+/** "2 tags move up into “Areas”, with the 3 inside them." */
+export function describeChildrenMoving(tree: TagTree, node: TagNode): string {
+  const { length } = node.children;
+  const deeper = tagsInside(node) - length;
+  const where =
+    node.parentId === null ? "to the top level" : `into ${quoted(tagLabel(tree, node.parentId))}`;
+  const along = `, with the ${countOf(deeper, "tag")} inside ${length === 1 ? "it" : "them"}`;
+  return `${countOf(length, "tag moves", "tags move")} up ${where}${deeper > 0 ? along : ""}.`;
+}
+
 /** Says how name clashes were settled, too. */
-export function describeDeletion(node: TagNode, alsoDeleted: number, renamings: Renaming[]) {
+export function describeDeletion(
+  node: TagNode,
+  alsoDeleted: number,
+  renamings: Renaming[],
+  keptIn?: string
+) {
   const others = alsoDeleted > 0 ? ` and the ${countOf(alsoDeleted, "tag")} inside it` : "";
   const sentences = [`Deleted ${quoted(node.name)}${others}.`];
+  if (keptIn) sentences.push(`Its people stay in ${quoted(keptIn)}.`);
   for (const { from, to } of renamings.slice(0, MOST_RENAMINGS_LISTED)) {
     sentences.push(`The name ${quoted(from)} was taken, so that tag is now ${quoted(to)}.`);
   }

@@ -2,7 +2,7 @@ import { nameKey } from "@protocol/text";
 import { placeAmong } from "@/logic/ordering";
 import type { RecordDraft, RecordEdits } from "@/types/recordEdits";
 import { claimNumberedName } from "./tagNames";
-import { childrenOf, liveTagId, type TagNode, type TagTree } from "./tagTree";
+import { childrenOf, liveTagId, treeWith, type TagNode, type TagTree } from "./tagTree";
 
 export type TagDraft = RecordDraft<"tags">;
 
@@ -23,17 +23,35 @@ export function cycleCuts(tree: TagTree): TagNode[] {
 }
 
 /**
- * Every change to the tree leaves through here. It also stores where a cycle was cut, or else
- * moving one tag of the cycle would make another jump back to its stored parent.
+ * Every change to the tree leaves through here. It also stores the repairs that the change would
+ * upset: where a cycle was cut, or a tag would jump back to its stored parent, and the number in
+ * "VIP (2)", or that tag would be renamed unannounced when the other "VIP" goes.
  */
 export function treeEdits(tree: TagTree, drafts: readonly TagDraft[]): RecordEdits {
   const byId = new Map<string, TagDraft>(drafts.map((draft) => [draft.id, draft]));
+  for (const { id, tag, name } of clashesUpsetBy(tree, drafts)) {
+    const draft = byId.get(id) ?? tag;
+    if (draft.name === tag.name && !draft.deleted) byId.set(id, { ...draft, name });
+  }
   for (const { id, tag } of cycleCuts(tree)) {
     const draft = byId.get(id) ?? tag;
     if (draft.parentId === tag.parentId && !draft.deleted)
       byId.set(id, { ...draft, parentId: null });
   }
   return { tags: [...byId.values()] };
+}
+
+/** The numbered tags that would be shown under another name after these edits. */
+function clashesUpsetBy(tree: TagTree, drafts: readonly TagDraft[]): TagNode[] {
+  if (tree.clashes.length === 0) return [];
+  const { nodes } = treeWith(tree, drafts);
+  return tree.clashes.filter(({ id, name }) => nodes.get(id)?.name !== name);
+}
+
+/** The older sibling whose name a numbered tag shares. */
+export function namesakeOf(tree: TagTree, clash: TagNode): TagNode {
+  const key = nameKey(clash.tag.name);
+  return childrenOf(tree, clash.parentId).find((node) => node.key === key)!;
 }
 
 /** Puts `moved` among `siblings` inside `parentId`, numbering any whose name is in use there. */
@@ -50,7 +68,9 @@ export function adopt(
 
   const arrivals = moved.map((node) => {
     if (hasOwnName(node) && !inUse.has(node.key)) return { ...node.tag, parentId };
-    const name = claimNumberedName(node.tag.name, taken);
+    const keepsNumber = !hasOwnName(node) && !taken.has(node.key);
+    if (keepsNumber) taken.add(node.key);
+    const name = keepsNumber ? node.name : claimNumberedName(node.tag.name, taken);
     if (name !== node.name) renamings.push({ from: node.name, to: name });
     return { ...node.tag, parentId, name };
   });
@@ -69,6 +89,6 @@ export function keysInUse(nodes: readonly TagNode[]): Set<string> {
 }
 
 /** False for a tag that the repair shows as "Name (2)". */
-export function hasOwnName(node: TagNode): boolean {
+function hasOwnName(node: TagNode): boolean {
   return node.name === node.tag.name;
 }

@@ -1,5 +1,6 @@
 import type { Tag } from "@protocol/records";
 import { foldText } from "@/logic/foldText";
+import { LEVEL_BREAK } from "./tagPaths";
 import { isWithin, parentOf, type TagNode, type TagTree } from "./tagTree";
 
 export interface TreeRow {
@@ -35,16 +36,29 @@ function foldedName({ name, tag }: TagNode): string {
   return folded;
 }
 
-/** Tags whose name holds every word of the query. Undefined for a blank query. */
+/**
+ * Tags whose name holds every word of the query. In a path such as "cli/hot", the earlier parts
+ * must match tags above it, in order; "clients/" finds all that is inside. Undefined if blank.
+ */
 export function searchTree(tree: TagTree, query: string, hidden?: TagNode): TreeSearch | undefined {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return undefined;
+  const levels = foldText(query)
+    .split(LEVEL_BREAK)
+    .map((level) => level.split(/\s+/).filter(Boolean))
+    .filter((words, at, all) => words.length > 0 || at === all.length - 1);
+  if (levels[0]!.length === 0) return undefined;
 
   const matches = new Set<TagNode>();
   const ancestors = new Set<TagNode>();
+  // By depth: how many levels of the query the tags above have matched.
+  const matchedAbove = [0];
   for (const node of tree.order) {
+    let matched = matchedAbove[node.depth]!;
     const name = foldedName(node);
-    if (!words.every((word) => name.includes(word)) || (hidden && isWithin(node, hidden))) continue;
+    for (const part of levels.length > 1 ? name.split(LEVEL_BREAK) : [name]) {
+      if (levels[matched]?.every((word) => part.includes(word))) matched++;
+    }
+    matchedAbove[node.depth + 1] = Math.min(matched, levels.length - 1);
+    if (matched < levels.length || (hidden && isWithin(node, hidden))) continue;
     matches.add(node);
     for (let up = parentOf(tree, node); up && !ancestors.has(up); up = parentOf(tree, up)) {
       ancestors.add(up);

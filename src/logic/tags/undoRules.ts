@@ -1,9 +1,8 @@
 import { RECORD_KINDS, type RecordKind, type RecordOf, type Tag } from "@protocol/records";
-import { nameKey } from "@protocol/text";
 import type { Entries, RecordEdits } from "@/types/recordEdits";
 import { claimNumberedName, quoted } from "./tagNames";
 import { childrenOf, liveTagId, treeWith, type TagTree } from "./tagTree";
-import { cycleCuts, keysInUse } from "./treeEdits";
+import { cycleCuts, keysInUse, namesakeOf } from "./treeEdits";
 
 export interface UndoStep {
   /** What the change wrote. */
@@ -175,8 +174,7 @@ function renameClashes(tags: Map<string, Tag>, tree: TagTree, before: TagTree, n
   for (const node of tree.clashes) {
     if (before.nodes.get(node.id)?.name === node.name) continue;
     const siblings = childrenOf(tree, node.parentId);
-    const key = nameKey(node.tag.name);
-    const { id, tag } = tags.has(node.id) ? node : siblings.find((other) => other.key === key)!;
+    const { id, tag } = tags.has(node.id) ? node : namesakeOf(tree, node);
     if (tags.get(id)?.name !== tag.name) continue;
 
     const others = siblings.filter((other) => other !== node);
