@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { cleanName } from "@protocol/text";
+import { FirstSyncNote } from "@/components/account/FirstSyncNote";
 import { CreatePathRow } from "@/components/tags/CreatePathRow";
 import { TagDialog } from "@/components/tags/TagDialog";
 import { TagMatchCount } from "@/components/tags/TagMatchCount";
@@ -17,6 +18,7 @@ import { SearchField } from "@/components/ui/SearchField";
 import { useSteadyCallback } from "@/components/ui/useSteadyCallback";
 import { SPACE, TOUCH_TARGET } from "@/constants/tokens";
 import { useUndoHistory } from "@/context/UndoContext";
+import { useFirstSync } from "@/hooks/account/useSyncDetails";
 import { useTagBrowser } from "@/hooks/tags/useTagBrowser";
 import { useTagCommands } from "@/hooks/tags/useTagCommands";
 import { quoted } from "@/logic/tags/tagNames";
@@ -25,6 +27,7 @@ import { readPath, type TagPath } from "@/logic/tags/tagPaths";
 export default function TagsRoute() {
   const { tree, rows, query, matchCount, isAnyOpen, ...browser } = useTagBrowser();
   const commands = useTagCommands();
+  const firstSync = useFirstSync("tags");
   const undoHistory = useUndoHistory();
   const [menuId, setMenuId] = useState<string>();
   const menuNode = menuId === undefined ? undefined : tree.nodes.get(menuId);
@@ -56,11 +59,15 @@ export default function TagsRoute() {
   if (tree.order.length === 0) {
     return (
       <Page list title="Tags" footer={footer}>
-        <EmptyState
-          icon="tag-multiple-outline"
-          title="Create your first tag"
-          message="Tags gather the people you text together. Put one inside another, like Hot Leads inside Clients, and Clients finds them all."
-        />
+        {firstSync ? (
+          <FirstSyncNote {...firstSync} />
+        ) : (
+          <EmptyState
+            icon="tag-multiple-outline"
+            title="Create your first tag"
+            message="Tags gather the people you text together. Put one inside another, like Hot Leads inside Clients, and Clients finds them all."
+          />
+        )}
       </Page>
     );
   }
