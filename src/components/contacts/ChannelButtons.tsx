@@ -6,7 +6,7 @@ import { Tappable } from "@/components/ui/Tappable";
 import { themedStyles } from "@/components/ui/themedStyles";
 import { useFontScale } from "@/components/ui/useFontScale";
 import { CORNER, SPACE } from "@/constants/tokens";
-import { CHANNELS, destinationsOf, type Channel } from "@/logic/addressBook/channels";
+import { canUse, CHANNELS, type Channel } from "@/logic/addressBook/channels";
 import type { Contact } from "@/types/contact";
 
 export const CHANNEL_LOOKS: Record<Channel, { label: string; icon: GlyphName }> = {
@@ -34,7 +34,7 @@ export function ChannelButtons({ contact, onPress }: ChannelButtonsProps) {
         <Tappable
           key={channel}
           label={CHANNEL_LOOKS[channel].label}
-          disabled={destinationsOf(contact, channel).length === 0}
+          disabled={!canUse(contact, channel)}
           onPress={() => onPress(channel)}
           style={[styles.button, { minWidth }]}
         >

@@ -3,19 +3,26 @@ import { AppText } from "@/components/ui/AppText";
 import { Heading } from "@/components/ui/Heading";
 import { Column, OutlinedCard } from "@/components/ui/Layout";
 import { phoneLabelText } from "@/logic/numbers/phoneLabels";
-import { primaryPhone } from "@/logic/numbers/phoneNumbers";
+import { numberToText } from "@/logic/numbers/numberToText";
 import type { Contact } from "@/types/contact";
 
-export function ContactFields({ contact }: { contact: Contact }) {
-  const { phones, emails, instagram } = contact;
-  const texted = phones.length > 1 ? primaryPhone(contact) : undefined;
+interface ContactFieldsProps {
+  contact: Contact;
+  homeCountry?: string;
+}
+
+export function ContactFields({ contact, homeCountry = "" }: ContactFieldsProps) {
+  const { middleName, nickname, phones, emails, instagram } = contact;
+  const texted = phones.length > 1 ? numberToText(contact, homeCountry)?.phone : undefined;
   const fields = [
     ...phones.map((phone) => ({
       label: phoneLabelText(phone.label) + (phone === texted ? " · Send uses this one" : ""),
       value: phone.number
     })),
     ...emails.map((value) => ({ label: "Email", value })),
-    ...(instagram ? [{ label: "Instagram", value: `@${instagram}` }] : [])
+    ...(instagram ? [{ label: "Instagram", value: `@${instagram}` }] : []),
+    ...(middleName ? [{ label: "Middle name", value: middleName }] : []),
+    ...(nickname ? [{ label: "Nickname", value: nickname }] : [])
   ];
 
   return (

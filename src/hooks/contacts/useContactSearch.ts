@@ -5,34 +5,34 @@ import { createContactSearch, type ContactSearch } from "@/logic/contacts/search
 import type { Directory } from "@/types/contact";
 
 const AFTER_FIRST_PAINT_MS = 300;
-const PEOPLE_PER_TURN = 150;
+const PEOPLE_PER_TURN = 300;
 
-// One index serves every screen, and goes when its directory does.
-const searches = new WeakMap<Directory, { region: string; search: ContactSearch }>();
+// One search serves every screen, and goes when its directory does.
+const searches = new WeakMap<Directory, { homeCountry: string; search: ContactSearch }>();
 
-function searchOf(directory: Directory, region: string): ContactSearch {
+function searchOf(directory: Directory, homeCountry: string): ContactSearch {
   const known = searches.get(directory);
-  if (known?.region === region) return known.search;
-  const search = createContactSearch(directory, region);
-  searches.set(directory, { region, search });
+  if (known?.homeCountry === homeCountry) return known.search;
+  const search = createContactSearch(directory, homeCountry);
+  searches.set(directory, { homeCountry, search });
   return search;
 }
 
 /** Returns how to stop. */
-function indexInTurns(search: ContactSearch) {
-  let timer = setTimeout(function indexSome() {
-    if (search.indexMore(PEOPLE_PER_TURN)) timer = setTimeout(indexSome, 1);
+function prepareInTurns(search: ContactSearch) {
+  let timer = setTimeout(function prepareSome() {
+    if (search.prepareMore(PEOPLE_PER_TURN)) timer = setTimeout(prepareSome, 1);
   }, AFTER_FIRST_PAINT_MS);
   return () => clearTimeout(timer);
 }
 
-/** Positions in A–Z order, or undefined for a blank query. The index builds in idle moments. */
+/** Positions in A–Z order, or undefined for a blank query. The search is prepared in idle moments. */
 export function useContactSearch(query: string): readonly number[] | undefined {
   const directory = useAddressBook((book) => book.directory);
-  const region = useAddressBook((book) => book.region);
-  const search = searchOf(directory, region);
+  const homeCountry = useAddressBook((book) => book.homeCountry);
+  const search = searchOf(directory, homeCountry);
 
-  useEffect(() => indexInTurns(search), [search]);
-  // Behind the editor, a query would otherwise make Save wait for the whole new index.
+  useEffect(() => prepareInTurns(search), [search]);
+  // Behind the editor, a query would otherwise make Save wait for a new search.
   return useWhileFocused(search).find(query);
 }

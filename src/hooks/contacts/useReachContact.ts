@@ -1,13 +1,15 @@
 import { useState } from "react";
 import type { DestinationSheetProps } from "@/components/contacts/DestinationSheet";
-import { useAddressBook } from "@/context/AddressBookContext";
+import { useAddressBookStore } from "@/context/AddressBookContext";
 import {
   destinationsOf,
-  goesThroughWhatsApp,
   handOffFor,
-  type Channel
+  opensWhatsApp,
+  type Channel,
+  type PhoneSetup
 } from "@/logic/addressBook/channels";
 import { dialableNumber } from "@/logic/numbers/dialableNumber";
+import { homeCountryOf } from "@/logic/numbers/homeCountry";
 import {
   canSendTexts,
   openMessageSheet,
@@ -23,29 +25,34 @@ async function startText(number: string) {
   if (outcome === "failed") showNotice("The phone couldn't send that text.");
 }
 
-/** The six ways to reach a contact. `choice` is the question of which number or address to use. */
-export function useReachContact(contact: Contact) {
-  const region = useAddressBook((state) => state.region);
-  const [asked, setAsked] = useState<Channel>();
-  const platform = sheetPlatform();
+async function open(channel: Channel, address: string, phone: PhoneSetup) {
+  if (channel === "text") return startText(dialableNumber(address));
+  const { links, otherwise } = handOffFor(channel, address, phone);
+  const opened = links.length > 0 && (await openInOtherApp(links));
+  if (!opened && otherwise) showNotice(otherwise);
+}
 
-  async function open(channel: Channel, address: string) {
-    if (channel === "text") return startText(dialableNumber(address));
-    const { links, otherwise } = handOffFor(channel, address, { region, platform });
-    if (links.length === 0 || !(await openInOtherApp(links))) showNotice(otherwise);
-  }
+/** The six buttons of a contact's page. `choice` asks which number or address to use. */
+export function useReachContact(contact: Contact) {
+  const book = useAddressBookStore();
+  const [asked, setAsked] = useState<{ channel: Channel; phone: PhoneSetup }>();
 
   function reach(channel: Channel) {
-    const [first, second] = destinationsOf(contact, channel);
-    if (second || goesThroughWhatsApp(channel, platform)) setAsked(channel);
-    else if (first) void open(channel, first.address);
+    const { directory, region } = book.getState();
+    const home = homeCountryOf(directory.contacts, region);
+    const phone = { platform: sheetPlatform(), region, home };
+    const [first, second] = destinationsOf(contact, channel, phone);
+    if (!first) return;
+    const isVideoInWhatsApp = channel === "video" && opensWhatsApp(channel, phone.platform);
+    if (second || first.guessed || isVideoInWhatsApp) setAsked({ channel, phone });
+    else void open(channel, first.address, phone);
   }
 
   const choice: DestinationSheetProps | undefined = asked && {
-    channel: asked,
-    destinations: destinationsOf(contact, asked),
-    throughWhatsApp: goesThroughWhatsApp(asked, platform),
-    onPick: (address) => void open(asked, address),
+    channel: asked.channel,
+    destinations: destinationsOf(contact, asked.channel, asked.phone),
+    inWhatsApp: opensWhatsApp(asked.channel, asked.phone.platform),
+    onPick: (address) => void open(asked.channel, address, asked.phone),
     onClose: () => setAsked(undefined)
   };
   return { reach, choice };

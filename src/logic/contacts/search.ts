@@ -1,88 +1,96 @@
-import { homePrefixesOf } from "@/logic/numbers/numberForms";
-import { termsOfContact, termsOfQuery } from "./searchTerms";
-import type { Directory } from "@/types/contact";
+import { isFamilyNameFirst } from "./names";
+import { foldText } from "@/logic/foldText";
+import { typedFormsIn } from "@/logic/numbers/typedForms";
+import type { Contact, Directory } from "@/types/contact";
 
 export interface ContactSearch {
-  /** Indexes up to `count` more people, and says whether any are left. */
-  indexMore(count: number): boolean;
-  /** Positions in A–Z order, or undefined for a blank query. Finishes the index if it must. */
+  /** Folds the text of up to `count` more people, and says whether any are left. */
+  prepareMore(count: number): boolean;
+  /** Positions in A–Z order, or undefined for a blank query. Prepares everyone first if it must. */
   find(query: string): readonly number[] | undefined;
 }
 
-/** Who has each short piece of text, in list order. */
-type Postings = Map<string, number[]>;
+/** Spaces and punctuation, apart from the "|" that keeps a match from spanning two fields. */
+const IGNORED = /[\0-/:-`{}-\u00bf\u060c\u2000-\u206f\u3000-\u3003\u30fb]+/g;
+const BETWEEN_TERMS = /[\s,|]+/;
+const SPACE_IN_NUMBER = /([\d)])[\s-]+(?=[\d(])/g;
+const TRUNK_ZERO = /(\+\d+)\(0\)?/;
+const EXIT_CODE = /^00(?=\d{4})/;
 
-const WORD_START = 3;
-const DIGIT_RUN = 2;
-const NOBODY: readonly number[] = [];
-
-function post(postings: Postings, piece: string, position: number) {
-  const people = postings.get(piece);
-  if (!people) postings.set(piece, [position]);
-  else if (people[people.length - 1] !== position) people.push(position);
-}
+// A contact that hasn't changed is the same object, so a save folds only one person again.
+const foldedTexts = new WeakMap<Contact, { homeCountry: string; text: string }>();
 
 /**
- * Lists people under the first one, two and three letters of each word, and under each pair of
- * digits in each number. A query starts from its rarest piece, and checks only those people's text.
+ * Scans one folded string for each contact. Every word of a query must be somewhere in it. While
+ * the user types on, only the people of the last result are scanned.
  */
-export function createContactSearch({ contacts }: Directory, region: string): ContactSearch {
-  const home = homePrefixesOf(region);
-  const byWordStart: Postings = new Map();
-  const byDigits: Postings = new Map();
+export function createContactSearch({ contacts }: Directory, homeCountry: string): ContactSearch {
+  const formsOf = typedFormsIn(homeCountry);
+  const texts: string[] = [];
   const everyone: number[] = [];
-  const wordsAt: string[] = [];
-  const numbersAt: string[] = [];
+  let last: { terms: string[]; found: readonly number[] } = { terms: [], found: everyone };
 
-  function indexMore(count: number) {
-    for (const contact of contacts.slice(wordsAt.length, wordsAt.length + count)) {
-      const position = wordsAt.length;
-      const { words, numbers } = termsOfContact(contact, home);
-      for (const word of words) {
-        for (let end = Math.min(word.length, WORD_START); end > 0; end--) {
-          post(byWordStart, word.slice(0, end), position);
-        }
-      }
-      for (const number of numbers) {
-        for (let end = number.length; end >= DIGIT_RUN; end--) {
-          post(byDigits, number.slice(end - DIGIT_RUN, end), position);
-        }
-      }
-      everyone.push(position);
-      wordsAt.push(["", ...words].join(" "));
-      numbersAt.push(numbers.join(" "));
-    }
-    return wordsAt.length < contacts.length;
+  function textOf(contact: Contact): string {
+    const known = foldedTexts.get(contact);
+    if (known?.homeCountry === homeCountry) return known.text;
+    let text = foldText(wordsOf(contact)).replace(IGNORED, "");
+    for (const { number } of contact.phones) text += `|${formsOf(number)}`;
+    foldedTexts.set(contact, { homeCountry, text });
+    return text;
   }
 
-  function wordLookup(word: string) {
-    const people = byWordStart.get(word.slice(0, WORD_START)) ?? NOBODY;
-    return { people, exact: word.length <= WORD_START, texts: wordsAt, needle: ` ${word}` };
-  }
-
-  function numberLookup(digits: string) {
-    let people: readonly number[] = everyone;
-    for (let end = digits.length; end >= DIGIT_RUN; end--) {
-      const others = byDigits.get(digits.slice(end - DIGIT_RUN, end)) ?? NOBODY;
-      if (others.length < people.length) people = others;
+  function prepareMore(count: number) {
+    for (const contact of contacts.slice(texts.length, texts.length + count)) {
+      everyone.push(texts.length);
+      texts.push(textOf(contact));
     }
-    return { people, exact: digits.length === DIGIT_RUN, texts: numbersAt, needle: digits };
+    return texts.length < contacts.length;
   }
 
   function find(query: string) {
-    const { words, numbers } = termsOfQuery(query);
-    if (words.length + numbers.length === 0) return undefined;
-    indexMore(Infinity);
-
-    const lookups = [...new Set(words)].map(wordLookup).concat(numbers.map(numberLookup));
-    lookups.sort((a, b) => a.people.length - b.people.length);
-    let found = lookups[0]?.people ?? NOBODY;
-    for (const { people, exact, texts, needle } of lookups) {
-      if (exact && people === found) continue;
-      found = found.filter((position) => texts[position]?.includes(needle));
+    const typed = query.trim();
+    if (typed === "") return undefined;
+    prepareMore(Infinity);
+    const terms = termsOf(typed);
+    if (terms.length === 0) {
+      // Punctuation alone, such as the first key of "(202", is looked for as it is written.
+      return everyone.filter((position) => holdsAsWritten(contacts[position] as Contact, typed));
     }
+
+    const narrows = last.terms.every((earlier) => terms.some((term) => term.includes(earlier)));
+    let found = narrows ? last.found : everyone;
+    for (const term of terms) {
+      if (narrows && last.terms.includes(term)) continue;
+      found = found.filter((position) => (texts[position] as string).includes(term));
+    }
+    last = { terms, found };
     return found;
   }
 
-  return { indexMore, find };
+  return { prepareMore, find };
+}
+
+function termsOf(query: string): string[] {
+  const words = foldText(query).replace(SPACE_IN_NUMBER, "$1").replace(TRUNK_ZERO, "$1");
+  const terms = words
+    .split(BETWEEN_TERMS)
+    .map((word) => word.replace(IGNORED, "").replace(EXIT_CODE, ""));
+  return [...new Set(terms)].filter((term) => term !== "");
+}
+
+/** The parts of a name run together, so "maryann" finds Mary Ann whichever fields hold her. */
+function wordsOf(contact: Contact): string {
+  const { firstName = "", middleName, lastName = "", nickname, company, emails } = contact;
+  let words = firstName + lastName;
+  if (isFamilyNameFirst(contact)) words += `|${lastName}${firstName}`;
+  if (middleName) words += `|${firstName}${middleName}${lastName}`;
+  if (nickname) words += `|${nickname}`;
+  if (company) words += `|${company}`;
+  for (const email of emails) words += `|${email}`;
+  return words;
+}
+
+function holdsAsWritten(contact: Contact, text: string): boolean {
+  if (contact.phones.some(({ number }) => number.includes(text))) return true;
+  return text !== "|" && wordsOf(contact).includes(text);
 }

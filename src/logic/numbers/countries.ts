@@ -1,13 +1,15 @@
+// The CommonJS build of "max" lacks Metadata.
+import { Metadata } from "libphonenumber-js/core";
 import {
   getCountries,
   getCountryCallingCode,
   isSupportedCountry,
-  Metadata,
   parsePhoneNumberFromString,
   type PhoneNumber,
   type CountryCode,
   type NumberingPlan
 } from "libphonenumber-js/max";
+import plans from "libphonenumber-js/max/metadata";
 import { groupBy } from "@/logic/groupBy";
 
 /** The library's plans have more methods than its types declare. Its version is pinned. */
@@ -62,7 +64,7 @@ export function splitCallingCode(digits: string): FullNumber | undefined {
 
 /** Given a calling code, this is the plan of that code's main country. */
 export function planOf(countryOrCode: string): FullPlan {
-  const metadata = new Metadata();
+  const metadata = new Metadata(plans);
   metadata.selectNumberingPlan(countryOrCode as CountryCode);
   return metadata.numberingPlan as FullPlan;
 }

@@ -44,6 +44,18 @@ function readOddNumber(written: string): string {
   return LETTER.test(number) && bare.length < DIGITS_OF_A_WHOLE_NUMBER ? "" : bare;
 }
 
+const KEYS_WITH_CODE = /^(?=.*\d)\d*[*#,;][\d*#+,;]+$/;
+/** What the dialer sends once the call connects: an extension, or a PIN. */
+const AFTER_PAUSE = /[,;][\d,;*#]*$/;
+
+/** The keys that a call presses, or "". Unlike a text, it can use codes and pauses. */
+export function keysToCall(written: string): string {
+  const compact = written.replace(/[\s().-]/g, "");
+  const dialable = dialableNumber(written);
+  if (dialable !== "") return dialable + (AFTER_PAUSE.exec(compact)?.[0] ?? "");
+  return KEYS_WITH_CODE.test(compact) ? compact : "";
+}
+
 /** Every digit of a text, in any script, as 0 to 9. */
 export function digitsOf(text: string): string {
   return ASCII.test(text) ? text.replace(/\D+/g, "") : parseDigits(text);

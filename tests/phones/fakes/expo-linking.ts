@@ -1,9 +1,18 @@
-/** `tried` holds every link in order. One whose scheme is in `missingApps` is rejected. */
-export const fakeLinks = { tried: [], missingApps: [], settingsOpened: 0 };
+import { Platform } from "react-native";
+
+const fresh = () => ({ tried: [], missingApps: [], cancelsCalls: false, settingsOpened: 0 });
+
+/**
+ * `tried` holds every link in order. One whose scheme is in `missingApps` is rejected, and so is a
+ * call whose prompt is cancelled on iOS, with the same error.
+ */
+export const fakeLinks = fresh();
 
 export async function openURL(url) {
   fakeLinks.tried.push(url);
-  if (fakeLinks.missingApps.includes(url.split(":")[0])) {
+  const [scheme] = url.split(":");
+  const prompts = Platform.OS === "ios" && ["tel", "facetime"].includes(scheme);
+  if (fakeLinks.missingApps.includes(scheme) || (prompts && fakeLinks.cancelsCalls)) {
     throw new Error(`Unable to open URL: ${url}`);
   }
   return true;
@@ -20,5 +29,5 @@ export const getInitialURL = async () => null;
 export const addEventListener = () => ({ remove() {} });
 
 export function reset() {
-  Object.assign(fakeLinks, { tried: [], missingApps: [], settingsOpened: 0 });
+  Object.assign(fakeLinks, fresh());
 }

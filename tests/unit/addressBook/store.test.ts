@@ -1,4 +1,6 @@
+import fc from "fast-check";
 import { describe, expect, it, vi } from "vitest";
+import { buildDirectory, withContact } from "@/logic/contacts/directory";
 import { openAddressBook } from "@/services/addressBook/addressBookStore";
 import { openFirstSeenTimes } from "@/services/addressBook/firstSeenTimes";
 import { openScopedStorage } from "@/services/storage/scopedStorage";
@@ -11,16 +13,21 @@ const BOB = aContact("Bob Reed", "202-555-0102");
 async function aBook(contacts, access = "granted") {
   const phone = { contacts, access };
   const readAll = vi.fn(async () => structuredClone(phone.contacts));
-  const device = { region: () => "US", access: async () => phone.access, readAll };
+  async function reread(id) {
+    const current = phone.contacts.find((contact) => contact.deviceContactId === id);
+    if (!current) throw new Error("gone");
+    return { current: structuredClone(current) };
+  }
+  const device = { region: () => "US", access: async () => phone.access, readAll, reread };
   const firstSeen = openFirstSeenTimes(await openScopedStorage(memoryKeyValueStore(), "device"));
-  const { store, refresh } = openAddressBook(device, firstSeen, () => 1000);
+  const { store, refresh, refreshOne } = openAddressBook(device, firstSeen, () => 1000);
   await refresh();
 
   const published = [];
   store.subscribe(({ status, access, directory }) =>
     published.push(`${status} ${access} ${directory.contacts.length}`)
   );
-  return { phone, readAll, store, refresh, published };
+  return { phone, readAll, store, refresh, refreshOne, published };
 }
 
 describe("the address book in memory", () => {
@@ -33,6 +40,8 @@ describe("the address book in memory", () => {
 
   it.each([
     { lastName: "Reed" },
+    { middleName: "Luz" },
+    { nickname: "Nita" },
     { company: "Acme" },
     { instagram: "ana" },
     { emails: ["ana@example.com"] },
@@ -43,6 +52,49 @@ describe("the address book in memory", () => {
     phone.contacts = [{ ...ANA, ...change }];
     await refresh();
     expect(store.getState().directory.contacts).toEqual(phone.contacts);
+  });
+
+  it("keeps the same object for a contact that has not changed", async () => {
+    const { phone, store, refresh } = await aBook([ANA, BOB]);
+    const [, bob] = store.getState().directory.contacts;
+    phone.contacts = [{ ...ANA, company: "Acme" }, BOB];
+    await refresh();
+    expect(store.getState().directory.contacts[1]).toBe(bob);
+  });
+
+  it("reads only the saved contact, and puts it in its place", async () => {
+    const { phone, readAll, store, refreshOne } = await aBook([ANA, BOB]);
+    const [zoe, cy] = [{ ...ANA, firstName: "Zoe" }, aContact("Cy Ito", "202-555-0103")];
+    phone.contacts = [zoe, BOB, cy];
+    await Promise.all([refreshOne(zoe.deviceContactId), refreshOne(cy.deviceContactId)]);
+
+    expect(store.getState().directory).toEqual(buildDirectory(phone.contacts));
+    expect([...store.getState().addedAt]).toEqual([[cy.deviceContactId, 1000]]);
+    expect(readAll).toHaveBeenCalledTimes(1);
+  });
+
+  it("reads the whole book when the saved contact has been given another id", async () => {
+    const { phone, store, refreshOne } = await aBook([ANA]);
+    phone.contacts = [{ ...ANA, deviceContactId: "91" }];
+    await refreshOne(ANA.deviceContactId);
+    expect(store.getState().directory.contacts).toEqual(phone.contacts);
+  });
+
+  it("is in the same order after single saves as after a whole read", () => {
+    const save = fc.record({
+      id: fc.nat(8),
+      name: fc.constantFrom("Al", "Bo", "Émile", "李", "7")
+    });
+    const property = fc.property(fc.array(save), (saves) => {
+      const contacts = saves.map(({ id, name }) =>
+        aContact(`${name} ${id}`, "", { deviceContactId: String(id) })
+      );
+      const latest = new Map(contacts.map((contact) => [contact.deviceContactId, contact]));
+      expect(contacts.reduce(withContact, buildDirectory([]))).toEqual(
+        buildDirectory([...latest.values()])
+      );
+    });
+    fc.assert(property, { seed: 5 });
   });
 
   it("never passes a failed read off as an empty address book", async () => {
