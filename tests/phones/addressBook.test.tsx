@@ -8,6 +8,7 @@ import { launchApp, press, settle, type } from "./support/launchApp";
 const isIos = Platform.OS === "ios";
 const ANA = aContact("Ana Diaz", "(202) 555-0101");
 const BOB = aContact("Bob Reed", "(202) 555-0102");
+const SYSTEM_FORM = "Use the phone's own form";
 
 async function returnToApp() {
   act(() => {
@@ -27,7 +28,7 @@ describe("access to contacts", () => {
     await launchApp("/contacts");
     expect(fakeAddressBook.calls).toEqual([]);
 
-    await press("Allow access to contacts");
+    await press("Continue");
     await press("Open Settings");
     expect(fakeLinks.settingsOpened).toBe(1);
     expect(fakeAddressBook.reads).toBe(0);
@@ -64,36 +65,82 @@ describe("access to contacts", () => {
 });
 
 describe("the contact editor", () => {
-  it("creates a contact, and keeps the form while the phone refuses", async () => {
+  const link = { label: "Instagram", url: "https://www.instagram.com/lee/" };
+  const lee = {
+    givenName: "Lee",
+    familyName: "Park",
+    phones: [{ label: "mobile", number: "(202) 555-0177" }],
+    emails: [{ address: "lee@example.com" }],
+    ...(isIos
+      ? { socialProfiles: [{ ...link, service: "Instagram", username: "lee" }] }
+      : { urlAddresses: [link] })
+  };
+
+  async function typeLee() {
     await launchApp("/contact/edit");
     await type("First name", "Lee");
     await type("Last name", "Park");
     await type("Phone", "(202) 555-0177");
     await type("Email", "lee@example.com");
     await type("Instagram", "@lee");
-    fakeAddressBook.failWrites = true;
-    await press("Save");
-    expect(screen.getByText(/refused the change/)).toBeOnTheScreen();
+  }
 
-    Object.assign(fakeAddressBook, { failWrites: false, calls: [] });
+  it("creates a contact in an account, which on Android takes the phone's form", async () => {
+    await typeLee();
     await press("Save");
-    const link = { label: "Instagram", url: "https://www.instagram.com/lee/" };
-    expect(fakeAddressBook.calls).toEqual([
-      [
-        "create",
-        {
-          givenName: "Lee",
-          familyName: "Park",
-          phones: [{ label: "mobile", number: "(202) 555-0177" }],
-          emails: [{ label: "other", address: "lee@example.com" }],
-          ...(isIos
-            ? { socialProfiles: [{ ...link, service: "Instagram", username: "lee" }] }
-            : { urlAddresses: [link] })
-        }
-      ]
-    ]);
+
+    expect(fakeAddressBook.calls).toMatchObject([[isIos ? "create" : "createInForm", lee]]);
+    expect(fakeAddressBook.withoutAccount).toEqual([]);
     expect(screen.getByText("@lee")).toBeOnTheScreen();
   });
+
+  it("keeps what was typed until the phone has it", async () => {
+    await typeLee();
+    Object.assign(fakeAddressBook, { failWrites: true, inForm: () => undefined });
+    await press("Save");
+    expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+
+    fakeAddressBook.inForm = (fields) => fields;
+    await press(isIos ? SYSTEM_FORM : "Save");
+    expect([...fakeAddressBook.cards.values()]).toMatchObject([lee]);
+    expect(screen.getByText("@lee")).toBeOnTheScreen();
+  });
+
+  it("renames a contact, reading only that one again, and keeps their other names", async () => {
+    fakeAddressBook.set([{ ...ANA, deviceContactId: "7", middleName: "Sol", nickname: "Nita" }]);
+    await launchApp("/contact/7");
+    await press("Edit");
+    await type("First name", "Anna");
+    await press("Save");
+
+    expect(screen.queryByLabelText("First name")).toBeNull();
+    expect(fakeAddressBook.shownName("7")).toBe("Anna Sol Diaz");
+    expect(fakeAddressBook.reads).toBe(1);
+    await launchApp("/contacts");
+    await type("Search contacts", "nita sol");
+    expect(screen.getByTestId("match-count")).toHaveTextContent(/^1 contact/);
+  });
+
+  if (!isIos) {
+    it("never claims a rename that reached only a messenger's copy", async () => {
+      fakeAddressBook.set([{ ...ANA, deviceContactId: "7" }]);
+      fakeAddressBook.linkMessenger("7");
+      const before = fakeAddressBook.cards.get("7");
+      await launchApp("/contact/7");
+      await press("Edit");
+      await type("First name", "An");
+      await type("Company", "Acme");
+      await press("Save");
+      expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+      expect(fakeAddressBook.cards.get("7")).toEqual(before);
+
+      fakeAddressBook.inForm = (fields) => ({ ...fields, givenName: "An" });
+      await press(SYSTEM_FORM);
+      expect(fakeAddressBook.shownName("7")).toBe("An Diaz");
+      expect(screen.queryByLabelText("First name")).toBeNull();
+      expect(screen.getByText("An Diaz")).toBeOnTheScreen();
+    });
+  }
 
   it("writes nothing when the same handle is only typed another way", async () => {
     fakeAddressBook.set([{ ...ANA, deviceContactId: "7", instagram: "ana" }]);

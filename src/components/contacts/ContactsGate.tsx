@@ -30,7 +30,7 @@ export function ContactsGate({ reason, onAllow, onOpenSettings, onRetry }: Conta
           title="Start with your contacts"
           message="Group Texting works straight from your address book, so it needs access to show, tag and text your contacts."
         >
-          <ActionButton label="Allow access to contacts" onPress={onAllow} />
+          <ActionButton label="Continue" onPress={onAllow} />
           <AppText size="secondary" tone="muted" style={layout.centredText}>
             Names, companies and emails stay on this phone. The numbers of people you tag are saved
             to your account, so that your tags can follow you to a new phone.

@@ -9,16 +9,17 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  autoFocus?: boolean;
 }
 
 const LARGEST_SCALE_FOR_FULL_LABEL = 1.3;
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps) {
   const placeholder = useFontScale() > LARGEST_SCALE_FOR_FULL_LABEL ? "Search" : label;
   return (
     <View>
       <Field
-        {...{ label, value, onChangeText }}
+        {...{ label, value, onChangeText, autoFocus }}
         hideLabel
         placeholder={placeholder}
         autoCapitalize="none"

@@ -1,13 +1,25 @@
 import { Platform } from "react-native";
 
 const isIos = Platform.OS === "ios";
-const TEXTS = ["givenName", "middleName", "familyName", "company", "jobTitle", "note", "image"];
+const TEXTS = [
+  "givenName",
+  "middleName",
+  "familyName",
+  "company",
+  "jobTitle",
+  "note",
+  "image"
+].concat(isIos ? ["nickname"] : []);
 const LISTS = ["phones", "emails", "addresses", "dates", "urlAddresses"].concat(
-  isIos ? ["socialProfiles"] : []
+  isIos ? ["socialProfiles"] : ["extraNames"]
 );
 
 export const ContactField = {
+  FULL_NAME: "fullName",
   GIVEN_NAME: "givenName",
+  MIDDLE_NAME: "middleName",
+  NICKNAME: "nickname",
+  EXTRA_NAMES: "extraNames",
   FAMILY_NAME: "familyName",
   COMPANY: "company",
   PHONES: "phones",
@@ -29,7 +41,13 @@ const startingState = () => ({
   calls: [],
   reads: 0,
   failReads: false,
-  failWrites: false
+  failWrites: false,
+  /** Android: the name in the user's own account, by id, where a messenger's row comes after it. */
+  ownNames: new Map(),
+  /** Android: the ids of contacts that were made in no account, and so are never backed up. */
+  withoutAccount: [],
+  /** What the user does in the phone's own form: returns the fields to save, or nothing to cancel. */
+  inForm: (fields) => fields
 });
 
 export const fakeAddressBook = {
@@ -41,7 +59,10 @@ export const fakeAddressBook = {
       contacts.map((contact) => ({
         id: contact.deviceContactId,
         givenName: contact.firstName,
+        middleName: contact.middleName,
         familyName: contact.lastName,
+        nickname: contact.nickname,
+        extraNames: contact.nickname ? [{ name: contact.nickname }] : [],
         company: contact.company,
         phones: contact.phones,
         emails: contact.emails.map((address) => ({ label: "home", address })),
@@ -51,7 +72,17 @@ export const fakeAddressBook = {
       }))
     );
   },
-  /** The same, with cards as the phone holds them. */
+  /** Links a messenger's copy to an Android contact. Reads and patches then reach its name row. */
+  linkMessenger(id) {
+    const { givenName, middleName, familyName } = fakeAddressBook.cards.get(id);
+    fakeAddressBook.ownNames.set(id, { givenName, middleName, familyName });
+  },
+  /** The name that the phone's own Contacts shows. */
+  shownName(id) {
+    const name = fakeAddressBook.ownNames.get(id) ?? fakeAddressBook.cards.get(id);
+    return [name.givenName, name.middleName, name.familyName].filter(Boolean).join(" ");
+  },
+  /** The same as `set`, with cards as the phone holds them. */
   setCards(cards) {
     fakeAddressBook.cards = new Map(cards.map((card) => [card.id, wholeCard(card.id, card)]));
     reportChange();
@@ -85,7 +116,8 @@ function hasAccess() {
 }
 
 function detailsOf(card, fields) {
-  return copyOf(Object.fromEntries(["id", ...fields].map((field) => [field, card[field]])));
+  const whole = { ...card, fullName: fakeAddressBook.shownName(card.id) };
+  return copyOf(Object.fromEntries(["id", ...fields].map((field) => [field, whole[field]])));
 }
 
 function cardWithId(id) {
@@ -116,6 +148,17 @@ function patchedList(entries, passed) {
   return [...kept, ...passed.filter((entry) => !entry.id).map(withId)];
 }
 
+/** The phone's form is not bound by what stops the app from writing. */
+export function createInForm(fields) {
+  fakeAddressBook.calls.push(["createInForm", copyOf(fields)]);
+  const saved = fakeAddressBook.inForm(fields);
+  if (!saved) return false;
+  const card = wholeCard(`new-${++lastId}`, saved);
+  fakeAddressBook.cards.set(card.id, card);
+  reportChange();
+  return true;
+}
+
 export class Contact {
   id;
 
@@ -131,7 +174,27 @@ export class Contact {
   }
 
   static async create(record) {
-    return new Contact(write(["create", record], () => wholeCard(`new-${++lastId}`, record)).id);
+    const { id } = write(["create", record], () => wholeCard(`new-${++lastId}`, record));
+    if (!isIos) fakeAddressBook.withoutAccount.push(id);
+    return new Contact(id);
+  }
+
+  /** Android's form ignores the name that this call passes. */
+  static async presentCreateForm(record) {
+    return createInForm(isIos ? record : { ...record, givenName: null, familyName: null });
+  }
+
+  /** Its result says nothing on either phone. Android's form leaves a messenger's copy alone. */
+  async editWithForm() {
+    fakeAddressBook.calls.push(["editWithForm", this.id]);
+    const card = cardWithId(this.id);
+    const { ownNames, cards, inForm } = fakeAddressBook;
+    const saved = inForm({ ...card, ...ownNames.get(this.id) });
+    if (!saved) return;
+    const { givenName, middleName, familyName, ...rest } = saved;
+    if (ownNames.has(this.id)) ownNames.set(this.id, { givenName, middleName, familyName });
+    cards.set(this.id, { ...card, ...(ownNames.has(this.id) ? rest : saved) });
+    reportChange();
   }
 
   static async presentAccessPicker() {

@@ -5,7 +5,7 @@ import { cardPatch } from "@/logic/addressBook/cardWriting";
 import { BLANK_CONTACT, blankRow, differsFrom, formOf } from "@/logic/addressBook/contactForm";
 import { editedContact } from "@/logic/addressBook/editedContact";
 import { readContactForm } from "@/logic/addressBook/formReading";
-import { clashWith } from "@/logic/addressBook/outsideChanges";
+import { clashWith } from "@/logic/addressBook/saveChecks";
 import { numberKeyIn } from "@/logic/addressBook/repeats";
 import { aContact } from "../../support/builders";
 import { aCard } from "../../support/contactCards";
@@ -196,13 +196,12 @@ describe("the patch for a card", () => {
 
 describe("a change made outside the app while the editor was open", () => {
   const work = { label: "work", number: "202-555-0150" };
-  const clash = (outside, typed) =>
-    clashWith({ ...ANA, ...outside }, ANA, read(ANA, typed).edit, key);
+  const clash = (outside, typed) => clashWith({ ...ANA, ...outside }, ANA, read(ANA, typed).edit);
 
   it("is kept beside an edit of something else", () => {
     const current = { ...ANA, company: "Acme", phones: [...ANA.phones, work] };
     const { edit } = read(ANA, { phones: ["202-555-0177"] });
-    expect(clashWith(current, ANA, edit, key)).toBeUndefined();
+    expect(clashWith(current, ANA, edit)).toBeUndefined();
     expect(editedContact(current, edit, key)).toMatchObject({
       company: "Acme",
       phones: [{ label: "mobile", number: "202-555-0177" }, work]
