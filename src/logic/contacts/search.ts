@@ -28,13 +28,15 @@ export function createContactSearch({ contacts }: Directory, homeCountry: string
   const formsOf = typedFormsIn(homeCountry);
   const texts: string[] = [];
   const everyone: number[] = [];
+  // Only the first key of a search has to scan everyone, and there are few different keys.
+  const byFirstKey = new Map<string, readonly number[]>();
   let last: { terms: string[]; found: readonly number[] } = { terms: [], found: everyone };
 
   function textOf(contact: Contact): string {
     const known = foldedTexts.get(contact);
     if (known?.homeCountry === homeCountry) return known.text;
-    let text = foldText(wordsOf(contact)).replace(IGNORED, "");
-    for (const { number } of contact.phones) text += `|${formsOf(number)}`;
+    const words = foldText(wordsOf(contact)).replace(IGNORED, "");
+    const text = [words, ...contact.phones.map(({ number }) => formsOf(number))].join("|");
     foldedTexts.set(contact, { homeCountry, text });
     return text;
   }
@@ -52,19 +54,25 @@ export function createContactSearch({ contacts }: Directory, homeCountry: string
     if (typed === "") return undefined;
     prepareMore(Infinity);
     const terms = termsOf(typed);
-    if (terms.length === 0) {
-      // Punctuation alone, such as the first key of "(202", is looked for as it is written.
-      return everyone.filter((position) => holdsAsWritten(contacts[position] as Contact, typed));
-    }
+    const found = byFirstKey.get(typed) ?? (terms.length > 0 ? scan(terms) : scanAsWritten(typed));
+    if (typed.length === 1) byFirstKey.set(typed, found);
+    if (terms.length > 0) last = { terms, found };
+    return found;
+  }
 
+  function scan(terms: readonly string[]) {
     const narrows = last.terms.every((earlier) => terms.some((term) => term.includes(earlier)));
     let found = narrows ? last.found : everyone;
     for (const term of terms) {
       if (narrows && last.terms.includes(term)) continue;
       found = found.filter((position) => (texts[position] as string).includes(term));
     }
-    last = { terms, found };
     return found;
+  }
+
+  /** For punctuation alone, such as the first key of "(202". */
+  function scanAsWritten(typed: string) {
+    return everyone.filter((position) => holdsAsWritten(contacts[position] as Contact, typed));
   }
 
   return { prepareMore, find };
