@@ -1,98 +1,133 @@
 import { useRouter } from "expo-router";
 import { useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { ContactsGate } from "@/components/contacts/ContactsGate";
 import { LimitedAccessNote } from "@/components/contacts/LimitedAccessNote";
 import { PickPeopleSheet } from "@/components/contacts/PickPeopleSheet";
 import { CannotTextNote } from "@/components/sending/CannotTextNote";
-import { MessageProblems, PeopleProblems } from "@/components/sending/DraftProblems";
-import { MessageStep } from "@/components/sending/MessageStep";
-import { ModeStep } from "@/components/sending/ModeStep";
+import { TemplateOfferSheet } from "@/components/sending/DraftQuestions";
+import { MessageField } from "@/components/sending/MessageField";
+import { ModeChoice } from "@/components/sending/ModeChoice";
 import { RecipientsStep } from "@/components/sending/RecipientsStep";
-import { TemplateOfferSheet } from "@/components/sending/TemplateOfferSheet";
-import { WaitingBatchNote } from "@/components/sending/WaitingBatchNote";
+import { WaitingSendNotes } from "@/components/sending/WaitingBatchNote";
 import { TemplatePickerSheet } from "@/components/templates/TemplatePickerSheet";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { Callout } from "@/components/ui/Callout";
+import { Heading } from "@/components/ui/Heading";
+import { Column, Row } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
-import { useBatches } from "@/context/ComposerContext";
-import { usePickList } from "@/hooks/contacts/usePickList";
+import { useFontScale } from "@/components/ui/useFontScale";
 import { useContactsGate } from "@/hooks/contacts/useContactsGate";
+import { usePickList } from "@/hooks/contacts/usePickList";
 import { useCanText } from "@/hooks/sending/useCanText";
-import { useComposing } from "@/hooks/sending/useComposing";
-import { useDraftActions } from "@/hooks/sending/useDraftActions";
-import { useDraftProblems } from "@/hooks/sending/useDraftProblems";
-import { useOpenBatch } from "@/hooks/sending/useOpenBatch";
-import { useTemplateInComposer } from "@/hooks/sending/useTemplateInComposer";
-import { useTemplateOffer } from "@/hooks/sending/useTemplateOffer";
-import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
+import { useComposing, useTemplateOffer } from "@/hooks/sending/useComposing";
+import { useWaitingSends } from "@/hooks/sending/useSends";
+import { useOfferTemplate } from "@/hooks/sending/useStartMessage";
+import { useKeyboardShown } from "@/hooks/shell/useKeyboardShown";
 import { useTemplateGroups } from "@/hooks/templates/useTemplateGroups";
-import { isUnfinished } from "@/logic/sending/batchSummary";
+
+/** In a window shorter than this, at the usual text size, a pinned switch would crowd the form. */
+const HEIGHT_TO_PIN_MODE = 640;
 
 export default function SendRoute() {
   const router = useRouter();
   const { gate, limited } = useContactsGate();
   const composing = useComposing();
-  const { draft, people } = composing;
-  const actions = useDraftActions();
-  const problems = useDraftProblems(composing);
+  const { draft, audience, startOver, undoStartOver } = composing;
   const canText = useCanText();
-  const waiting = useWhileFocused(useBatches((batches) => batches.find(isUnfinished)));
-  const openBatch = useOpenBatch();
+  const waiting = useWaitingSends();
   const templateGroups = useTemplateGroups();
-  const offerTemplate = useTemplateInComposer();
-  const offer = useTemplateOffer();
-  const [picking, setPicking] = useState<"people" | "template">();
+  const offerTemplate = useOfferTemplate();
+  const offer = useTemplateOffer(draft);
   const list = usePickList();
+  const [picking, setPicking] = useState<"people" | "template">();
   const closePicker = () => setPicking(undefined);
+  const isTyping = useKeyboardShown();
+  const pinsMode = useWindowDimensions().height / useFontScale() >= HEIGHT_TO_PIN_MODE;
 
-  const history = (
-    <ActionButton
-      kind="link"
-      icon="history"
-      label="History"
-      onPress={() => router.navigate("/send/history")}
-    />
+  const actions = (
+    <>
+      {startOver && !gate && <ActionButton kind="link" label="Start over" onPress={startOver} />}
+      <ActionButton
+        kind="link"
+        icon="history"
+        label="History"
+        onPress={() => router.navigate("/send/history")}
+      />
+    </>
   );
   if (gate) {
     return (
-      <Page list title="Send" actions={history}>
+      <Page list title="Send" actions={actions}>
         <ContactsGate {...gate} />
       </Page>
     );
   }
 
+  // It is either pinned or first, so that it never needs scrolling to.
+  const modeChoice = (
+    <ModeChoice
+      wording={draft}
+      recipientCount={composing.recipientCount}
+      onChange={composing.setMode}
+      onRemovePlaceholders={composing.removePlaceholders}
+    />
+  );
+  const footer = (
+    <>
+      {pinsMode && !isTyping && modeChoice}
+      <ActionButton label="Preview" onPress={composing.openPreview} />
+    </>
+  );
+
   return (
-    <Page
-      key={composing.arrivals}
-      title="Send"
-      actions={history}
-      footer={<ActionButton label="Preview" onPress={composing.openPreview} />}
-    >
-      {waiting && <WaitingBatchNote batch={waiting} onOpen={openBatch} />}
+    <Page key={composing.arrivals} title="Send" actions={actions} footer={footer}>
+      {!pinsMode && modeChoice}
+      {undoStartOver && (
+        <Callout urgent message="The message and its people were cleared.">
+          <ActionButton kind="link" label="Undo" onPress={undoStartOver} />
+        </Callout>
+      )}
+      <WaitingSendNotes {...waiting} />
+      {draft.replaces !== null && (
+        <Callout message="This message will take the place of the texts that are still waiting." />
+      )}
       {!canText && <CannotTextNote onCopy={composing.copyBody} />}
       {limited && <LimitedAccessNote {...limited} />}
       <RecipientsStep
         source={draft.source}
         filter={draft.filter}
-        index={composing.index}
-        people={people}
+        audience={audience}
         error={composing.peopleError}
-        onSource={actions.setSource}
-        onFilter={actions.setFilter}
+        onSource={composing.setSource}
+        onFilter={composing.setFilter}
         onChoosePeople={() => setPicking("people")}
       />
-      <PeopleProblems {...problems} />
-      <MessageStep
-        body={draft.body}
-        error={composing.messageError}
-        onChange={actions.setBody}
-        onChooseTemplate={() => setPicking("template")}
-        onSaveAsTemplate={composing.saveAsTemplate}
-      />
-      <ModeStep mode={draft.mode} onChange={actions.setMode} />
-      <MessageProblems {...problems} />
+      <Column gap="xs">
+        <Heading>What do you want to say?</Heading>
+        <MessageField
+          hideLabel
+          label="Message"
+          placeholder="Hi {First Name}, …"
+          value={draft.body}
+          error={composing.messageError}
+          onChangeText={composing.setBody}
+        />
+        <Row wrap>
+          <ActionButton kind="link" label="Use a template" onPress={() => setPicking("template")} />
+          {draft.body.trim() !== "" && (
+            <ActionButton kind="link" label="Save as template" onPress={composing.saveAsTemplate} />
+          )}
+        </Row>
+      </Column>
 
       {picking === "people" && (
-        <PickPeopleSheet list={list} picked={people} onPick={actions.pick} onClose={closePicker} />
+        <PickPeopleSheet
+          list={list}
+          picked={audience.people}
+          onPick={composing.pick}
+          onClose={closePicker}
+        />
       )}
       {picking === "template" && (
         <TemplatePickerSheet

@@ -1,13 +1,12 @@
-import { useState, type ReactNode } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Field } from "@/components/ui/Field";
-import { Column, layout, Row } from "@/components/ui/Layout";
-import { LiveText } from "@/components/ui/LiveText";
+import { layout, Row } from "@/components/ui/Layout";
 import { Pill } from "@/components/ui/Pill";
+import { Tappable } from "@/components/ui/Tappable";
 import { LONGEST_TYPED_TEXT } from "@/logic/sending/messageLength";
-import { textError } from "@/logic/sending/sendRules";
-import { SegmentCounter } from "./SegmentCounter";
+import { SegmentCounter } from "./MessageField";
 import { TextBubble } from "./TextBubble";
 
 interface EditableTextProps {
@@ -15,19 +14,17 @@ interface EditableTextProps {
   addressee: string;
   text: string;
   edited: boolean;
-  /** With no text, the edit is undone. */
-  onEdit: (text?: string) => void;
+  onEdit: (text: string) => void;
+  onUndo: () => void;
   onCopy?: (text: string) => void;
-  warnings?: ReactNode;
 }
 
-/** A text exactly as it will go out, which turns into a field to be edited by hand. */
+/** A text exactly as it will go out. A tap turns it into a field. */
 export function EditableText(props: EditableTextProps) {
-  const { addressee, text, edited, onEdit, onCopy, warnings } = props;
+  const { addressee, text, edited, onEdit, onUndo, onCopy } = props;
   const [isEditing, setIsEditing] = useState(false);
   // A browser would start at the beginning. Let go at once, since a controlled cursor jumps.
   const [firstCursor, setFirstCursor] = useState<{ start: number; end: number }>();
-  const error = textError(text);
   const link = (label: string, spokenLabel: string, onPress: () => void) => (
     <ActionButton kind="link" {...{ label, spokenLabel, onPress }} />
   );
@@ -38,7 +35,7 @@ export function EditableText(props: EditableTextProps) {
   }
 
   return (
-    <Column gap="xs">
+    <View>
       {isEditing ? (
         <Field
           hideLabel
@@ -55,24 +52,21 @@ export function EditableText(props: EditableTextProps) {
           }}
         />
       ) : (
-        <TextBubble text={text} />
+        <Tappable label={`Edit text to ${addressee}: ${text}`} onPress={startEditing}>
+          <TextBubble compact text={text} />
+        </Tappable>
       )}
       <SegmentCounter text={text} />
-      {error && (
-        <LiveText urgent size="secondary" tone="danger">
-          {error}
-        </LiveText>
+      {(isEditing || edited || onCopy) && (
+        <Row wrap>
+          {edited && <Pill small label="edited" />}
+          <View style={layout.fill} />
+          {onCopy && link("Copy", `Copy text to ${addressee}`, () => onCopy(text))}
+          {edited && link("Undo edit", `Undo edit for ${addressee}`, onUndo)}
+          {isEditing &&
+            link("Done", `Done editing text to ${addressee}`, () => setIsEditing(false))}
+        </Row>
       )}
-      {warnings}
-      <Row wrap>
-        {isEditing
-          ? link("Done", `Done editing text to ${addressee}`, () => setIsEditing(false))
-          : link("Edit", `Edit text to ${addressee}`, startEditing)}
-        {edited && link("Undo edit", `Undo edit for ${addressee}`, () => onEdit())}
-        {onCopy && link("Copy", `Copy text to ${addressee}`, () => onCopy(text))}
-        <View style={layout.fill} />
-        {edited && <Pill small label="edited" />}
-      </Row>
-    </Column>
+    </View>
   );
 }

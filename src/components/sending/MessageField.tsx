@@ -1,14 +1,14 @@
 import { useEffect, useRef, useState } from "react";
 import type { TextInput } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
 import { Field } from "@/components/ui/Field";
 import { Column, Row } from "@/components/ui/Layout";
 import { PillButton } from "@/components/ui/Pill";
-import { LONGEST_TYPED_TEXT } from "@/logic/sending/messageLength";
+import { describeSegments, LONGEST_TYPED_TEXT } from "@/logic/sending/messageLength";
 import { fixNearMisses, placeholderProblem } from "@/logic/sending/nearMisses";
 import { PLACEHOLDERS } from "@/logic/sending/rendering";
-import { SegmentCounter } from "./SegmentCounter";
 
 interface MessageFieldProps {
   label: string;
@@ -90,4 +90,13 @@ export function MessageField({ value, onChangeText, ...field }: MessageFieldProp
       </Row>
     </Column>
   );
+}
+
+export function SegmentCounter({ text }: { text: string }) {
+  const description = describeSegments(text);
+  return description ? (
+    <AppText size="caption" tone="muted">
+      {description}
+    </AppText>
+  ) : null;
 }

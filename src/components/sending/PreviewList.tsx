@@ -1,74 +1,77 @@
 import { useState, type ReactNode } from "react";
-import { FlatList } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { Callout } from "@/components/ui/Callout";
-import { Column } from "@/components/ui/Layout";
-import { cardText, countWarnings, warningsOf } from "@/logic/sending/previewCards";
-import type { PreviewCard } from "@/logic/sending/previewCards";
-import type { Wording } from "@/types/draft";
+import { Column, Row, Words } from "@/components/ui/Layout";
+import { LiveText } from "@/components/ui/LiveText";
+import { SPACE } from "@/constants/tokens";
+import { countPeople, formatNumber } from "@/logic/counting";
+import type { CardFacts, PreviewCard } from "@/logic/sending/previewCards";
+import type { CardGroup } from "@/logic/sending/previewNotes";
+import { RecipientCard, type CardActions } from "./RecipientCard";
 import { useCardList } from "./useCardList";
-import { RecipientCard, type CardEvents } from "./RecipientCard";
 
-interface PreviewListProps extends CardEvents {
-  cards: readonly PreviewCard[];
-  wording: Wording;
-  /** Goes above the count of warnings. */
-  children: ReactNode;
+interface Narrowing {
+  onlyKind?: string;
+  onToggleOnly: (group: CardGroup<string>) => void;
 }
 
-const FEW_CARDS = 3;
+interface PreviewListProps {
+  cards: readonly PreviewCard[];
+  facts: CardFacts;
+  actions: CardActions;
+  /** While there is a search, the ids of the contacts that it finds. */
+  foundIds?: ReadonlySet<string>;
+  onCopy?: (text: string) => void;
+  /** What goes above the cards, unless they are being searched. */
+  header: (narrowing: Narrowing) => ReactNode;
+}
 
-const idOf = (card: PreviewCard) => card.recipient.contact.deviceContactId;
+const idOf = (card: PreviewCard) => card.contact.deviceContactId;
 
 /** Its rows are never recycled, so a field that is being typed in can't pass to another person. */
-export function PreviewList({ cards, wording, children, ...events }: PreviewListProps) {
+export function PreviewList({ cards, foundIds, header, ...cardProps }: PreviewListProps) {
   // Fixed when asked for, so that a card doesn't vanish as its warning is put right.
-  const [onlyIds, setOnlyIds] = useState<ReadonlySet<string>>();
+  const [only, setOnly] = useState<{ kind: string; ids: ReadonlySet<string> }>();
   const list = useCardList();
-  const warnings = countWarnings(cards);
+  const ids = foundIds ?? only?.ids;
+  // Those with no number are named at the top, and have a card only when it is asked for.
+  const shown = cards.filter((card) => (ids ? ids.has(idOf(card)) : card.number !== undefined));
 
-  const showWarned = () =>
-    setOnlyIds(new Set(cards.filter((card) => warningsOf(card).length > 0).map(idOf)));
+  const onToggleOnly = ({ kind, cards: members }: CardGroup<string>) =>
+    setOnly(only?.kind === kind ? undefined : { kind, ids: new Set(members.map(idOf)) });
 
   return (
     <FlatList
       {...list}
-      data={onlyIds ? cards.filter((card) => onlyIds.has(idOf(card))) : cards}
+      contentContainerStyle={[list.contentContainerStyle, styles.close]}
+      data={shown}
       keyExtractor={idOf}
       ListHeaderComponent={
-        <Column>
-          {children}
-          {(warnings !== "" || onlyIds) && (
-            <Callout
-              tone={warnings ? "warning" : "muted"}
-              message={warnings ? `To check: ${warnings}` : "Nothing left to check"}
-            >
-              {onlyIds ? (
+        <Column gap="xs">
+          {!foundIds && header({ onlyKind: only?.kind, onToggleOnly })}
+          {ids && (
+            <Row wrap>
+              <Words>
+                <LiveText urgent size="pill" tone="muted">
+                  {shown.length === 0
+                    ? "Nobody in this send matches."
+                    : `Showing ${formatNumber(shown.length)} of ${countPeople(cards.length)}`}
+                </LiveText>
+              </Words>
+              {!foundIds && (
                 <ActionButton
                   kind="link"
                   label="Show everyone"
-                  onPress={() => setOnlyIds(undefined)}
+                  onPress={() => setOnly(undefined)}
                 />
-              ) : (
-                cards.length > FEW_CARDS && (
-                  <ActionButton kind="link" label="Show only these" onPress={showWarned} />
-                )
               )}
-            </Callout>
+            </Row>
           )}
         </Column>
       }
-      renderItem={({ item: card }) => (
-        <RecipientCard
-          {...events}
-          recipient={card.recipient}
-          mark={card.mark}
-          text={wording.mode === "group" ? undefined : cardText(card, wording)}
-          edited={card.editedText !== undefined}
-          excluded={card.excluded}
-          warning={warningsOf(card).join(" ")}
-        />
-      )}
+      renderItem={({ item }) => <RecipientCard {...cardProps} card={item} />}
     />
   );
 }
+
+const styles = StyleSheet.create({ close: { gap: SPACE.xs } });

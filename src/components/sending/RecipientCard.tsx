@@ -1,78 +1,167 @@
-import { memo } from "react";
-import { StyleSheet } from "react-native";
+import { memo, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Glyph } from "@/components/ui/Glyph";
-import { layout, OutlinedCard, Row } from "@/components/ui/Layout";
+import { Heading } from "@/components/ui/Heading";
+import { IconAction } from "@/components/ui/IconAction";
+import { layout, OutlinedCard, Row, Words } from "@/components/ui/Layout";
+import type { MenuRowProps } from "@/components/ui/MenuRow";
+import { MenuSheet } from "@/components/ui/MenuSheet";
 import { Pill } from "@/components/ui/Pill";
 import { SPACE } from "@/constants/tokens";
 import { displayName } from "@/logic/contacts/names";
-import type { Recipient } from "@/logic/sending/recipients";
-import type { PersonMark } from "@/types/draft";
-import { Addressee } from "./Addressee";
+import type { TextableNumber } from "@/logic/numbers/numberToText";
+import { phoneLabelText } from "@/logic/numbers/phoneLabels";
+import { canPutBack, cardText } from "@/logic/sending/previewCards";
+import type { CardFacts, PreviewCard } from "@/logic/sending/previewCards";
+import { likelyNameOf, notesOn, type CardNote } from "@/logic/sending/previewNotes";
+import type { LeftOutReason } from "@/types/sendBatch";
 import { EditableText } from "./EditableText";
 
-export interface CardEvents {
-  onEdit: (recipient: Recipient, mark: PersonMark | undefined, text?: string) => void;
-  onExclude: (recipient: Recipient, mark: PersonMark | undefined, excluded: boolean) => void;
+export interface CardActions {
+  leaveOut(cards: readonly PreviewCard[]): void;
+  putBack(cards: readonly PreviewCard[], only?: LeftOutReason): void;
+  takeLikelyNames(cards: readonly PreviewCard[]): void;
+  chooseNumber(card: PreviewCard, number: TextableNumber): void;
+  editText(card: PreviewCard, text: string): void;
+  undoEdit(card: PreviewCard): void;
+  addToDoNotText(card: PreviewCard): void;
+  openContact(card: PreviewCard): void;
+}
+
+interface RecipientCardProps {
+  card: PreviewCard;
+  facts: CardFacts;
+  actions: CardActions;
   onCopy?: (text: string) => void;
 }
 
-// Plain values only, so that typing in one card draws no other.
-interface RecipientCardProps extends CardEvents {
-  recipient: Recipient;
-  mark?: PersonMark;
-  /** Undefined in a group, whose one text is shown once. */
-  text?: string;
-  edited: boolean;
-  excluded: boolean;
-  warning: string;
-}
-
 export const RecipientCard = memo(function RecipientCard(props: RecipientCardProps) {
-  const { recipient, mark, text, edited, excluded, warning, onEdit, onExclude, onCopy } = props;
-  const name = displayName(recipient.contact);
-  const showsText = text !== undefined && !excluded;
-
-  const warningLine = warning !== "" && (
-    <Row gap="xs">
-      <Glyph name="alert-outline" size={18} tone="warning" />
-      <AppText size="secondary" tone="warning" style={layout.fill}>
-        {warning}
-      </AppText>
-    </Row>
-  );
+  const { card, facts, actions, onCopy } = props;
+  const { number, numbers, leftOut, change } = card;
+  const [showsMenu, setShowsMenu] = useState(false);
+  const name = displayName(card.contact);
+  const likelyName = likelyNameOf(card);
+  const toggle = leftOut ? "Put back" : "Leave out";
+  const others = numbers.length > 1 ? ` · ${numbers.length - 1} more` : "";
 
   return (
-    <OutlinedCard
-      testID="preview-card"
-      style={[styles.card, showsText && styles.withText, excluded && styles.excluded]}
-    >
-      <Addressee name={name} number={recipient.phone.number}>
-        {excluded && <Pill small selected icon="minus" tone="warning" label="left out" />}
-        <ActionButton
-          kind="link"
-          label={excluded ? "Put back" : "Leave out"}
-          spokenLabel={`${excluded ? "Put back" : "Leave out"} ${name}`}
-          onPress={() => onExclude(recipient, mark, !excluded)}
+    <OutlinedCard testID="preview-card" style={[styles.card, leftOut && styles.leftOut]}>
+      <Row wrap style={styles.top}>
+        <Words>
+          <Heading size="secondary">{name}</Heading>
+          {number && (
+            <AppText size="caption" tone="muted">
+              {number.phone.number + others}
+            </AppText>
+          )}
+        </Words>
+        {leftOut && <Pill small selected icon="minus" tone="warning" label="left out" />}
+        {(!leftOut || canPutBack(leftOut)) && (
+          <ActionButton
+            kind="link"
+            label={toggle}
+            spokenLabel={`${toggle} ${name}`}
+            onPress={() => (leftOut ? actions.putBack([card]) : actions.leaveOut([card]))}
+          />
+        )}
+        <IconAction
+          icon="dots-horizontal"
+          label={`More for ${name}`}
+          onPress={() => setShowsMenu(true)}
         />
-      </Addressee>
-      {showsText ? (
+      </Row>
+      {facts.wording.mode === "individual" && !leftOut && (
         <EditableText
-          {...{ text, edited, onCopy }}
           addressee={name}
-          warnings={warningLine}
-          onEdit={(next) => onEdit(recipient, mark, next)}
+          text={cardText(card, facts.wording)}
+          edited={change?.text !== undefined}
+          onEdit={(text) => actions.editText(card, text)}
+          onUndo={() => actions.undoEdit(card)}
+          onCopy={onCopy}
         />
-      ) : (
-        warningLine
+      )}
+      {notesOn(card, facts).map((note) => (
+        <Row wrap key={note.kind} gap="xs" style={styles.note}>
+          <NoteText {...note} isLeftOut={leftOut !== undefined} />
+          {note.kind === "greeting" && likelyName !== undefined && (
+            <ActionButton
+              kind="link"
+              label={`Use “${likelyName}”`}
+              spokenLabel={`Use “${likelyName}” for ${name}`}
+              onPress={() => actions.takeLikelyNames([card])}
+              style={styles.fix}
+            />
+          )}
+        </Row>
+      ))}
+      {showsMenu && (
+        <MenuSheet title={name} items={menuOf(card, actions)} onClose={() => setShowsMenu(false)} />
       )}
     </OutlinedCard>
   );
 });
 
+function NoteText({ kind, text, isLeftOut }: CardNote & { isLeftOut: boolean }) {
+  const isCalm = isLeftOut || kind === "lastTexted";
+  const tone = isCalm ? "muted" : kind === "unsendable" ? "danger" : "warning";
+  return (
+    <Words style={layout.row}>
+      {!isCalm && (
+        <View style={styles.noteIcon}>
+          <Glyph name="alert-outline" size={16} tone={tone} />
+        </View>
+      )}
+      <AppText size="pill" tone={tone} style={layout.fill}>
+        {text}
+      </AppText>
+    </Words>
+  );
+}
+
+function menuOf(card: PreviewCard, actions: CardActions): MenuRowProps[] {
+  const { numbers, leftOut, change } = card;
+  const items: MenuRowProps[] = [];
+  if (numbers.length > 1 && leftOut !== "doNotText") {
+    for (const number of numbers) {
+      const isChosen = number === card.number;
+      items.push({
+        role: "radio",
+        "aria-checked": isChosen,
+        icon: isChosen ? "radiobox-marked" : "radiobox-blank",
+        label: number.phone.number,
+        detail: phoneLabelText(number.phone.label),
+        onPress: () => actions.chooseNumber(card, number)
+      });
+    }
+  }
+  if (change?.likelyName && change.text === undefined) {
+    const label = "Use the name as it is saved";
+    items.push({ icon: "undo", label, onPress: () => actions.undoEdit(card) });
+  }
+  items.push({
+    icon: "pencil-outline",
+    label: "Edit contact",
+    onPress: () => actions.openContact(card)
+  });
+  if (numbers.length > 0 && leftOut !== "doNotText") {
+    items.push({
+      danger: true,
+      icon: "message-off-outline",
+      label: "Do not text",
+      detail: "Now, and in every later send",
+      onPress: () => actions.addToDoNotText(card)
+    });
+  }
+  return items;
+}
+
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACE.sm },
-  withText: { paddingBottom: 0 },
-  excluded: { borderStyle: "dashed" }
+  card: { gap: 0, paddingTop: 0, paddingBottom: SPACE.xs, paddingHorizontal: SPACE.sm },
+  leftOut: { borderStyle: "dashed" },
+  top: { columnGap: 0, justifyContent: "flex-end", marginEnd: -SPACE.xs },
+  note: { paddingTop: 2 },
+  noteIcon: { marginEnd: SPACE.xs },
+  fix: { marginBottom: -SPACE.xs, marginTop: -2 }
 });

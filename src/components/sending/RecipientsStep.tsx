@@ -2,13 +2,14 @@ import { TagFilterBar } from "@/components/filter/TagFilterBar";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { BoxSwitch } from "@/components/ui/BoxSwitch";
+import { Callout } from "@/components/ui/Callout";
 import { Heading } from "@/components/ui/Heading";
 import { Column, Row, Words } from "@/components/ui/Layout";
 import { LiveText } from "@/components/ui/LiveText";
 import { countPeople } from "@/logic/counting";
-import { listNames } from "@/logic/sending/nameList";
+import { listNames } from "@/logic/sending/previewNotes";
+import type { Audience } from "@/logic/sending/audience";
 import type { TagIndex } from "@/logic/filter/tagIndex";
-import type { Contact } from "@/types/contact";
 import type { Draft } from "@/types/draft";
 import type { TagFilter } from "@/types/tagFilter";
 
@@ -20,8 +21,7 @@ const SOURCES = [
 interface RecipientsStepProps {
   source: Draft["source"];
   filter: TagFilter;
-  index: TagIndex;
-  people: readonly Contact[];
+  audience: Audience & { index: TagIndex };
   error?: string;
   onSource: (source: Draft["source"]) => void;
   onFilter: (filter: TagFilter) => void;
@@ -29,21 +29,15 @@ interface RecipientsStepProps {
 }
 
 export function RecipientsStep(props: RecipientsStepProps) {
-  const { source, filter, index, people, error } = props;
-  const byTag = source !== "picked";
-  const counted = `${source === "everyone" ? "Everyone, " : ""}${countPeople(people.length)}`;
+  const { source, filter, error } = props;
+  const { index, people, lost, isWholeBook } = props.audience;
   const isForNobody = people.length === 0;
 
   return (
     <Column>
       <Heading>Who is this for?</Heading>
-      <BoxSwitch
-        label="Recipients"
-        options={SOURCES}
-        value={byTag ? "filter" : "picked"}
-        onChange={(next) => byTag !== (next === "filter") && props.onSource(next)}
-      />
-      {byTag && (
+      <BoxSwitch label="Recipients" options={SOURCES} value={source} onChange={props.onSource} />
+      {source === "filter" && (
         <TagFilterBar
           index={index}
           filter={filter}
@@ -53,8 +47,21 @@ export function RecipientsStep(props: RecipientsStepProps) {
       )}
       {source === "filter" && index.tree.order.length === 0 && (
         <AppText size="secondary" tone="muted">
-          Once you have tags, you can text everyone in one at a stroke.
+          Once you have tags, you can text everyone in one of them.
         </AppText>
+      )}
+      {isWholeBook && (
+        <Callout
+          urgent
+          tone="warning"
+          message="That would be all of your contacts. Choose a tag to text, or choose people."
+        />
+      )}
+      {lost > 0 && (
+        <Callout
+          tone="warning"
+          message={`${countPeople(lost)} you picked can't be found in your contacts now, and won't be texted.`}
+        />
       )}
       <Row wrap>
         <Words>
@@ -64,7 +71,7 @@ export function RecipientsStep(props: RecipientsStepProps) {
             size="secondary"
             tone={error ? "danger" : isForNobody ? "muted" : "text"}
           >
-            {error ?? (isForNobody ? "Nobody yet" : counted)}
+            {error ?? (isForNobody ? "Nobody yet" : countPeople(people.length))}
           </LiveText>
           {!isForNobody && (
             <AppText size="secondary" tone="muted" numberOfLines={4}>

@@ -1,12 +1,16 @@
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { themedStyles } from "@/components/ui/themedStyles";
-import { CORNER, SPACE } from "@/constants/tokens";
+import { CORNER, SPACE, TOUCH_TARGET } from "@/constants/tokens";
 
-export function TextBubble({ text }: { text: string }) {
+/** `compact` is for a list of them. */
+export function TextBubble({ text, compact }: { text: string; compact?: boolean }) {
+  const styles = useStyles();
   return (
-    <View style={useStyles().bubble}>
-      <AppText testID="text-bubble">{text}</AppText>
+    <View style={[styles.bubble, compact && styles.compact]}>
+      <AppText testID="text-bubble" size={compact ? "secondary" : "body"}>
+        {text}
+      </AppText>
     </View>
   );
 }
@@ -18,5 +22,12 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: CORNER.md,
     borderBottomEndRadius: SPACE.xs,
     backgroundColor: palette.tint
+  },
+  compact: {
+    justifyContent: "center",
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 4,
+    borderRadius: CORNER.sm
   }
 }));

@@ -1,28 +1,73 @@
 import { contactsAt } from "@/logic/contacts/listOrder";
-import { matchFilter, isEmptyFilter } from "@/logic/filter/matchFilter";
+import { isEmptyFilter, matchFilter } from "@/logic/filter/matchFilter";
 import type { TagIndex } from "@/logic/filter/tagIndex";
+import { textableNumbers, type TextableNumber } from "@/logic/numbers/numberToText";
+import { numberMap } from "@/logic/numbers/sameNumber";
 import type { Contact } from "@/types/contact";
 import type { Draft } from "@/types/draft";
 import { locateMarks } from "./personMarks";
 
-interface Audience {
+type Choice = Pick<Draft, "source" | "filter" | "picks">;
+
+export interface Audience {
+  /** In A–Z order. */
   people: readonly Contact[];
   /** How many picked people are no longer in the address book. */
   lost: number;
+  /** The filter names no tag to text, and narrows nothing. Such an audience is not offered. */
+  isWholeBook: boolean;
 }
 
-/** Who the draft is for right now, in A–Z order. */
-export function resolveAudience(
-  index: TagIndex,
-  { source, filter, picks }: Pick<Draft, "source" | "filter" | "picks">
-): Audience {
+/** Who the draft is for right now. */
+export function resolveAudience(index: TagIndex, { source, filter, picks }: Choice): Audience {
   const { directory } = index;
-  if (source === "everyone") return { people: directory.contacts, lost: 0 };
-  if (source === "filter") {
-    const positions = isEmptyFilter(filter) ? [] : matchFilter(index, filter);
-    return { people: contactsAt(directory, positions), lost: 0 };
+  if (source === "picked") {
+    const { found, lost } = locateMarks(directory, picks.keys());
+    const positions = [...found.keys()].sort((a, b) => a - b);
+    return { people: contactsAt(directory, positions), lost, isWholeBook: false };
   }
-  const { found, lost } = locateMarks(directory, picks.keys());
-  const positions = [...found.keys()].sort((a, b) => a - b);
-  return { people: contactsAt(directory, positions), lost };
+  const positions = isEmptyFilter(filter) ? [] : matchFilter(index, filter);
+  const isWholeBook =
+    filter.tagIds.length === 0 &&
+    positions.length > 0 &&
+    positions.length === directory.contacts.length;
+  return { people: isWholeBook ? [] : contactsAt(directory, positions), lost: 0, isWholeBook };
+}
+
+export interface Recipient {
+  contact: Contact;
+  /** Best first. */
+  numbers: readonly TextableNumber[];
+  /** Someone else in the audience has the same best number. */
+  sharesNumber: boolean;
+}
+
+export function listRecipients(people: readonly Contact[], country: string): Recipient[] {
+  const holders = numberMap<Recipient>();
+  return people.map((contact) => {
+    const recipient = { contact, numbers: textableNumbers(contact, country), sharesNumber: false };
+    const best = recipient.numbers[0]?.dialable ?? "";
+    for (const other of holders.get(best)) other.sharesNumber = recipient.sharesNumber = true;
+    holders.add(best, recipient);
+    return recipient;
+  });
+}
+
+/** Whether both lists would give the same texts to the same numbers, apart from one contact's. */
+export function areSamePeople(
+  before: readonly Contact[],
+  now: readonly Contact[],
+  exceptId?: string
+): boolean {
+  const others = (people: readonly Contact[]) =>
+    people.filter((contact) => contact.deviceContactId !== exceptId);
+  const shown = (contact: Contact | undefined) =>
+    JSON.stringify(
+      contact && [contact.firstName, contact.lastName, contact.company, contact.phones]
+    );
+  const [old, current] = [others(before), others(now)];
+  return (
+    old.length === current.length &&
+    old.every((contact, at) => contact === current[at] || shown(contact) === shown(current[at]))
+  );
 }

@@ -19,3 +19,7 @@ export function lengthError(text: string): string | undefined {
   if (over <= 0) return undefined;
   return `A text can have ${formatNumber(limit)} characters. Remove ${formatNumber(over)}.`;
 }
+
+export function textError(text: string): string | undefined {
+  return text.trim() === "" ? "This text is empty." : lengthError(text);
+}

@@ -1,7 +1,5 @@
 import { numberMap } from "@/logic/numbers/sameNumber";
 import type { ItemStatus, NewSend, SendBatch, SendItem } from "@/types/sendBatch";
-import type { Draft } from "@/types/draft";
-import { cardText, type PreviewCard } from "./previewCards";
 import { markOf } from "./personMarks";
 import { digestText } from "./texted";
 
@@ -54,22 +52,4 @@ export function newBatches(
     const id = index === 0 ? shared.sendId : newId();
     return { batch: { ...shared, id, part: index + 1, results: own.map(firstResult) }, items: own };
   });
-}
-
-export function newBatch(
-  draft: Draft,
-  cards: readonly PreviewCard[],
-  at: { id: string; now: string }
-) {
-  const people = cards.map((card) => ({
-    contact: card.recipient.contact,
-    number: card.recipient.dialable,
-    text: cardText(card, draft),
-    edited: card.editedText !== undefined,
-    putBack: true,
-    leftOut: card.excluded ? ("byHand" as const) : undefined
-  }));
-  const send = { ...draft, message: draft.body, audience: "", people };
-  const [first] = newBatches(send, at.now, () => at.id);
-  return { batch: first!.batch, contents: first!.items };
 }

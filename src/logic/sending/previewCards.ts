@@ -1,99 +1,267 @@
-import { displayName } from "@/logic/contacts/names";
-import { isMobile } from "@/logic/numbers/phoneNumbers";
-import { countOf, formatNumber } from "@/logic/counting";
-import type { Directory } from "@/types/contact";
-import type { Draft, PersonMark, Wording } from "@/types/draft";
-import { groupTextOf } from "./draft";
-import { locateMarks } from "./personMarks";
-import type { Recipient } from "./recipients";
-import { placeholdersIn, renderMessage, valueFor, type Placeholder } from "./rendering";
+import { TEXT_LIMITS } from "@protocol/limits";
+import { checkGreeting } from "@/logic/contacts/greeting";
+import { shortHash } from "@/logic/matching/digests";
+import { isSamePerson } from "@/logic/matching/samePerson";
+import { isMobileNumber, shortNumberKind } from "@/logic/numbers/numberToText";
+import type { TextableNumber } from "@/logic/numbers/numberToText";
+import { numberMap } from "@/logic/numbers/sameNumber";
+import type { Contact, Directory } from "@/types/contact";
+import type { CardChange, Draft, PersonMark, Wording } from "@/types/draft";
+import type { LeftOutReason, NewSend } from "@/types/sendBatch";
+import type { Recipient } from "./audience";
+import type { DoNotTextList } from "./doNotText";
+import { messageOf } from "./draft";
+import { textError } from "./messageLength";
+import { nearMissesIn } from "./nearMisses";
+import { locateMarks, markOf } from "./personMarks";
+import { placeholdersIn, renderMessage, valueFor, withoutPlaceholders } from "./rendering";
+import type { TextedLookup } from "./texted";
 
-export interface PreviewCard {
-  recipient: Recipient;
-  /** Under which the user's changes to this card are kept, if there are any. */
+export type Warning =
+  "unsendable" | "greeting" | "emptyPlaceholder" | "typedPlaceholder" | "notMobile" | "textedToday";
+
+export interface PreviewCard extends Recipient {
+  /** The one that will be texted. */
+  number?: TextableNumber;
+  /** Every reason to leave this person out, the weightiest first, overruled or not. */
+  reasons: readonly LeftOutReason[];
+  /** The first of them that the user has not overruled. */
+  leftOut?: LeftOutReason;
+  warnings: readonly Warning[];
+  /** What the user changed, and the mark that it is kept under. */
+  change?: CardChange;
   mark?: PersonMark;
-  excluded: boolean;
-  editedText?: string;
-  /** The placeholders that have no value for this person. */
-  gaps: readonly Placeholder[];
+  sameNumberAs?: Contact;
 }
 
-/** No text is rendered here: a card's text is made when it is shown or sent. */
-export function buildCards(
-  directory: Directory,
-  recipients: readonly Recipient[],
-  { mode, body, cardChanges }: Pick<Draft, "mode" | "body" | "cardChanges">
-): PreviewCard[] {
-  const placeholders = mode === "individual" ? [...new Set(placeholdersIn(body))] : [];
-  const marks = new Map<string | undefined, PersonMark>();
-  for (const [position, mark] of locateMarks(directory, cardChanges.keys()).found) {
-    marks.set(directory.contacts[position]?.deviceContactId, mark);
+/** Everything beyond the address book that a card depends on. */
+export interface CardFacts {
+  wording: Wording;
+  country: string;
+  doNotText: DoNotTextList;
+  texted: TextedLookup;
+  /** The name of a left-out tag that this number's owner is in. */
+  leftOutTagOf(dialable: string): string | undefined;
+}
+
+export const numberDigest = ({ dialable }: TextableNumber) => shortHash(dialable);
+
+/** The one source of both what a card shows and what reaches the message sheet. */
+export function cardText({ contact, change }: PreviewCard, wording: Wording): string {
+  if (wording.mode === "group") return messageOf(wording);
+  return change?.text ?? renderMessage(wording.body, valuesOf(contact, change));
+}
+
+function valuesOf(contact: Contact, change: CardChange | undefined): Contact {
+  const likely = change?.likelyName ? checkGreeting(contact)?.likely : undefined;
+  return likely === undefined ? contact : { ...contact, firstName: likely };
+}
+
+const FULL_NAME = /\{first\sname\}\s+\{last\sname\}/i;
+
+/** Gives the warnings about one person's text. It renders only a text that could be unsendable. */
+function textChecker({ mode, body }: Wording) {
+  const used = placeholdersIn(body);
+  const greets = used.some(({ field }) => field === "firstName");
+  const canBeEmpty = withoutPlaceholders(body) === "";
+  const usesFullName = FULL_NAME.test(body);
+
+  function greetsOddly(contact: Contact): boolean {
+    const odd = checkGreeting(contact);
+    if (!odd?.likely || !usesFullName) return odd !== undefined;
+    // A title in the first name reads well before a last name, as in "Dr. Patel".
+    const lastNames = contact.lastName?.toLowerCase().split(" ") ?? [];
+    return !odd.likely
+      .toLowerCase()
+      .split(" ")
+      .some((word) => lastNames.includes(word));
   }
 
-  return recipients.map((recipient) => {
-    const mark = marks.get(recipient.contact.deviceContactId);
-    const change = mark === undefined ? undefined : cardChanges.get(mark);
-    const editedText = mode === "individual" ? change?.text : undefined;
-    const isMissing = (each: Placeholder) => valueFor(each, recipient.contact) === "";
-    return {
-      recipient,
-      mark,
-      editedText,
-      excluded: change?.excluded ?? recipient.repeats !== undefined,
-      gaps: editedText === undefined ? placeholders.filter(isMissing) : []
-    };
+  return (contact: Contact, change?: CardChange): Warning[] => {
+    const warnings: Warning[] = [];
+    if (mode === "group") return warnings;
+    if (change?.text !== undefined) {
+      if (textError(change.text)) warnings.push("unsendable");
+      if (hasPlaceholder(change.text)) warnings.push("typedPlaceholder");
+      return warnings;
+    }
+    const values = valuesOf(contact, change);
+    let longest = body.length;
+    let hasGap = false;
+    for (const placeholder of used) {
+      const { length } = valueFor(placeholder, values);
+      longest += length;
+      hasGap ||= length === 0;
+    }
+    const mayBeUnsendable = canBeEmpty || longest > TEXT_LIMITS.templateBody;
+    if (mayBeUnsendable && textError(renderMessage(body, values))) warnings.push("unsendable");
+    if (greets && values === contact && greetsOddly(contact)) warnings.push("greeting");
+    if (hasGap) warnings.push("emptyPlaceholder");
+    return warnings;
+  };
+}
+
+const hasPlaceholder = (text: string) =>
+  placeholdersIn(text).length > 0 || nearMissesIn(text).length > 0;
+
+const firstStanding = (reasons: readonly LeftOutReason[], change: CardChange | undefined) =>
+  reasons.find((reason) => !canPutBack(reason) || !change?.putBack?.includes(reason));
+
+export const canPutBack = (reason: LeftOutReason) =>
+  reason !== "doNotText" && reason !== "noNumber";
+
+function cardMaker({ wording, country, doNotText, texted, leftOutTagOf }: CardFacts) {
+  const checkText = textChecker(wording);
+
+  return (recipient: Recipient, change?: CardChange, mark?: PersonMark): PreviewCard => {
+    const { contact, numbers, sharesNumber } = recipient;
+    const chosen = change?.number && numbers.find((each) => numberDigest(each) === change.number);
+    const number = chosen || numbers[0];
+    const reasons: LeftOutReason[] = [];
+    const warnings = checkText(contact, change);
+
+    if (doNotText.hasContact(contact)) reasons.push("doNotText");
+    else if (!number) reasons.push("noNumber");
+    else {
+      const { dialable, phone } = number;
+      const isShort = shortNumberKind(dialable, country) !== undefined;
+      if (leftOutTagOf(dialable) !== undefined) reasons.push("leftOutTag");
+      if (isShort) reasons.push("shortCode");
+      else if (!isMobileNumber(phone, country)) warnings.push("notMobile");
+      if (!texted.isEmpty) {
+        const lastAt = texted.lastAt(dialable);
+        if (repeatAt(contact, dialable, wording, texted) !== undefined) reasons.push("repeat");
+        else if (lastAt !== undefined && texted.isToday(lastAt)) warnings.push("textedToday");
+      }
+      if (change?.excluded) reasons.push("byHand");
+    }
+    const leftOut = firstStanding(reasons, change);
+    return { contact, numbers, sharesNumber, number, reasons, leftOut, warnings, change, mark };
+  };
+}
+
+/** It goes by the unedited text, so that a card can't be left out while it is being typed in. */
+export function repeatAt(
+  contact: Contact,
+  dialable: string,
+  wording: Wording,
+  texted: TextedLookup
+) {
+  return texted.repeatAt(dialable, () => renderMessage(messageOf(wording), contact));
+}
+
+/** The cards before any change by the user. Those who already got the message come last. */
+export function buildCards(recipients: readonly Recipient[], facts: CardFacts): PreviewCard[] {
+  const makeCard = cardMaker(facts);
+  const cards = recipients.map((recipient) => makeCard(recipient));
+  const isRepeat = (card: PreviewCard) => card.reasons.includes("repeat");
+  return cards.filter((card) => !isRepeat(card)).concat(cards.filter(isRepeat));
+}
+
+/** A card that nothing changed stays the same object, so typing in one card draws no other. */
+export function applyChanges(
+  cards: readonly PreviewCard[],
+  directory: Directory,
+  cardChanges: Draft["cardChanges"],
+  facts: CardFacts
+): PreviewCard[] {
+  const makeCard = cardMaker(facts);
+  const { found, doubtful } = locateMarks(directory, cardChanges.keys());
+  return leaveOutSharedNumbers(
+    cards.map((card) => {
+      const position = directory.positionOf.get(card.contact.deviceContactId) ?? -1;
+      const mark = found.get(position);
+      if (mark === undefined) return card;
+      const change = cardChanges.get(mark);
+      // Someone who may be another person gets nothing that was meant for the first, but stays out.
+      return makeCard(card, doubtful.has(position) ? { excluded: change?.excluded } : change, mark);
+    })
+  );
+}
+
+/**
+ * A number goes to the first person who has it and is still in. Leaving that person out lets the
+ * next one in, unless the next is a duplicate entry of theirs.
+ */
+function leaveOutSharedNumbers(cards: readonly PreviewCard[]): PreviewCard[] {
+  const anyMayShare = cards.some((card) => card.number !== card.numbers[0]);
+  const earlier = numberMap<PreviewCard>();
+
+  return cards.map((card) => {
+    if (!card.number || !(anyMayShare || card.sharesNumber)) return card;
+    const holder = earlier
+      .get(card.number.dialable)
+      .find(({ leftOut, contact }) =>
+        leftOut === "byHand" ? isSamePerson(contact, card.contact) : leftOut === undefined
+      );
+    let next = card;
+    if (holder && card.leftOut !== "doNotText") {
+      const reasons = [...card.reasons, "sameNumber" as const];
+      const leftOut = firstStanding(reasons, card.change);
+      next = { ...card, reasons, leftOut, sameNumberAs: holder.contact };
+    }
+    earlier.add(card.number.dialable, next);
+    return next;
   });
 }
 
-/** The one source of both what a card shows and what reaches the message sheet. */
-export function cardText({ recipient, editedText }: PreviewCard, message: Wording): string {
-  if (message.mode === "group") return groupTextOf(message);
-  return editedText ?? renderMessage(message.body, recipient.contact);
-}
-
 export function includedCards(cards: readonly PreviewCard[]): PreviewCard[] {
-  return cards.filter((card) => !card.excluded);
+  return cards.filter((card) => card.leftOut === undefined);
 }
 
-interface WarningRule {
-  applies(card: PreviewCard): boolean;
-  onCard(card: PreviewCard): string;
-  counted(count: number): string;
-}
-
-const WARNING_RULES: readonly WarningRule[] = [
-  {
-    applies: (card) => !card.excluded && !isMobile(card.recipient.phone),
-    onCard: () => "No mobile number. This one may not take texts.",
-    counted: (count) => `${formatNumber(count)} with no mobile number`
-  },
-  {
-    applies: (card) => !card.excluded && card.gaps.length > 0,
-    onCard: ({ gaps }) => `No ${gaps.map((gap) => gap.label).join(" or ")} to fill in.`,
-    counted: (count) => `${formatNumber(count)} with an empty placeholder`
-  },
-  {
-    applies: (card) => card.recipient.repeats !== undefined,
-    onCard: ({ recipient }) =>
-      `Same number as ${displayName(recipient.repeats ?? recipient.contact)}.`,
-    counted: (count) => countOf(count, "repeated number")
-  },
-  {
-    applies: ({ excluded, editedText }) =>
-      !excluded && editedText !== undefined && placeholdersIn(editedText).length > 0,
-    onCard: () => "Placeholders aren't filled in once a text is edited.",
-    counted: (count) => `${formatNumber(count)} with a placeholder typed in by hand`
+/** The same kind of change for each of these cards, ready for `changeCards`. */
+export function changesTo(
+  cards: readonly PreviewCard[],
+  changeOf: (card: PreviewCard) => CardChange
+) {
+  const changes = new Map<PersonMark, CardChange | null>();
+  for (const card of cards) {
+    const mark = markOf(card.contact);
+    // The contact was edited since, so what they had moves to their new mark.
+    const hasMoved = card.mark !== undefined && card.mark !== mark;
+    if (card.mark && hasMoved) changes.set(card.mark, null);
+    changes.set(mark, { ...(hasMoved && card.change), ...changeOf(card) });
   }
-];
-
-export function warningsOf(card: PreviewCard): string[] {
-  return WARNING_RULES.filter((rule) => rule.applies(card)).map((rule) => rule.onCard(card));
+  return changes;
 }
 
-/** "2 with no mobile number, 1 repeated number", or "" if there is nothing to check. */
-export function countWarnings(cards: readonly PreviewCard[]): string {
-  return WARNING_RULES.flatMap((rule) => {
-    const count = cards.filter(rule.applies).length;
-    return count > 0 ? rule.counted(count) : [];
-  }).join(", ");
+export const leaveOut = (): CardChange => ({ excluded: true, putBack: undefined });
+
+/** Overrules `only` that reason, or else every reason that the card shows. */
+export function putBack({ reasons, change }: PreviewCard, only?: LeftOutReason): CardChange {
+  const overruled = new Set([...(change?.putBack ?? []), ...(only ? [only] : reasons)]);
+  const wasByHand = overruled.delete("byHand");
+  return {
+    putBack: overruled.size > 0 ? [...overruled] : undefined,
+    excluded: wasByHand ? undefined : change?.excluded
+  };
+}
+
+/** With no text, or the text that the message gives anyway, the card is no longer edited. */
+export function editText(
+  { contact, change }: PreviewCard,
+  body: string,
+  text?: string
+): CardChange {
+  return { text: text === renderMessage(body, valuesOf(contact, change)) ? undefined : text };
+}
+
+/** What was overruled for one number says nothing about another. */
+export function chooseNumber(card: PreviewCard, number: TextableNumber): CardChange {
+  return number === card.number ? {} : { number: numberDigest(number), putBack: undefined };
+}
+
+export function peopleToSend(cards: readonly PreviewCard[], wording: Wording): NewSend["people"] {
+  return cards.map((card) => {
+    const { contact, number, leftOut, reasons, change } = card;
+    const isIn = leftOut === undefined;
+    return {
+      contact,
+      leftOut,
+      number: number?.dialable ?? "",
+      text: isIn ? cardText(card, wording) : "",
+      edited: wording.mode === "group" ? wording.groupText !== null : change?.text !== undefined,
+      putBack: isIn && (reasons.includes("repeat") || reasons.includes("sameNumber"))
+    };
+  });
 }

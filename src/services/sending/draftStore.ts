@@ -1,31 +1,47 @@
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { EMPTY_DRAFT } from "@/logic/sending/draft";
+import { audienceKey, countHandEdits, EMPTY_DRAFT } from "@/logic/sending/draft";
 import { openChunkedTable } from "@/services/storage/chunkedTable";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
-import type { Draft } from "@/types/draft";
+import type { CardChange, Draft } from "@/types/draft";
+import { LEFT_OUT_REASONS } from "@/types/sendBatch";
 
 const ids = z.array(z.string()).readonly();
 
 const messageSchema = z.object({
-  source: z.enum(["filter", "everyone", "picked"]),
+  // Format 1 could address everyone. Its filter is empty, so it opens with people still to choose.
+  source: z
+    .enum(["filter", "everyone", "picked"])
+    .transform((source) => (source === "picked" ? source : "filter")),
   filter: z.object({
     tagIds: ids,
     match: z.enum(["all", "any"]),
     withoutIds: ids,
     untagged: z.boolean()
   }),
+  pickedWithout: ids.default([]),
   body: z.string(),
   templateId: z.string().nullable(),
   mode: z.enum(["individual", "group"]),
   groupText: z.string().nullable(),
-  editedFrom: z.string()
+  editedFrom: z.string(),
+  editedFor: ids.optional(),
+  replaces: z.string().nullable().default(null)
 });
 
-const cardChangeSchema = z.object({
-  text: z.string().optional(),
-  excluded: z.boolean().optional()
-});
+const cardChangeSchema = z
+  .object({
+    text: z.string().optional(),
+    excluded: z.boolean().optional(),
+    putBack: z.array(z.enum(LEFT_OUT_REASONS)).optional(),
+    likelyName: z.boolean().optional(),
+    number: z.string().optional()
+  })
+  // Format 1 said "not excluded" for a shared number that was put back.
+  .transform(({ excluded, ...change }): CardChange => {
+    if (excluded === undefined) return change;
+    return excluded ? { ...change, excluded } : { ...change, putBack: ["sameNumber"] };
+  });
 
 /** A map of which only the changed entries are written, so a keystroke never rewrites them all. */
 function openStoredMap<Value>(
@@ -55,13 +71,18 @@ function openStoredMap<Value>(
 
 export function openDraftStore(storage: ScopedStorage): StoreApi<Draft> {
   const storedPicks = openStoredMap(storage, "draft/picks", 500, z.literal(true));
-  const storedCards = openStoredMap(storage, "draft/cards", 4, cardChangeSchema);
-  const store = createStore<Draft>(() => ({
+  const storedCards = openStoredMap(storage, "draft/cards", 16, cardChangeSchema);
+  const stored = storage.read("draft/message", messageSchema);
+  const draft: Draft = {
     ...EMPTY_DRAFT,
-    ...storage.read("draft/message", messageSchema),
+    ...stored,
+    editedFor: stored?.editedFor ?? audienceKey(stored ?? EMPTY_DRAFT),
     picks: storedPicks.stored,
     cardChanges: storedCards.stored
-  }));
+  };
+  // Format 1 didn't note which message a leave-out was made for.
+  if (!stored?.editedFor && countHandEdits(draft) === 0) draft.editedFrom = draft.body;
+  const store = createStore(() => draft);
 
   store.subscribe(({ picks, cardChanges, ...message }, previous) => {
     storage.write("draft/message", message);
