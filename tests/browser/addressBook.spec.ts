@@ -52,9 +52,44 @@ test("acceptance 8: new contact", async ({ page, phone }) => {
   ]);
 
   await phone.button("Back").click();
-  await page.getByRole("radio", { name: "Date added" }).click();
+  await phone.button(/Sort by Date added/).click();
   await page.reload();
   await expect(rows(page)).toHaveText([/Lee Park/, /Ana Diaz/, /Bob Reed/]);
+});
+
+test("people are added one after another with the same tags, and a saved number is noticed", async ({
+  page,
+  phone
+}) => {
+  await phone.open("/contacts", { contacts: [ANA, BOB] });
+  await phone.button("Add contact").click();
+  await expect(field(page, "First name")).toBeFocused();
+  await phone.button("Add tags").click();
+  await field(page, "Search or create a tag").fill("Open house");
+  await phone.button(/^Create/).click();
+  await phone.button("Save tags").click();
+  await field(page, "First name").click();
+
+  for (const keys of ["Lee\nPark\n\n2025550177", "Mia\nRoy\n\n2025550178"]) {
+    await page.keyboard.type(keys);
+    await phone.button("Save and add another").dblclick();
+    await expect(field(page, "First name")).toBeEmpty();
+    await expect(field(page, "First name")).toBeFocused();
+  }
+  await expect(page.getByText("Saved Mia Roy.")).toBeVisible();
+
+  await field(page, "Phone").fill("(202) 555-0101");
+  await expect(page.getByText("This number is already saved for Ana Diaz.")).toBeVisible();
+  await phone.expectAccessible();
+  await phone.button("Tag them instead").click();
+  await phone.button("Done").click();
+  await expect(rows(page)).toHaveText([
+    /Ana.*Open house/,
+    /^Bob Reed$/,
+    /Lee.*Open house/,
+    /Mia.*Open house/
+  ]);
+  await expect.poll(async () => (await phone.serverRecords()).tags).toHaveLength(1);
 });
 
 test("acceptance 12: denied permission", async ({ page, phone }) => {
@@ -75,7 +110,7 @@ test("the gate explains itself, then shows the sample people", async ({ page, ph
   await phone.open("/contacts", { device: { contactsAccess: "undetermined" } });
   await expect(page.getByText(/stay on this phone/)).toBeVisible();
   await phone.expectAccessible();
-  await phone.button("Allow access to contacts").click();
+  await phone.button("Continue").click();
   await expect(page.getByTestId("match-count")).toHaveText(/^40 contacts/);
 });
 

@@ -53,20 +53,24 @@ test("the rail answers a screen reader and a finger, and the sort order outlasts
   expect(rail()).toHaveAccessibilityValue({ text: "K" });
   expect(jumps).toHaveBeenLastCalledWith({ index: 2, animated: false });
 
-  await press("Date added", "radio");
+  await press(/Sort by Date added/);
   await launchApp("/contacts");
-  expect(screen.getByRole("radio", { name: "Date added" })).toBeChecked();
+  expect(screen.getByRole("button", { name: /^Sorted by Date added/ })).toBeVisible();
   expect(screen.queryByLabelText("Jump to letter")).toBeNull();
 });
 
-test("a long press starts a selection, and the platform's way out ends it", async () => {
+test("a long press starts a selection, a screen reader extends it, and the platform's way out ends it", async () => {
   const backListeners = jest.spyOn(BackHandler, "addEventListener");
   await launchApp("/contacts");
   fireEvent(screen.getByRole("button", { name: "Kai Lund" }), "longPress");
   await settle();
   expect(screen.getByRole("checkbox", { name: "Kai Lund" })).toBeChecked();
+  fireEvent(screen.getByRole("checkbox", { name: "Ana Diaz" }), "accessibilityAction", {
+    nativeEvent: { actionName: "tickUpTo" }
+  });
+  expect(screen.getByText("3 selected")).toBeVisible();
 
   if (Platform.OS === "android") act(() => void backListeners.mock.lastCall[1]());
   else await press("Stop selecting");
-  expect(screen.getByRole("button", { name: "Text filtered" })).toBeEnabled();
+  expect(screen.getByRole("button", { name: "Tag your first people" })).toBeEnabled();
 });

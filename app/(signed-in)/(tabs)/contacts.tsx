@@ -1,26 +1,38 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { FirstSyncNote } from "@/components/account/FirstSyncNote";
+import { AddPeopleSheet } from "@/components/contacts/AddPeopleSheet";
 import { BulkTagSheet } from "@/components/contacts/BulkTagSheet";
-import { ContactBrowser } from "@/components/contacts/ContactBrowser";
+import { ContactList } from "@/components/contacts/ContactList";
 import { ContactsGate } from "@/components/contacts/ContactsGate";
 import { HeaderActions } from "@/components/contacts/HeaderActions";
 import { LimitedAccessNote } from "@/components/contacts/LimitedAccessNote";
-import { ListSummary } from "@/components/contacts/ListSummary";
-import { NoContactsMatch, NoContactsYet } from "@/components/contacts/NoContacts";
+import { NoContacts } from "@/components/contacts/NoContacts";
 import { SelectionFooter } from "@/components/contacts/SelectionFooter";
+import { FilterPickerSheet } from "@/components/filter/FilterPickerSheet";
 import { TagFilterBar } from "@/components/filter/TagFilterBar";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { UndoButton } from "@/components/tags/UndoButton";
+import { ActionButton, type ActionButtonProps } from "@/components/ui/ActionButton";
+import { layout, Row } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
+import { SearchField } from "@/components/ui/SearchField";
+import { useFontScale } from "@/components/ui/useFontScale";
+import { SPACE } from "@/constants/tokens";
+import { useUndoHistory } from "@/context/UndoContext";
+import { useFirstSync } from "@/hooks/account/useSyncDetails";
+import { useAddPeople } from "@/hooks/contacts/useAddPeople";
 import { useBulkTagging } from "@/hooks/contacts/useBulkTagging";
 import { useContactResults } from "@/hooks/contacts/useContactResults";
 import { useContactSelection } from "@/hooks/contacts/useContactSelection";
 import { useContactsGate } from "@/hooks/contacts/useContactsGate";
+import { useDoNotTextActions } from "@/hooks/sending/useDoNotText";
 import { useStartMessage } from "@/hooks/sending/useStartMessage";
 import { contactIdsAt } from "@/logic/contacts/listOrder";
-import { countMembers } from "@/logic/filter/tagIndex";
 import type { Contact } from "@/types/contact";
 
-const NOBODY: readonly string[] = [];
+// On a shorter screen, or with larger text, the controls scroll away with the list.
+const ROOM_FOR_FIXED_CONTROLS = 640;
 
 export default function ContactsRoute() {
   // Each tap on the Tags tab brings a new `at`, which leaves the last search and selection behind.
@@ -35,33 +47,57 @@ function ContactsTab() {
   const { gate, limited } = useContactsGate();
   const { textFilter, textPeople } = useStartMessage();
   const results = useContactResults();
-  const { index, positions, filter, sortMode } = results;
+  const { index, doNotText, homeCountry, positions, filter, found, isNarrowed } = results;
   const picked = useContactSelection(index.directory, positions);
-  const [tagging, setTagging] = useState(false);
-  const bulk = useBulkTagging(tagging ? picked.contactIds : NOBODY);
-  const counts = countMembers(index);
+  const { setSelection: setDoNotText } = useDoNotTextActions();
+  const firstSync = useFirstSync("contactTags");
+  const adding = useAddPeople();
+  const [sheet, setSheet] = useState<"tags" | "filter">();
+  const room = useWindowDimensions().height / useFontScale();
+  // Settled once, or an opening keyboard would move the controls and close their sheet.
+  const [cramped] = useState(room < ROOM_FOR_FIXED_CONTROLS);
 
-  const addContact = () => router.push("/contact/edit");
-  const openContact = ({ deviceContactId: id }: Contact) =>
-    router.push({ pathname: "/contact/[id]", params: { id } });
-  const textResults = () =>
-    results.isSearching ? textPeople(contactIdsAt(index.directory, positions)) : textFilter(filter);
-
-  if (gate)
+  if (gate) {
     return (
       <Page list title="Contacts">
         <ContactsGate {...gate} />
       </Page>
     );
+  }
+
   const hasContacts = index.directory.contacts.length > 0;
-  const isEmptyTag = filter.tagIds.length === 1 && counts.get(filter.tagIds[0]!) === 0;
+  const pickedIds = picked.contacts.map((contact) => contact.deviceContactId);
+  const [onlyTagId = ""] = filter.tagIds.length === 1 ? filter.tagIds : [];
+  const isEmptyTag = index.subtrees.get(onlyTagId)?.count === 0;
+  const filtering = { index, filter, matchCount: positions.length, onChange: results.setFilter };
+  const closeSheet = () => setSheet(undefined);
+  const addContact = () => router.push("/contact/edit");
+  const openContact = ({ deviceContactId: id }: Contact) =>
+    router.push({ pathname: "/contact/[id]", params: { id } });
+
+  function mainAction(): ActionButtonProps {
+    if (isNarrowed) {
+      return {
+        icon: "message-text-outline",
+        label: "Text filtered",
+        disabled: positions.length === 0,
+        onPress: () =>
+          found ? textPeople(contactIdsAt(index.directory, positions)) : textFilter(filter)
+      };
+    }
+    return index.tree.order.length > 0 || firstSync
+      ? { icon: "tune-variant", label: "Choose who to text", onPress: () => setSheet("filter") }
+      : { icon: "tag-outline", label: "Tag your first people", onPress: picked.start };
+  }
 
   const actions = (
     <HeaderActions
       hasContacts={hasContacts}
-      isSelecting={picked.selection !== undefined}
-      listedCount={positions.length}
-      allInView={picked.allInView}
+      sortMode={results.sortMode}
+      isSelecting={picked.selecting}
+      canSelectAll={isNarrowed && positions.length > 0}
+      allSelected={picked.allInView}
+      onSort={results.setSortMode}
       onAdd={addContact}
       onSelect={picked.start}
       onToggleAll={picked.toggleAll}
@@ -69,58 +105,89 @@ function ContactsTab() {
     />
   );
 
-  const footer = picked.selection ? (
+  const search = (
+    <SearchField label="Search contacts" value={results.query} onChangeText={results.onQuery} />
+  );
+  const controls = (
+    <>
+      {limited && <LimitedAccessNote {...limited} />}
+      <TagFilterBar {...filtering} search={{ field: search, found }} />
+    </>
+  );
+
+  const footer = picked.selecting ? (
     <SelectionFooter
-      count={picked.contactIds.length}
+      count={pickedIds.length}
       hiddenCount={picked.hiddenCount}
       goneCount={picked.goneCount}
+      ticks={picked.ticks}
+      allDoNotText={picked.contacts.every((contact) => doNotText.hasContact(contact))}
       onDropHidden={picked.keepOnlyInView}
-      onAddTags={() => setTagging(true)}
-      onText={() => textPeople(picked.contactIds)}
+      onDoNotText={(on) => {
+        setDoNotText(picked.contacts, on);
+        picked.stop();
+      }}
+      onAddTags={() => setSheet("tags")}
+      onText={() => textPeople(pickedIds)}
     />
   ) : (
-    hasContacts && (
-      <ActionButton
-        icon="message-text-outline"
-        label="Text filtered"
-        disabled={positions.length === 0}
-        onPress={textResults}
-      />
-    )
+    hasContacts && <MainButton {...mainAction()} />
   );
 
   return (
     <Page list title="Contacts" actions={actions} footer={footer}>
-      <ContactBrowser
-        {...{ index, positions }}
+      {!cramped && <View style={styles.controls}>{controls}</View>}
+      <ContactList
+        {...{ index, doNotText, homeCountry, positions }}
         subject={results.subject}
-        query={results.query}
-        onSearch={results.setQuery}
         wantedTagIds={filter.tagIds}
-        alphabetical={sortMode === "az"}
-        selection={picked.selection}
-        onPress={picked.selection ? picked.toggle : openContact}
-        onLongPress={picked.toggle}
+        sections={results.sections}
+        // Without a filter, "Earlier" is all but the whole address book.
+        canTickSection={({ title }) => isNarrowed || title !== "Earlier"}
+        ticks={picked.selecting ? picked.ticks : undefined}
+        onOpen={openContact}
+        onLongPress={picked.ticks.toggle}
+        header={cramped ? controls : undefined}
         empty={
-          hasContacts ? (
-            <NoContactsMatch isEmptyTag={isEmptyTag} onClear={results.clearFilters} />
+          firstSync && filter.tagIds.length > 0 ? (
+            <FirstSyncNote {...firstSync} />
           ) : (
-            <NoContactsYet onAdd={addContact} />
+            <NoContacts
+              hasContacts={hasContacts}
+              onAddPeople={isEmptyTag ? () => adding.open(onlyTagId) : undefined}
+              onAddContact={addContact}
+              onClear={results.clearFilters}
+            />
           )
         }
-      >
-        {limited && <LimitedAccessNote {...limited} />}
-        <TagFilterBar
-          tree={index.tree}
-          {...{ filter, counts }}
-          matchCount={results.isSearching ? undefined : positions.length}
-          onChange={results.setFilter}
-        />
-        <ListSummary count={positions.length} sortMode={sortMode} onSort={results.setSortMode} />
-      </ContactBrowser>
-      {tagging && (
-        <BulkTagSheet {...bulk} onClose={() => setTagging(false)} onSaved={picked.stop} />
+      />
+      {sheet === "filter" && <FilterPickerSheet {...filtering} onClose={closeSheet} />}
+      {sheet === "tags" && (
+        <TagsSheet contactIds={pickedIds} onClose={closeSheet} onSaved={picked.stop} />
       )}
+      {adding.sheet && <AddPeopleSheet {...adding.sheet} />}
     </Page>
   );
 }
+
+function MainButton(action: ActionButtonProps) {
+  return (
+    <Row gap="xs">
+      <UndoButton {...useUndoHistory()} />
+      <ActionButton {...action} style={layout.fill} />
+    </Row>
+  );
+}
+
+interface TagsSheetProps {
+  contactIds: readonly string[];
+  onClose: () => void;
+  onSaved: () => void;
+}
+
+/** A component of its own, so that the selection's tags are counted only while it is open. */
+function TagsSheet({ contactIds, ...events }: TagsSheetProps) {
+  return <BulkTagSheet {...useBulkTagging(contactIds)} {...events} />;
+}
+
+const styles = StyleSheet.create({ controls: { paddingHorizontal: SPACE.md } });

@@ -1,23 +1,34 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { BulkTagSheet } from "@/components/contacts/BulkTagSheet";
 import { ChannelButtons } from "@/components/contacts/ChannelButtons";
 import { ContactFields } from "@/components/contacts/ContactFields";
-import { ContactHeader } from "@/components/contacts/ContactHeader";
 import { ContactTags } from "@/components/contacts/ContactTags";
 import { DestinationSheet } from "@/components/contacts/DestinationSheet";
+import { Initials } from "@/components/contacts/Initials";
 import { MissingContact } from "@/components/contacts/MissingContact";
+import { DoNotTextSwitch } from "@/components/sending/DoNotTextSwitch";
 import { PracticeSheet } from "@/components/sending/PracticeSheet";
 import { UndoBar } from "@/components/tags/UndoBar";
+import { UndoButton } from "@/components/tags/UndoButton";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { Heading } from "@/components/ui/Heading";
+import { Column } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
-import { useUndoOffer } from "@/context/UndoContext";
+import { QuestionSheet } from "@/components/ui/QuestionSheet";
+import { useAddressBook } from "@/context/AddressBookContext";
+import { useUndoHistory, useUndoOffer } from "@/context/UndoContext";
 import { useContact } from "@/hooks/contacts/useContact";
 import { useContactsGate } from "@/hooks/contacts/useContactsGate";
 import { useContactTags } from "@/hooks/contacts/useContactTags";
 import { useReachContact } from "@/hooks/contacts/useReachContact";
+import { useDoNotText, useDoNotTextSwitch } from "@/hooks/sending/useDoNotText";
 import { usePracticeSheet } from "@/hooks/sending/usePracticeSheet";
 import { useGoBack } from "@/hooks/shell/useGoBack";
+import type { Channel } from "@/logic/addressBook/channels";
+import { displayName } from "@/logic/contacts/names";
 import type { Contact } from "@/types/contact";
 
 export default function ContactRoute() {
@@ -36,28 +47,83 @@ function ContactDetail({ contact, onBack }: { contact: Contact; onBack: () => vo
   const { tags, remove, sheet } = useContactTags(id);
   const [tagging, setTagging] = useState(false);
   const practiceSheet = usePracticeSheet();
-  const offer = useUndoOffer();
-  // An offer made on an earlier screen is not about this person.
-  const [earlierOffer] = useState(offer?.message);
+  const offer = useUndoOffer({ sinceOpened: true });
+  const undoHistory = useUndoHistory();
+  const doNotTextSwitch = useDoNotTextSwitch(contact);
+  const isDoNotText = useDoNotText().hasContact(contact);
+  const homeCountry = useAddressBook((book) => book.homeCountry);
+  const [asked, setAsked] = useState<Channel>();
 
   const edit = () => router.push({ pathname: "/contact/edit", params: { id } });
+
+  function reachOrAsk(channel: Channel) {
+    if (isDoNotText && (channel === "text" || channel === "whatsApp")) setAsked(channel);
+    else reach(channel);
+  }
 
   return (
     <>
       <Page
         title="Contact"
         onBack={onBack}
-        actions={<ActionButton kind="link" label="Edit" onPress={edit} />}
+        actions={
+          <>
+            <UndoButton {...undoHistory} />
+            <ActionButton kind="link" label="Edit" onPress={edit} />
+          </>
+        }
       >
         <ContactHeader contact={contact} />
-        <ChannelButtons contact={contact} onPress={reach} />
+        <ChannelButtons contact={contact} onPress={reachOrAsk} />
         <ContactTags tags={tags} onRemove={remove} onAdd={() => setTagging(true)} />
-        <ContactFields contact={contact} />
+        <DoNotTextSwitch {...doNotTextSwitch} />
+        <ContactFields {...{ contact, homeCountry }} />
         {choice && <DestinationSheet {...choice} />}
         {tagging && <BulkTagSheet {...sheet} onClose={() => setTagging(false)} />}
+        {asked && (
+          <QuestionSheet
+            title={`Text ${displayName(contact)}?`}
+            message="They are on your Do not text list, and will stay on it."
+            answers={[
+              { label: "Don't text", onPress: () => setAsked(undefined) },
+              {
+                label: "Text anyway",
+                kind: "danger",
+                onPress() {
+                  setAsked(undefined);
+                  reach(asked);
+                }
+              }
+            ]}
+            onClose={() => setAsked(undefined)}
+          />
+        )}
       </Page>
       {practiceSheet && <PracticeSheet {...practiceSheet} />}
-      {offer && offer.message !== earlierOffer && <UndoBar {...offer} />}
+      {offer && <UndoBar {...offer} />}
     </>
   );
 }
+
+function ContactHeader({ contact }: { contact: Contact }) {
+  const name = displayName(contact);
+  const company = contact.company?.trim();
+  return (
+    <Column gap="xs" style={styles.centered}>
+      <Initials contact={contact} size={72} />
+      <Heading size="title" style={styles.line}>
+        {name}
+      </Heading>
+      {company && company !== name ? (
+        <AppText tone="muted" style={styles.line}>
+          {company}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { alignItems: "center" },
+  line: { alignSelf: "stretch", textAlign: "center" }
+});

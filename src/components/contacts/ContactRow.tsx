@@ -1,5 +1,6 @@
 import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { Glyph } from "@/components/ui/Glyph";
 import { layout } from "@/components/ui/Layout";
 import { Pill } from "@/components/ui/Pill";
 import { Tappable } from "@/components/ui/Tappable";
@@ -13,85 +14,114 @@ import type { Contact } from "@/types/contact";
 import { Initials, INITIALS_SIZE } from "./Initials";
 
 interface ContactRowProps {
+  row: number;
   contact: Contact;
-  tags?: readonly RowTag[];
+  /** Shown when someone else has the same name. */
+  number?: string;
+  tags: readonly RowTag[];
+  doNotText: boolean;
   /** Makes the row a checkbox. */
-  selected?: boolean;
-  onPress: (contact: Contact) => void;
-  onLongPress?: (contact: Contact) => void;
+  ticked?: boolean;
+  onPress: (row: number) => void;
+  onLongPress?: (row: number) => void;
+  onTickUpTo: (row: number) => void;
 }
 
-const THREE_LINES = 68;
-const BESIDE_PILLS = 130;
-const PILL_LETTER_WIDTH = 6.6;
-const NO_TAGS: readonly RowTag[] = [];
+export const TICK_LANE_WIDTH = SPACE.md + INITIALS_SIZE + SPACE.sm;
 
-/** Room for a name, a company and a line of pills, at the user's text size. */
+const TWO_LINES = 45;
+const BESIDE_TEXT = 110;
+const LETTER_WIDTH = 6.8;
+const DO_NOT_TEXT = "Do not text";
+const RANGE_ACTIONS = [{ name: "tickUpTo", label: "Select up to here" }];
+
+/** Room for a name above a line of company and tags, at the user's text size. */
 export function contactRowHeight(fontScale: number): number {
-  return Math.ceil(THREE_LINES * Math.max(1, fontScale)) + 2 * SPACE.xs;
+  return Math.ceil(TWO_LINES * Math.max(1, fontScale)) + SPACE.sm;
 }
 
-export function ContactRow({
-  contact,
-  tags = NO_TAGS,
-  selected,
-  onPress,
-  onLongPress
-}: ContactRowProps) {
+export function ContactRow(props: ContactRowProps) {
+  const { row, contact, number, tags, doNotText, ticked, onPress, onLongPress } = props;
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
   const name = displayName(contact);
-  const company = contact.company?.trim() === name ? "" : contact.company?.trim();
-  const room = (Math.min(width, COLUMN_WIDTH) - BESIDE_PILLS) / (PILL_LETTER_WIDTH * fontScale);
+  const company = contact.company?.trim() === name ? "" : (contact.company?.trim() ?? "");
+
+  // The second line goes first to what prevents a wrong text, then to the company and the tags.
+  const letters = (Math.min(width, COLUMN_WIDTH) - BESIDE_TEXT) / (LETTER_WIDTH * fontScale);
+  const detail = number ?? company;
+  const detailLetters = number ? number.length + 3 : Math.min(company.length + 1, letters * 0.4);
+  const room = letters - detailLetters - (doNotText ? DO_NOT_TEXT.length + 3 : 0);
   const shown = pillsThatFit(tags, room);
   const more = shown < tags.length && `+${tags.length - shown}`;
-  const spokenTags = tags.map(({ label }, place) =>
-    place === shown ? `${more}: ${label}` : label
-  );
+  const spoken = [name, number, company, doNotText && DO_NOT_TEXT, ...tags.map((tag) => tag.label)];
 
   return (
     <View>
       <Tappable
         testID="contact-row"
-        label={[name, company, ...spokenTags].filter(Boolean).join(", ")}
-        role={selected === undefined ? "button" : "checkbox"}
-        aria-checked={selected}
-        onPress={() => onPress(contact)}
-        onLongPress={onLongPress && (() => onLongPress(contact))}
+        label={spoken.filter(Boolean).join(", ")}
+        role={ticked === undefined ? "button" : "checkbox"}
+        aria-checked={ticked}
+        accessibilityActions={ticked === undefined ? undefined : RANGE_ACTIONS}
+        onAccessibilityAction={() => props.onTickUpTo(row)}
+        onPress={() => onPress(row)}
+        onLongPress={onLongPress && (() => onLongPress(row))}
         style={[styles.row, { height: contactRowHeight(fontScale) }]}
       >
         <View style={styles.lines}>
           <AppText numberOfLines={1}>{name}</AppText>
-          {company ? (
-            <AppText numberOfLines={1} size="pill" tone="muted">
-              {company}
-            </AppText>
-          ) : null}
-          {shown > 0 && (
-            <View style={[layout.row, styles.pills]}>
-              {tags.slice(0, shown).map((tag, place) => (
-                <Pill key={place} small label={tag.label} selected={tag.matched} />
-              ))}
-              {more && (
-                <AppText strong size="caption" tone="muted">
-                  {more}
+          <View style={[layout.row, styles.details]}>
+            {doNotText && (
+              <View style={[layout.row, styles.doNotText]}>
+                <Glyph name="message-off-outline" size={14} tone="danger" />
+                <AppText strong size="caption" tone="danger" numberOfLines={1}>
+                  {DO_NOT_TEXT}
                 </AppText>
-              )}
-            </View>
-          )}
+              </View>
+            )}
+            {detail !== "" && (
+              <AppText
+                numberOfLines={1}
+                size="pill"
+                tone="muted"
+                style={number && room > 0 ? styles.number : styles.company}
+              >
+                {detail}
+              </AppText>
+            )}
+            {shown > 0 && (
+              <View
+                style={[
+                  layout.row,
+                  styles.pills,
+                  { maxWidth: Math.max(0, room) * LETTER_WIDTH * fontScale }
+                ]}
+              >
+                {tags.slice(0, shown).map((tag, place) => (
+                  <Pill key={place} small label={tag.label} selected={tag.matched} />
+                ))}
+                {more && (
+                  <AppText strong size="caption" tone="muted" style={styles.number}>
+                    {more}
+                  </AppText>
+                )}
+              </View>
+            )}
+          </View>
         </View>
       </Tappable>
       {/* Beside the control, so that initials are no part of the name it answers to. */}
       <View style={styles.picture}>
-        {selected === undefined ? <Initials contact={contact} /> : <Tick checked={selected} />}
+        {ticked === undefined ? <Initials contact={contact} /> : <Tick checked={ticked} />}
       </View>
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { paddingStart: SPACE.md + INITIALS_SIZE + SPACE.sm },
+  row: { paddingStart: TICK_LANE_WIDTH },
   picture: {
     position: "absolute",
     top: 0,
@@ -109,5 +139,9 @@ const useStyles = themedStyles((palette) => ({
     borderBottomWidth: 1,
     borderColor: palette.hairline
   },
-  pills: { gap: 4, marginTop: 2 }
+  details: { gap: SPACE.xs, overflow: "hidden" },
+  doNotText: { gap: 3 },
+  number: { flexShrink: 0 },
+  company: { flexShrink: 1 },
+  pills: { gap: 4 }
 }));

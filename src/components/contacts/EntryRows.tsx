@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useState, type ReactNode, type Ref } from "react";
+import { StyleSheet, View, type TextInput } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Field } from "@/components/ui/Field";
 import { Heading } from "@/components/ui/Heading";
@@ -23,9 +23,12 @@ interface EntryRowsProps {
   rows: readonly FormRow[];
   errors: FormErrors;
   onChange: (rows: readonly FormRow[]) => void;
+  firstInput?: Ref<TextInput>;
+  /** Shown under a row. */
+  noteFor?: (row: FormRow) => ReactNode;
 }
 
-export function EntryRows({ field, rows, errors, onChange }: EntryRowsProps) {
+export function EntryRows({ field, rows, errors, onChange, firstInput, noteFor }: EntryRowsProps) {
   const { heading, noun, inputMode } = LOOKS[field];
   const [addedCount, setAddedCount] = useState(0);
   const [relabelled, setRelabelled] = useState<FormRow>();
@@ -46,41 +49,45 @@ export function EntryRows({ field, rows, errors, onChange }: EntryRowsProps) {
       {rows.map((row, index) => {
         const name = index === 0 ? noun : `${noun} ${index + 1}`;
         return (
-          <View key={row.key} style={styles.row}>
-            {field === "phones" && (
-              <PillButton
-                label={phoneLabelText(row.label)}
-                spokenLabel={`${phoneLabelText(row.label)}, change the label of number ${index + 1}`}
-                endIcon="chevron-down"
-                onPress={() => setRelabelled(row)}
-                style={styles.label}
-              />
-            )}
-            <View style={styles.entry}>
-              <View style={layout.fill}>
-                <Field
-                  hideLabel
-                  label={name}
-                  placeholder={noun}
-                  value={row.text}
-                  error={errors[row.key]}
-                  inputMode={inputMode}
-                  autoCapitalize="none"
-                  autoComplete="off"
-                  autoCorrect={false}
-                  autoFocus={row.key === addedKey(addedCount)}
-                  onChangeText={(text) => change(row, { text })}
+          <Column key={row.key} gap="xs">
+            <View style={styles.row}>
+              {field === "phones" && (
+                <PillButton
+                  label={phoneLabelText(row.label)}
+                  spokenLabel={`${phoneLabelText(row.label)}, change the label of number ${index + 1}`}
+                  endIcon="chevron-down"
+                  onPress={() => setRelabelled(row)}
+                  style={styles.label}
+                />
+              )}
+              <View style={styles.entry}>
+                <View style={layout.fill}>
+                  <Field
+                    hideLabel
+                    ref={index === 0 ? firstInput : undefined}
+                    label={name}
+                    placeholder={noun}
+                    value={row.text}
+                    error={errors[row.key]}
+                    inputMode={inputMode}
+                    autoCapitalize="none"
+                    autoComplete="off"
+                    autoCorrect={false}
+                    autoFocus={row.key === addedKey(addedCount)}
+                    onChangeText={(text) => change(row, { text })}
+                  />
+                </View>
+                <IconAction
+                  icon="minus-circle-outline"
+                  tone="muted"
+                  label={`Remove ${noun.toLowerCase()} ${index + 1}`}
+                  onPress={() => onChange(rows.filter((other) => other !== row))}
+                  style={styles.remove}
                 />
               </View>
-              <IconAction
-                icon="minus-circle-outline"
-                tone="muted"
-                label={`Remove ${noun.toLowerCase()} ${index + 1}`}
-                onPress={() => onChange(rows.filter((other) => other !== row))}
-                style={styles.remove}
-              />
             </View>
-          </View>
+            {noteFor?.(row)}
+          </Column>
         );
       })}
       <ActionButton

@@ -1,33 +1,46 @@
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 
-export function NoContactsYet({ onAdd }: { onAdd: () => void }) {
-  return (
-    <EmptyState
-      icon="account-plus-outline"
-      title="No contacts yet"
-      message="People in your phone's address book show up here, ready to tag and text."
-    >
-      <ActionButton label="Add a contact" onPress={onAdd} />
-    </EmptyState>
-  );
-}
-
-const HOW_TO_TAG = "Nobody has this tag yet. Clear the filter, choose Select, then Add tags.";
-
-interface NoContactsMatchProps {
-  isEmptyTag: boolean;
+interface NoContactsProps {
+  hasContacts: boolean;
+  /** Given when the filter is one tag that nobody has. */
+  onAddPeople?: () => void;
+  onAddContact: () => void;
   onClear: () => void;
 }
 
-export function NoContactsMatch({ isEmptyTag, onClear }: NoContactsMatchProps) {
+/** Why the Contacts tab lists nobody, and what to do about it. */
+export function NoContacts({ hasContacts, onAddPeople, onAddContact, onClear }: NoContactsProps) {
+  if (!hasContacts) {
+    return (
+      <EmptyState
+        icon="account-plus-outline"
+        title="No contacts yet"
+        message="People in your phone's address book show up here, ready to tag and text."
+      >
+        <ActionButton label="Add a contact" onPress={onAddContact} />
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState
       icon="account-search-outline"
       title="No contacts match"
-      message={isEmptyTag ? HOW_TO_TAG : undefined}
+      message={onAddPeople && "Nobody has this tag yet."}
     >
-      <ActionButton kind="second" label="Clear filters" onPress={onClear} />
+      {onAddPeople && (
+        <ActionButton
+          kind="second"
+          icon="account-plus-outline"
+          label="Add people"
+          onPress={onAddPeople}
+        />
+      )}
+      <ActionButton
+        kind={onAddPeople ? "link" : "second"}
+        label="Clear filters"
+        onPress={onClear}
+      />
     </EmptyState>
   );
 }

@@ -2,19 +2,24 @@ import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
-import { layout, Row } from "@/components/ui/Layout";
-import { LiveText } from "@/components/ui/LiveText";
+import { Callout } from "@/components/ui/Callout";
+import { layout } from "@/components/ui/Layout";
 import { SearchField } from "@/components/ui/SearchField";
 import { Sheet } from "@/components/ui/Sheet";
 import { SPACE } from "@/constants/tokens";
+import { allPositions } from "@/logic/contacts/listOrder";
 import { formatNumber } from "@/logic/counting";
 import type { TagIndex } from "@/logic/filter/tagIndex";
+import type { DoNotTextList } from "@/logic/sending/doNotText";
 import type { Contact } from "@/types/contact";
 import { ContactList } from "./ContactList";
-import { ContactRow } from "./ContactRow";
+import { TickCount } from "./SelectionFooter";
+import { useTicks } from "./useTicks";
 
 export interface PickList {
   index: TagIndex;
+  doNotText: DoNotTextList;
+  homeCountry: string;
   query: string;
   /** Undefined while nothing is searched for. */
   found: readonly number[] | undefined;
@@ -24,30 +29,39 @@ export interface PickList {
 export interface PickPeopleSheetProps {
   list: PickList;
   title?: string;
+  /** Its members are not listed. */
+  withoutTagId?: string;
   /** Without it there are no ticks: a tap picks that one person. */
   picked?: readonly Contact[];
   onPick: (people: readonly Contact[]) => void;
   /** The main button under the ticks. By default it says "Done" and closes the sheet. */
   done?: { label: string; disabled?: boolean; onPress: () => void };
+  error?: string;
   onClose: () => void;
 }
 
 export function PickPeopleSheet(props: PickPeopleSheetProps) {
-  const { list, title = "Choose people", picked, done, onPick, onClose } = props;
-  const { query, found, onQuery } = list;
-  const { directory } = list.index;
-  const pickedNow = new Set(picked);
-  const everyone = directory.contacts.map((_, position) => position);
+  const { list, title = "Choose people", withoutTagId = "", picked, done, onPick, onClose } = props;
+  const { index, doNotText, homeCountry, query, found, onQuery } = list;
+  const { directory } = index;
+  const members = index.subtrees.get(withoutTagId)?.people;
+  const matches = found ?? allPositions(directory);
+  const positions = members ? matches.filter((position) => !members.has(position)) : matches;
+  const pickedIds = new Set(picked?.map((contact) => contact.deviceContactId));
+  const ticks = useTicks({
+    directory,
+    positions,
+    isTicked: (contact) => pickedIds.has(contact.deviceContactId),
+    setTicked(contacts, ticked) {
+      const changed = new Set(contacts.map((contact) => contact.deviceContactId));
+      const others = (picked ?? []).filter((contact) => !changed.has(contact.deviceContactId));
+      onPick(ticked ? [...others, ...contacts] : others);
+    }
+  });
 
   useEffect(() => () => onQuery(""), [onQuery]);
 
-  const toggle = (contact: Contact) =>
-    onPick(
-      pickedNow.has(contact)
-        ? [...pickedNow].filter((each) => each !== contact)
-        : [...pickedNow, contact]
-    );
-
+  const whyEmpty = found ? "Nobody matches. Try fewer letters." : "Add someone on Contacts first.";
   return (
     <Sheet
       list
@@ -55,43 +69,35 @@ export function PickPeopleSheet(props: PickPeopleSheetProps) {
       footer={picked && <ActionButton {...(done ?? { label: "Done", onPress: onClose })} />}
     >
       <SearchField label="Search people" value={query} onChangeText={onQuery} />
-      {picked && (
-        <Row>
-          <LiveText size="secondary" tone="muted" style={layout.fill}>
-            {`${formatNumber(picked.length)} chosen`}
-          </LiveText>
-          <ActionButton
-            kind="link"
-            label="Clear all"
-            disabled={picked.length === 0}
-            onPress={() => onPick([])}
-          />
-        </Row>
-      )}
+      {props.error ? <Callout tone="danger" message={props.error} /> : null}
       <View style={styles.list}>
         <ContactList
-          positions={found ?? everyone}
+          {...{ index, doNotText, homeCountry, positions }}
           subject={query}
-          renderRow={(position) => {
-            const contact = directory.contacts[position];
-            if (!contact) return null;
-            return (
-              <ContactRow
-                contact={contact}
-                selected={picked && pickedNow.has(contact)}
-                onPress={toggle}
-              />
-            );
-          }}
+          ticks={picked && ticks}
+          onOpen={(contact) => onPick([contact])}
           empty={
-            <AppText tone="muted" style={layout.centredText}>
-              {found ? "Nobody matches. Try fewer letters." : "Add someone on Contacts first."}
+            <AppText tone="muted" style={[layout.centredText, styles.empty]}>
+              {matches.length > 0 ? "They are all in this tag already." : whyEmpty}
             </AppText>
           }
         />
       </View>
+      {picked && (
+        <TickCount
+          text={picked.length > 0 ? `${formatNumber(picked.length)} chosen` : undefined}
+          ticks={ticks}
+        >
+          {picked.length > 0 && (
+            <ActionButton kind="link" label="Clear all" onPress={() => onPick([])} />
+          )}
+        </TickCount>
+      )}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1, marginStart: -SPACE.md } });
+const styles = StyleSheet.create({
+  list: { flex: 1, marginHorizontal: -SPACE.md },
+  empty: { padding: SPACE.md }
+});

@@ -1,9 +1,43 @@
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { Row, Words } from "@/components/ui/Layout";
+import { Row } from "@/components/ui/Layout";
 import { LiveText } from "@/components/ui/LiveText";
-import { SPACE } from "@/constants/tokens";
+import { BAR_TEXT_GROWTH, SPACE, TOUCH_TARGET } from "@/constants/tokens";
 import { formatNumber } from "@/logic/counting";
+import type { Ticks } from "./useTicks";
+
+interface TickCountProps {
+  /** "3 selected". Without it, the line says how to tick. */
+  text?: string;
+  isWarning?: boolean;
+  ticks: Ticks;
+  children?: ReactNode;
+}
+
+/** The line under or above any list with ticks. It offers the range between the last two. */
+export function TickCount({ text, isWarning, ticks, children }: TickCountProps) {
+  return (
+    <Row wrap gap="xs" style={styles.line}>
+      <LiveText
+        size="pill"
+        tone={isWarning ? "warning" : "muted"}
+        maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+        style={styles.count}
+      >
+        {text ?? "Tap people, or drag along the ticks"}
+      </LiveText>
+      {ticks.gapCount > 0 && (
+        <ActionButton
+          kind="link"
+          label={`Add ${formatNumber(ticks.gapCount)} between`}
+          onPress={ticks.fillGap}
+        />
+      )}
+      {children}
+    </Row>
+  );
+}
 
 interface SelectionFooterProps {
   count: number;
@@ -11,38 +45,50 @@ interface SelectionFooterProps {
   hiddenCount: number;
   /** Selected, and since removed from the address book. */
   goneCount: number;
+  ticks: Ticks;
+  /** Everyone selected is on the Do not text list. */
+  allDoNotText: boolean;
   onDropHidden: () => void;
+  onDoNotText: (on: boolean) => void;
   onAddTags: () => void;
   onText: () => void;
 }
 
 export function SelectionFooter(props: SelectionFooterProps) {
-  const { count, hiddenCount, goneCount, onDropHidden, onAddTags, onText } = props;
+  const { count, hiddenCount, goneCount, ticks, allDoNotText } = props;
   const hidden = hiddenCount > 0 ? `, including ${formatNumber(hiddenCount)} not shown` : "";
   const gone = goneCount > 0 ? `. ${formatNumber(goneCount)} left your address book.` : "";
 
   return (
     <>
-      <Row wrap>
-        <Words>
-          <LiveText size="pill" tone={hidden || gone ? "warning" : "muted"}>
-            {`${formatNumber(count)} selected${hidden}${gone}`}
-          </LiveText>
-        </Words>
-        {hiddenCount > 0 && <ActionButton kind="link" label="Keep shown" onPress={onDropHidden} />}
-      </Row>
+      <TickCount
+        text={count + goneCount > 0 ? `${formatNumber(count)} selected${hidden}${gone}` : undefined}
+        isWarning={hiddenCount + goneCount > 0}
+        ticks={ticks}
+      >
+        {hiddenCount > 0 && (
+          <ActionButton kind="link" label="Keep shown" onPress={props.onDropHidden} />
+        )}
+        {count > 0 && (
+          <ActionButton
+            kind={allDoNotText ? "link" : "danger"}
+            label={allDoNotText ? "Allow texts" : "Do not text"}
+            onPress={() => props.onDoNotText(!allDoNotText)}
+          />
+        )}
+      </TickCount>
       <Row wrap style={styles.actions}>
         <ActionButton
           kind="second"
           label="Add tags"
           disabled={count === 0}
-          onPress={onAddTags}
+          onPress={props.onAddTags}
           style={styles.action}
         />
         <ActionButton
           label="Text selected"
           disabled={count === 0}
-          onPress={onText}
+          onPress={props.onText}
           style={styles.action}
         />
       </Row>
@@ -51,6 +97,8 @@ export function SelectionFooter(props: SelectionFooterProps) {
 }
 
 const styles = StyleSheet.create({
+  line: { minHeight: TOUCH_TARGET, alignContent: "center", justifyContent: "flex-end" },
+  count: { flexGrow: 1, flexShrink: 1, flexBasis: 70, minWidth: 70 },
   actions: { alignItems: "stretch", rowGap: SPACE.xs },
   action: { flexGrow: 1 }
 });

@@ -1,55 +1,49 @@
-import { StyleSheet } from "react-native";
 import { TagPickerSheet } from "@/components/tags/TagPickerSheet";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Glyph } from "@/components/ui/Glyph";
-import { layout } from "@/components/ui/Layout";
+import { IconAction } from "@/components/ui/IconAction";
+import { layout, Row } from "@/components/ui/Layout";
 import { LiveText } from "@/components/ui/LiveText";
 import { MenuRow } from "@/components/ui/MenuRow";
-import { Tappable } from "@/components/ui/Tappable";
-import { SPACE, BAR_TEXT_GROWTH } from "@/constants/tokens";
+import { BAR_TEXT_GROWTH } from "@/constants/tokens";
 import { countPeople } from "@/logic/counting";
-import { describeFilter } from "@/logic/filter/describeFilter";
-import { stanceOf, toggleStance } from "@/logic/filter/filterEditing";
+import { roleOf, toggleRole } from "@/logic/filter/filterEditing";
 import { isEmptyFilter } from "@/logic/filter/matchFilter";
-import { tagLabel, type TagNode, type TagTree } from "@/logic/tags/tagTree";
+import type { TagIndex } from "@/logic/filter/tagIndex";
+import { tagLabel, type TagNode } from "@/logic/tags/tagTree";
 import type { TagFilter } from "@/types/tagFilter";
+import { FilterSummary } from "./FilterSummary";
 
 interface FilterPickerSheetProps {
-  tree: TagTree;
+  index: TagIndex;
   filter: TagFilter;
-  counts?: ReadonlyMap<string, number>;
-  matchCount?: number;
+  matchCount: number;
   onChange: (filter: TagFilter) => void;
   onClose: () => void;
 }
 
 export function FilterPickerSheet(props: FilterPickerSheetProps) {
-  const { tree, filter, counts, matchCount, onChange, onClose } = props;
-  const matches = matchCount === undefined ? "" : `: ${countPeople(matchCount)}`;
-  // On Contacts an empty filter is everyone, and on Send it is nobody.
-  const isForNobody = isEmptyFilter(filter) && matchCount === 0;
+  const { index, filter, matchCount, onChange, onClose } = props;
+  const { tree } = index;
 
   function choiceFor({ id }: TagNode) {
-    const stance = stanceOf(filter, id);
-    const leftOut = stance === "leftOut";
+    const role = roleOf(filter, id);
+    const leftOut = role === "leftOut";
+    const people = countPeople(index.subtrees.get(id)?.count ?? 0);
     return {
-      checked: stance === "included",
-      mark: leftOut ? <Glyph name="cancel" size={24} tone="danger" /> : undefined,
-      detail: counts && countPeople(counts.get(id) ?? 0),
-      onPress: () => onChange(toggleStance(filter, id, "included")),
+      checked: role === "included",
+      detail: leftOut ? `${people} left out` : people,
+      onPress: () => onChange(toggleRole(filter, id, "included")),
       end: (
-        <Tappable
+        <IconAction
           role="checkbox"
+          icon={leftOut ? "minus-circle" : "minus-circle-outline"}
+          tone={leftOut ? "danger" : "muted"}
           label={`Leave out ${tagLabel(tree, id)}`}
           aria-checked={leftOut}
-          onPress={() => onChange(toggleStance(filter, id, "leftOut"))}
-          style={styles.leaveOut}
-        >
-          <AppText strong size="caption" tone={leftOut ? "danger" : "accent"}>
-            Leave out
-          </AppText>
-        </Tappable>
+          onPress={() => onChange(toggleRole(filter, id, "leftOut"))}
+        />
       )
     };
   }
@@ -60,30 +54,48 @@ export function FilterPickerSheet(props: FilterPickerSheetProps) {
       {...{ tree, choiceFor, onClose }}
       revealIds={[...filter.tagIds, ...filter.withoutIds]}
       header={
-        <MenuRow
-          role="checkbox"
-          aria-checked={filter.untagged}
-          icon="tag-off-outline"
-          label="Untagged"
-          endIcon={filter.untagged ? "check-circle" : "checkbox-blank-circle-outline"}
-          onPress={() => onChange({ ...filter, untagged: !filter.untagged })}
-        />
+        <>
+          <Row wrap gap="md">
+            <Row gap="xs">
+              <Glyph name="check-circle" size={18} tone="accent" />
+              <AppText size="pill" tone="muted">
+                Include
+              </AppText>
+            </Row>
+            <Row gap="xs">
+              <Glyph name="minus-circle" size={18} tone="danger" />
+              <AppText size="pill" tone="muted">
+                Leave out
+              </AppText>
+            </Row>
+          </Row>
+          <MenuRow
+            role="checkbox"
+            aria-checked={filter.untagged}
+            icon="tag-off-outline"
+            label="Untagged"
+            endIcon={filter.untagged ? "check-circle" : "checkbox-blank-circle-outline"}
+            onPress={() => onChange({ ...filter, untagged: !filter.untagged })}
+          />
+        </>
       }
       footer={
         <>
-          <LiveText
-            size="secondary"
-            numberOfLines={3}
-            maxFontSizeMultiplier={BAR_TEXT_GROWTH}
-            style={layout.centredText}
-          >
-            {isForNobody ? "No tags chosen yet" : describeFilter(tree, filter) + matches}
-          </LiveText>
+          {isEmptyFilter(filter) ? (
+            <LiveText
+              size="pill"
+              tone="muted"
+              maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+              style={layout.centredText}
+            >
+              No tags chosen yet
+            </LiveText>
+          ) : (
+            <FilterSummary {...{ tree, filter }} count={countPeople(matchCount)} />
+          )}
           <ActionButton label="Done" onPress={onClose} />
         </>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({ leaveOut: { paddingStart: SPACE.xs, paddingEnd: SPACE.sm } });

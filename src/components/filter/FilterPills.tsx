@@ -1,15 +1,16 @@
 import { useEffect, useRef, useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
-import { ActionButton } from "@/components/ui/ActionButton";
-import { Row } from "@/components/ui/Layout";
+import { ScrollView, View } from "react-native";
 import { PillButton } from "@/components/ui/Pill";
+import { themedStyles } from "@/components/ui/themedStyles";
 import { SPACE } from "@/constants/tokens";
-import { quickTagIds, stanceOf, toggleStance } from "@/logic/filter/filterEditing";
-import { tagLabel, type TagTree } from "@/logic/tags/tagTree";
+import { countPeople, formatNumber } from "@/logic/counting";
+import { drillTo, offeredTags, roleOf, withRole } from "@/logic/filter/filterEditing";
+import type { TagIndex } from "@/logic/filter/tagIndex";
+import { tagLabel } from "@/logic/tags/tagTree";
 import type { TagFilter } from "@/types/tagFilter";
 
 interface FilterPillsProps {
-  tree: TagTree;
+  index: TagIndex;
   filter: TagFilter;
   onChange: (filter: TagFilter) => void;
   onOpenPicker: () => void;
@@ -17,62 +18,102 @@ interface FilterPillsProps {
 
 const UNTAGGED = "(untagged)";
 
-/** What was chosen elsewhere comes to the front; a pill that is tapped here stays under the finger. */
-export function FilterPills({ tree, filter, onChange, onOpenPicker }: FilterPillsProps) {
+/**
+ * The way back up, the open tag and its children, then the top level. What was chosen elsewhere
+ * comes to the front of its part, and a pill that is tapped here stays under the finger.
+ */
+export function FilterPills({ index, filter, onChange, onOpenPicker }: FilterPillsProps) {
+  const { tree } = index;
+  const styles = useStyles();
   const strip = useRef<ScrollView>(null);
   const [tappedHere, setTappedHere] = useState<readonly string[]>([]);
-  const offered = [...quickTagIds(tree), UNTAGGED];
+  const offered = offeredTags(tree, filter);
+  const { open, up } = offered;
+
   const active = [...filter.tagIds, ...filter.withoutIds, ...(filter.untagged ? [UNTAGGED] : [])];
-  const front = active.filter((id) => !tappedHere.includes(id) || !offered.includes(id));
-  const frontKey = front.join();
+  const isChild = (id: string) => open !== undefined && tree.nodes.get(id)?.parentId === open.id;
+  const children = offered.children.map((node) => node.id);
+  const topLevel = [...offered.topLevel.map((node) => node.id), UNTAGGED];
+  const staysInPlace = (id: string) =>
+    tappedHere.includes(id) && (children.includes(id) || topLevel.includes(id));
+  const front = active.filter((id) => id !== open?.id && !staysInPlace(id));
+  const inside = [...new Set([...front.filter(isChild), ...children])];
+  const outside = [...new Set([...front.filter((id) => !isChild(id)), ...topLevel])];
+  const start = [open?.id, ...front].join();
 
   useEffect(() => {
-    if (frontKey !== "") strip.current?.scrollTo({ x: 0, animated: false });
-  }, [frontKey]);
+    strip.current?.scrollTo({ x: 0, animated: false });
+  }, [start]);
 
   function toggle(id: string) {
+    const node = tree.nodes.get(id);
     const others = tappedHere.filter((other) => other !== id && active.includes(other));
     setTappedHere(active.includes(id) ? others : [...others, id]);
     if (id === UNTAGGED) onChange({ ...filter, untagged: !filter.untagged });
-    else onChange(toggleStance(filter, id, active.includes(id) ? "ignored" : "included"));
+    else if (node && !active.includes(id)) onChange(drillTo(tree, filter, node));
+    else onChange(withRole(filter, id, "unused"));
   }
 
   function lookOf(id: string) {
     if (id === UNTAGGED) return { label: "Untagged" };
     const label = tagLabel(tree, id);
-    if (!tree.nodes.has(id)) return { label, tone: "warning", icon: "alert-outline" } as const;
-    if (stanceOf(filter, id) !== "leftOut") return { label };
-    return { label: `Not ${label}`, tone: "danger", icon: "minus" } as const;
+    const node = tree.nodes.get(id);
+    if (!node) return { label, tone: "warning", icon: "alert-outline" } as const;
+    if (roleOf(filter, id) === "leftOut") {
+      return { label: `Not ${label}`, tone: "danger", icon: "minus" } as const;
+    }
+    if (!isChild(id)) return { label };
+    const count = index.subtrees.get(id)?.count ?? 0;
+    return {
+      label: `${node.name} · ${formatNumber(count)}`,
+      spokenLabel: `${label}, ${countPeople(count)}`
+    };
   }
 
+  const pill = (id: string) => (
+    <PillButton
+      key={id}
+      role="checkbox"
+      {...lookOf(id)}
+      selected={active.includes(id)}
+      onPress={() => toggle(id)}
+    />
+  );
+  const more = (key: string, spokenLabel: string) => (
+    <PillButton key={key} label="More…" spokenLabel={spokenLabel} onPress={onOpenPicker} />
+  );
+
   return (
-    <Row gap="xs">
-      <ActionButton
-        kind="link"
-        icon="tune-variant"
-        label="Filter"
-        spokenLabel="Filter by tags"
-        onPress={onOpenPicker}
-      />
-      <ScrollView
-        ref={strip}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.strip}
-      >
-        {[...new Set([...front, ...offered])].map((id) => (
+    <ScrollView
+      ref={strip}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.strip}
+    >
+      {/* One keyed list, so that a pill keeps the focus when it moves. */}
+      {[
+        up && (
           <PillButton
-            key={id}
-            role="checkbox"
-            {...lookOf(id)}
-            selected={active.includes(id)}
-            onPress={() => toggle(id)}
+            key="up"
+            icon="chevron-left"
+            label={up.name}
+            spokenLabel={`Back up to ${tagLabel(tree, up.id)}`}
+            onPress={() => onChange(drillTo(tree, filter, up))}
           />
-        ))}
-      </ScrollView>
-    </Row>
+        ),
+        open && active.includes(open.id) && pill(open.id),
+        ...inside.map(pill),
+        open && offered.hasMoreChildren && more("inside", `More tags in ${open.name}`),
+        open && <View key="divider" style={styles.divider} />,
+        ...outside.map(pill),
+        offered.hasMoreTopLevel && more("outside", "More tags")
+      ]}
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ strip: { gap: SPACE.xs } });
+const useStyles = themedStyles((palette) => ({
+  strip: { gap: SPACE.xs },
+  divider: { width: 1, margin: SPACE.sm, marginHorizontal: 4, backgroundColor: palette.outline }
+}));

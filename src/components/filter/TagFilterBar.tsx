@@ -1,71 +1,101 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { BoxSwitch } from "@/components/ui/BoxSwitch";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
 import { IconAction } from "@/components/ui/IconAction";
-import { Row, Words } from "@/components/ui/Layout";
-import { LiveText } from "@/components/ui/LiveText";
+import { layout, Row } from "@/components/ui/Layout";
+import { Tappable } from "@/components/ui/Tappable";
+import { themedStyles } from "@/components/ui/themedStyles";
 import { useFontScale } from "@/components/ui/useFontScale";
-import { describeFilter } from "@/logic/filter/describeFilter";
+import { BAR_TEXT_GROWTH, CORNER, SPACE } from "@/constants/tokens";
+import { countOf, countPeople, formatNumber } from "@/logic/counting";
 import { hasChoiceOfMatch } from "@/logic/filter/filterEditing";
-import { isEmptyFilter, missingTagIds } from "@/logic/filter/matchFilter";
+import {
+  countMatches,
+  followMerges,
+  isEmptyFilter,
+  missingTagIds
+} from "@/logic/filter/matchFilter";
 import type { TagIndex } from "@/logic/filter/tagIndex";
-import type { TagTree } from "@/logic/tags/tagTree";
 import { NO_FILTER, type TagFilter } from "@/types/tagFilter";
 import { FilterPickerSheet } from "./FilterPickerSheet";
 import { FilterPills } from "./FilterPills";
+import { FilterSummary } from "./FilterSummary";
 
 interface TagFilterBarProps {
-  index?: TagIndex;
-  tree?: TagTree;
+  index: TagIndex;
   filter: TagFilter;
+  /** How many people the screen is about, for the picker, which covers the screen's own count. */
+  matchCount: number;
   onChange: (filter: TagFilter) => void;
-  /** People in each tag's subtree, for the picker. */
-  counts?: ReadonlyMap<string, number>;
-  /** For the picker, which covers the screen's own count. */
-  matchCount?: number;
+  /** Above a list of contacts: its search box, and whom that has found. The count shows too. */
+  search?: { field: ReactNode; found: readonly number[] | undefined };
 }
 
-const MATCHES = [
-  { value: "all", label: "All" },
-  { value: "any", label: "Any" }
-] as const;
-const MATCH_WIDTH = 104;
-
 export function TagFilterBar(props: TagFilterBarProps) {
-  const { index, filter, onChange, counts, matchCount } = props;
-  const tree = index?.tree ?? props.tree!;
+  const { index, matchCount, onChange, search } = props;
+  const { tree } = index;
+  const styles = useStyles();
+  const filter = followMerges(tree, props.filter);
   const [picking, setPicking] = useState(false);
-  const fontScale = useFontScale();
-  if (tree.order.length === 0 && isEmptyFilter(filter)) return null;
+  const hasLargeText = useFontScale() > BAR_TEXT_GROWTH;
+  const isOn = !isEmptyFilter(filter);
+  const canFilter = isOn || tree.order.length > 0;
+  if (!canFilter && !search) return null;
+
+  const openPicker = () => setPicking(true);
+  const buttons = canFilter && (
+    <View style={layout.row}>
+      {isOn || hasLargeText ? (
+        <IconAction icon="tune-variant" label="Filter by tags" onPress={openPicker} />
+      ) : (
+        <ActionButton
+          kind="link"
+          icon="tune-variant"
+          label="Filter"
+          spokenLabel="Filter by tags"
+          onPress={openPicker}
+          style={styles.filter}
+        />
+      )}
+      {isOn && (
+        <IconAction
+          icon="filter-remove-outline"
+          label="Remove the tag filter"
+          onPress={() => onChange(NO_FILTER)}
+        />
+      )}
+    </View>
+  );
 
   return (
-    <View role="group" aria-label="Tag filter">
-      <FilterPills {...{ tree, filter, onChange }} onOpenPicker={() => setPicking(true)} />
-      {!isEmptyFilter(filter) && (
-        <Row wrap gap="xs" style={styles.summary}>
-          <Words>
-            <LiveText size="pill" numberOfLines={4}>
-              {describeFilter(tree, filter)}
-            </LiveText>
-          </Words>
+    <View>
+      {search && (
+        <Row gap="xs">
+          <View style={layout.fill}>{search.field}</View>
+          {buttons}
+        </Row>
+      )}
+      {canFilter && (
+        <Row role="group" aria-label="Tag filter" gap="xs">
+          {!search && buttons}
+          <FilterPills {...{ index, filter, onChange }} onOpenPicker={openPicker} />
           {hasChoiceOfMatch(filter) && (
-            <BoxSwitch
-              compact
-              label="Tags to match"
-              options={MATCHES}
+            <MatchSwitch
               value={filter.match}
+              countFor={(match) => countMatches(index, { ...filter, match }, search?.found)}
               onChange={(match) => onChange({ ...filter, match })}
-              style={{ width: MATCH_WIDTH * fontScale }}
             />
           )}
-          <IconAction
-            icon="close"
-            tone="muted"
-            label="Remove the tag filter"
-            onPress={() => onChange(NO_FILTER)}
-          />
         </Row>
+      )}
+      {(search || isOn) && (
+        <FilterSummary
+          {...{ tree, filter }}
+          count={search && countOf(matchCount, "contact")}
+          countTestID="match-count"
+        />
       )}
       {missingTagIds(tree, filter).length > 0 && (
         <Callout
@@ -76,7 +106,7 @@ export function TagFilterBar(props: TagFilterBarProps) {
       )}
       {picking && (
         <FilterPickerSheet
-          {...{ tree, filter, onChange, counts, matchCount }}
+          {...{ index, filter, onChange, matchCount }}
           onClose={() => setPicking(false)}
         />
       )}
@@ -84,4 +114,61 @@ export function TagFilterBar(props: TagFilterBarProps) {
   );
 }
 
-const styles = StyleSheet.create({ summary: { justifyContent: "flex-end" } });
+type Match = TagFilter["match"];
+
+interface MatchSwitchProps {
+  value: Match;
+  countFor: (match: Match) => number;
+  onChange: (match: Match) => void;
+}
+
+/** All or Any, each above the count that it would give. */
+function MatchSwitch({ value, countFor, onChange }: MatchSwitchProps) {
+  const styles = useStyles();
+
+  function box(match: Match, name: string) {
+    const isChosen = match === value;
+    const count = countFor(match);
+    const text = {
+      size: "caption",
+      strong: isChosen,
+      tone: isChosen ? "accent" : "muted",
+      maxFontSizeMultiplier: BAR_TEXT_GROWTH
+    } as const;
+    return (
+      <Tappable
+        role="radio"
+        label={`${name}, ${countPeople(count)}`}
+        aria-checked={isChosen}
+        onPress={() => onChange(match)}
+      >
+        <View style={[styles.box, isChosen && styles.chosen]}>
+          <AppText {...text}>{name}</AppText>
+          <AppText {...text}>{formatNumber(count)}</AppText>
+        </View>
+      </Tappable>
+    );
+  }
+
+  return (
+    <View role="radiogroup" aria-label="Tags to match" style={styles.boxes}>
+      {box("all", "All")}
+      {box("any", "Any")}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  // As wide as the two icons that replace it, so that nothing beside it moves.
+  filter: { minWidth: 88 },
+  boxes: { flexDirection: "row", gap: 4 },
+  box: {
+    alignItems: "center",
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: 1,
+    borderRadius: CORNER.sm,
+    borderWidth: 1,
+    borderColor: palette.outline
+  },
+  chosen: { backgroundColor: palette.tint, borderColor: palette.accent }
+}));

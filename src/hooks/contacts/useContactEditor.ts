@@ -1,6 +1,11 @@
 import { useRef, useState } from "react";
-import { useAddressBook, useAddressBookActions } from "@/context/AddressBookContext";
+import {
+  useAddressBook,
+  useAddressBookActions,
+  useAddressBookStore
+} from "@/context/AddressBookContext";
 import { useTaggingEngine } from "@/context/TaggingContext";
+import { useDoNotTextActions } from "@/hooks/sending/useDoNotText";
 import {
   BLANK_CONTACT,
   differsFrom,
@@ -9,6 +14,8 @@ import {
 } from "@/logic/addressBook/contactForm";
 import { isEmptyEdit, readContactForm } from "@/logic/addressBook/formReading";
 import { numberKeyIn } from "@/logic/addressBook/repeats";
+import { contactWithId } from "@/logic/contacts/directory";
+import type { SaveFailure } from "@/services/addressBook/contactSaver";
 import type { Contact } from "@/types/contact";
 
 /** The form for `opened`, which must stay the same object, or for a new contact. */
@@ -16,10 +23,12 @@ export function useContactEditor(opened: Contact | undefined) {
   const start = opened ?? BLANK_CONTACT;
   const numberKey = numberKeyIn(useAddressBook((state) => state.region));
   const addressBook = useAddressBookActions();
+  const book = useAddressBookStore();
   const tagging = useTaggingEngine();
+  const { carryOver } = useDoNotTextActions();
   const [form, setForm] = useState(() => formOf(start));
   const [checked, setChecked] = useState(false);
-  const [failure, setFailure] = useState<{ message: string; outdated?: boolean }>();
+  const [failure, setFailure] = useState<SaveFailure>();
   const [busy, setBusy] = useState(false);
   // A second tap can arrive before the button is redrawn as busy.
   const saving = useRef(false);
@@ -29,7 +38,7 @@ export function useContactEditor(opened: Contact | undefined) {
   const changed = differsFrom(start, form);
 
   /** Resolves to the contact's id once it is saved. */
-  async function save(): Promise<string | undefined> {
+  async function save({ inSystemForm = false } = {}): Promise<string | undefined> {
     const nothingToWrite = reading.ok ? isEmptyEdit(reading.edit) : !changed;
     if (opened && nothingToWrite) return opened.deviceContactId;
     setChecked(true);
@@ -38,7 +47,22 @@ export function useContactEditor(opened: Contact | undefined) {
 
     saving.current = true;
     setBusy(true);
-    const outcome = await addressBook.save(opened, reading.edit, tagging.whileEditing);
+    const { edit } = reading;
+    const keepingTagsAndDoNotText = async (contactId: string, write: () => Promise<void>) => {
+      await carryOver(
+        start,
+        edit.phones.flatMap(({ to }) => to?.text ?? [])
+      );
+      await tagging.whileEditing(contactId, write);
+      // The phone's own form can save numbers that were never typed here.
+      const saved = inSystemForm && contactWithId(book.getState().directory, contactId);
+      if (saved)
+        await carryOver(
+          start,
+          saved.phones.map(({ number }) => number)
+        );
+    };
+    const outcome = await addressBook.save(opened, edit, keepingTagsAndDoNotText, { inSystemForm });
     if (outcome.ok) return outcome.contactId;
     saving.current = false;
     setBusy(false);
@@ -46,14 +70,25 @@ export function useContactEditor(opened: Contact | undefined) {
     return undefined;
   }
 
+  /** Empties the form for the next new contact. */
+  function clear() {
+    saving.current = false;
+    setForm(formOf(start));
+    setChecked(false);
+    setFailure(undefined);
+    setBusy(false);
+  }
+
   return {
     form,
     errors: invalid?.errors ?? {},
     problem: invalid?.message ?? failure?.message,
     outdated: failure?.outdated ?? false,
+    offersSystemForm: failure?.offersSystemForm ?? false,
     changed,
     busy,
     change: (changes: Partial<ContactForm>) => setForm((before) => ({ ...before, ...changes })),
-    save
+    save,
+    clear
   };
 }

@@ -1,7 +1,8 @@
 import { useFocusEffect } from "expo-router";
 import { useState } from "react";
 import { BackHandler, Platform } from "react-native";
-import { contactIdsAt, contactsAt, keepOnly } from "@/logic/contacts/listOrder";
+import { useTicks } from "@/components/contacts/useTicks";
+import { contactsAt, keepOnly } from "@/logic/contacts/listOrder";
 import {
   isSelected,
   NOBODY_SELECTED,
@@ -31,22 +32,20 @@ export function useContactSelection(directory: Directory, listed: readonly numbe
   const inView = selection ? keepOnly(chosen, listed, directory) : NOBODY;
   const allInView = listed.length > 0 && inView.length === listed.length;
 
+  const isTicked = (contact: Contact) => selection !== undefined && isSelected(selection, contact);
+  const setTicked = (contacts: readonly Contact[], ticked: boolean) =>
+    setSelection(withSelected(selection ?? NOBODY_SELECTED, contacts, ticked));
+
   return {
-    selection,
-    contactIds: contactIdsAt(directory, chosen),
+    selecting,
+    ticks: useTicks({ directory, positions: listed, isTicked, setTicked }),
+    contacts: contactsAt(directory, chosen),
     hiddenCount: chosen.length - inView.length,
     goneCount: (selection?.size ?? 0) - chosen.length,
     allInView,
     start: () => setSelection(NOBODY_SELECTED),
     stop: () => setSelection(undefined),
-    toggle: (contact: Contact) =>
-      setSelection((before = NOBODY_SELECTED) =>
-        withSelected(before, [contact], !isSelected(before, contact))
-      ),
-    toggleAll: () =>
-      setSelection((before = NOBODY_SELECTED) =>
-        withSelected(before, contactsAt(directory, listed), !allInView)
-      ),
+    toggleAll: () => setTicked(contactsAt(directory, listed), !allInView),
     keepOnlyInView: () =>
       setSelection(withSelected(NOBODY_SELECTED, contactsAt(directory, inView), true))
   };

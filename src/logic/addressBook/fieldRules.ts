@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { boundedName, cleanName } from "@protocol/text";
+import { keysToCall } from "@/logic/numbers/dialableNumber";
 import { instagramHandle } from "./instagram";
-import { keysToCall } from "./outsideLinks";
 
 const MAX_NAME = 100;
 const MAX_NUMBER = 40;

@@ -1,4 +1,5 @@
 import { NO_LETTER, sortKey } from "./alphabet";
+import { firstWhere } from "./directory";
 import type { Directory } from "@/types/contact";
 
 /** A letter on the rail, and the first position at or after it. */
@@ -13,16 +14,6 @@ const SCRIPT_STARTS = [..."\u0370\u0400\u0530\u0590\u0600\u0900\u0e00\u10a0\u110
 // A lone Greek or Cyrillic "A" would look like the Latin one.
 const EMBLEMS: Record<string, string> = { "\u0370": "Ω", "\u0400": "Я" };
 const MOST_OTHER_STOPS = 20;
-
-function firstWhere(count: number, isPast: (index: number) => boolean): number {
-  let [low, high] = [0, count];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (isPast(middle)) high = middle;
-    else low = middle + 1;
-  }
-  return low;
-}
 
 /** A to Z, then each other script with as many letters as its share of the names earns, then #. */
 export function railStops({ contacts }: Directory): RailStop[] {

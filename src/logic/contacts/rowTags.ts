@@ -22,12 +22,19 @@ export function rowTags(
     .sort((a, b) => Number(b.matched) - Number(a.matched));
 }
 
-/** How many pills fit a line of about `room` letters. One always shows, cut short if it must be. */
+const FEWEST_LETTERS = 8;
+const LETTERS_FOR_MORE = 3;
+
+/**
+ * How many pills fit in the room of about `room` letters, beside a "+2" for the rest. The first is
+ * cut short if it must be, unless too little of it could be read.
+ */
 export function pillsThatFit(tags: readonly RowTag[], room: number): number {
+  if (room < FEWEST_LETTERS) return 0;
   let used = 0;
-  const overflow = tags.findIndex(({ label, matched }) => {
+  const overflow = tags.findIndex(({ label, matched }, place) => {
     used += label.length + (matched ? 6 : 3);
-    return used > room;
+    return used + (place < tags.length - 1 ? LETTERS_FOR_MORE : 0) > room;
   });
   return overflow === -1 ? tags.length : Math.max(1, overflow);
 }

@@ -1,23 +1,27 @@
 import { tagLabel, type TagTree } from "@/logic/tags/tagTree";
 import type { TagFilter } from "@/types/tagFilter";
+import { followMerges } from "./matchFilter";
 
 /** "In Buyers and Eastside, not in Closed". */
 export function describeFilter(tree: TagTree, filter: TagFilter): string {
-  const conjunction = filter.match === "all" ? "and" : "or";
-  const labels = (tagIds: readonly string[]) =>
-    tagIds.map((tagId) => (tree.nodes.has(tagId) ? tagLabel(tree, tagId) : "a deleted tag"));
+  const { included, leftOut } = filterClauses(tree, filter);
+  return [included, leftOut].filter(Boolean).join(" ") || "Everyone";
+}
 
-  const conditions = labels(filter.tagIds);
-  if (filter.untagged) conditions.push("untagged");
+/** The two halves of the sentence, either of which may be empty: "In Buyers," and "not in Closed". */
+export function filterClauses(tree: TagTree, asked: TagFilter) {
+  const { tagIds, match, withoutIds, untagged } = followMerges(tree, asked);
+  const labels = (ids: readonly string[]) =>
+    ids.map((id) => (tree.nodes.has(id) ? tagLabel(tree, id) : "a deleted tag"));
 
-  const clauses: string[] = [];
-  if (filter.tagIds.length > 0) clauses.push(`In ${joinWords(conditions, conjunction)}`);
-  else if (filter.untagged) clauses.push("Untagged");
-  if (filter.withoutIds.length > 0) {
-    const opening = clauses.length > 0 ? "not in" : "Not in";
-    clauses.push(`${opening} ${joinWords(labels(filter.withoutIds), "or")}`);
-  }
-  return clauses.join(", ") || "Everyone";
+  const conditions = labels(tagIds).concat(untagged ? "untagged" : []);
+  const inTags = `In ${joinWords(conditions, match === "all" ? "and" : "or")}`;
+  const included = tagIds.length > 0 ? inTags : untagged ? "Untagged" : "";
+  if (withoutIds.length === 0) return { included, leftOut: "" };
+  return {
+    included: included && `${included},`,
+    leftOut: `${included ? "not in" : "Not in"} ${joinWords(labels(withoutIds), "or")}`
+  };
 }
 
 function joinWords(words: readonly string[], conjunction: string): string {

@@ -1,7 +1,14 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { buildDirectory } from "@/logic/contacts/directory";
-import { contactIdsAt, keepOnly, newestFirst } from "@/logic/contacts/listOrder";
+import { rowAtPoint, rowFrame } from "@/logic/contacts/listLayout";
+import {
+  allPositions,
+  contactIdsAt,
+  dateSections,
+  newestFirst,
+  timesAdded
+} from "@/logic/contacts/listOrder";
 import { railStops, rowOfStop } from "@/logic/contacts/railStops";
 import { aContact } from "../../support/builders";
 
@@ -109,11 +116,47 @@ describe("the rail", () => {
 
 test("by date, the newest come first and the undated last, and a filter keeps that order", () => {
   const directory = directoryOf(["Ana", "Bo", "Cy", "Di", "Ed"]);
-  const byDate = newestFirst(directory, new Map(Object.entries({ Ed: 1, Di: 2, Bo: 1 })));
-  expect(contactIdsAt(directory, byDate)).toEqual(["Di", "Bo", "Ed", "Ana", "Cy"]);
-  expect(contactIdsAt(directory, keepOnly(byDate, [0, 3, 4], directory))).toEqual([
-    "Di",
-    "Ed",
-    "Ana"
+  const times = timesAdded(directory, new Map(Object.entries({ Ed: 1, Di: 2, Bo: 1, Gone: 3 })));
+  const byDate = (positions) => contactIdsAt(directory, newestFirst(positions, times));
+  expect(byDate(allPositions(directory))).toEqual(["Di", "Bo", "Ed", "Ana", "Cy"]);
+  expect(byDate([0, 3, 4])).toEqual(["Di", "Ed", "Ana"]);
+});
+
+test("the date headings change at the phone's midnight, and empty ones are left out", () => {
+  const march = (day, hour = 0, minute = 0) => new Date(2027, 2, day, hour, minute).getTime();
+  const times = Float64Array.of(
+    march(16),
+    march(15),
+    march(14, 23, 59),
+    march(14),
+    march(13, 23),
+    0
+  );
+  expect(dateSections([0, 1, 2, 3, 4, 5], times, march(15, 9))).toEqual([
+    { title: "Today", start: 0, end: 2 },
+    { title: "Yesterday", start: 2, end: 4 },
+    { title: "Earlier", start: 4, end: 6 }
   ]);
+  expect(dateSections([5], times, march(15))).toEqual([{ title: "Earlier", start: 0, end: 1 }]);
+  expect(dateSections([], times, march(15))).toEqual([]);
+});
+
+test("a finger is always on the row or the heading that is drawn under it", () => {
+  const sizes = fc.array(fc.integer({ min: 1, max: 5 }), { minLength: 1, maxLength: 3 });
+  const property = fc.property(sizes, fc.nat(200), (counts, header) => {
+    let rowCount = 0;
+    const sections = counts.map((count) => ({ start: rowCount, end: (rowCount += count) }));
+    const shape = { rowCount, sections, header, heading: 44, row: 55 };
+    let top = header;
+    for (let index = 0; index < rowCount; index++) {
+      const section = sections.find(({ start }) => start === index);
+      const length = section ? 99 : 55;
+      expect(rowFrame(shape, index)).toEqual({ index, offset: top, length });
+      expect(rowAtPoint(shape, top)).toEqual({ index, section });
+      top += length;
+      expect([55, 1].map((up) => rowAtPoint(shape, top - up))).toEqual([{ index }, { index }]);
+    }
+    expect([-50, top + 50].map((y) => rowAtPoint(shape, y).index)).toEqual([0, rowCount - 1]);
+  });
+  fc.assert(property, { seed: 13 });
 });

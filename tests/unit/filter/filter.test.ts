@@ -2,7 +2,14 @@ import { describe, expect, test } from "vitest";
 import { buildDirectory } from "@/logic/contacts/directory";
 import { describeFilter } from "@/logic/filter/describeFilter";
 import { filterFromParams, filterToParams } from "@/logic/filter/filterParams";
-import { isEmptyFilter, matchFilter, missingTagIds } from "@/logic/filter/matchFilter";
+import {
+  countMatches,
+  followMerges,
+  isEmptyFilter,
+  matchFilter,
+  missingTagIds,
+  narrowsDown
+} from "@/logic/filter/matchFilter";
 import {
   buildTagIndex,
   countMembers,
@@ -91,6 +98,46 @@ describe("filtering", () => {
     expect(who(index, { all: ["deep 0"] })).toEqual(["Ana"]);
     expect(who(index, { all: ["Wide"] })).toEqual(["Bo"]);
     expect(countMembers(index).get(idOf("deep 500"))).toBe(1);
+  });
+});
+
+test.each([
+  [{}, false],
+  [{ untagged: true }, true],
+  [{ any: ["Buyers", "Clients"], untagged: true }, false],
+  [{ without: ["Closed"] }, true],
+  [{ all: ["Buyers"] }, true]
+])("whether %j asks for less than the whole address book is %s", (filter, narrows) => {
+  expect(narrowsDown(people(), filterOf(filter))).toBe(narrows);
+});
+
+test("before anyone is tagged, only a tag narrows the list, even one that holds everyone", () => {
+  const untagged = indexOf({ Ana: [], Bo: [] });
+  expect(narrowsDown(untagged, filterOf({ untagged: true }))).toBe(false);
+  expect(narrowsDown(untagged, filterOf({ without: ["Closed"] }))).toBe(false);
+  expect(narrowsDown(indexOf({ Ana: ["Buyers"] }), filterOf({ all: ["Buyers"] }))).toBe(true);
+});
+
+test("a count can be kept to what a search found", () => {
+  const filter = filterOf({ any: ["Buyers", "Clients"] });
+  expect([countMatches(people(), filter), countMatches(people(), filter, [1, 3])]).toEqual([3, 1]);
+});
+
+describe("a merged tag", () => {
+  const merged = aTag("Investors", { deleted: true, mergedInto: idOf("Buyers") });
+  const index = () => withTree(people(), buildTagTree([...someTags(...PATHS), merged]));
+
+  test("is followed, whether it was included or left out", () => {
+    expect(who(index(), { all: ["Investors"] })).toEqual(["Ana", "Cy"]);
+    expect(who(index(), { all: ["Clients"], without: ["Investors"] })).toEqual(["Bo"]);
+    const filter = filterOf({ all: ["Investors", "Buyers"] });
+    expect(describeFilter(index().tree, filter)).toBe("In Buyers");
+    expect(missingTagIds(index().tree, filter)).toEqual([]);
+    expect(followMerges(index().tree, filter).tagIds).toEqual([idOf("Buyers")]);
+  });
+
+  test("that was left out keeps everyone out of the tag that it went into", () => {
+    expect(who(index(), { all: ["Buyers"], without: ["Investors"] })).toEqual([]);
   });
 });
 
