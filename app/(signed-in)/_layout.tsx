@@ -1,7 +1,6 @@
 import { Redirect, Stack } from "expo-router";
 import { SyncBanner } from "@/components/account/SyncBanner";
 import { StorageWarnings } from "@/components/shell/StorageWarnings";
-import { QuestionSheet } from "@/components/ui/QuestionSheet";
 import { AddressBookProvider } from "@/context/AddressBookContext";
 import { ComposerProvider } from "@/context/ComposerContext";
 import { RecordsProvider, useAccountStorage } from "@/context/RecordsContext";
@@ -10,7 +9,6 @@ import { SyncProvider } from "@/context/SyncContext";
 import { TaggingProvider } from "@/context/TaggingContext";
 import { UndoProvider } from "@/context/UndoContext";
 import { useSyncBanner } from "@/hooks/account/useSyncBanner";
-import { useMissingContactsQuestion } from "@/hooks/contacts/useMissingContactsQuestion";
 import { useStackOptions } from "@/hooks/shell/useStackOptions";
 import { useStorageWarnings } from "@/hooks/shell/useStorageWarnings";
 
@@ -41,13 +39,11 @@ export default function SignedInLayout() {
 function AccountAlerts() {
   const syncBanner = useSyncBanner();
   const storageWarnings = useStorageWarnings(useAccountStorage());
-  const missingContacts = useMissingContactsQuestion();
 
   return (
     <>
       <SyncBanner {...syncBanner} />
       <StorageWarnings {...storageWarnings} />
-      {missingContacts && <QuestionSheet {...missingContacts} />}
     </>
   );
 }

@@ -1,10 +1,12 @@
 import { useLayoutEffect, useState, type PropsWithChildren } from "react";
 import { useStore } from "zustand";
 import type { TagIndex } from "@/logic/filter/tagIndex";
+import { countMissed, type NotFoundPerson } from "@/logic/matching/notFound";
 import type { TagTree } from "@/logic/tags/tagTree";
 import { openTaggingEngine, type TaggingEngine } from "@/services/tagging/taggingEngine";
+import type { TagFilter } from "@/types/tagFilter";
 import { useAddressBookStore } from "./AddressBookContext";
-import { useAccountStorage, useRecordStore } from "./RecordsContext";
+import { useAccountStorage, useMissingKinds, useRecordStore } from "./RecordsContext";
 import { requiredContext } from "./requiredContext";
 
 const [TaggingContext, useTaggingEngine] = requiredContext<TaggingEngine>("TaggingProvider");
@@ -30,7 +32,25 @@ export function useTagIndex(): TagIndex {
   return useStore(useTaggingEngine().store, (state) => state.index);
 }
 
-/** Tagged people who have no contact on this phone. */
+const NOBODY: readonly NotFoundPerson[] = [];
+
+/** Tagged people who have no contact on this phone. Nobody, while either side is still loading. */
+export function useNotFound(): readonly NotFoundPerson[] {
+  const list = useStore(useTaggingEngine().store, (state) => state.notFound);
+  const missing = useMissingKinds();
+  return missing.includes("contactTags") || missing.includes("joins") ? NOBODY : list();
+}
+
+/** How many people the filter asks for and can't find on this phone. */
+export function useNotFoundCount(filter: TagFilter): number {
+  return countMissed(useNotFound(), useTagTree(), filter);
+}
+
+/** Gives the one of `withoutIds` that someone with this number is in, found on this phone or not. */
+export function useLeftOutByNumber(withoutIds: readonly string[]) {
+  return useStore(useTaggingEngine().store, (state) => state.leftOutBy)(withoutIds);
+}
+
 export function useUnmatchedCount(): number {
-  return useStore(useTaggingEngine().store, (state) => state.unmatchedCount);
+  return useNotFound().length;
 }

@@ -1,95 +1,100 @@
-import { contactTagId } from "@protocol/records";
-import type { RecordDraft } from "@/types/recordEdits";
-import { liveLinks, makeContactKey, MOST_SHARERS_COUNTED, type LastMatch } from "./claim";
-import type { ClaimIndex, Remembering } from "./claimIndex";
-import type { People } from "./people";
+import { contactTagId, type ContactTag } from "@protocol/records";
+import { liveTagId, type TagTree } from "@/logic/tags/tagTree";
+import type { Entries, RecordDraft } from "@/types/recordEdits";
+import { cardOfLink, makeContactKey, type Card } from "./cards";
+import type { Entry, Matcher, SyncedCard } from "./matcher";
 
-export type LinkDraft = RecordDraft<"contactTags">;
-
-/** Links to write, and what to remember along with them. */
-export interface LinkPlan {
-  links: LinkDraft[];
-  matches: Remembering[];
-}
+type LinkDraft = RecordDraft<"contactTags">;
 
 export interface TagChange {
   add?: readonly string[];
   remove?: readonly string[];
 }
 
-export function matchOf(people: People, person: number, number: string): LastMatch {
-  return {
-    idHash: people.idHashOf(person),
-    name: people.nameOf(person),
-    sharers: Math.min(people.countSharers(person, number), MOST_SHARERS_COUNTED),
-    numberless: number === "" && people.primaryNumberOf(person) === "",
-    renamed: false,
-    followed: false,
-    excused: false
-  };
+export const asDeleted = (link: ContactTag): LinkDraft => ({
+  ...link,
+  deleted: true,
+  parked: undefined
+});
+
+/** The tag that a link stands for. A parked link counts only while its own tag is in the tree. */
+export function tagOfLink(tree: TagTree, link: ContactTag, countParked: boolean) {
+  if (!link.deleted) return tree.forwards.get(link.tagId) ?? link.tagId;
+  return countParked && link.parked && tree.nodes.has(link.tagId) ? link.tagId : undefined;
+}
+
+export function tagsOfEntry(tree: TagTree, entry: Entry): string[] {
+  const tagIds: string[] = [];
+  entry.cards.forEach((card) =>
+    card.links.forEach((link) => {
+      const tagId = tagOfLink(tree, link, card.isSure);
+      if (tagId !== undefined && !tagIds.includes(tagId)) tagIds.push(tagId);
+    })
+  );
+  return tagIds;
+}
+
+function newLink(
+  tagId: string,
+  deviceId: string,
+  card: Card,
+  sole: boolean | undefined
+): LinkDraft {
+  const contactKey = makeContactKey(deviceId, card.number);
+  const id = contactTagId(tagId, contactKey);
+  return { id, tagId, contactKey, nameHint: card.name, sole: sole || undefined, deleted: false };
+}
+
+/** Phones reuse ids, so two people on one number can have one key. The second gets their name in it. */
+export function underOwnKey(link: LinkDraft): LinkDraft {
+  const card = cardOfLink(link);
+  return newLink(link.tagId, `${card.deviceId}~${card.name}`, card, link.sole);
 }
 
 export function planTagging(
-  claims: ClaimIndex,
-  contactIds: Iterable<string>,
+  { matcher, tree, links }: { matcher: Matcher; tree: TagTree; links: Entries<"contactTags"> },
+  entry: Entry,
   { add = [], remove = [] }: TagChange
-): LinkPlan {
-  const plan: LinkPlan = { links: [], matches: [] };
-  const removed = new Set(remove.filter((tagId) => !add.includes(tagId)));
-  for (const contactId of new Set(contactIds)) {
-    const person = claims.people().directory.positionOf.get(contactId);
-    if (person === undefined) continue;
+): LinkDraft[] {
+  const shown = tagsOfEntry(tree, entry);
+  const drafts = entry.cards
+    .flatMap((card) => card.links)
+    .filter((link) => {
+      const tagId = tagOfLink(tree, link, true) ?? "";
+      return remove.includes(tagId) && !add.includes(tagId);
+    })
+    .map(asDeleted);
 
-    const held = claims.tagsOf(person);
-    for (const tagId of add) if (!held.includes(tagId)) planLink(claims, person, tagId, plan);
-    if (removed.size === 0) continue;
-    for (const link of claims.claimsOf(person).flatMap(liveLinks)) {
-      if (removed.has(link.tagId)) plan.links.push({ ...link, deleted: true });
-    }
+  for (const tagId of add.filter((one) => !shown.includes(one))) {
+    const card = matcher.cardOf(entry);
+    const isNamesake = (other: Entry) => matcher.digestOf(other) === entry.digest;
+    const sole = card.number !== "" && matcher.entriesWith(card.number).every(isNamesake);
+    const link = newLink(tagId, entry.contact.deviceContactId, card, sole);
+    const stored = links.get(link.id)?.record;
+    const isTaken = stored && !entry.cards.some((own) => own.isSure && own.links.includes(stored));
+    drafts.push(isTaken ? underOwnKey(link) : link);
   }
-  return plan;
+  return drafts;
 }
 
-/** The links that have carried these tags on to their people's new keys, from `since` on. */
-export function copiesOf(claims: ClaimIndex, made: readonly LinkDraft[], since: string) {
-  const madeIds = new Set(made.map((link) => link.id));
-  return made.flatMap(({ contactKey, tagId, deleted }) => {
-    if (deleted) return [];
-    const claim = claims
-      .withKey(contactKey)
-      .find(({ links }) => links.some((link) => link.tagId === tagId));
-    const person = claim?.resolution.person;
-    return (person === undefined ? [] : claims.claimsOf(person))
-      .flatMap(liveLinks)
-      .filter((link) => link.tagId === tagId && link.updatedAt >= since && !madeIds.has(link.id));
-  });
-}
-
-/** Adds to `plan` a link under the person's present key. */
-export function planLink(claims: ClaimIndex, person: number, tagId: string, plan: LinkPlan): void {
-  const people = claims.people();
-  const number = people.primaryNumberOf(person);
-  const ownKey = makeContactKey(people.idOf(person), number);
-  // Phones reuse ids, so another phone's link for someone else can have this very key. Writing
-  // over it would take their tag away, so this link gets an id that no contact has.
-  const isTaken = isSomeoneElses(claims, ownKey, person, tagId);
-  const contactKey = isTaken
-    ? makeContactKey(`${people.idOf(person)}~${people.nameOf(person)}`, number)
-    : ownKey;
-
-  const keyIdentifies = number !== "" && !isTaken;
-  const needsHint = !keyIdentifies || people.countSharers(person, number) > 1;
-  const nameHint = needsHint ? people.nameOf(person) : null;
-  const link = { id: contactTagId(tagId, contactKey), tagId, contactKey, nameHint, deleted: false };
-  plan.links.push(link);
-  if (!keyIdentifies) plan.matches.push([link, matchOf(people, person, number)]);
-}
-
-function isSomeoneElses(claims: ClaimIndex, contactKey: string, person: number, tagId: string) {
-  return claims.withKey(contactKey).some(({ nameHint, resolution, links }) => {
-    if (nameHint === null || resolution.person === person) return false;
-    return nameHint === claims.people().nameOf(person)
-      ? resolution.kind === "matched"
-      : links.some((link) => link.tagId === tagId);
-  });
+/** Revives parked links, and follows up links made on one phone while another removed their tag. */
+export function planUpkeep(
+  cards: readonly SyncedCard[],
+  tree: TagTree,
+  isTagDeleted: (tagId: string) => boolean
+): LinkDraft[] {
+  const drafts: LinkDraft[] = [];
+  cards.forEach(({ links, isSure }) =>
+    links.forEach((link) => {
+      if (link.deleted) {
+        if (tagOfLink(tree, link, isSure))
+          drafts.push({ ...link, deleted: false, parked: undefined });
+      } else if (!tree.nodes.has(link.tagId) && isTagDeleted(link.tagId)) {
+        const tagId = liveTagId(tree, link.tagId);
+        if (tagId) drafts.push({ ...link, id: contactTagId(tagId, link.contactKey), tagId });
+        drafts.push({ ...link, deleted: true, parked: tagId ? undefined : true });
+      }
+    })
+  );
+  return drafts;
 }

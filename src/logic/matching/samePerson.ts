@@ -17,7 +17,7 @@ export interface Traits {
 export type Likeness = "same" | "edited" | "doubtful" | "other";
 
 /** iOS never gives such an id to another contact. Android's are row numbers, which it reuses. */
-const LASTING_ID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/i;
+export const isLastingId = (id: string) => /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/i.test(id);
 
 /** The app's one definition of the same person. */
 export function compareTraits(
@@ -30,7 +30,7 @@ export function compareTraits(
   const areNumberless = before.numbers.length === 0 && now.numbers.length === 0;
   if (hasSameName && (sharesNumber || areNumberless)) return "same";
   if (before.id !== now.id) return "other";
-  if (LASTING_ID.test(now.id) || (hasSameName && now.name !== "")) return "edited";
+  if (isLastingId(now.id) || (hasSameName && now.name !== "")) return "edited";
   return sharesNumber ? "doubtful" : "other";
 }
 

@@ -61,15 +61,24 @@ export function openFirstSeenTimes(storage: ScopedStorage) {
   // Until the whole address book has been seen once, an unknown contact may be years old.
   let scanned = storage.read(SCANNED, z.boolean()) ?? false;
   let lastRead = storage.read(LAST_READ, z.enum(["whole", "limited"]));
-  let lastContacts: readonly Contact[] | undefined;
+  let firstRead: readonly Contact[] | undefined;
+  let checked: WeakSet<Contact> | undefined;
+
+  /** The first read goes by ids alone, since hashing every name would slow the start. */
+  function checkOnce(contact: Contact): boolean {
+    if (!firstRead || (checked ??= new WeakSet(firstRead)).has(contact)) return false;
+    checked.add(contact);
+    return true;
+  }
 
   return {
     /** Gives the first-seen times by contact id. `whole` says that access to contacts is full. */
     noteRead(contacts: readonly Contact[], { whole, now }: { whole: boolean; now: number }) {
-      // The first read goes by ids alone, since hashing every name would slow the start.
-      const before = lastContacts && new Set(lastContacts);
-      const found = findDates(table.rows, contacts, (contact) => before?.has(contact) === false);
-      const { addedAt, newcomers, updated, oldIdMarks } = found;
+      const { addedAt, newcomers, updated, oldIdMarks } = findDates(
+        table.rows,
+        contacts,
+        checkOnce
+      );
       if (!whole && contacts.length === 0) return addedAt;
 
       const thisRead = whole ? "whole" : "limited";
@@ -83,8 +92,9 @@ export function openFirstSeenTimes(storage: ScopedStorage) {
         scanned = true;
         storage.write(SCANNED, true);
       }
-      if (!scanned) storage.write(LAST_READ, (lastRead = thisRead));
-      lastContacts = contacts;
+      if (!scanned && (whole || newcomers.length > 0 || !lastRead))
+        storage.write(LAST_READ, (lastRead = thisRead));
+      firstRead ??= contacts;
       return addedAt;
     },
     noteCreated(contact: Contact, now: number) {

@@ -1,163 +1,160 @@
-import type { Claim } from "@/logic/matching/claim";
-import type { ClaimIndex, Remembering } from "@/logic/matching/claimIndex";
+import { z } from "zod";
+import type { ContactTag } from "@protocol/records";
+import { shortHash } from "@/logic/matching/digests";
+import { planUpkeep, underOwnKey } from "@/logic/matching/linkEdits";
+import type { Entry, Matcher, SyncedCard } from "@/logic/matching/matcher";
 import {
-  afterKeeping,
-  findDeletedContacts,
-  hasReturned,
-  MOST_DELETED_UNASKED,
-  planRemoval,
-  planRestore,
-  type DeletedContacts
-} from "@/logic/matching/deletedContacts";
-import type { LinkPlan } from "@/logic/matching/linkEdits";
-import { observe, planRepair, repairFor } from "@/logic/matching/linkRepairs";
-import { countUnmatched, linksOfDeletedTags } from "@/logic/matching/looseLinks";
+  compareWithSeen,
+  findDeleted,
+  seenRow,
+  withoutId,
+  type SeenRow
+} from "@/logic/matching/seenContacts";
 import type { TagTree } from "@/logic/tags/tagTree";
-import type { AddressBookState } from "@/services/addressBook/addressBookStore";
 import type { RecordStore } from "@/services/records/recordStore";
+import type { ScopedStorage } from "@/services/storage/scopedStorage";
+import type { SeenTable } from "./seenTable";
 
-const CLAIMS_PER_TURN = 200;
-/** A long review lets the screen show its list first. */
-const AFTER_PAINT_MS = 1000;
-const NONE_DELETED: DeletedContacts = { count: 0, claims: [] };
+const CONTACTS_PER_TURN = 400;
+/** A long address book lets the screen show its list before it is compared with the last one. */
+const AFTER_PAINT_MS = 500;
+const EDITING = "editingContact";
 
-export interface LooseEnds {
-  /** Tagged people who have no contact on this phone. */
-  unmatchedCount: number;
-  /** Contacts who went at once, when there are too many to untag without asking. Else 0. */
-  missingCount: number;
-}
-
-interface UpkeepOptions {
-  claims: ClaimIndex;
+interface UpkeepParts {
+  matcher: Matcher;
   records: RecordStore;
+  storage: ScopedStorage;
+  seen: SeenTable;
   tree(): TagTree;
-  book(): Pick<AddressBookState, "status" | "access">;
-  /** Stores these and matches their claims again. */
-  remember(matches: readonly Remembering[]): void;
-  onLooseEnds(looseEnds: LooseEnds): void;
-  onSettleDue(): void;
+  /** Undefined while there is no read to go by. */
+  access(): "granted" | "limited" | undefined;
+  onCompared(touched: Entry[]): void;
+  onSyncDue(): void;
 }
 
-/**
- * The work that no screen waits for. Claims are reviewed a few at a time, to remember whom they
- * match. Links are rewritten only after a pull: a newer stamp would undo another phone's untagging.
- */
-export function openLinkUpkeep(options: UpkeepOptions) {
-  const { claims, records, tree, book, remember } = options;
-  const isWholeBook = () => book().status === "ready" && book().access === "granted";
-  const unreviewed = new Set<Claim>();
-  const due = new Set<Claim>();
-  let deleted = NONE_DELETED;
-  let areLooseEndsStale = true;
-  let hasSweptDeletedTags = false;
+/** Everything that matching writes without a tap: joins for edits, and parking and reviving. */
+export function openLinkUpkeep(parts: UpkeepParts) {
+  const { matcher, records, storage, seen, tree, access } = parts;
+  let editedId = storage.read(EDITING, z.string());
+  let isEditing = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let deleted: ReadonlySet<SyncedCard> | undefined;
+  let isSettled = false;
+  let overwritten: ContactTag[] = [];
 
-  function review(batch: Iterable<Claim>, limit = Infinity) {
-    const people = claims.people();
-    const news: Remembering[] = [];
-    let count = 0;
-    for (const claim of batch) {
-      if (count++ === limit) break;
-      unreviewed.delete(claim);
-      due.delete(claim);
-      if (claim.resolution.kind === "unknown") continue;
-      const last = claims.recall(claim);
-      const seen = observe(claim, last, people, isWholeBook());
-      if (!seen) continue;
-      if (seen !== last) news.push([claim, seen]);
-      if (hasReturned(claim, seen, people) || repairFor(claim, seen, people)) due.add(claim);
-    }
-    claims.note(news);
+  const rowOf = (entry: Entry): SeenRow =>
+    (entry.seenAs ??= seenRow(
+      shortHash(entry.contact.deviceContactId),
+      matcher.digestOf(entry),
+      entry.numbers.map(matcher.readNumber)
+    ));
+
+  function commitJoins(ids: readonly string[]) {
+    // A join that the user took back stays so, unless they make that edit again in the app.
+    const isNew = (id: string) => {
+      const stored = records.entries("joins").get(id)?.record;
+      return !stored || (stored.deleted && isEditing);
+    };
+    const joins = ids.filter(isNew).map((id) => ({ id, deleted: false }));
+    if (joins.length > 0) records.commit({ joins });
   }
 
-  function countLooseEnds() {
-    if (!areLooseEndsStale) return;
-    deleted = NONE_DELETED;
-    if (book().status === "loading") return;
-    areLooseEndsStale = false;
-    if (isWholeBook()) deleted = findDeletedContacts(claims, tree());
-    options.onLooseEnds({
-      unmatchedCount: countUnmatched(claims, tree()),
-      missingCount: deleted.count > MOST_DELETED_UNASKED ? deleted.count : 0
+  /** Writes a join for each edit since the last read, and only then remembers the new read. */
+  function compare() {
+    if (!access()) return undefined;
+    const now = new Map<SeenRow, Entry>();
+    matcher.entries().forEach((entry) => now.set(rowOf(entry), entry));
+    const touched = matcher.checkNames();
+    const news = compareWithSeen({ matcher, before: seen.rows(), now, editedId });
+    commitJoins(news.joins);
+    seen.update(news.add, news.remove);
+    if (!isEditing) endEditing();
+
+    const gone = access() === "granted" && now.size > 0 ? news.gone : [];
+    const { cards, joins } = findDeleted(matcher, gone, now.keys());
+    deleted = cards;
+    parts.onCompared(touched);
+    return { gone, joins, cards, finished: [...news.finished, ...gone] };
+  }
+
+  function endEditing() {
+    isEditing = false;
+    editedId = undefined;
+    storage.remove(EDITING);
+  }
+
+  const finishComparing = () => void (deleted ?? compare());
+
+  /** A deletion that is still to be pushed may yet lose to another phone's later edit. */
+  const owedLinks = () =>
+    planUpkeep(matcher.cards, tree(), (tagId) => {
+      const tag = records.entries("tags").get(tagId);
+      return tag?.pushState === "pushed" && tag.record.deleted;
     });
-  }
 
-  const mayRemoveUnasked = () => deleted.count > 0 && deleted.count <= MOST_DELETED_UNASKED;
-
-  function takeTurn() {
-    timer = undefined;
-    review(unreviewed, CLAIMS_PER_TURN);
-    if (unreviewed.size > 0) return schedule();
-    countLooseEnds();
-    if (due.size > 0 || mayRemoveUnasked()) options.onSettleDue();
-  }
-
-  function schedule(delay = 0) {
+  function compareInTurns(unread: Entry[], delay = 0) {
     clearTimeout(timer);
-    timer = setTimeout(takeTurn, delay);
-  }
-
-  function removeDeleted() {
-    const { links, matches } = planRemoval(deleted);
-    if (links.length === 0) return;
-    records.commit({ contactTags: links });
-    remember(matches((id) => records.entries("contactTags").get(id)?.record.updatedAt ?? ""));
-  }
-
-  function planSettling(): LinkPlan {
-    const plan: LinkPlan = { links: [], matches: [] };
-    const now = records.now();
-    for (const claim of due) {
-      const last = claims.recall(claim);
-      if (!last) continue;
-      if (hasReturned(claim, last, claims.people())) {
-        planRestore(claim, last, { tree: tree(), now }, plan);
-      } else planRepair(claims, claim, last, plan);
-    }
-    if (!hasSweptDeletedTags) {
-      // A deletion that is still to be pushed may yet lose to another phone's later edit.
-      const tags = [...records.entries("tags").values()].flatMap(({ record, pushState }) =>
-        pushState === "pushed" ? record : []
-      );
-      for (const link of linksOfDeletedTags(claims, tags, now)) {
-        plan.links.push({ ...link, deleted: true });
-      }
-    }
-    return plan;
+    if (unread.length > CONTACTS_PER_TURN) {
+      timer = setTimeout(() => {
+        unread.splice(-CONTACTS_PER_TURN).forEach(rowOf);
+        compareInTurns(unread);
+      }, delay);
+    } else if (compare()?.gone.length || owedLinks().length > 0) parts.onSyncDue();
   }
 
   return {
-    /** `hasUnmatched` says that the unmatched links, or their tags, may have changed. */
-    queue(changed: Iterable<Claim>, hasUnmatched: boolean) {
-      for (const claim of changed) unreviewed.add(claim);
-      areLooseEndsStale ||= hasUnmatched;
-      if (unreviewed.size > CLAIMS_PER_TURN) schedule(AFTER_PAINT_MS);
-      else if (unreviewed.size > 0 || areLooseEndsStale) schedule();
+    finishComparing,
+    /** The cards that the next sync will park. Undefined until the read has been compared. */
+    deleted: () => deleted,
+    stop: () => clearTimeout(timer),
+
+    forgetRead() {
+      deleted = undefined;
+      isSettled = false;
     },
-    finishReview: () => review(unreviewed),
-    settle() {
-      review(unreviewed, CLAIMS_PER_TURN);
-      review([...due]);
-      const { links, matches } = planSettling();
-      due.clear();
-      hasSweptDeletedTags = true;
-      if (links.length > 0) records.commit({ contactTags: links });
-      remember(matches);
-      countLooseEnds();
-      if (mayRemoveUnasked()) removeDeleted();
+    compareRead: () =>
+      compareInTurns(
+        matcher.entries().filter((entry) => !entry.seenAs),
+        AFTER_PAINT_MS
+      ),
+
+    /** `lost` are links whose place on the server was taken by someone else's with the same key. */
+    noteChange(lost: readonly ContactTag[]) {
+      isSettled = false;
+      overwritten.push(...lost);
     },
-    /** Does nothing if the number has changed since the user was shown it. */
-    answerMissing(answer: "keep" | "remove", shownCount: number) {
-      countLooseEnds();
-      if (deleted.count !== shownCount) return;
-      if (answer === "keep") remember(afterKeeping(deleted));
-      else removeDeleted();
-      countLooseEnds();
+
+    /** Keeps a contact's tags through an edit that leaves nothing to recognize them by. */
+    async whileEditing<Result>(contactId: string, saveAndReread: () => Promise<Result>) {
+      finishComparing();
+      isEditing = true;
+      storage.write(EDITING, (editedId = shortHash(contactId)));
+      await storage.flush().catch(() => {});
+      return saveAndReread().finally(() => {
+        finishComparing();
+        endEditing();
+      });
     },
-    stop() {
-      clearTimeout(timer);
-      timer = undefined;
+
+    /** Only after a complete pull, since an earlier write could undo another phone's untagging. */
+    settleBeforePush() {
+      if (isSettled) return;
+      const news = deleted && compare();
+      const parked = [...(news?.cards ?? [])].flatMap(({ links }) =>
+        links.filter((link) => !link.deleted)
+      );
+      const contactTags = [
+        ...overwritten.map(underOwnKey).filter(({ id }) => !records.entries("contactTags").get(id)),
+        ...(news || !access() ? owedLinks() : []),
+        ...parked.map((link) => ({ ...link, deleted: true, parked: true }))
+      ];
+      overwritten = [];
+      commitJoins(news?.joins ?? []);
+      if (contactTags.length > 0) records.commit({ contactTags });
+      if (!news) return;
+      seen.update(news.finished.map(withoutId), news.finished);
+      deleted = new Set();
+      isSettled = true;
     }
   };
 }

@@ -1,148 +1,178 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { buildTagIndex, withPeopleTags, withTree, type TagIndex } from "@/logic/filter/tagIndex";
-import { indexClaims, type Reach, type Remembering } from "@/logic/matching/claimIndex";
+import { joinId, type Card } from "@/logic/matching/cards";
 import { nameDigester } from "@/logic/matching/digests";
-import { copiesOf, planTagging, type TagChange } from "@/logic/matching/linkEdits";
-import { beforeEditing } from "@/logic/matching/linkRepairs";
+import { planTagging, tagsOfEntry, type TagChange } from "@/logic/matching/linkEdits";
+import { createMatcher, type Entry } from "@/logic/matching/matcher";
+import { leftOutByNumber, listNotFound, type NotFoundPerson } from "@/logic/matching/notFound";
 import { numberReader } from "@/logic/numbers/numberReader";
-import { peopleIn } from "@/logic/matching/people";
-import { buildTagTree } from "@/logic/tags/tagTree";
-import type { UndoStep } from "@/logic/tags/undoRules";
+import { buildTagTree, liveTagId, type TagTree } from "@/logic/tags/tagTree";
 import type { AddressBookState } from "@/services/addressBook/addressBookStore";
 import type { RecordEvent, RecordStore } from "@/services/records/recordStore";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
 import type { RecordEdits } from "@/types/recordEdits";
-import { openLinkUpkeep, type LooseEnds } from "./linkUpkeep";
-import { openMatchMemory } from "./matchMemory";
-
-interface TaggingState extends LooseEnds {
-  index: TagIndex;
-}
+import { openLinkUpkeep } from "./linkUpkeep";
+import { openSeenTable } from "./seenTable";
+import { upgradeFromFormat1 } from "./upgradeFromFormat1";
 
 type Book = Pick<AddressBookState, "status" | "access" | "region" | "directory">;
 
+interface TaggingState {
+  index: TagIndex;
+  /** These two are new functions after each change, and do their work only when called. */
+  notFound(): readonly NotFoundPerson[];
+  leftOutBy(withoutIds: readonly string[]): (number: string) => string | undefined;
+}
+
 export type TaggingEngine = ReturnType<typeof openTaggingEngine>;
 
-/** Keeps the tag index in step with the stored links, the tags and the address book. */
+/** Keeps the tag index in step with the links, the joins, the tags and the address book. */
 export function openTaggingEngine(
   records: RecordStore,
   storage: ScopedStorage,
   bookStore: Pick<StoreApi<Book>, "getState" | "subscribe">
 ) {
-  const digestName = nameDigester(records.userId);
-  const settleListeners = new Set<() => void>();
+  const seen = openSeenTable(storage);
+  const syncListeners = new Set<() => void>();
   let book = bookStore.getState();
-  let readNumber = numberReader(book.region);
+  let reader: ReturnType<typeof numberReader> | undefined;
 
-  const claims = indexClaims(
-    Array.from(records.entries("contactTags").values(), ({ record }) => record),
-    openMatchMemory(storage),
-    peopleIn(book.directory, readNumber, digestName)
-  );
+  const matcher = createMatcher({
+    digestName: nameDigester(records.userId),
+    readNumber: (number) => (reader ??= numberReader(book.region))(number),
+    namesSeenWith: seen.namesWith
+  });
+  matcher.addLinks(Array.from(records.entries("contactTags").values(), ({ record }) => record));
+  records.live("joins").forEach(({ id }) => matcher.setJoin(id, true));
+  matcher.setContacts(book.directory);
 
-  function matchEveryone(tree: TagIndex["tree"]): TagIndex {
-    claims.matchAll(peopleIn(book.directory, readNumber, digestName));
-    const tagsByPerson = book.directory.contacts.map((_, person) => claims.tagsOf(person));
+  const upkeep = openLinkUpkeep({
+    ...{ matcher, records, storage, seen },
+    tree: () => currentIndex().tree,
+    access: () =>
+      book.status === "ready" && (book.access === "granted" || book.access === "limited")
+        ? book.access
+        : undefined,
+    onCompared: (touched) => publish(touched),
+    onSyncDue: () => syncListeners.forEach((listener) => listener())
+  });
+  const readTree = () =>
+    buildTagTree(Array.from(records.entries("tags").values(), ({ record }) => record));
+  const store = createStore(() => stateWith(indexEveryone(readTree())));
+  const currentIndex = (): TagIndex => store.getState().index;
+
+  function indexEveryone(tree: TagTree): TagIndex {
+    const tagsByPerson = matcher.entries().map((entry) => tagsOfEntry(tree, entry));
     return buildTagIndex(tree, book.directory, tagsByPerson);
   }
 
-  const store = createStore<TaggingState>(() => ({
-    index: matchEveryone(buildTagTree(records.live("tags"))),
-    unmatchedCount: 0,
-    missingCount: 0
-  }));
-  const currentIndex = () => store.getState().index;
-
-  const upkeep = openLinkUpkeep({
-    claims,
-    records,
-    remember,
-    tree: () => currentIndex().tree,
-    book: () => book,
-    onLooseEnds: (looseEnds) => store.setState(looseEnds),
-    onSettleDue: () => settleListeners.forEach((listener) => listener())
-  });
-
-  function publish(index: TagIndex, { claims: changed, people, hasUnmatched }: Reach) {
-    upkeep.queue(changed, hasUnmatched);
-    const tags = Array.from(people, (person) => [person, claims.tagsOf(person)] as const);
-    const next = tags.length > 0 ? withPeopleTags(index, tags) : index;
-    if (next !== currentIndex()) store.setState({ index: next });
+  function stateWith(index: TagIndex): TaggingState {
+    const deleted = upkeep.deleted();
+    let list: NotFoundPerson[] | undefined;
+    return {
+      index,
+      notFound: () => (list ??= deleted ? listNotFound(matcher, index.tree, deleted) : []),
+      leftOutBy: (withoutIds) => leftOutByNumber(matcher, index.tree, withoutIds)
+    };
   }
 
-  function remember(matches: readonly Remembering[]) {
-    claims.note(matches);
-    publish(currentIndex(), claims.matchAgain(matches.map(([identity]) => identity)));
+  function publish(touched: readonly Entry[], index = currentIndex()) {
+    const tags = new Map<number, string[]>();
+    touched.forEach(({ contact }) => {
+      const position = book.directory.positionOf.get(contact.deviceContactId) ?? -1;
+      const entry = matcher.entries()[position];
+      if (entry && !tags.has(position)) tags.set(position, tagsOfEntry(index.tree, entry));
+    });
+    store.setState(stateWith(tags.size > 0 ? withPeopleTags(index, tags) : index));
   }
 
-  function followRecords({ tags, contactTags }: RecordEvent) {
-    let index = currentIndex();
-    if (tags.length > 0) index = withTree(index, buildTagTree(records.live("tags")));
-    const reach = claims.changeLinks(contactTags);
-    reach.hasUnmatched ||= tags.some(({ before, after }) => before?.deleted !== after?.deleted);
-    publish(index, reach);
+  /** The cards with a link to a tag that has just arrived, gone or been merged. */
+  function cardsOfChangedTags(before: TagTree, after: TagTree) {
+    const ids = [before, after].flatMap(({ nodes, forwards }) => [
+      ...nodes.keys(),
+      ...forwards.keys()
+    ]);
+    const changed = new Set(ids.filter((id) => liveTagId(before, id) !== liveTagId(after, id)));
+    if (changed.size === 0) return [];
+    return matcher.cards.filter(({ links }) => links.some((link) => changed.has(link.tagId)));
+  }
+
+  function followRecords({ origin, tags, contactTags, joins }: RecordEvent) {
+    if (tags.length + contactTags.length + joins.length === 0) return;
+    const last = currentIndex();
+    const index = tags.length > 0 ? withTree(last, readTree()) : last;
+    const joined = joins.flatMap(({ before, after }) => {
+      const isLive = after?.deleted === false;
+      const id = (after ?? before)?.id ?? "";
+      return isLive === (before?.deleted === false) ? [] : matcher.setJoin(id, isLive);
+    });
+    const changed = new Set([
+      ...contactTags.flatMap(({ before }) => (before ? matcher.removeLink(before) : [])),
+      ...matcher.addLinks(contactTags.flatMap(({ after }) => after ?? [])),
+      ...(index === last ? [] : cardsOfChangedTags(last.tree, index.tree))
+    ]);
+    if (origin === "sync" || tags.length + joins.length > 0) {
+      upkeep.noteChange(
+        contactTags.flatMap(({ before, after }) =>
+          before?.nameHint && !before.deleted && after && !matcher.areOnePerson(before, after)
+            ? before
+            : []
+        )
+      );
+    }
+    publish([...matcher.match(changed), ...matcher.matchAround(joined)], index);
   }
 
   function followBook(next: Book) {
-    const hasNewRegion = next.region !== book.region;
-    const mustMatch = hasNewRegion || next.directory !== book.directory;
-    // Who was matched until now is what tells an edited contact from a stranger.
-    if (mustMatch) upkeep.finishReview();
+    const last = book;
+    // Who was there until now is what tells an edited contact from a stranger.
+    upkeep.finishComparing();
+    upkeep.forgetRead();
     book = next;
-    if (hasNewRegion) readNumber = numberReader(book.region);
-    if (mustMatch) store.setState({ index: matchEveryone(currentIndex().tree) });
-    upkeep.queue(mustMatch ? claims.all : [], true);
+    if (next.region !== last.region) {
+      reader = undefined;
+      matcher.setContacts({ contacts: [], positionOf: new Map() });
+    }
+    const touched = matcher.setContacts(next.directory);
+    const hasSameOrder = next.directory.positionOf === last.directory.positionOf;
+    if (hasSameOrder) publish(touched, { ...currentIndex(), directory: next.directory });
+    else store.setState(stateWith(indexEveryone(currentIndex().tree)));
+    upkeep.compareRead();
   }
 
   return {
     store,
+    whileEditing: upkeep.whileEditing,
+    settleBeforePush: upkeep.settleBeforePush,
 
     /** Call before anything else can change the records. Returns what stops it. */
     start() {
       const stops = [records.subscribe(followRecords), bookStore.subscribe(followBook)];
-      followBook(bookStore.getState());
-      if (book.directory.contacts.length > 0) upkeep.queue(claims.all, true);
+      if (upgradeFromFormat1(storage, records, seen)) publish(matcher.match(matcher.cards));
+      if (bookStore.getState() === book) upkeep.compareRead();
+      else followBook(bookStore.getState());
       return () => [...stops, upkeep.stop].forEach((stop) => stop());
     },
 
     /** The edits that add and remove these people's tags. The caller commits them. */
     linkEdits(contactIds: Iterable<string>, change: TagChange): RecordEdits {
-      const { links, matches } = planTagging(claims, contactIds, change);
-      claims.note(matches);
-      return { contactTags: links };
+      upkeep.finishComparing();
+      const parts = { matcher, tree: currentIndex().tree, links: records.entries("contactTags") };
+      const entries = [...new Set(contactIds)].flatMap((id) => matcher.entryWithId(id) ?? []);
+      return { contactTags: entries.flatMap((entry) => planTagging(parts, entry, change)) };
     },
 
-    /** The step, with any links that have followed its own to a new number since it was taken. */
-    withCopies(step: UndoStep, takenAt: string): UndoStep {
-      const { made, previous } = step;
-      const copies = copiesOf(claims, made.contactTags ?? [], takenAt);
-      const undone = copies.map((link) => ({ ...link, deleted: true }));
-      return {
-        ...step,
-        made: { ...made, contactTags: [...(made.contactTags ?? []), ...copies] },
-        previous: { ...previous, contactTags: [...(previous.contactTags ?? []), ...undone] }
-      };
+    /** The edits that say that a card's person is this contact. */
+    joinEdits(card: Card, contactId: string): RecordEdits {
+      const entry = matcher.entryWithId(contactId);
+      const id = entry && joinId(card, matcher.cardOf(entry, card.number));
+      return { joins: id ? [{ id, deleted: false }] : [] };
     },
-
-    /** Keeps a contact's tags through an edit that leaves nothing to recognise them by. */
-    async whileEditing<Result>(contactId: string, saveAndReread: () => Promise<Result>) {
-      const planKeeping = beforeEditing(claims, contactId);
-      const result = await saveAndReread();
-      const { links, matches } = planKeeping();
-      if (links.length > 0) records.commit({ contactTags: links });
-      remember(matches);
-      return result;
-    },
-
-    /** Writes the links that the address book's changes call for. Only after a complete pull. */
-    settleBeforePush: upkeep.settle,
 
     /** `listener` should start a sync. */
     onSettleDue(listener: () => void) {
-      settleListeners.add(listener);
-      return () => void settleListeners.delete(listener);
-    },
-
-    answerMissing: upkeep.answerMissing
+      syncListeners.add(listener);
+      return () => void syncListeners.delete(listener);
+    }
   };
 }

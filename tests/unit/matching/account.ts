@@ -83,7 +83,12 @@ async function signIn(api, userId, contacts, firstState) {
     },
     async sync() {
       phone.wantsSync = false;
-      const run = { api, records: phone.records, breathe: async () => {}, flush: async () => true };
+      const run = {
+        api,
+        records: phone.records,
+        letScreenDraw: async () => {},
+        flush: async () => true
+      };
       await syncOnce(run, phone.engine.settleBeforePush);
       pause();
     },

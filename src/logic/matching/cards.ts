@@ -1,0 +1,55 @@
+import type { ContactTag } from "@protocol/records";
+
+/** A number and a name's digest. A link with no digest has `#` and the end of its id instead. */
+export interface Card {
+  number: string;
+  name: string;
+}
+
+/** Enough to tell apart the people who share a number, and too little to work out a name from. */
+const NAME_LENGTH = 3;
+const LONGEST_NUMBER = 18;
+
+export function makeContactKey(deviceId: string, number: string): string {
+  return `${deviceId}|${number}`;
+}
+
+export function splitContactKey(contactKey: string): { deviceId: string; number: string } {
+  const bar = contactKey.lastIndexOf("|");
+  if (bar < 0) return { deviceId: contactKey, number: "" };
+  return { deviceId: contactKey.slice(0, bar), number: contactKey.slice(bar + 1) };
+}
+
+export function makeCard(number: string, digest: string): Card {
+  return { number, name: number === "" ? digest : digest.slice(0, NAME_LENGTH) };
+}
+
+export function cardOfLink({ contactKey, nameHint }: Pick<ContactTag, "contactKey" | "nameHint">) {
+  const { deviceId, number } = splitContactKey(contactKey);
+  if (nameHint !== null) return { deviceId, number, name: makeCard(number, nameHint).name };
+  return { deviceId, number, name: `#${deviceId.slice(-16).replace(/\W/g, "")}` };
+}
+
+export const isUnnamed = (card: Card) => card.name[0] === "#";
+
+/** Every spelling of a number ends in the same six digits, so cards are filed under those. */
+export const lastDigits = (number: string) => Number(number.slice(-6));
+
+/** A stored format, as in `+12025550101:k3x|+12025550199:k3x`. */
+export function joinId(a: Card, b: Card): string {
+  const texts = [a, b].map(({ number, name }) => `${number.slice(-LONGEST_NUMBER)}:${name}`);
+  return texts.sort().join("|");
+}
+
+export function cardsInJoin(id: string): [Card, Card] | undefined {
+  const parts = /^(.*?):(.+?)\|(.*?):(.+)$/.exec(id);
+  if (!parts) return undefined;
+  const { 1: number = "", 2: name = "", 3: otherNumber = "", 4: otherName = "" } = parts;
+  return [
+    { number, name },
+    { number: otherNumber, name: otherName }
+  ];
+}
+
+/** Parked links went with their contact or their tag, and may come back. */
+export const isKept = (link: ContactTag) => !link.deleted || link.parked === true;

@@ -1,0 +1,42 @@
+import { z } from "zod";
+import {
+  nameIn,
+  numberCode,
+  rowsByNumber,
+  SEEN_ROW,
+  type SeenRow
+} from "@/logic/matching/seenContacts";
+import { openChunkedTable, type ChunkedTable } from "@/services/storage/chunkedTable";
+import type { ScopedStorage } from "@/services/storage/scopedStorage";
+
+export type SeenTable = ReturnType<typeof openSeenTable>;
+
+/** The contacts that this install has seen. Read on first use, which is after most starts. */
+export function openSeenTable(storage: ScopedStorage) {
+  let opened: ChunkedTable<SeenRow> | undefined;
+  let byNumber: Map<string, SeenRow[]> | undefined;
+  const table = () =>
+    (opened ??= openChunkedTable<SeenRow>(storage, {
+      name: "seen",
+      rowsPerChunk: 250,
+      keyOf: (row) => row,
+      encode: (rows) => rows.join(" "),
+      decoder: z
+        .string()
+        .transform((text) => text.split(" "))
+        .refine((rows) => rows.every((row) => SEEN_ROW.test(row)))
+    }));
+
+  return {
+    rows: () => table().rows,
+    namesWith: (number: string) =>
+      (byNumber ??= rowsByNumber(table().rows.keys())).get(numberCode(number))?.map(nameIn) ?? [],
+    update(add: readonly SeenRow[], remove: readonly SeenRow[] = []) {
+      if (add.length + remove.length === 0) return;
+      byNumber = undefined;
+      // Added first, so that a kill between two chunks forgets nobody.
+      table().update(add);
+      table().update([], remove);
+    }
+  };
+}
