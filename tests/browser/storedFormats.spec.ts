@@ -39,8 +39,9 @@ test("all that format 1 stored opens, with no help from the server", async ({
   await phone.button("Sent, open next").click();
   await closeSheet(page, "Hi Cy");
 
+  // Two edits were unsent, and the upgrade joins three people to their names.
   await page.goto("/settings/account");
-  await expect(page.getByText(/2 changes/)).toBeVisible();
+  await expect(page.getByText(/5 changes/)).toBeVisible();
   const keys = await page.evaluate(() => Object.keys(localStorage));
   expect(keys.filter((key) => key.includes("setAside"))).toEqual([]);
 });
