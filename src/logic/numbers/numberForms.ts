@@ -1,9 +1,9 @@
 import {
   getCountryCallingCode,
   isSupportedCountry,
-  Metadata,
   parseDigits
 } from "libphonenumber-js/max";
+import { trunkPrefixOf } from "./countries";
 
 /** How a region's own numbers start: "44" from abroad and "0" at home, in the UK. */
 export interface HomePrefixes {
@@ -16,11 +16,8 @@ const INTERNATIONAL = /^\D*(\+|00)/;
 
 export function homePrefixesOf(region: string): HomePrefixes {
   if (!isSupportedCountry(region)) return { callingCode: "", trunk: "" };
-  const metadata = new Metadata();
-  metadata.selectNumberingPlan(region);
-  // The library has this method but leaves it out of its types.
-  const plan = metadata.numberingPlan as unknown as { nationalPrefix(): string | undefined };
-  return { callingCode: getCountryCallingCode(region), trunk: plan.nationalPrefix() || "" };
+  const callingCode = getCountryCallingCode(region);
+  return { callingCode, trunk: trunkPrefixOf(callingCode) };
 }
 
 export function digitsOf(text: string): string {
