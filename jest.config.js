@@ -9,7 +9,7 @@ const fakes = readdirSync(`${__dirname}/tests/phones/fakes`).map((file) => [
 
 const SHIPPED_UNCOMPILED = [
   ...["react-native", "@react-native", "expo", "@expo", "standard-navigation"],
-  ...["toastify-react-native", "@shopify/flash-list"]
+  "toastify-react-native"
 ];
 
 function projectFor(platform) {

@@ -64,7 +64,7 @@ test("a template is written, checked, filed, synced and used", async ({ page, ph
   await phone.button("Back").click();
   await phone.button("Keep editing").click();
   await phone.button("Save template").click();
-  await expect.poll(() => outline(page)).toBe("Events Invite Uncategorised");
+  await expect.poll(() => outline(page)).toBe("Events Invite Uncategorized");
   await expect
     .poll(async () => (await phone.serverRecords()).templates)
     .toMatchObject([{ title: "Invite", body: "Hi {First Name}, see you Friday" }]);
@@ -90,7 +90,7 @@ test("each Save brings the form's error into view", async ({ page, phone }) => {
 test("templates and categories move by drag and by menu", async ({ page, phone }) => {
   const templates = [...filed("Events", "Invite", "Thanks"), ...filed("Leads", "Intro", "Nudge")];
   await phone.open("/templates", { records: { categories, templates } });
-  const expectOutline = (text) => expect.poll(() => outline(page)).toBe(`${text} Uncategorised`);
+  const expectOutline = (text) => expect.poll(() => outline(page)).toBe(`${text} Uncategorized`);
   await expectOutline("Events Invite Thanks Leads Intro Nudge");
   await phone.expectAccessible();
 
@@ -107,7 +107,7 @@ test("templates and categories move by drag and by menu", async ({ page, phone }
   await expectOutline("Events Nudge Invite Leads Thanks Intro");
   await phone.button("More for Intro").click();
   await phone.button("Delete template").click();
-  await page.getByRole("button", { name: /^Undo/ }).click();
+  await phone.button("Undo").click();
 
   await phone.button("Categories").click();
   await drag(page, mouseOn(page), "Leads", "Events");
@@ -124,7 +124,36 @@ test("templates and categories move by drag and by menu", async ({ page, phone }
   await phone.button("Delete category").click();
   await phone.button("Delete category").click();
   await phone.button("Back").click();
-  await expect.poll(() => outline(page)).toBe("Leads Thanks Intro Uncategorised Nudge Invite");
+  await expect.poll(() => outline(page)).toBe("Leads Thanks Intro Uncategorized Nudge Invite");
+
+  await phone.button("Undo recent changes").click();
+  await phone.button("Undo this change").click();
+  await phone.button("Close").click();
+  await expectOutline("Leads Thanks Intro Parties Nudge Invite");
+});
+
+test("a template that another phone deletes stays in the editor", async ({
+  page,
+  phone,
+  newPhone
+}) => {
+  await phone.open("/templates", { records: { templates: [aTemplate("Invite", "Come Friday")] } });
+  await phone.button(/^Edit Invite/).click();
+  await page.getByLabel("Title").fill("Party");
+  const other = await newPhone();
+  await other.open("/templates", { session: phone.session });
+  await other.button("More for Invite").click();
+  await other.button("Delete template").click();
+  await expect.poll(async () => (await phone.serverRecords()).templates).toEqual([]);
+
+  await phone.foreground();
+  await expect(page.getByRole("alert")).toContainText("deleted on another phone");
+  await expect(page.getByLabel("Template message")).toHaveValue("Come Friday");
+  await phone.expectAccessible();
+  await phone.button("Save template").click();
+  await expect
+    .poll(async () => (await phone.serverRecords()).templates)
+    .toMatchObject([{ id: idOf("Invite"), title: "Party", body: "Come Friday" }]);
 });
 
 test("a drag far down a long list lands where it was dropped", async ({ page, phone }) => {

@@ -1,12 +1,16 @@
 import { useRouter } from "expo-router";
 import { useState } from "react";
-import { GroupHeading } from "@/components/templates/GroupHeading";
+import { FirstSyncNote } from "@/components/account/FirstSyncNote";
+import { UndoButton } from "@/components/tags/UndoButton";
 import { ReorderList } from "@/components/templates/ReorderList";
-import { TemplateCard } from "@/components/templates/TemplateCard";
+import { GroupHeading, TemplateCard } from "@/components/templates/TemplateCard";
 import { TemplateMenu } from "@/components/templates/TemplateMenu";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { layout, Row } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
+import { useUndoHistory } from "@/context/UndoContext";
+import { useFirstSync } from "@/hooks/account/useSyncDetails";
 import { useStartMessage } from "@/hooks/sending/useStartMessage";
 import { useTemplateActions } from "@/hooks/templates/useTemplateActions";
 import { useTemplateGroups } from "@/hooks/templates/useTemplateGroups";
@@ -17,14 +21,18 @@ export default function TemplatesRoute() {
   const groups = useTemplateGroups();
   const actions = useTemplateActions(groups);
   const { textTemplate } = useStartMessage();
+  const firstSync = useFirstSync("templates");
+  const undoHistory = useUndoHistory();
   const [menuId, setMenuId] = useState<string>();
   const rows = templateListRows(groups);
   const menuRow = rows.find((row) => row.key === menuId);
 
   function drop(from: number, to: number) {
-    const template = rows[from]?.template;
+    const { template, group } = rows[from] ?? {};
     const { categoryId, position } = landingPlace(rows, from, to);
-    if (template) actions.move(template, categoryId, position);
+    // A drop above the first heading may leave it where it was.
+    const stays = categoryId === group?.categoryId && group.templates[position] === template;
+    if (template && !stays) actions.move(template, categoryId, position);
   }
 
   return (
@@ -39,11 +47,15 @@ export default function TemplatesRoute() {
         />
       }
       footer={
-        <ActionButton
-          icon="plus"
-          label="New template"
-          onPress={() => router.push("/template/edit")}
-        />
+        <Row>
+          <UndoButton {...undoHistory} />
+          <ActionButton
+            icon="plus"
+            label="New template"
+            onPress={() => router.push("/template/edit")}
+            style={layout.fill}
+          />
+        </Row>
       }
     >
       {rows.some((row) => row.template) ? (
@@ -65,6 +77,8 @@ export default function TemplatesRoute() {
             )
           }
         />
+      ) : firstSync ? (
+        <FirstSyncNote {...firstSync} />
       ) : (
         <EmptyState
           icon="text-box-outline"

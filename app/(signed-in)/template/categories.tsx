@@ -1,21 +1,32 @@
 import { useState } from "react";
-import { CategoryMenu } from "@/components/templates/CategoryMenu";
-import { CategoryNameSheet } from "@/components/templates/CategoryNameSheet";
-import { CategoryRow } from "@/components/templates/CategoryRow";
-import { DeleteCategorySheet } from "@/components/templates/DeleteCategorySheet";
+import { View } from "react-native";
+import { UndoBar } from "@/components/tags/UndoBar";
+import { UndoButton } from "@/components/tags/UndoButton";
+import {
+  CategoryMenu,
+  CategoryNameSheet,
+  DeleteCategorySheet
+} from "@/components/templates/CategorySheets";
 import { ReorderList } from "@/components/templates/ReorderList";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { DragHandle } from "@/components/ui/DragHandle";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { layout, Row } from "@/components/ui/Layout";
+import { MenuRow } from "@/components/ui/MenuRow";
 import { Page } from "@/components/ui/Page";
+import { useUndoHistory, useUndoOffer } from "@/context/UndoContext";
 import { useGoBack } from "@/hooks/shell/useGoBack";
 import { useCategories } from "@/hooks/templates/useCategories";
 import { useTemplateGroups } from "@/hooks/templates/useTemplateGroups";
+import { countOf } from "@/logic/counting";
 import { countTemplatesIn } from "@/logic/templates/categoryRules";
 
 export default function CategoriesRoute() {
   const goBack = useGoBack("/templates");
   const groups = useTemplateGroups();
   const { categories, saveName, move, remove } = useCategories();
+  const undoOffer = useUndoOffer({ sinceOpened: true });
+  const undoHistory = useUndoHistory();
   const [open, setOpen] = useState<{ sheet: "menu" | "name" | "delete"; id?: string }>();
   const position = categories.findIndex((one) => one.id === open?.id);
   const category = categories[position];
@@ -27,7 +38,15 @@ export default function CategoriesRoute() {
       title="Categories"
       onBack={goBack}
       footer={
-        <ActionButton icon="plus" label="New category" onPress={() => setOpen({ sheet: "name" })} />
+        <Row>
+          <UndoButton {...undoHistory} />
+          <ActionButton
+            icon="plus"
+            label="New category"
+            onPress={() => setOpen({ sheet: "name" })}
+            style={layout.fill}
+          />
+        </Row>
       }
     >
       {categories.length === 0 ? (
@@ -42,15 +61,21 @@ export default function CategoriesRoute() {
           keyOf={(one) => one.id}
           onMove={move}
           renderRow={(one, grab) => (
-            <CategoryRow
-              name={one.name}
-              templateCount={countTemplatesIn(groups, one.id)}
-              onGrab={grab}
-              onMenu={() => setOpen({ sheet: "menu", id: one.id })}
-            />
+            <Row gap="xs">
+              <View style={layout.fill}>
+                <MenuRow
+                  label={one.name}
+                  detail={countOf(countTemplatesIn(groups, one.id), "template")}
+                  endIcon="dots-horizontal"
+                  onPress={() => setOpen({ sheet: "menu", id: one.id })}
+                />
+              </View>
+              <DragHandle onGrab={grab} testID={`drag-${one.name}`} />
+            </Row>
           )}
         />
       )}
+      {undoOffer && <UndoBar {...undoOffer} />}
       {open?.sheet === "name" && (
         <CategoryNameSheet
           currentName={category?.name}

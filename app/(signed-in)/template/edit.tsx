@@ -2,13 +2,17 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { MessageField } from "@/components/sending/MessageField";
 import { CategoryChoice } from "@/components/templates/CategoryChoice";
-import { CategoryNameSheet } from "@/components/templates/CategoryNameSheet";
-import { TemplateSample } from "@/components/templates/TemplateSample";
+import { CategoryNameSheet } from "@/components/templates/CategorySheets";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { Callout } from "@/components/ui/Callout";
 import { Field } from "@/components/ui/Field";
+import { OutlinedCard } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
 import { UnsavedChangesSheet } from "@/components/ui/UnsavedChangesSheet";
 import { useTemplateEditor } from "@/hooks/templates/useTemplateEditor";
+import { renderMessage } from "@/logic/sending/rendering";
+import type { Contact } from "@/types/contact";
 
 export default function TemplateEditorRoute() {
   const { id, from } = useLocalSearchParams<{ id?: string; from?: "message" }>();
@@ -18,9 +22,20 @@ export default function TemplateEditorRoute() {
 
   return (
     <Page
-      title={editor.exists ? "Edit template" : "New template"}
+      title={editor.isNew ? "New template" : "Edit template"}
       onBack={editor.goBack}
-      footer={<ActionButton label="Save template" onPress={editor.save} />}
+      footer={
+        <>
+          {editor.wasDeleted && (
+            <Callout
+              urgent
+              tone="warning"
+              message="This template was deleted on another phone. Its text is still here, and saving brings it back."
+            />
+          )}
+          <ActionButton label="Save template" onPress={editor.save} />
+        </>
+      }
     >
       <Field
         label="Title"
@@ -41,7 +56,7 @@ export default function TemplateEditorRoute() {
         onChange={(categoryId) => change({ categoryId })}
         onCreate={() => setNamingCategory(true)}
       />
-      {editor.exists && (
+      {!editor.isNew && !editor.wasDeleted && (
         <ActionButton kind="danger" label="Delete template" onPress={editor.remove} />
       )}
       {namingCategory && (
@@ -52,5 +67,26 @@ export default function TemplateEditorRoute() {
       )}
       {editor.leaveQuestion && <UnsavedChangesSheet {...editor.leaveQuestion} />}
     </Page>
+  );
+}
+
+const EXAMPLE_PERSON: Contact = {
+  deviceContactId: "",
+  firstName: "Jamie",
+  lastName: "Lowell",
+  company: "Fernway Homes",
+  phones: [],
+  emails: []
+};
+
+function TemplateSample({ body }: { body: string }) {
+  const text = renderMessage(body, EXAMPLE_PERSON);
+  return (
+    <OutlinedCard gap="xs">
+      <AppText size="secondary" tone="muted">
+        Sample, for Jamie Lowell of Fernway Homes
+      </AppText>
+      <AppText tone={text ? "text" : "muted"}>{text || "Your message will show here."}</AppText>
+    </OutlinedCard>
   );
 }

@@ -1,7 +1,7 @@
 import { FieldLabel } from "@/components/ui/FieldLabel";
 import { Column, Row } from "@/components/ui/Layout";
 import { PillButton } from "@/components/ui/Pill";
-import type { TemplateGroup } from "@/logic/templates/templateGroups";
+import { groupOf, type TemplateGroup } from "@/logic/templates/templateGroups";
 
 interface CategoryChoiceProps {
   groups: readonly TemplateGroup[];
@@ -11,7 +11,7 @@ interface CategoryChoiceProps {
 }
 
 export function CategoryChoice({ groups, categoryId, onChange, onCreate }: CategoryChoiceProps) {
-  const chosen = groups.find((group) => group.categoryId === categoryId) ?? groups.at(-1);
+  const chosen = groupOf(groups, categoryId);
 
   return (
     <Column gap="xs">

@@ -1,12 +1,13 @@
 import { StyleSheet } from "react-native";
 import type { Template } from "@protocol/records";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { DragHandle } from "@/components/ui/DragHandle";
+import { Heading } from "@/components/ui/Heading";
 import { IconAction } from "@/components/ui/IconAction";
 import { OutlinedCard, Row, Words } from "@/components/ui/Layout";
 import { Tappable } from "@/components/ui/Tappable";
 import { SPACE } from "@/constants/tokens";
-import { TemplateSummary } from "./TemplateSummary";
 
 interface TemplateCardProps {
   template: Template;
@@ -39,7 +40,27 @@ export function TemplateCard({ template, onGrab, onEdit, onUse, onMenu }: Templa
   );
 }
 
+export function TemplateSummary({ template }: { template: Template }) {
+  return (
+    <>
+      <AppText strong>{template.title}</AppText>
+      <AppText size="secondary" tone="muted" numberOfLines={2}>
+        {template.body}
+      </AppText>
+    </>
+  );
+}
+
+export function GroupHeading({ name }: { name: string }) {
+  return (
+    <Heading size="secondary" tone="muted" style={styles.heading}>
+      {name}
+    </Heading>
+  );
+}
+
 const styles = StyleSheet.create({
+  heading: { paddingTop: SPACE.md, paddingBottom: SPACE.xs },
   card: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,7 +1,7 @@
 import type { Template } from "@protocol/records";
 import { MenuSheet } from "@/components/ui/MenuSheet";
 import type { TemplateGroup } from "@/logic/templates/templateGroups";
-import { moveMenuItems } from "./moveMenuItems";
+import { moveMenuItems } from "./ReorderList";
 
 interface TemplateMenuProps {
   groups: readonly TemplateGroup[];

@@ -1,13 +1,11 @@
-import { FlashList } from "@shopify/flash-list";
-import { StyleSheet } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import type { Template } from "@protocol/records";
 import { AppText } from "@/components/ui/AppText";
 import { Sheet } from "@/components/ui/Sheet";
 import { Tappable } from "@/components/ui/Tappable";
 import { SPACE } from "@/constants/tokens";
 import { templateListRows, type TemplateGroup } from "@/logic/templates/templateGroups";
-import { GroupHeading } from "./GroupHeading";
-import { TemplateSummary } from "./TemplateSummary";
+import { GroupHeading, TemplateSummary } from "./TemplateCard";
 
 interface TemplatePickerSheetProps {
   groups: readonly TemplateGroup[];
@@ -23,10 +21,10 @@ export function TemplatePickerSheet({ groups, onPick, onClose }: TemplatePickerS
       {rows.length === 0 ? (
         <AppText tone="muted">No templates yet. Write a message, then save it as one.</AppText>
       ) : (
-        <FlashList
+        <FlatList
           data={rows}
           keyExtractor={(row) => row.key}
-          getItemType={(row) => (row.template ? "template" : "heading")}
+          windowSize={5}
           renderItem={({ item: { group, template } }) =>
             template ? (
               <Tappable

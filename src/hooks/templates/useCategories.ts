@@ -1,12 +1,13 @@
 import type { TemplateCategory } from "@protocol/records";
 import { useLiveRecords, useRecordStore } from "@/context/RecordsContext";
+import { useUndoableCommit } from "@/context/UndoContext";
 import { bySortIndex } from "@/logic/ordering";
 import { nameCategory, placeCategory, removeCategory } from "@/logic/templates/categoryRules";
 import { newId } from "@/services/newId";
-import { showNotice } from "@/services/notices";
 
 export function useCategories() {
   const records = useRecordStore();
+  const commitUndoably = useUndoableCommit();
   const categories = [...useLiveRecords("categories")].sort(bySortIndex);
 
   return {
@@ -14,19 +15,19 @@ export function useCategories() {
     /** Renames a category, or makes one. Returns its id, or why the name is refused. */
     saveName(name: string, existingId?: string): { id?: string; refusal?: string } {
       const id = existingId ?? newId();
-      const ruling = nameCategory(categories, id, name);
-      if (!ruling.ok) return { refusal: ruling.message };
-      records.commit(ruling.edits);
+      const outcome = nameCategory(categories, id, name);
+      if ("refusal" in outcome) return outcome;
+      records.commit(outcome.edits);
       return { id };
     },
     move(from: number, to: number) {
       const category = categories[from];
       if (!category) return;
-      records.commit(placeCategory(categories, category, to));
-      showNotice(`“${category.name}” is now ${to + 1} of ${categories.length}`);
+      const message = `Moved “${category.name}” to ${to + 1} of ${categories.length}`;
+      commitUndoably(message, placeCategory(categories, category, to));
     },
     remove(category: TemplateCategory) {
-      records.commit(removeCategory(category));
+      commitUndoably(`Deleted “${category.name}”`, removeCategory(category));
     }
   };
 }

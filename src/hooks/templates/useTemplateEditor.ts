@@ -12,22 +12,28 @@ import { useTemplateGroups } from "./useTemplateGroups";
 
 /** Edits the template with this id, or a new one, which may start from the message on Send. */
 export function useTemplateEditor(id: string | undefined, startsFromMessage: boolean) {
-  // Not through the route's address, which decodes any % in it, and which proxies log.
+  // The message is read from the draft, because a route's address mangles % and may be logged.
   const startingBody = useDraft((draft) => (startsFromMessage ? draft.body : ""));
   const goBack = useGoBack("/templates");
   const groups = useTemplateGroups();
   const actions = useTemplateActions(groups);
   const categories = useCategories();
   const template = useLiveRecords("templates").find((one) => one.id === id);
+  // If another phone deletes the template meanwhile, the form keeps it as it last was.
+  const [lastSeen, setLastSeen] = useState(template);
+  if (template && template !== lastSeen) setLastSeen(template);
+  const [isRemoving, setIsRemoving] = useState(false);
+  const wasDeleted = lastSeen !== undefined && !template && !isRemoving;
   const [idIfNew] = useState(newId);
   const [changes, setChanges] = useState<Partial<TemplateForm>>({});
   const [errors, setErrors] = useState<TemplateFormErrors>({});
 
   // Fields that were not touched follow the stored template, so saving keeps what synced meanwhile.
-  const stored = template ?? { title: "", body: startingBody, categoryId: null };
+  const stored = template ?? lastSeen ?? { title: "", body: startingBody, categoryId: null };
   const form = { ...stored, ...changes };
   const guard = useLeaveGuard(
-    form.title !== stored.title ||
+    wasDeleted ||
+      form.title !== stored.title ||
       form.body !== stored.body ||
       form.categoryId !== stored.categoryId
   );
@@ -38,7 +44,8 @@ export function useTemplateEditor(id: string | undefined, startsFromMessage: boo
   }
 
   return {
-    exists: template !== undefined,
+    isNew: lastSeen === undefined,
+    wasDeleted,
     groups,
     form,
     errors,
@@ -46,12 +53,13 @@ export function useTemplateEditor(id: string | undefined, startsFromMessage: boo
     goBack,
     leaveQuestion: guard.question,
     save() {
-      const refused = actions.save(template?.id ?? idIfNew, form);
+      const refused = actions.save(lastSeen?.id ?? idIfNew, form);
       if (refused) return setErrors(refused);
       showNotice("Template saved");
       guard.leave(goBack);
     },
     remove() {
+      setIsRemoving(true);
       if (template) actions.remove(template);
       guard.leave(goBack);
     },

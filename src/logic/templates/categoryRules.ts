@@ -1,8 +1,8 @@
 import { categoryNameSchema, type TemplateCategory } from "@protocol/records";
 import { nameKey } from "@protocol/text";
 import { placeAmong } from "@/logic/ordering";
-import type { RecordDraft, RecordEdits, Ruling } from "@/types/recordEdits";
-import { UNCATEGORISED, type TemplateGroup } from "./templateGroups";
+import type { RecordDraft, RecordEdits } from "@/types/recordEdits";
+import { UNCATEGORIZED, type TemplateGroup } from "./templateGroups";
 
 type CategoryDraft = RecordDraft<"categories">;
 
@@ -11,20 +11,20 @@ export function nameCategory(
   categories: readonly TemplateCategory[],
   id: string,
   typedName: string
-): Ruling {
-  const parsed = categoryNameSchema.safeParse(typedName);
-  if (!parsed.success) return { ok: false, message: parsed.error.issues[0]?.message ?? "" };
+): { edits: RecordEdits } | { refusal: string } {
+  const parsed = categoryNameSchema.safeParse(nameKey(typedName) && typedName);
+  if (!parsed.success) return { refusal: parsed.error.issues[0]?.message ?? "" };
 
   const name = parsed.data;
   const otherNames = categories.filter((one) => one.id !== id).map((one) => one.name);
-  const clash = [...otherNames, UNCATEGORISED].find((other) => nameKey(other) === nameKey(name));
-  if (clash) return { ok: false, message: `You already have “${clash}”.` };
+  const clash = [...otherNames, UNCATEGORIZED].find((other) => nameKey(other) === nameKey(name));
+  if (clash) return { refusal: `You already have “${clash}”.` };
 
   const existing = categories.find((one) => one.id === id);
   const written = existing
     ? [{ ...existing, name }]
     : placeAmong<CategoryDraft>(categories, [{ id, name, sortIndex: 0, deleted: false }]);
-  return { ok: true, edits: { categories: written } };
+  return { edits: { categories: written } };
 }
 
 export function placeCategory(
@@ -37,7 +37,7 @@ export function placeCategory(
 }
 
 /**
- * Its templates read as uncategorised from then on. They are not rewritten, which could overwrite
+ * Its templates read as uncategorized from then on. They are not rewritten, which could overwrite
  * an edit to one of them that another phone has not synced yet.
  */
 export function removeCategory(category: TemplateCategory): RecordEdits {

@@ -1,7 +1,7 @@
 import type { Template, TemplateCategory } from "@protocol/records";
-import { bySortIndex } from "@/logic/ordering";
+import { bySortIndex, compareText } from "@/logic/ordering";
 
-export const UNCATEGORISED = "Uncategorised";
+export const UNCATEGORIZED = "Uncategorized";
 
 export interface TemplateGroup {
   /** Null for the last group, which holds the templates that have no category. */
@@ -22,17 +22,29 @@ export function groupTemplates(
   for (const { id, name } of [...categories].sort(bySortIndex)) {
     groups.set(id, { categoryId: id, name, templates: [] });
   }
-  const loose: TemplateGroup = { categoryId: null, name: UNCATEGORISED, templates: [] };
+  const loose: TemplateGroup = { categoryId: null, name: UNCATEGORIZED, templates: [] };
   for (const template of [...templates].sort(bySortIndex)) {
     (groups.get(template.categoryId) ?? loose).templates.push(template);
   }
+  // The templates of a deleted category stay together, in their order, ahead of those that had none.
+  loose.templates.sort(
+    (a, b) =>
+      Number(a.categoryId === null) - Number(b.categoryId === null) ||
+      compareText(a.categoryId ?? "", b.categoryId ?? "") ||
+      bySortIndex(a, b)
+  );
   return [...groups.values(), loose];
+}
+
+/** The group that shows the templates of `categoryId`, which may have been deleted. */
+export function groupOf(groups: readonly TemplateGroup[], categoryId: string | null) {
+  return groups.find((group) => group.categoryId === categoryId) ?? groups.at(-1);
 }
 
 /** Each group's heading and then its templates. With no categories there is no heading. */
 export function templateListRows(groups: readonly TemplateGroup[]): TemplateListRow[] {
   return groups.flatMap((group) => [
-    ...(groups.length > 1 ? [{ key: group.categoryId ?? UNCATEGORISED, group }] : []),
+    ...(groups.length > 1 ? [{ key: group.categoryId ?? UNCATEGORIZED, group }] : []),
     ...group.templates.map((template) => ({ key: template.id, group, template }))
   ]);
 }

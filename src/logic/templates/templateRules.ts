@@ -1,7 +1,8 @@
 import { templateBodySchema, templateTitleSchema, type Template } from "@protocol/records";
+import { nameKey } from "@protocol/text";
 import { placeAmong } from "@/logic/ordering";
 import type { RecordDraft, RecordEdits } from "@/types/recordEdits";
-import type { TemplateGroup } from "./templateGroups";
+import { groupOf, type TemplateGroup } from "./templateGroups";
 
 export type TemplateForm = Pick<Template, "title" | "body" | "categoryId">;
 export type TemplateFormErrors = { title?: string; body?: string };
@@ -13,11 +14,18 @@ export function placeTemplate(
   categoryId: string | null,
   position?: number
 ): RecordEdits {
-  // The category may have been deleted on another phone since it was chosen.
-  const group = groups.find((one) => one.categoryId === categoryId) ?? groups.at(-1);
-  const siblings = group?.templates.filter((one) => one.id !== template.id) ?? [];
-  const moved = { ...template, categoryId: group?.categoryId ?? null };
-  return { templates: placeAmong<RecordDraft<"templates">>(siblings, [moved], position) };
+  const group = groupOf(groups, categoryId);
+  const others = group?.templates.filter((one) => one.id !== template.id) ?? [];
+  const above = others.slice(0, position);
+  // Among the templates of a deleted category, it can hold its place only by joining them.
+  const landsIn = others[above.length]?.categoryId ?? group?.categoryId ?? null;
+  const isSibling = (one: Template) => one.categoryId === landsIn;
+  const placed = placeAmong<RecordDraft<"templates">>(
+    others.filter(isSibling),
+    [{ ...template, categoryId: landsIn }],
+    above.filter(isSibling).length
+  );
+  return { templates: placed };
 }
 
 export function saveTemplateForm(
@@ -25,7 +33,7 @@ export function saveTemplateForm(
   id: string,
   form: TemplateForm
 ): { edits: RecordEdits } | { errors: TemplateFormErrors } {
-  const title = templateTitleSchema.safeParse(form.title);
+  const title = templateTitleSchema.safeParse(nameKey(form.title) && form.title);
   const body = templateBodySchema.safeParse(form.body);
   if (!title.success || !body.success) {
     const errors = { title: title.error?.issues[0]?.message, body: body.error?.issues[0]?.message };
@@ -39,10 +47,12 @@ export function saveTemplateForm(
     categoryId: form.categoryId,
     deleted: false
   };
-  const inPlace = groups
-    .find((group) => group.categoryId === form.categoryId)
-    ?.templates.find((template) => template.id === id);
+  const inPlace = groupOf(groups, form.categoryId)?.templates.find((one) => one.id === id);
   return inPlace
-    ? { edits: { templates: [{ ...saved, sortIndex: inPlace.sortIndex }] } }
+    ? {
+        edits: {
+          templates: [{ ...saved, categoryId: inPlace.categoryId, sortIndex: inPlace.sortIndex }]
+        }
+      }
     : { edits: placeTemplate(groups, { ...saved, sortIndex: 0 }, form.categoryId) };
 }

@@ -6,7 +6,8 @@ export async function fingerOn(page) {
   return {
     press: (point) => send("touchStart", [point]),
     moveTo: (point) => send("touchMove", [point]),
-    lift: () => send("touchEnd", [])
+    lift: () => send("touchEnd", []),
+    cancel: () => send("touchCancel", [])
   };
 }
 

@@ -5,6 +5,7 @@ import { createElement } from "react";
 import { DOUBLE_TAP_MS } from "@/components/ui/doubleTap";
 import { openRecordStore } from "@/services/records/recordStore";
 import { openAccountStorage } from "@/services/storage/phoneStorage";
+import { fakeKeyboard } from "./keyboard";
 import { storeSession } from "./signIn";
 
 configure({ asyncUtilTimeout: 5000 });
@@ -68,7 +69,9 @@ export async function doubleTap(name, landsOn = name) {
 }
 
 export async function type(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const field = await screen.findByLabelText(label);
+  fakeKeyboard.isUp = true;
+  fireEvent.changeText(field, text);
   await settle();
 }
 

@@ -13,7 +13,8 @@ const templates = [
   filed("Thanks", "Events", 2),
   filed("Intro", "Leads", 1),
   filed("Loose", null, 5),
-  filed("Orphan", "Gone", 6)
+  filed("Orphan", "Gone", 6),
+  filed("Stray", "Gone", 7)
 ];
 const groups = groupTemplates(categories, templates);
 
@@ -29,12 +30,12 @@ const outline = (someGroups) =>
   someGroups.map((group) => `${group.name}: ${group.templates.map((one) => one.title)}`);
 
 describe("templates", () => {
-  it("are grouped in order, and one whose category is gone is uncategorised", () => {
+  it("are grouped in order, and one whose category is gone is uncategorized", () => {
     expect(outline(groups)).toEqual([
       "Events: Invite,Thanks",
       "Leads: Intro",
       "Empty: ",
-      "Uncategorised: Loose,Orphan"
+      "Uncategorized: Orphan,Stray,Loose"
     ]);
   });
 
@@ -74,13 +75,14 @@ describe("templates", () => {
       title: "A template's title can have at most 60 characters.",
       body: "The message can have at most 1600 characters."
     });
+    expect(save("\u200b", "Hi").errors.title).toBe("A template's title can't be empty.");
     expect(save("  ", "\n").errors.body).toBe("The message can't be empty.");
   });
 });
 
 describe("categories", () => {
   it("refuse a name in use, but allow a change of case", () => {
-    expect(nameCategory(categories, "new", " events ").message).toBe("You already have “Events”.");
+    expect(nameCategory(categories, "new", " events ").refusal).toBe("You already have “Events”.");
     expect(outline(after(nameCategory(categories, idOf("Leads"), "LEADS").edits))[1]).toBe(
       "LEADS: Intro"
     );
@@ -93,9 +95,24 @@ describe("categories", () => {
     ]);
   });
 
-  it("leave their templates uncategorised when deleted", () => {
-    expect(outline(after(removeCategory(categories[0]))).at(-1)).toBe(
-      "Uncategorised: Invite,Thanks,Loose,Orphan"
-    );
+  it("refuse a name that shows nothing", () => {
+    expect(nameCategory(categories, "new", "\u200b").refusal).toMatch(/can't be empty/);
+  });
+
+  it("leave their templates together when deleted, where editing one does not move it", () => {
+    const loose = [filed("A", null, 0), filed("B", null, 1), filed("C", null, 9)];
+    const all = [...loose, ...templates.slice(0, 2)];
+    const left = removeCategory(categories[0]).categories.filter((one) => !one.deleted);
+    const before = groupTemplates(left, all);
+    expect(outline(before)).toEqual(["Uncategorized: Invite,Thanks,A,B,C"]);
+
+    for (const categoryId of [idOf("Events"), null]) {
+      const form = { title: "Invite", body: "Hello", categoryId };
+      expect(saveTemplateForm(before, idOf("Invite"), form).edits.templates).toMatchObject([
+        { body: "Hello", categoryId: idOf("Events"), sortIndex: 1 }
+      ]);
+    }
+    const added = saveTemplateForm(before, "new", { title: "D", body: "Hi", categoryId: null });
+    expect(added.edits.templates).toMatchObject([{ categoryId: null }]);
   });
 });
