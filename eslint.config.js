@@ -16,6 +16,29 @@ const importsRunOneWay = LAYERS.slice(1).map((target, index) => ({
   from: [...LAYERS.slice(0, index + 1), "server", ...(index > 0 ? ["src/components"] : [])]
 }));
 
+const LACKING = "Hermes, which runs the app on a phone, does not have this.";
+const MAKES_ITERATOR =
+  ":matches([callee.property.name=/^(keys|values|entries)$/][arguments.length=0], [callee.property.name='matchAll'])";
+const ITERATOR_HELPER = "/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/";
+
+const onlyWhatHermesHas = {
+  "no-restricted-globals": ["error", { name: "Iterator", message: LACKING }],
+  "no-restricted-properties": [
+    "error",
+    { property: "toSorted", message: LACKING },
+    { object: "Object", property: "groupBy", message: LACKING },
+    { object: "Map", property: "groupBy", message: LACKING },
+    { object: "Array", property: "fromAsync", message: LACKING }
+  ],
+  "no-restricted-syntax": [
+    "error",
+    {
+      selector: `MemberExpression[property.name=${ITERATOR_HELPER}] > CallExpression.object${MAKES_ITERATOR}`,
+      message: `${LACKING} Spread the iterator into an array first.`
+    }
+  ]
+};
+
 module.exports = defineConfig([
   globalIgnores(["build", "dist", "data", ".expo", "test-results", "ios", "android"]),
   expoConfig,
@@ -41,7 +64,7 @@ module.exports = defineConfig([
   },
   {
     files: ["app/**", "src/**", "protocol/**"],
-    rules: { "no-console": "error" }
+    rules: { "no-console": "error", ...onlyWhatHermesHas }
   },
   {
     files: ["src/**", "protocol/**", "server/**"],

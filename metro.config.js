@@ -1,4 +1,7 @@
 const { getDefaultConfig } = require("expo/metro-config");
+const { requireStoreSettings } = require("./plugins/storeSettings");
+
+requireStoreSettings(process);
 
 const config = getDefaultConfig(__dirname);
 

@@ -1,7 +1,8 @@
+import { ESLint } from "eslint";
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from "vitest";
 import { runExpo } from "../../scripts/expoCli";
 
 const scratch = mkdtempSync(join(tmpdir(), "group-texting-phones-"));
@@ -41,6 +42,41 @@ describe("the native projects", () => {
     expect(plist).toContain("The numbers of people you tag sync to your account.");
     expect(plist).toContain("<string>grouptexting</string>");
   });
+
+  it("give iOS the scene life cycle that it needs to launch, and still pass links on", () => {
+    expect(read("ios/GroupTexting/Info.plist")).toMatch(
+      /UIApplicationSceneManifest[^]*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/
+    );
+    const appDelegate = read("ios/GroupTexting/AppDelegate.swift");
+    expect(appDelegate).toContain("ExpoReactNativeFactoryProvider");
+    expect(appDelegate).not.toContain("UIWindow(frame:");
+    // The scene delegate forwards each link to this.
+    expect(appDelegate).toContain("RCTLinkingManager.application(app, open: url");
+  });
+});
+
+it("stops a store build that has no server or feedback address", async () => {
+  vi.stubEnv("EXPO_NO_DOTENV", "1");
+  vi.stubEnv("EXPO_PUBLIC_API_URL", "http://example.com");
+  vi.stubEnv("EXPO_PUBLIC_FEEDBACK_EMAIL", "");
+  onTestFinished(() => void vi.unstubAllEnvs());
+  const output = ["--bundle-output", join(scratch, "main.jsbundle")];
+
+  await expect(
+    runExpo(["export:embed", "--platform", "android", "--dev", "false", ...output])
+  ).rejects.toThrow(/set EXPO_PUBLIC_API_URL .* and EXPO_PUBLIC_FEEDBACK_EMAIL/);
+});
+
+it.each([
+  "list.toSorted()",
+  "Object.groupBy(list, String)",
+  "Array.fromAsync(list)",
+  "new Set(list).values().map(String)",
+  "Iterator.from(list)"
+])("refuses %s in app code, since Hermes lacks it", async (code) => {
+  const source = `export const run = (list: string[]) => ${code};`;
+  const [{ messages }] = await new ESLint().lintText(source, { filePath: "src/logic/sample.ts" });
+  expect(messages).toMatchObject([{ message: expect.stringContaining("Hermes") }]);
 });
 
 describe.each(["ios", "android"])("the %s bundle", (platform) => {
