@@ -1,5 +1,5 @@
 import { aContact, aLink, aTag, idOf, someTags } from "../support/builders";
-import { fingerOn, slide } from "./support/pointers";
+import { fingerOn, mouseOn, slide } from "./support/pointers";
 import { tagTreeOn } from "./support/tagTree";
 import { expect, test } from "./support/test";
 
@@ -63,7 +63,7 @@ test("acceptance 9: tree validation", async ({ page, phone }) => {
   await tree.choose("P", "Rename or edit");
   await phone.button("Parent: Top level").click();
   await expect(inDialog(page, /^[PBCQ]\b/)).toHaveText([/Q/]);
-  await page.getByRole("dialog").getByLabel("Search tags").fill("c");
+  await page.getByLabel("Search or create a tag").fill("c");
   await expect(refusal).toBeVisible();
   await phone.button("Close").click();
   await phone.button("Back").click();
@@ -142,6 +142,44 @@ test.describe("by touch", () => {
     await finger.lift();
     await expect.poll(() => scrollTopOf(tree.list)).toBeLessThan(end - 150);
   });
+
+  test("a drag survives its row scrolling far away, and a cancelled touch springs back", async ({
+    page,
+    phone
+  }) => {
+    const finger = await fingerOn(page);
+    const caption = page.getByTestId("drop-caption");
+    await phone.open("/tags", { contacts, records: { tags: someTags(...numbered(129)) } });
+
+    for (const [pointer, name] of [
+      [finger, "Tag 34"],
+      [mouseOn(page), "Tag 35"]
+    ]) {
+      const tree = tagTreeOn(page, pointer);
+      await tree.list.evaluate((list) => (list.scrollTop = 1600));
+      await tree.grab(name);
+      await tree.dragTo(60);
+      await expect.poll(() => scrollTopOf(tree.list)).toBe(0);
+      await expect(tree.handle(name)).toHaveCount(0);
+      await expect(caption).toContainText("at the top level, before");
+      await tree.drop();
+      await expect(lastChange(page)).toContainText(`“${name}” is now at the top level, before`);
+    }
+
+    const tree = tagTreeOn(page, finger);
+    await tree.grab("Tag 3");
+    await tree.dragOver("Tag 1");
+    await expect(caption).toContainText("Put it inside “Tag 1”");
+    await finger.cancel();
+    await expect(caption).toBeHidden();
+    await expect(tree.row("Tag 3")).toHaveAccessibleName(/level 1/);
+
+    const { x, y } = await tree.handle("Tag 2").boundingBox();
+    await finger.press({ x: x + 20, y: y + 20 });
+    await expect(caption).toBeVisible();
+    await finger.cancel();
+    await expect(caption).toBeHidden();
+  });
 });
 
 test("delete and merge say what they affect, and can be undone", async ({ page, phone }) => {
@@ -202,7 +240,7 @@ test("a chain 1,000 deep and 2,000 siblings stay readable at 320 px", async ({ p
 
   await page.getByLabel("Search tags").fill("tag 2000");
   await tree.choose("Tag 2000", "Move to…");
-  await page.getByRole("dialog").getByLabel("Search tags").fill("step 1000");
+  await page.getByLabel("Search or create a tag").fill("step 1000");
   await inDialog(page, /^Step 1000/).click();
   await expect(tree.row("Tag 2000")).toContainText("Level 1001");
 });

@@ -39,7 +39,12 @@ export function TagTreeList(props: TagTreeListProps) {
   const [lastKeyed, setLastKeyed] = useState(NO_KEYED_ROWS);
   const keyed = lastKeyed.rows === rows ? lastKeyed : rekey(lastKeyed, rows, spotlightId);
   if (keyed !== lastKeyed) setLastKeyed(keyed);
-  const { listProps, values, landing, holdRowsStill } = useTreeDrag(tree, keyed, layouts, onDrop);
+  const { listProps, values, landing, holdRowsStill, onPointerCancel } = useTreeDrag(
+    tree,
+    keyed,
+    layouts,
+    onDrop
+  );
   const { listRef, noteViewable } = useScrollToRow(rows, spotlightId);
   useEdgeScroll(listRef, values, landing !== undefined);
 
@@ -73,7 +78,7 @@ export function TagTreeList(props: TagTreeListProps) {
   }
 
   return (
-    <View style={layout.fill}>
+    <View style={layout.fill} onPointerCancel={onPointerCancel}>
       <DraggableFlatList
         {...listProps}
         ref={listRef}

@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { Platform } from "react-native";
 import type { DraggableFlatListProps } from "react-native-draggable-flatlist";
+import { State } from "react-native-gesture-handler";
 import { useAnimatedReaction } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { useSteadyCallback } from "@/components/ui/useSteadyCallback";
@@ -107,7 +108,8 @@ export function useTreeDrag(
     onDragBegin: begin,
     onRelease() {
       const landing = landingAt(newestSpot.current);
-      if (!landing) return;
+      // The system can take the touch away, for a call or an edge swipe. That is no drop.
+      if (!landing || values?.panGestureState.get() === State.CANCELLED) return;
       const { node, place, refusal } = landing;
       if (place) onDrop(node.id, place);
       // Otherwise the tag springs back first.
@@ -123,6 +125,8 @@ export function useTreeDrag(
     listProps,
     values,
     holdRowsStill,
+    /** In a browser the list misses a touch that is cancelled before it has moved. */
+    onPointerCancel: () => values?.isTouchActiveNative.set(false),
     landing: landingAt(current?.spot)
   };
 }

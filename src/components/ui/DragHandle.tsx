@@ -1,4 +1,11 @@
-import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type PointerEvent,
+  type ViewProps,
+  type ViewStyle
+} from "react-native";
 import { TOUCH_TARGET } from "@/constants/tokens";
 import { Glyph } from "./Glyph";
 
@@ -13,11 +20,27 @@ const holdsTouch = Platform.select({
   web: { touchAction: "none", cursor: "grab", userSelect: "none" } as unknown as ViewStyle
 });
 
+/**
+ * A browser sends a drag's events to the element that was pressed. A long list unmounts that row
+ * once it has scrolled far away, and would then never hear the finger lift.
+ */
+function handPointerToList({ currentTarget, nativeEvent }: PointerEvent) {
+  let list = currentTarget as unknown as HTMLElement | null;
+  while (list && getComputedStyle(list).overflowY !== "auto") list = list.parentElement;
+  list?.setPointerCapture(nativeEvent.pointerId);
+}
+
 /** Hidden from screen readers and the keyboard, which reorder through the row's menu. */
 export function DragHandle({ onGrab, testID }: DragHandleProps) {
   const grabbing = Platform.select<ViewProps>({
     // In a browser, a responder whose row is redrawn by the drop would swallow the next touch.
-    web: { onPointerDown: (event) => event.nativeEvent.button === 0 && onGrab() },
+    web: {
+      onPointerDown(event) {
+        if (event.nativeEvent.button !== 0) return;
+        handPointerToList(event);
+        onGrab();
+      }
+    },
     default: { onStartShouldSetResponder: () => true, onResponderGrant: () => onGrab() }
   });
 
