@@ -8,10 +8,10 @@ import type { Contact } from "@/types/contact";
 
 interface ContactFieldsProps {
   contact: Contact;
-  homeCountry?: string;
+  homeCountry: string;
 }
 
-export function ContactFields({ contact, homeCountry = "" }: ContactFieldsProps) {
+export function ContactFields({ contact, homeCountry }: ContactFieldsProps) {
   const { middleName, nickname, phones, emails, instagram } = contact;
   const texted = phones.length > 1 ? numberToText(contact, homeCountry)?.phone : undefined;
   const fields = [

@@ -1,9 +1,5 @@
 import { useRef, useState } from "react";
-import {
-  useAddressBook,
-  useAddressBookActions,
-  useAddressBookStore
-} from "@/context/AddressBookContext";
+import { useAddressBookActions, useAddressBookStore } from "@/context/AddressBookContext";
 import { useTaggingEngine } from "@/context/TaggingContext";
 import { useDoNotTextActions } from "@/hooks/sending/useDoNotText";
 import {
@@ -13,7 +9,6 @@ import {
   type ContactForm
 } from "@/logic/addressBook/contactForm";
 import { isEmptyEdit, readContactForm } from "@/logic/addressBook/formReading";
-import { numberKeyIn } from "@/logic/addressBook/repeats";
 import { contactWithId } from "@/logic/contacts/directory";
 import type { SaveFailure } from "@/services/addressBook/contactSaver";
 import type { Contact } from "@/types/contact";
@@ -21,7 +16,6 @@ import type { Contact } from "@/types/contact";
 /** The form for `opened`, which must stay the same object, or for a new contact. */
 export function useContactEditor(opened: Contact | undefined) {
   const start = opened ?? BLANK_CONTACT;
-  const numberKey = numberKeyIn(useAddressBook((state) => state.region));
   const addressBook = useAddressBookActions();
   const book = useAddressBookStore();
   const tagging = useTaggingEngine();
@@ -33,7 +27,7 @@ export function useContactEditor(opened: Contact | undefined) {
   // A second tap can arrive before the button is redrawn as busy.
   const saving = useRef(false);
 
-  const reading = readContactForm(start, form, numberKey);
+  const reading = readContactForm(start, form);
   const invalid = checked && !reading.ok ? reading : undefined;
   const changed = differsFrom(start, form);
 

@@ -1,7 +1,7 @@
 import type { Contact } from "@/types/contact";
 import type { ContactCard } from "@/types/contactCard";
 import { handleInLink, instagramHandle } from "./instagram";
-import { distinctEmails, distinctPhones, type EntryKey } from "./repeats";
+import { distinctEmails, distinctPhones } from "./repeats";
 
 type Profile = NonNullable<ContactCard["socialProfiles"]>[number];
 type Link = ContactCard["urlAddresses"][number];
@@ -27,7 +27,7 @@ export function handleOnCard(card: Pick<ContactCard, "socialProfiles" | "urlAddr
 }
 
 /** What the app shows of a card. It runs for every contact at start-up, so it parses no numbers. */
-export function contactOnCard(card: ContactCard, keyOf: EntryKey): Contact {
+export function contactOnCard(card: ContactCard): Contact {
   const phones = card.phones.map(({ label, number }) => ({
     label: label ?? "",
     number: number ?? ""
@@ -39,7 +39,7 @@ export function contactOnCard(card: ContactCard, keyOf: EntryKey): Contact {
     lastName: card.familyName || undefined,
     nickname: card.nickname || card.extraNames?.find(({ name }) => name)?.name || undefined,
     company: card.company || undefined,
-    phones: distinctPhones(phones, keyOf),
+    phones: distinctPhones(phones),
     emails: distinctEmails(card.emails.map(({ address }) => address ?? "")),
     instagram: handleOnCard(card)
   };

@@ -2,9 +2,8 @@ import type { ContactCard } from "@/types/contactCard";
 import type { ContactEdit } from "@/types/contactEdit";
 import type { PhonePlatform } from "@/types/deviceContacts";
 import { handleOfLink, handleOfProfile, handleOnCard } from "./cardReading";
-import { entriesAfter } from "./entryChanges";
+import { entriesAfter } from "./editedContact";
 import { instagramProfileUrl } from "./instagram";
-import { emailKey, type EntryKey } from "./repeats";
 
 type CardLists = Pick<ContactCard, "phones" | "emails" | "urlAddresses" | "socialProfiles">;
 
@@ -12,12 +11,7 @@ const INSTAGRAM = "Instagram";
 const NO_ENTRIES: CardLists = { phones: [], emails: [], urlAddresses: [] };
 
 /** The argument of `patch`: only the fields that `edit` changes. */
-export function cardPatch(
-  card: CardLists,
-  edit: ContactEdit,
-  numberKey: EntryKey,
-  platform: PhonePlatform
-) {
+export function cardPatch(card: CardLists, edit: ContactEdit, platform: PhonePlatform) {
   const { firstName, lastName, company, instagram } = edit.texts;
   const phones = card.phones.map(({ id, number }) => ({ id, text: number ?? "" }));
   const emails = card.emails.map(({ id, address }) => ({ id, text: address ?? "" }));
@@ -28,13 +22,13 @@ export function cardPatch(
     ...(lastName !== undefined && { familyName: lastName }),
     ...(company !== undefined && { company }),
     ...(edit.phones.length > 0 && {
-      phones: entriesAfter(phones, edit.phones, numberKey).map(({ text, ...entry }) => ({
+      phones: entriesAfter("phones", phones, edit.phones).map(({ text, ...entry }) => ({
         ...entry,
         number: text
       }))
     }),
     ...(edit.emails.length > 0 && {
-      emails: entriesAfter(emails, edit.emails, emailKey).map(({ text, ...entry }) => ({
+      emails: entriesAfter("emails", emails, edit.emails).map(({ text, ...entry }) => ({
         ...entry,
         address: text
       }))
@@ -43,8 +37,8 @@ export function cardPatch(
   };
 }
 
-export function newCard(edit: ContactEdit, numberKey: EntryKey, platform: PhonePlatform) {
-  return cardPatch(NO_ENTRIES, edit, numberKey, platform);
+export function newCard(edit: ContactEdit, platform: PhonePlatform) {
+  return cardPatch(NO_ENTRIES, edit, platform);
 }
 
 /** Changes the handle wherever the card holds it. Android has no social profiles, only links. */

@@ -9,7 +9,7 @@ import {
   type ContactForm
 } from "./contactForm";
 import { FIELD_RULES } from "./fieldRules";
-import { emailKey, type EntryKey } from "./repeats";
+import { isRepeat } from "./repeats";
 
 /** By field name, or by a row's key. */
 export type FormErrors = Readonly<Record<string, string>>;
@@ -23,11 +23,7 @@ const REPEATED = {
 };
 
 /** What the user changed. Untouched fields are neither checked nor tidied, however odd they are. */
-export function readContactForm(
-  opened: Contact,
-  form: ContactForm,
-  numberKey: EntryKey
-): FormReading {
+export function readContactForm(opened: Contact, form: ContactForm): FormReading {
   const errors: Record<string, string> = {};
 
   function cleaned(field: TextField | ListField, text: string, errorKey: string): string {
@@ -37,21 +33,19 @@ export function readContactForm(
     return data ?? text;
   }
 
-  function changesTo(field: ListField, keyOf: EntryKey): EntryChange[] {
+  function changesTo(field: ListField): EntryChange[] {
     const rows = form[field].filter((row) => row.text.trim() !== "");
     const changes: EntryChange[] = entriesOf(opened, field)
       .filter((entry) => !rows.some((row) => isSameEntry(entry, row.saved)))
       .map((from) => ({ from }));
-    const taken = new Set(
-      rows.filter((row) => row.text === row.saved?.text).map((row) => keyOf(row.text))
-    );
+    const taken = rows.filter((row) => row.text === row.saved?.text).map((row) => row.text);
 
     for (const { key, label, text, saved } of rows) {
       const to = { label, text };
       if (text !== saved?.text) {
         to.text = cleaned(field, text, key);
-        if (taken.has(keyOf(to.text))) errors[key] ??= REPEATED[field];
-        taken.add(keyOf(to.text));
+        if (taken.some((other) => isRepeat(field, other, to.text))) errors[key] ??= REPEATED[field];
+        taken.push(to.text);
       }
       if (!isSameEntry(to, saved)) changes.push({ from: saved, to });
     }
@@ -66,8 +60,8 @@ export function readContactForm(
   }
   const edit = {
     texts,
-    phones: changesTo("phones", numberKey),
-    emails: changesTo("emails", emailKey)
+    phones: changesTo("phones"),
+    emails: changesTo("emails")
   };
 
   if (isBlank(form)) {

@@ -6,7 +6,7 @@ import type { Contact, Directory } from "@/types/contact";
 import type { ContactCard } from "@/types/contactCard";
 import type { ContactEdit, ListField } from "@/types/contactEdit";
 import { entriesOf, FIELD_NAMES, isSameEntry, LIST_FIELDS, TEXT_FIELDS } from "./contactForm";
-import { emailKey, type EntryKey } from "./repeats";
+import { emailKey, isRepeat } from "./repeats";
 
 /** Writing to the wrong contact can't be undone, so after an outside edit an email must agree too. */
 function isStillTheirs(opened: Contact, current: Contact): boolean {
@@ -38,15 +38,17 @@ export function clashWith(
 }
 
 /** Whether a contact, read again after saving, holds the names, numbers and emails that were typed. */
-export function showsEdit(saved: Contact, edit: ContactEdit, numberKey: EntryKey): boolean {
-  const holds = (field: ListField, keyOf: EntryKey) => {
-    const held = entriesOf(saved, field).map(({ text }) => keyOf(text));
-    return edit[field].every(({ to }) => !to || held.includes(keyOf(to.text)));
+export function showsEdit(saved: Contact, edit: ContactEdit): boolean {
+  const holds = (field: ListField) => {
+    const held = entriesOf(saved, field);
+    return edit[field].every(
+      ({ to }) => !to || held.some(({ text }) => isRepeat(field, text, to.text))
+    );
   };
   const texts = (["firstName", "lastName", "company"] as const).every(
     (field) => (edit.texts[field] ?? saved[field] ?? "") === (saved[field] ?? "")
   );
-  return texts && holds("phones", numberKey) && holds("emails", emailKey);
+  return texts && holds("phones") && holds("emails");
 }
 
 /**

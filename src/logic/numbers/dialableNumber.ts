@@ -60,5 +60,3 @@ export function keysToCall(written: string): string {
 export function digitsOf(text: string): string {
   return ASCII.test(text) ? text.replace(/\D+/g, "") : parseDigits(text);
 }
-
-export { isSameNumber, numberEnding } from "./sameNumber";

@@ -1,7 +1,6 @@
 import { BLANK_CONTACT } from "@/logic/addressBook/contactForm";
 import { editedContact } from "@/logic/addressBook/editedContact";
 import { clashWith, findCreated, showsEdit } from "@/logic/addressBook/saveChecks";
-import { numberKeyIn } from "@/logic/addressBook/repeats";
 import { contactWithId } from "@/logic/contacts/directory";
 import type { Contact } from "@/types/contact";
 import type { ContactEdit } from "@/types/contactEdit";
@@ -30,7 +29,6 @@ export function contactSaver(
   firstSeen: FirstSeenTimes,
   now: () => number
 ) {
-  const numberKey = () => numberKeyIn(device.region());
   const listed = (contactId: string) => contactWithId(store.getState().directory, contactId);
   const refusal = (message: string): SaveFailure => ({
     ok: false,
@@ -41,14 +39,14 @@ export function contactSaver(
   async function create(edit: ContactEdit): Promise<SaveOutcome> {
     const contactId = await device.create(edit);
     const blank = { ...BLANK_CONTACT, deviceContactId: contactId };
-    firstSeen.noteCreated(editedContact(blank, edit, numberKey()), now());
+    firstSeen.noteCreated(editedContact(blank, edit), now());
     await refreshOne(contactId);
     return { ok: true, contactId };
   }
 
   // Neither phone's form says which contact it made, and Android's not even whether it made one.
   async function createInForm(form: SystemForm, edit: ContactEdit): Promise<SaveOutcome> {
-    const typed = editedContact(BLANK_CONTACT, edit, numberKey());
+    const typed = editedContact(BLANK_CONTACT, edit);
     const before = store.getState().directory;
     try {
       await form.create(edit, typed);
@@ -72,7 +70,7 @@ export function contactSaver(
     if (message) return outdated(message);
     await around(contactId, () => apply(edit).then(() => refreshOne(contactId)));
     const saved = listed(contactId);
-    if (saved && !showsEdit(saved, edit, numberKey())) {
+    if (saved && !showsEdit(saved, edit)) {
       return refusal("The phone did not keep all of this change. Part of it may be read-only.");
     }
     return { ok: true, contactId } as const;

@@ -6,7 +6,6 @@ import { Platform } from "react-native";
 import { contactOnCard } from "@/logic/addressBook/cardReading";
 import { cardPatch, newCard } from "@/logic/addressBook/cardWriting";
 import { instagramProfileUrl } from "@/logic/addressBook/instagram";
-import { numberKeyIn } from "@/logic/addressBook/repeats";
 import { showsName } from "@/logic/addressBook/saveChecks";
 import { personalName } from "@/logic/contacts/names";
 import type { ContactsAccess } from "@/types/contact";
@@ -71,7 +70,7 @@ const systemForm: SystemForm = {
 
   async create(edit, typed) {
     if (platform === "ios") {
-      await Contacts.Contact.presentCreateForm(newCard(edit, numberKeyIn(region()), platform));
+      await Contacts.Contact.presentCreateForm(newCard(edit, platform));
       return;
     }
     // On Android `presentCreateForm` loses the name. This call passes it, as one text.
@@ -123,24 +122,22 @@ export const deviceContacts: DeviceContacts = {
   },
 
   async readAll() {
-    const keyOf = numberKeyIn(region());
     const cards = await Contacts.Contact.getAllDetails(CARD_FIELDS);
-    return cards.map((card) => contactOnCard(card, keyOf));
+    return cards.map(contactOnCard);
   },
 
   async create(edit) {
-    return (await Contacts.Contact.create(newCard(edit, numberKeyIn(region()), platform))).id;
+    return (await Contacts.Contact.create(newCard(edit, platform))).id;
   },
 
   async reread(contactId) {
-    const keyOf = numberKeyIn(region());
     const onPhone = new Contacts.Contact(contactId);
     const card = await onPhone.getDetails(CARD_FIELDS);
     return {
-      current: contactOnCard(card, keyOf),
+      current: contactOnCard(card),
       // Never `update`, which wipes every field that it is not given, the photo too.
       apply(edit) {
-        const changes = cardPatch(card, edit, keyOf, platform);
+        const changes = cardPatch(card, edit, platform);
         const renames = "givenName" in changes || "familyName" in changes;
         return platform === "android" && renames
           ? patchWithName(onPhone, changes)

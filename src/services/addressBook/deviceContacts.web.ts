@@ -1,12 +1,7 @@
 import { BLANK_CONTACT } from "@/logic/addressBook/contactForm";
 import { editedContact } from "@/logic/addressBook/editedContact";
 import { instagramHandle } from "@/logic/addressBook/instagram";
-import {
-  distinctEmails,
-  distinctPhones,
-  numberKeyIn,
-  type EntryKey
-} from "@/logic/addressBook/repeats";
+import { distinctEmails, distinctPhones } from "@/logic/addressBook/repeats";
 import { newId } from "@/services/newId";
 import { showNotice } from "@/services/notices";
 import {
@@ -23,7 +18,7 @@ function region(): string {
   return readPracticeDevice().region;
 }
 
-function shownOf(stored: Contact, keyOf: EntryKey): Contact {
+function shownOf(stored: Contact): Contact {
   const { deviceContactId, firstName, middleName, lastName, nickname, company, instagram } = stored;
   return {
     deviceContactId,
@@ -32,7 +27,7 @@ function shownOf(stored: Contact, keyOf: EntryKey): Contact {
     lastName: lastName || undefined,
     nickname: nickname || undefined,
     company: company || undefined,
-    phones: distinctPhones(stored.phones, keyOf),
+    phones: distinctPhones(stored.phones),
     emails: distinctEmails(stored.emails),
     instagram: instagram ? (instagramHandle(instagram) ?? instagram) : undefined
   };
@@ -56,27 +51,23 @@ export const deviceContacts: DeviceContacts = {
   openSettings: grantWithNotice,
 
   async readAll() {
-    const keyOf = numberKeyIn(region());
-    return readPracticeContacts().map((stored) => shownOf(stored, keyOf));
+    return readPracticeContacts().map(shownOf);
   },
 
   async create(edit) {
     const blank = { ...BLANK_CONTACT, deviceContactId: newId() };
-    writeContacts([...readPracticeContacts(), editedContact(blank, edit, numberKeyIn(region()))]);
+    writeContacts([...readPracticeContacts(), editedContact(blank, edit)]);
     return blank.deviceContactId;
   },
 
   async reread(contactId) {
-    const keyOf = numberKeyIn(region());
     const everyone = readPracticeContacts();
     const stored = everyone.find((contact) => contact.deviceContactId === contactId);
     if (!stored) throw new Error("The contact is gone");
     return {
-      current: shownOf(stored, keyOf),
+      current: shownOf(stored),
       apply: async (edit) =>
-        writeContacts(
-          everyone.map((one) => (one === stored ? editedContact(one, edit, keyOf) : one))
-        )
+        writeContacts(everyone.map((one) => (one === stored ? editedContact(one, edit) : one)))
     };
   },
 

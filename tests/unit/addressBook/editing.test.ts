@@ -6,11 +6,11 @@ import { BLANK_CONTACT, blankRow, differsFrom, formOf } from "@/logic/addressBoo
 import { editedContact } from "@/logic/addressBook/editedContact";
 import { readContactForm } from "@/logic/addressBook/formReading";
 import { clashWith } from "@/logic/addressBook/saveChecks";
-import { numberKeyIn } from "@/logic/addressBook/repeats";
+import { normalizeNumber } from "@/logic/numbers/phoneNumbers";
 import { aContact } from "../../support/builders";
 import { aCard } from "../../support/contactCards";
 
-const key = numberKeyIn("US");
+const key = (number) => normalizeNumber(number, "US");
 const ANA = aContact("Ana Diaz", "(202) 555-0101", { emails: ["ana@example.com"] });
 
 /** Fills in the form. A list is given as the text of each row, with null to remove one. */
@@ -25,10 +25,10 @@ function filledIn(contact, { phones, emails, ...texts }) {
   return form;
 }
 
-const read = (contact, typed) => readContactForm(contact, filledIn(contact, typed), key);
-const saved = (contact, typed) => editedContact(contact, read(contact, typed).edit, key);
+const read = (contact, typed) => readContactForm(contact, filledIn(contact, typed));
+const saved = (contact, typed) => editedContact(contact, read(contact, typed).edit);
 const patchOf = (card, typed, platform = "ios") =>
-  cardPatch(card, read(contactOnCard(card, key), typed).edit, key, platform);
+  cardPatch(card, read(contactOnCard(card), typed).edit, platform);
 
 describe("the contact form", () => {
   it("cleans what was typed or pasted", () => {
@@ -131,7 +131,7 @@ describe("the patch for a card", () => {
 
   it("adds no blank profile when Instagram was cleared outside the app too", () => {
     const { edit } = read({ ...ANA, instagram: "ana" }, { instagram: "" });
-    expect(cardPatch(aCard({ givenName: "Ana" }), edit, key, "ios")).toEqual({});
+    expect(cardPatch(aCard({ givenName: "Ana" }), edit, "ios")).toEqual({});
   });
 
   it("changes or clears Instagram wherever it is held, and no other profile or link", () => {
@@ -169,14 +169,14 @@ describe("the patch for a card", () => {
       fc.property(fc.array(number, { maxLength: 5 }), typing, (numbers, actions) => {
         const held = [...numbers, "ask Bob"].map((number) => ({ label: "home", number }));
         const card = aCard({ givenName: "Ana", phones: held });
-        const before = contactOnCard(card, key);
+        const before = contactOnCard(card);
         const typed = actions
           .slice(0, before.phones.length + 1)
           .map((action, row) => (action === "keep" ? (before.phones[row]?.number ?? "") : action));
         fc.pre(read(before, { phones: typed }).ok);
 
         const phones = patchOf(card, { phones: typed }).phones ?? card.phones;
-        const after = contactOnCard({ ...card, phones }, key).phones.map(({ number }) => number);
+        const after = contactOnCard({ ...card, phones }).phones.map(({ number }) => number);
         expect(after.map(key).sort()).toEqual(typed.filter(Boolean).map(key).sort());
         const untouched = card.phones.filter(
           ({ number }) =>
@@ -202,7 +202,7 @@ describe("a change made outside the app while the editor was open", () => {
     const current = { ...ANA, company: "Acme", phones: [...ANA.phones, work] };
     const { edit } = read(ANA, { phones: ["202-555-0177"] });
     expect(clashWith(current, ANA, edit)).toBeUndefined();
-    expect(editedContact(current, edit, key)).toMatchObject({
+    expect(editedContact(current, edit)).toMatchObject({
       company: "Acme",
       phones: [{ label: "mobile", number: "202-555-0177" }, work]
     });
@@ -217,7 +217,7 @@ describe("a change made outside the app while the editor was open", () => {
   it("does not add a number twice when both added it", () => {
     const current = { ...ANA, phones: [...ANA.phones, work] };
     const { edit } = read(ANA, { phones: ["(202) 555-0101", "+1 202 555 0150"] });
-    expect(editedContact(current, edit, key).phones).toEqual(current.phones);
+    expect(editedContact(current, edit).phones).toEqual(current.phones);
   });
 
   it.each([

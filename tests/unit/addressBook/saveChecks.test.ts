@@ -1,6 +1,5 @@
 import { describe, expect, it } from "vitest";
 import { findCreated, showsEdit, showsName } from "@/logic/addressBook/saveChecks";
-import { numberKeyIn } from "@/logic/addressBook/repeats";
 import { afterRead, buildDirectory } from "@/logic/contacts/directory";
 import { aContact } from "../../support/builders";
 
@@ -21,8 +20,7 @@ it.each([
 });
 
 it("notices a number or a text that the phone did not keep", () => {
-  const shows = (edit) =>
-    showsEdit(lee, { texts: {}, phones: [], emails: [], ...edit }, numberKeyIn("US"));
+  const shows = (edit) => showsEdit(lee, { texts: {}, phones: [], emails: [], ...edit });
   const adding = (text) => ({ phones: [{ to: { label: "mobile", text } }] });
 
   expect(shows({ ...adding("+12025550177"), texts: { firstName: "Lee", company: "" } })).toBe(true);

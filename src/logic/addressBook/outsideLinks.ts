@@ -1,1 +1,0 @@
-export { keysToCall } from "@/logic/numbers/dialableNumber";
