@@ -9,12 +9,13 @@ import { ContactsGate } from "@/components/contacts/ContactsGate";
 import { HeaderActions } from "@/components/contacts/HeaderActions";
 import { LimitedAccessNote } from "@/components/contacts/LimitedAccessNote";
 import { NoContacts } from "@/components/contacts/NoContacts";
+import { NotFoundNote } from "@/components/contacts/NotFoundNote";
 import { SelectionFooter } from "@/components/contacts/SelectionFooter";
 import { FilterPickerSheet } from "@/components/filter/FilterPickerSheet";
 import { TagFilterBar } from "@/components/filter/TagFilterBar";
 import { UndoButton } from "@/components/tags/UndoButton";
 import { ActionButton, type ActionButtonProps } from "@/components/ui/ActionButton";
-import { layout, Row } from "@/components/ui/Layout";
+import { Column, layout, Row } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
 import { SearchField } from "@/components/ui/SearchField";
 import { useFontScale } from "@/components/ui/useFontScale";
@@ -26,6 +27,7 @@ import { useBulkTagging } from "@/hooks/contacts/useBulkTagging";
 import { useContactResults } from "@/hooks/contacts/useContactResults";
 import { useContactSelection } from "@/hooks/contacts/useContactSelection";
 import { useContactsGate } from "@/hooks/contacts/useContactsGate";
+import { useNotFoundNote } from "@/hooks/contacts/useNotFoundNote";
 import { useDoNotTextActions } from "@/hooks/sending/useDoNotText";
 import { useStartMessage } from "@/hooks/sending/useStartMessage";
 import { contactIdsAt } from "@/logic/contacts/listOrder";
@@ -51,6 +53,7 @@ function ContactsTab() {
   const picked = useContactSelection(index.directory, positions);
   const { setSelection: setDoNotText } = useDoNotTextActions();
   const firstSync = useFirstSync("contactTags");
+  const notFound = useNotFoundNote();
   const adding = useAddPeople();
   const [sheet, setSheet] = useState<"tags" | "filter">();
   const room = useWindowDimensions().height / useFontScale();
@@ -67,6 +70,7 @@ function ContactsTab() {
 
   const hasContacts = index.directory.contacts.length > 0;
   const pickedIds = picked.contacts.map((contact) => contact.deviceContactId);
+  const withNumbers = picked.contacts.filter((contact) => contact.phones.length > 0);
   const [onlyTagId = ""] = filter.tagIds.length === 1 ? filter.tagIds : [];
   const isEmptyTag = index.subtrees.get(onlyTagId)?.count === 0;
   const filtering = { index, filter, matchCount: positions.length, onChange: results.setFilter };
@@ -82,7 +86,7 @@ function ContactsTab() {
         label: "Text filtered",
         disabled: positions.length === 0,
         onPress: () =>
-          found ? textPeople(contactIdsAt(index.directory, positions)) : textFilter(filter)
+          found ? textPeople(contactIdsAt(index.directory, positions), filter) : textFilter(filter)
       };
     }
     return index.tree.order.length > 0 || firstSync
@@ -109,10 +113,11 @@ function ContactsTab() {
     <SearchField label="Search contacts" value={results.query} onChangeText={results.onQuery} />
   );
   const controls = (
-    <>
+    <Column gap="xs">
       {limited && <LimitedAccessNote {...limited} />}
+      {notFound && <NotFoundNote {...notFound} />}
       <TagFilterBar {...filtering} search={{ field: search, found }} />
-    </>
+    </Column>
   );
 
   const footer = picked.selecting ? (
@@ -121,14 +126,16 @@ function ContactsTab() {
       hiddenCount={picked.hiddenCount}
       goneCount={picked.goneCount}
       ticks={picked.ticks}
-      allDoNotText={picked.contacts.every((contact) => doNotText.hasContact(contact))}
+      allDoNotText={
+        withNumbers.length > 0 && withNumbers.every((contact) => doNotText.hasContact(contact))
+      }
       onDropHidden={picked.keepOnlyInView}
       onDoNotText={(on) => {
         setDoNotText(picked.contacts, on);
         picked.stop();
       }}
       onAddTags={() => setSheet("tags")}
-      onText={() => textPeople(pickedIds)}
+      onText={() => textPeople(pickedIds, filter)}
     />
   ) : (
     hasContacts && <MainButton {...mainAction()} />

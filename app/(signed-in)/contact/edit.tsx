@@ -81,7 +81,8 @@ function ContactEditor({ opened, onReopen, onBack }: ContactEditorProps) {
 
   function startAnother(message: string) {
     editor.clear();
-    setRun({ count: run.count + 1, message });
+    const tagsKept = tags.tags.length > 0 ? " The next person gets the same tags." : "";
+    setRun({ count: run.count + 1, message: message + tagsKept });
   }
 
   async function saveAndAddAnother() {

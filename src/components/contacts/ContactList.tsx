@@ -11,7 +11,7 @@ import { SPACE, TOUCH_TARGET } from "@/constants/tokens";
 import { numberToTellApart } from "@/logic/contacts/directory";
 import { rowFrame, type ListShape } from "@/logic/contacts/listLayout";
 import type { DateSection } from "@/logic/contacts/listOrder";
-import { railStops, rowOfStop, type RailStop } from "@/logic/contacts/railStops";
+import { rowOfStop, type RailStop } from "@/logic/contacts/railStops";
 import { rowTags } from "@/logic/contacts/rowTags";
 import { countPeople } from "@/logic/counting";
 import { tagsOfPerson, type TagIndex } from "@/logic/filter/tagIndex";
@@ -130,7 +130,7 @@ export function ContactList(props: ContactListProps) {
           header && (
             <View
               onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
-              style={[styles.header, hasRail && styles.besideRail]}
+              style={styles.header}
             >
               {header}
             </View>
@@ -150,7 +150,7 @@ export function ContactList(props: ContactListProps) {
         scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
         style={layout.fill}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, !hasRail && styles.endMargin]}
       />
       {ticks && positions.length > 0 && (
         <TickLane
@@ -160,7 +160,7 @@ export function ContactList(props: ContactListProps) {
           onHeading={(section) => ticksFor(section)?.toggleSection(section)}
         />
       )}
-      {hasRail && <LetterRail stops={railStops(directory)} onJump={jumpTo} />}
+      {hasRail && <LetterRail directory={directory} onJump={jumpTo} />}
     </View>
   );
 }
@@ -213,8 +213,8 @@ const keyOfRow = (_: number, index: number) => String(index);
 const styles = StyleSheet.create({
   listAndRail: { flex: 1, flexDirection: "row" },
   content: { flexGrow: 1 },
-  header: { paddingHorizontal: SPACE.md },
-  besideRail: { paddingEnd: 0 },
+  header: { paddingStart: SPACE.md },
+  endMargin: { paddingEnd: SPACE.md },
   heading: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, paddingStart: SPACE.md },
   tick: { width: TICK_LANE_WIDTH - SPACE.md - SPACE.sm, alignItems: "center" }
 });

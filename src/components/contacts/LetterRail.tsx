@@ -1,12 +1,13 @@
-import { useRef, useState, type KeyboardEvent } from "react";
+import { useMemo, useRef, useState, type KeyboardEvent } from "react";
 import { Platform, View, type GestureResponderEvent } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { themedStyles } from "@/components/ui/themedStyles";
 import { CORNER, SPACE, TOUCH_TARGET } from "@/constants/tokens";
-import type { RailStop } from "@/logic/contacts/railStops";
+import { railStops, type RailStop } from "@/logic/contacts/railStops";
+import type { Directory } from "@/types/contact";
 
 interface LetterRailProps {
-  stops: readonly RailStop[];
+  directory: Directory;
   onJump: (stop: RailStop) => void;
 }
 
@@ -26,8 +27,9 @@ const KEY_STEPS: Record<string, number> = {
 };
 
 /** Follows a finger. To a screen reader or a keyboard it is a slider that steps by letter. */
-export function LetterRail({ stops, onJump }: LetterRailProps) {
+export function LetterRail({ directory, onJump }: LetterRailProps) {
   const styles = useStyles();
+  const stops = useMemo(() => railStops(directory), [directory]);
   const top = useRef(0);
   const [height, setHeight] = useState(0);
   const [chosen, setChosen] = useState(0);

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Row } from "@/components/ui/Layout";
 import { LiveText } from "@/components/ui/LiveText";
@@ -15,8 +15,12 @@ interface TickCountProps {
   children?: ReactNode;
 }
 
-/** The line under or above any list with ticks. It offers the range between the last two. */
+const NARROW = 360;
+
+/** The line under any list with ticks. It offers the range between the last two. */
 export function TickCount({ text, isWarning, ticks, children }: TickCountProps) {
+  const isNarrow = useWindowDimensions().width < NARROW;
+  const between = `${formatNumber(ticks.gapCount)} between`;
   return (
     <Row wrap gap="xs" style={styles.line}>
       <LiveText
@@ -30,7 +34,8 @@ export function TickCount({ text, isWarning, ticks, children }: TickCountProps) 
       {ticks.gapCount > 0 && (
         <ActionButton
           kind="link"
-          label={`Add ${formatNumber(ticks.gapCount)} between`}
+          label={isNarrow ? `+${between}` : `Add ${between}`}
+          spokenLabel={`Add ${between}`}
           onPress={ticks.fillGap}
         />
       )}
@@ -98,7 +103,7 @@ export function SelectionFooter(props: SelectionFooterProps) {
 
 const styles = StyleSheet.create({
   line: { minHeight: TOUCH_TARGET, alignContent: "center", justifyContent: "flex-end" },
-  count: { flexGrow: 1, flexShrink: 1, flexBasis: 70, minWidth: 70 },
+  count: { flexGrow: 1, flexShrink: 1, flexBasis: 60, minWidth: 60 },
   actions: { alignItems: "stretch", rowGap: SPACE.xs },
   action: { flexGrow: 1 }
 });

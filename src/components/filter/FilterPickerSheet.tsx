@@ -1,3 +1,4 @@
+import { StyleSheet, View } from "react-native";
 import { TagPickerSheet } from "@/components/tags/TagPickerSheet";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
@@ -6,7 +7,7 @@ import { IconAction } from "@/components/ui/IconAction";
 import { layout, Row } from "@/components/ui/Layout";
 import { LiveText } from "@/components/ui/LiveText";
 import { MenuRow } from "@/components/ui/MenuRow";
-import { BAR_TEXT_GROWTH } from "@/constants/tokens";
+import { BAR_TEXT_GROWTH, TOUCH_TARGET } from "@/constants/tokens";
 import { countPeople } from "@/logic/counting";
 import { roleOf, toggleRole } from "@/logic/filter/filterEditing";
 import { isEmptyFilter } from "@/logic/filter/matchFilter";
@@ -69,14 +70,16 @@ export function FilterPickerSheet(props: FilterPickerSheetProps) {
               </AppText>
             </Row>
           </Row>
-          <MenuRow
-            role="checkbox"
-            aria-checked={filter.untagged}
-            icon="tag-off-outline"
-            label="Untagged"
-            endIcon={filter.untagged ? "check-circle" : "checkbox-blank-circle-outline"}
-            onPress={() => onChange({ ...filter, untagged: !filter.untagged })}
-          />
+          <View style={styles.besideLeaveOut}>
+            <MenuRow
+              role="checkbox"
+              aria-checked={filter.untagged}
+              icon="tag-off-outline"
+              label="Untagged"
+              endIcon={filter.untagged ? "check-circle" : "checkbox-blank-circle-outline"}
+              onPress={() => onChange({ ...filter, untagged: !filter.untagged })}
+            />
+          </View>
         </>
       }
       footer={
@@ -99,3 +102,5 @@ export function FilterPickerSheet(props: FilterPickerSheetProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({ besideLeaveOut: { paddingEnd: TOUCH_TARGET } });

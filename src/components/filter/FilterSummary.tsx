@@ -11,7 +11,7 @@ interface FilterSummaryProps {
   tree: TagTree;
   filter: TagFilter;
   /** "12 contacts". */
-  count?: string;
+  count: string;
   countTestID?: string;
 }
 
@@ -23,7 +23,7 @@ const TEXT = { size: "pill", maxFontSizeMultiplier: BAR_TEXT_GROWTH } as const;
  * The count and the filter's sentence, on one line. The included tags are cut short first, and
  * left-out ones that still don't fit get a line of their own.
  */
-export function FilterSummary({ tree, filter, count = "", countTestID }: FilterSummaryProps) {
+export function FilterSummary({ tree, filter, count, countTestID }: FilterSummaryProps) {
   const { included, leftOut } = filterClauses(tree, filter);
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * SPACE.md;
   const room = width / (LETTER_WIDTH * Math.min(useFontScale(), BAR_TEXT_GROWTH));
@@ -38,11 +38,9 @@ export function FilterSummary({ tree, filter, count = "", countTestID }: FilterS
   return (
     <View style={styles.summary}>
       <View style={styles.line}>
-        {count !== "" && (
-          <LiveText {...TEXT} strong testID={countTestID} style={[styles.whole, styles.count]}>
-            {count}
-          </LiveText>
-        )}
+        <LiveText {...TEXT} strong testID={countTestID} style={[styles.whole, styles.count]}>
+          {count}
+        </LiveText>
         {included !== "" && (
           <AppText {...TEXT} tone="muted" numberOfLines={1} style={styles.shortened}>
             {included}
@@ -56,7 +54,7 @@ export function FilterSummary({ tree, filter, count = "", countTestID }: FilterS
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingVertical: 2 },
+  summary: { paddingVertical: 3 },
   line: { flexDirection: "row", columnGap: 4 },
   count: { marginEnd: 4 },
   whole: { flexShrink: 0 },

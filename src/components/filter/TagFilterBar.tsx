@@ -5,11 +5,13 @@ import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
 import { IconAction } from "@/components/ui/IconAction";
 import { layout, Row } from "@/components/ui/Layout";
+import { LiveText } from "@/components/ui/LiveText";
 import { Tappable } from "@/components/ui/Tappable";
 import { themedStyles } from "@/components/ui/themedStyles";
 import { useFontScale } from "@/components/ui/useFontScale";
 import { BAR_TEXT_GROWTH, CORNER, SPACE } from "@/constants/tokens";
 import { countOf, countPeople, formatNumber } from "@/logic/counting";
+import { describeFilter } from "@/logic/filter/describeFilter";
 import { hasChoiceOfMatch } from "@/logic/filter/filterEditing";
 import {
   countMatches,
@@ -45,41 +47,39 @@ export function TagFilterBar(props: TagFilterBarProps) {
   if (!canFilter && !search) return null;
 
   const openPicker = () => setPicking(true);
-  const buttons = canFilter && (
-    <View style={layout.row}>
-      {isOn || hasLargeText ? (
-        <IconAction icon="tune-variant" label="Filter by tags" onPress={openPicker} />
-      ) : (
-        <ActionButton
-          kind="link"
-          icon="tune-variant"
-          label="Filter"
-          spokenLabel="Filter by tags"
-          onPress={openPicker}
-          style={styles.filter}
-        />
-      )}
-      {isOn && (
-        <IconAction
-          icon="filter-remove-outline"
-          label="Remove the tag filter"
-          onPress={() => onChange(NO_FILTER)}
-        />
-      )}
-    </View>
+  const filterButton =
+    isOn || hasLargeText ? (
+      <IconAction icon="tune-variant" label="Filter by tags" onPress={openPicker} />
+    ) : (
+      <ActionButton
+        kind="link"
+        icon="tune-variant"
+        label="Filter"
+        spokenLabel="Filter by tags"
+        onPress={openPicker}
+        style={styles.filter}
+      />
+    );
+  const removeButton = isOn && (
+    <IconAction
+      icon="filter-remove-outline"
+      label="Remove the tag filter"
+      onPress={() => onChange(NO_FILTER)}
+    />
   );
 
   return (
     <View>
       {search && (
-        <Row gap="xs">
-          <View style={layout.fill}>{search.field}</View>
-          {buttons}
-        </Row>
+        <View style={layout.row}>
+          <View style={[layout.fill, canFilter && styles.search]}>{search.field}</View>
+          {canFilter && filterButton}
+          {removeButton}
+        </View>
       )}
       {canFilter && (
         <Row role="group" aria-label="Tag filter" gap="xs">
-          {!search && buttons}
+          {!search && filterButton}
           <FilterPills {...{ index, filter, onChange }} onOpenPicker={openPicker} />
           {hasChoiceOfMatch(filter) && (
             <MatchSwitch
@@ -90,12 +90,20 @@ export function TagFilterBar(props: TagFilterBarProps) {
           )}
         </Row>
       )}
-      {(search || isOn) && (
+      {search && (
         <FilterSummary
           {...{ tree, filter }}
-          count={search && countOf(matchCount, "contact")}
+          count={countOf(matchCount, "contact")}
           countTestID="match-count"
         />
+      )}
+      {!search && isOn && (
+        <Row>
+          <LiveText size="pill" style={layout.fill}>
+            {describeFilter(tree, filter)}
+          </LiveText>
+          {removeButton}
+        </Row>
       )}
       {missingTagIds(tree, filter).length > 0 && (
         <Callout
@@ -159,6 +167,7 @@ function MatchSwitch({ value, countFor, onChange }: MatchSwitchProps) {
 }
 
 const useStyles = themedStyles((palette) => ({
+  search: { marginEnd: SPACE.xs },
   // As wide as the two icons that replace it, so that nothing beside it moves.
   filter: { minWidth: 88 },
   boxes: { flexDirection: "row", gap: 4 },
