@@ -19,7 +19,7 @@ export default function DoNotTextRoute() {
   const doNotText = useDoNotText();
   const directory = useAddressBook((book) => book.directory);
   const isSyncing = useCanStartSend() !== undefined;
-  const { setNumbers } = useDoNotTextActions();
+  const { remove } = useDoNotTextActions();
   const rows = useMemo(() => listedRows(doNotText, directory), [doNotText, directory]);
   const [removing, setRemoving] = useState<ListedRow>();
   const close = () => setRemoving(undefined);
@@ -71,7 +71,7 @@ export default function DoNotTextRoute() {
               label: "Remove",
               onPress() {
                 close();
-                setNumbers([removing.number], false);
+                remove(removing.number);
               }
             }
           ]}

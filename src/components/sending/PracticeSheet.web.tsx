@@ -37,12 +37,18 @@ export function PracticeSheet({ numbers, body, onClose }: PracticeSheetProps) {
       </ScrollView>
       <Row>
         <ActionButton
+          repeatable
           kind="second"
           label="Cancel"
           onPress={() => onClose("cancel")}
           style={styles.button}
         />
-        <ActionButton label="Send" onPress={() => onClose("send")} style={styles.button} />
+        <ActionButton
+          repeatable
+          label="Send"
+          onPress={() => onClose("send")}
+          style={styles.button}
+        />
       </Row>
     </View>
   );

@@ -77,10 +77,13 @@ function promptFor({ phase, question, waitsForTap }: QueueTurnProps, name: strin
   if (!question) return [];
   const { contact, newNumber } = question;
   if (!contact) {
-    return [`The contact for ${number} is gone.`, "They were deleted or replaced after Preview."];
+    return [`The contact for ${number} is gone.`, "They were deleted or merged after Preview."];
+  }
+  if (question.reason === "contactGone") {
+    return [`${number} now belongs to ${displayName(contact)}.`, "It had another name at Preview."];
   }
   return [
     `${displayName(contact)}'s number has changed.`,
-    `It was ${number}, and ${newNumber ? `is now ${newNumber.written}` : "now they have none"}.`
+    `It was ${number}, and ${newNumber ? `is now ${newNumber.phone.number}` : "now they have none"}.`
   ];
 }

@@ -3,6 +3,7 @@ import type { MenuRowProps } from "@/components/ui/MenuRow";
 import { useAddressBook } from "@/context/AddressBookContext";
 import { useComposer } from "@/context/ComposerContext";
 import { isListed, numbersOf } from "@/logic/sending/doNotText";
+import { EXCERPT_LENGTH } from "@/logic/sending/newBatch";
 import { addresseeOf, peopleOf } from "@/logic/sending/sendItems";
 import { sheetPlatform } from "@/services/messageSheet/messageSheet";
 import { showNotice } from "@/services/notices";
@@ -27,6 +28,27 @@ export function useBatchActions(batch: SendBatch, items: readonly SendItem[]) {
     const people = peopleOf(directory, batch, items, (result) => result !== "excluded");
     if (people.size > 0) act([...people.keys()]);
     else showNotice(ALL_GONE);
+  }
+
+  /** The waiting texts stay as they are until the changed message is sent. */
+  function changeRest() {
+    const waiting = batches.history
+      .getState()
+      .batches.filter(({ sendId }) => sendId === batch.sendId)
+      .flatMap((each) => [
+        ...peopleOf(directory, each, batches.itemsOf(each.id) ?? [], (is) => is === "pending")
+      ]);
+    if (waiting.length === 0) return showNotice(ALL_GONE);
+    const edited = waiting.filter(([, item]) => item.edited && batch.mode === "individual");
+    // Format 1 kept only the start of a message, which is all of a short one.
+    const isWhole = batch.excerpt.length < EXCERPT_LENGTH;
+    start.textAgain({
+      people: waiting.map(([contact]) => contact),
+      mode: batch.mode,
+      body: batches.messageOf(batch.id) ?? (isWhole ? batch.excerpt : ""),
+      edits: new Map(edited.map(([contact, item]) => [contact, item.renderedText])),
+      replaces: batch.sendId
+    });
   }
 
   function correction(position: number): MenuRowProps[] {
@@ -71,9 +93,8 @@ export function useBatchActions(batch: SendBatch, items: readonly SendItem[]) {
   return {
     rowMenu,
     withPeople,
-    textAgain: () =>
-      withPeople((people) => start.textPeople(people.map((each) => each.deviceContactId))),
-    changeRest() {},
+    textAgain: () => withPeople((people) => start.textAgain({ people, mode: batch.mode })),
+    changeRest,
     cancelRest: () => queue.cancelRest(batch.sendId)
   };
 }

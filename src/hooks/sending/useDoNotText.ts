@@ -4,7 +4,7 @@ import { useUndoableCommit } from "@/context/UndoContext";
 import { displayName } from "@/logic/contacts/names";
 import { countPeople } from "@/logic/counting";
 import { carryOverEdits, doNotTextEdits, doNotTextList } from "@/logic/sending/doNotText";
-import { numbersOf, type DoNotTextList } from "@/logic/sending/doNotText";
+import { numbersOf, removalEdits, type DoNotTextList } from "@/logic/sending/doNotText";
 import { showNotice } from "@/services/notices";
 import type { Contact } from "@/types/contact";
 
@@ -24,6 +24,7 @@ export function useDoNotTextActions() {
 
   return {
     setNumbers,
+    remove: (listed: string) => void records.commit(removalEdits(list(), listed)),
     setContacts: (contacts: readonly Contact[], on: boolean) => setNumbers(numbersOf(contacts), on),
     /** Says what it did, and offers Undo. */
     setSelection(contacts: readonly Contact[], on: boolean) {

@@ -25,7 +25,7 @@ const RESULTS: Record<ItemStatus, { word: ResultWord; reason?: string }> = {
   doNotText: { word: "skipped", reason: "On Do not text" },
   repeat: { word: "skipped", reason: "Already got this message" },
   numberChanged: { word: "skipped", reason: "Their number changed" },
-  contactGone: { word: "skipped", reason: "No longer in your contacts" },
+  contactGone: { word: "skipped", reason: "Their contact was deleted or replaced" },
   replaced: { word: "skipped", reason: "Moved to the changed message" }
 };
 

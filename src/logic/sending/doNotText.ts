@@ -5,6 +5,8 @@ import { compareText } from "@/logic/ordering";
 import type { Contact, Directory } from "@/types/contact";
 import type { RecordEdits } from "@/types/recordEdits";
 
+const LONGEST_LOCAL_NUMBER = 8;
+
 export interface DoNotTextList {
   numbers: readonly string[];
   hasNumber(number: string): boolean;
@@ -42,6 +44,12 @@ export function doNotTextEdits(
   const dialable = numbers.flatMap((number) => dialableNumber(number) || []);
   const ids = on ? dialable : list.numbers.filter(doNotTextList(dialable).hasNumber);
   return { doNotText: ids.map((id) => ({ id, deleted: !on })) };
+}
+
+/** Takes one entry off. A number with no area code must not take others that end like it. */
+export function removalEdits(list: DoNotTextList, number: string): RecordEdits {
+  const isLocal = number.length <= LONGEST_LOCAL_NUMBER;
+  return doNotTextEdits(isLocal ? doNotTextList([number]) : list, [number], false);
 }
 
 /** What an edit of `before` adds to the list. The old numbers stay on it. */

@@ -1,11 +1,11 @@
 import { dialableNumber } from "@/logic/numbers/dialableNumber";
-import { numberToText } from "@/logic/numbers/numberToText";
+import { numberToText, type TextableNumber } from "@/logic/numbers/numberToText";
 import { normalizeNumber } from "@/logic/numbers/phoneNumbers";
 import type { Contact, Directory } from "@/types/contact";
 import type { PauseCause, SendBatch, SendItem, SkipReason } from "@/types/sendBatch";
 import { isListed, type DoNotTextList } from "./doNotText";
 import { sheetPositions } from "./queue";
-import { contactOf } from "./sendItems";
+import { findContact } from "./sendItems";
 import { digestText, isSamePlace, placeOf, REPEAT_MS, type TextedRecord } from "./texted";
 
 /** What the phone knows at the moment that a sheet would open. */
@@ -20,10 +20,11 @@ export interface GateFacts {
 
 export interface NumberQuestion {
   position: number;
-  /** Undefined if they are gone. */
+  reason: "numberChanged" | "contactGone";
+  /** For someone who is gone, the contact of another name that is in their place, if any. */
   contact?: Contact;
   /** The number that they would be texted at now, if they have one. */
-  newNumber?: { written: string; dialable: string };
+  newNumber?: TextableNumber;
 }
 
 export type GateVerdict =
@@ -51,17 +52,21 @@ export function checkNextSheet(
   for (const position of positions) {
     const item = items?.[position];
     if (!item) return { type: "pause", cause: "unreadable" };
-    const contact = contactOf(directory, item);
+    const { contact, isRenamed } = findContact(directory, item);
     if (isListed(doNotText, item.phone, contact)) {
       return { type: "skip", position, reason: "doNotText" };
     }
     if (alreadyGot(batch, position, item, texted)) {
       return { type: "skip", position, reason: "repeat" };
     }
-    if (!confirmed.has(position) && !(contact && holds(contact, item.phone, homeCountry))) {
-      const best = contact && numberToText(contact, homeCountry);
-      const newNumber = best && { written: best.phone.number, dialable: best.dialable };
-      return { type: "ask", question: { position, contact, newNumber } };
+    if (!confirmed.has(position)) {
+      if (!contact || isRenamed) {
+        return { type: "ask", question: { position, reason: "contactGone", contact } };
+      }
+      if (!holds(contact, item.phone, homeCountry)) {
+        const newNumber = numberToText(contact, homeCountry);
+        return { type: "ask", question: { position, reason: "numberChanged", contact, newNumber } };
+      }
     }
     numbers.add(item.phone);
     text = item.renderedText;
@@ -74,9 +79,10 @@ function alreadyGot(batch: SendBatch, position: number, item: SendItem, texted: 
   const previewedAt = Date.parse(batch.createdAt);
   const place = placeOf(batch, position);
   return texted.textsTo(item.phone).some((sent) => {
-    const counts = item.putBack
-      ? sent.send !== place.send && sent.at > previewedAt
-      : !isSamePlace(sent, place) && sent.at > previewedAt - REPEAT_MS;
+    // A group's sheet holds each number once, however many of its people share it.
+    const mayShare = item.putBack || batch.mode === "group";
+    const isOwn = mayShare ? sent.send === place.send : isSamePlace(sent, place);
+    const counts = !isOwn && sent.at > previewedAt - (item.putBack ? 0 : REPEAT_MS);
     return (
       counts &&
       (sent.message === batch.messageDigest || sent.text === digestText(item.renderedText))

@@ -5,11 +5,15 @@ import type { Contact, Directory } from "@/types/contact";
 import type { ItemStatus, SendBatch, SendItem } from "@/types/sendBatch";
 import { locateMarks } from "./personMarks";
 
-/** The contact whom a text was written for, if they are still in the address book. */
-export function contactOf(directory: Directory, { mark, contactId = "" }: SendItem) {
-  if (mark === undefined) return contactWithId(directory, contactId);
-  const [position] = locateMarks(directory, [mark]).found.keys();
-  return position === undefined ? undefined : directory.contacts[position];
+/**
+ * The contact whom a text was written for, if they are still in the address book. One who
+ * `isRenamed` has that number under another name, and may be someone else.
+ */
+export function findContact(directory: Directory, { mark, contactId = "" }: SendItem) {
+  if (mark === undefined) return { contact: contactWithId(directory, contactId), isRenamed: false };
+  const { found, doubtful } = locateMarks(directory, [mark]);
+  const [position = -1] = found.keys();
+  return { contact: directory.contacts[position], isRenamed: doubtful.has(position) };
 }
 
 export interface Addressee {
@@ -20,7 +24,7 @@ export interface Addressee {
 
 /** History holds no names, so someone who has left the address book shows as a number. */
 export function addresseeOf(directory: Directory, item: SendItem): Addressee {
-  const contact = contactOf(directory, item);
+  const { contact } = findContact(directory, item);
   const held = contact?.phones.find(({ number }) => dialableNumber(number) === item.phone);
   // Format 1 kept only an id, which may have passed to a stranger.
   if (!contact || (!held && item.mark === undefined)) {

@@ -133,9 +133,6 @@ export function openBatchStore(storage: ScopedStorage, clock: () => number = Dat
       textsTo: texted().textsTo,
       unfinished: unfinished(batches)
     }),
-    add(batch: SendBatch, items: readonly SendItem[]) {
-      this.addSend([{ batch, items }], "");
-    },
     addSend(parts: readonly { batch: SendBatch; items: readonly SendItem[] }[], message: string) {
       const added = parts.map(({ batch, items }) => {
         storage.write(`${ITEMS}${batch.id}/message`, message);

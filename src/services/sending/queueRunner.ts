@@ -5,7 +5,7 @@ import { checkNextSheet, type GateFacts, type NumberQuestion } from "@/logic/sen
 import { newBatches } from "@/logic/sending/newBatch";
 import { markOf } from "@/logic/sending/personMarks";
 import { currentPosition, positionsWith, sheetPositions } from "@/logic/sending/queue";
-import { contactOf } from "@/logic/sending/sendItems";
+import { findContact } from "@/logic/sending/sendItems";
 import { canRead, type AddressBook } from "@/services/addressBook/addressBookStore";
 import type { RecordStore } from "@/services/records/recordStore";
 import type {
@@ -53,12 +53,13 @@ export function createQueueRunner(ports: QueuePorts) {
     batches.history.getState().batches.filter((batch) => batch.sendId === sendId);
 
   function facts(): GateFacts {
-    const { directory, access, homeCountry } = addressBook.store.getState();
+    const { directory, status, access, homeCountry } = addressBook.store.getState();
+    const isRead = canRead(access) && (status === "ready" || directory.contacts.length > 0);
     const isListWhole = !records.cursor.getState().missing.includes("doNotText");
     const listed = records.live("doNotText").map(({ id }) => id);
     return {
       doNotText: isListWhole ? doNotTextList(listed) : undefined,
-      directory: canRead(access) ? directory : undefined,
+      directory: isRead ? directory : undefined,
       homeCountry,
       texted: batches.textedRecord()
     };
@@ -80,7 +81,7 @@ export function createQueueRunner(ports: QueuePorts) {
   async function openNext(batchId: string): Promise<void> {
     if (batches.find(batchId)?.sheetOpened !== false) return;
     let verdict = check(batchId);
-    if (verdict) state.setState({ gap: undefined, question: undefined, problem: undefined });
+    if (verdict) state.setState({ gap: undefined, question: undefined });
     for (; verdict?.type === "skip"; verdict = check(batchId)) {
       const { position, reason } = verdict;
       batches.step(batchId, { type: "skip", positions: [position], reason });
@@ -141,11 +142,13 @@ export function createQueueRunner(ports: QueuePorts) {
     state.setState({ gap: undefined, question: undefined });
   }
 
-  /** Makes this the one running batch, and says whether it is. */
+  /** Makes a batch that was at rest the one that runs, and says whether it did. */
   function takeOver(batchId: string): boolean {
     if (batches.find(batchId)?.sheetOpened !== false) return false;
+    if (!batches.step(batchId, { type: "resume" })) return false;
     for (const { id } of batches.history.getState().batches) if (id !== batchId) stop(id);
-    if (batches.step(batchId, { type: "resume" })) confirmed = new Set();
+    confirmed = new Set();
+    state.setState({ gap: undefined, question: undefined, problem: undefined });
     return true;
   }
 
@@ -155,11 +158,13 @@ export function createQueueRunner(ports: QueuePorts) {
 
   /** A batch that was at rest reads the address book again, since a number may have been fixed. */
   function resume(batchId: string) {
-    if (batches.find(batchId)?.status === "sending") return run(batchId);
-    if (!takeOver(batchId)) return;
+    if (!takeOver(batchId)) {
+      if (state.getState().gap?.batchId === batchId) void openNext(batchId);
+      return;
+    }
     const thisRun = confirmed;
     void addressBook.refresh().then(() => {
-      if (confirmed === thisRun && !state.getState().gap) void openNext(batchId);
+      if (confirmed === thisRun) void openNext(batchId);
     });
   }
 
@@ -173,7 +178,7 @@ export function createQueueRunner(ports: QueuePorts) {
       const items = batches.itemsOf(batch.id);
       const positions = positionsWith(batch, "pending").filter((position) => {
         const item = items?.[position];
-        const contact = item && contactOf(directory, item);
+        const contact = item && findContact(directory, item).contact;
         return item && (numbers.has(item.phone) || (contact && ids.has(contact.deviceContactId)));
       });
       batches.step(batch.id, { type: "skip", positions, reason: "replaced" });
@@ -204,15 +209,15 @@ export function createQueueRunner(ports: QueuePorts) {
       }
       if (said === "keep") return void batches.step(batchId, { type: "didNotOpen" });
       batches.step(batchId, { type: "result", positions: sheetPositions(batch), result: said });
-      resume(batchId);
+      if (batch.status === "sending") void openNext(batchId);
+      else resume(batchId);
     },
     /** Answers the gate's question about a number. The gate then looks at the text again. */
     answerNumber(asked: NonNullable<RunnerState["question"]>, said: NumberAnswer) {
       if (state.getState().question !== asked) return;
-      const { batchId, position, contact, newNumber } = asked;
+      const { batchId, position, reason, contact, newNumber } = asked;
       state.setState({ question: undefined });
       if (said === "skip") {
-        const reason = contact ? "numberChanged" : "contactGone";
         batches.step(batchId, { type: "skip", positions: [position], reason });
       } else if (said === "oldNumber") {
         confirmed.add(position);

@@ -1,13 +1,13 @@
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { afterEach, describe, expect, test, vi } from "vitest";
 import { describeResults, describeTurn } from "@/logic/sending/batchSummary";
 import { currentPosition } from "@/logic/sending/queue";
-import { idle, numberOf, sendingRig } from "../../support/sendingRig";
+import { STOP_WINDOW_MS } from "@/services/sending/queueRunner";
+import { aPhone, crowd, idle, numberOf, sendingRig } from "../../support/sendingRig";
 
-async function started(count, options?) {
-  const rig = await sendingRig();
-  rig.add("b", count, options);
-  rig.queue.resume("b");
+async function started(count, message?, options?) {
+  const rig = await sendingRig(aPhone(crowd(count)));
+  rig.start(message, options);
   await idle();
   return rig;
 }
@@ -15,27 +15,27 @@ async function started(count, options?) {
 test("three people get three sheets of one number each, and each result is recorded", async () => {
   const rig = await started(3);
   await rig.close("sent");
-  expect(describeTurn(rig.batches.find("b"))).toBe("2 of 3");
+  expect(describeTurn(rig.batches.find("b1"))).toBe("2 of 3");
   await rig.close("cancelled");
   await rig.close("failed");
 
   expect(rig.sheets).toMatchObject(
-    [0, 1, 2].map((n) => ({ numbers: [numberOf(n)], body: `Hi ${n}` }))
+    [0, 1, 2].map((n) => ({ numbers: [numberOf(n)], body: `Hi P${n}` }))
   );
-  expect(rig.batches.find("b").status).toBe("done");
-  expect(describeResults(rig.batches.find("b"))).toBe("1 sent, 1 cancelled, 1 failed");
+  expect(rig.batches.find("b1").status).toBe("done");
+  expect(describeResults(rig.batches.find("b1"))).toBe("1 sent, 1 cancelled, 1 failed");
 });
 
 test("a group is one sheet with one result", async () => {
-  const rig = await started(4, { mode: "group", text: () => "Hi all" });
+  const rig = await started(4, "Hi all", { mode: "group" });
   await rig.close("sent");
   expect(rig.sheets).toMatchObject([{ numbers: [0, 1, 2, 3].map(numberOf), body: "Hi all" }]);
-  expect(describeResults(rig.batches.find("b"))).toBe("4 sent");
+  expect(describeResults(rig.batches.find("b1"))).toBe("4 sent");
 });
 
 test("resuming twice opens one sheet", async () => {
   const rig = await started(2);
-  rig.queue.resume("b");
+  rig.queue.resume("b1");
   await idle();
   expect(rig.sheets).toHaveLength(1);
 });
@@ -44,16 +44,16 @@ test("a kill during the second sheet comes back paused, asking about that one", 
   const before = await started(3);
   await before.close("sent");
   const rig = await before.kill();
-  expect(rig.batches.find("b")).toMatchObject({
+  expect(rig.batches.find("b1")).toMatchObject({
     status: "paused",
     sheetOpened: true,
     results: ["sent", "pending", "pending"]
   });
 
-  rig.queue.resume("b");
+  rig.queue.resume("b1");
   await idle();
   expect(rig.sheets).toEqual([]);
-  rig.queue.answer("b", 1, "sent");
+  rig.queue.answer("b1", 1, "sent");
   await idle();
   expect(rig.sheets).toMatchObject([{ numbers: [numberOf(2)] }]);
 });
@@ -63,37 +63,37 @@ test("an unknown result waits for the user, whose double tap answers for one tex
   await rig.close("unknown");
   expect(rig.sheets).toHaveLength(1);
 
-  rig.queue.answer("b", 0, "sent");
-  rig.queue.answer("b", 0, "sent");
-  rig.queue.answer("b", 1, "sent");
+  rig.queue.answer("b1", 0, "sent");
+  rig.queue.answer("b1", 0, "sent");
+  rig.queue.answer("b1", 1, "sent");
   await idle();
-  expect(rig.batches.find("b").results).toEqual(["sent", "pending", "pending"]);
+  expect(rig.batches.find("b1").results).toEqual(["sent", "pending", "pending"]);
   expect(rig.sheets).toHaveLength(2);
 });
 
 test("a sheet that reports after Stop is recorded, and no other opens", async () => {
   const rig = await started(2);
-  rig.queue.stop("b");
+  rig.queue.stop("b1");
   await rig.close("sent");
-  expect(rig.batches.find("b")).toMatchObject({ status: "paused", results: ["sent", "pending"] });
+  expect(rig.batches.find("b1")).toMatchObject({ status: "paused", results: ["sent", "pending"] });
   expect(rig.sheets).toHaveLength(1);
 });
 
 test("cancelling the sheet after Stop keeps that person in the queue", async () => {
   const rig = await started(2);
-  rig.queue.stop("b");
+  rig.queue.stop("b1");
   await rig.close("cancelled");
-  rig.queue.resume("b");
+  rig.queue.resume("b1");
   await idle();
-  expect(rig.sheets.map((sheet) => sheet.body)).toEqual(["Hi 0", "Hi 0"]);
+  expect(rig.sheets.map((sheet) => sheet.body)).toEqual(["Hi P0", "Hi P0"]);
 });
 
 test("the phone's late word that a text went overrules the user's guess that it did not", async () => {
   const rig = await started(2);
-  rig.queue.stop("b");
-  rig.queue.answer("b", 0, "keep");
+  rig.queue.stop("b1");
+  rig.queue.answer("b1", 0, "keep");
   await rig.close("sent");
-  expect(rig.batches.find("b").results).toEqual(["sent", "pending"]);
+  expect(rig.batches.find("b1").results).toEqual(["sent", "pending"]);
 });
 
 test.each(["busy", "unavailable"])(
@@ -101,7 +101,7 @@ test.each(["busy", "unavailable"])(
   async (cause) => {
     const rig = await started(2);
     await rig.close(cause);
-    expect(rig.batches.find("b")).toMatchObject({
+    expect(rig.batches.find("b1")).toMatchObject({
       status: "paused",
       sheetOpened: false,
       results: ["pending", "pending"]
@@ -118,7 +118,7 @@ test("no sheet opens while progress can't be stored", async () => {
   expect(rig.queue.state.getState().problem.cause).toBe("notStored");
 
   rig.disk.failWrites = false;
-  rig.queue.resume("b");
+  rig.queue.resume("b1");
   await idle();
   expect(rig.sheets[1].numbers).toEqual([numberOf(1)]);
 });
@@ -126,16 +126,78 @@ test("no sheet opens while progress can't be stored", async () => {
 test("trying again takes only those who were not sent to", async () => {
   const rig = await started(3);
   await rig.close("failed");
-  rig.queue.stop("b");
+  rig.queue.stop("b1");
   await rig.close("sent");
-  rig.batches.step("b", { type: "cancelRest" });
-  expect(rig.batches.find("b").results).toEqual(["failed", "sent", "cancelled"]);
-  rig.batches.step("b", { type: "retryUnsent" });
-  expect(rig.batches.find("b")).toMatchObject({
+  rig.batches.step("b1", { type: "cancelRest" });
+  expect(rig.batches.find("b1").results).toEqual(["failed", "sent", "cancelled"]);
+  rig.batches.step("b1", { type: "retryUnsent" });
+  expect(rig.batches.find("b1")).toMatchObject({
     status: "paused",
     results: ["pending", "sent", "pending"]
   });
-  expect(describeTurn(rig.batches.find("b"))).toBe("2 of 3");
+  expect(describeTurn(rig.batches.find("b1"))).toBe("2 of 3");
+});
+
+describe("after a cancelled sheet", () => {
+  afterEach(() => vi.useRealTimers());
+
+  async function cancelled(hasScreenReader = false) {
+    vi.useFakeTimers({ toFake: ["setTimeout"] });
+    const rig = await started(3);
+    rig.phone.hasScreenReader = hasScreenReader;
+    rig.sheets[0].close("cancelled");
+    await idle();
+    return rig;
+  }
+
+  async function wait(milliseconds) {
+    vi.advanceTimersByTime(milliseconds);
+    await idle();
+  }
+
+  test("the queue waits 3 seconds, then goes on by itself", async () => {
+    const rig = await cancelled();
+    await wait(2900);
+    expect(rig.sheets).toHaveLength(1);
+    await wait(100);
+    expect(rig.sheets).toHaveLength(2);
+  });
+
+  test("Stop pauses it, and the wait that it cut short opens nothing later", async () => {
+    const rig = await cancelled();
+    await wait(2000);
+    rig.queue.stop("b1");
+    expect(rig.batches.find("b1").status).toBe("paused");
+    rig.queue.resume("b1");
+    await idle();
+    rig.sheets[1].close("cancelled");
+    await idle();
+    await wait(2000);
+    expect(rig.sheets).toHaveLength(2);
+  });
+
+  test("with a screen reader on, it waits for a tap", async () => {
+    const rig = await cancelled(true);
+    await wait(20 * STOP_WINDOW_MS);
+    expect(rig.sheets).toHaveLength(1);
+    rig.queue.resume("b1");
+    await idle();
+    expect(rig.sheets).toHaveLength(2);
+  });
+});
+
+test("a wrong Sent or Not sent is corrected, in the batch and in the record", async () => {
+  const rig = await started(2);
+  await rig.close("sent");
+  await rig.close("cancelled");
+  rig.batches.step("b1", { type: "correct", position: 0, result: "cancelled" });
+  rig.batches.step("b1", { type: "correct", position: 1, result: "sent" });
+  await idle();
+
+  const later = await rig.kill();
+  expect(later.batches.find("b1").results).toEqual(["cancelled", "sent"]);
+  const lastAt = later.lookup("").lastAt;
+  expect([lastAt(numberOf(0)), lastAt(numberOf(1))]).toEqual([undefined, expect.any(Number)]);
 });
 
 test("under random kills, stops and full disks, everyone is texted exactly once", async () => {
@@ -150,30 +212,31 @@ test("under random kills, stops and full disks, everyone is texted exactly once"
 
   async function play(steps, isAndroid) {
     let rig = await sendingRig();
-    rig.add("b", COUNT);
+    rig.start();
+    rig.queue.stop("b1");
     await rig.storage.flush();
     const delivered = [];
-    const batch = () => rig.batches.find("b");
+    const batch = () => rig.batches.find("b1");
     const closeSheet = (sends) => {
       const sheet = rig.sheets.shift();
       if (sheet && sends) delivered.push(`${sheet.numbers} ${sheet.body}`);
       sheet?.close(isAndroid ? "unknown" : sends ? "sent" : "cancelled");
     };
-    const textAt = (position) => `${numberOf(position)} Hi ${position}`;
+    const textAt = (position) => `${numberOf(position)} Hi P${position}`;
     const moves = {
-      resume: () => rig.queue.resume("b"),
-      stop: () => rig.queue.stop("b"),
+      resume: () => rig.queue.resume("b1"),
+      stop: () => rig.queue.stop("b1"),
       kill: async () => (rig = await rig.kill()),
       send: () => closeSheet(true),
       cancel: () => closeSheet(false),
       disk: () => (rig.disk.failWrites = !rig.disk.failWrites),
-      end: () => rig.batches.step("b", { type: "cancelRest" }),
-      retry: () => rig.batches.step("b", { type: "retryUnsent" }),
+      end: () => rig.batches.step("b1", { type: "cancelRest" }),
+      retry: () => rig.batches.step("b1", { type: "retryUnsent" }),
       // The user tells the truth, and can't reach the app behind an open sheet.
       answer() {
         const position = currentPosition(batch());
         const went = delivered.includes(textAt(position));
-        if (rig.sheets.length === 0) rig.queue.answer("b", position, went ? "sent" : "keep");
+        if (rig.sheets.length === 0) rig.queue.answer("b1", position, went ? "sent" : "keep");
       }
     };
 
