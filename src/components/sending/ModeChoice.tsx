@@ -32,8 +32,8 @@ export function ModeProblems(props: ModeProblemsProps) {
   const hasPlaceholder = groupHasPlaceholder(wording);
   const isError = tooMany !== undefined || hasPlaceholder;
   const problems = [
-    tooMany ?? largeGroupWarning(wording.mode, recipientCount),
-    hasPlaceholder && "A group gets one text, so placeholders can't be filled in."
+    hasPlaceholder && "A group gets one text, so placeholders can't be filled in.",
+    tooMany ?? largeGroupWarning(wording.mode, recipientCount)
   ].filter(Boolean);
   if (problems.length === 0) return null;
 

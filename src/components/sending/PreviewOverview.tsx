@@ -45,15 +45,16 @@ const NAMES_SHOWN = 3;
 /** How many will be texted, and a line for each reason why the others won't. */
 export function WhoIsTexted(props: WhoIsTextedProps) {
   const { cards, actions, mode, recipientCount, sentence, lost, notFound } = props;
+  const styles = useStyles();
   const total = cards.length + lost + notFound;
   const share = recipientCount < total ? `${formatNumber(recipientCount)} of ` : "";
   const how = [sentence && `${sentence}.`, mode === "group" && MODE_MEANINGS.group];
 
   return (
     <View role="group" aria-label="Who is texted">
-      <Row wrap gap="xs" style={{ alignItems: "baseline" }}>
+      <Row wrap gap="xs" style={styles.summary}>
         <LiveText strong>{`Texting ${share}${countPeople(total)}`}</LiveText>
-        <AppText size="pill" tone="muted" style={{ flexShrink: 1 }}>
+        <AppText size="pill" tone="muted" style={styles.sentence}>
           {how.filter(Boolean).join(" ")}
         </AppText>
       </Row>
@@ -122,18 +123,15 @@ export function ToCheck(props: GroupsProps & { wording: Wording; onFixPlaceholde
           group.kind === "greeting"
             ? group.cards.filter((card) => notes.likelyNameOf(card) !== undefined)
             : [];
+        const fix = `Fix ${fixable.length < group.cards.length ? formatNumber(fixable.length) : "all"}`;
         const tone = group.kind === "unsendable" ? "danger" : "warning";
         return (
           <GroupLine {...props} key={group.kind} group={group} icon="alert-outline" tone={tone}>
             {fixable.length > 0 && (
               <ActionButton
                 kind="link"
-                label={
-                  fixable.length === group.cards.length
-                    ? "Fix all"
-                    : `Fix ${formatNumber(fixable.length)}`
-                }
-                spokenLabel={`Fix ${fixable.length === group.cards.length ? "all" : formatNumber(fixable.length)}: use the likely names`}
+                label={fix}
+                spokenLabel={`${fix}: use the likely names`}
                 onPress={() => actions.takeLikelyNames(fixable)}
               />
             )}
@@ -212,6 +210,8 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: CORNER.sm,
     backgroundColor: palette.field
   },
+  summary: { alignItems: "baseline" },
+  sentence: { flexShrink: 1 },
   line: { justifyContent: "flex-end" },
   words: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   plain: { paddingVertical: SPACE.xs },

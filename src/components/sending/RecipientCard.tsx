@@ -8,7 +8,6 @@ import { IconAction } from "@/components/ui/IconAction";
 import { layout, OutlinedCard, Row, Words } from "@/components/ui/Layout";
 import type { MenuRowProps } from "@/components/ui/MenuRow";
 import { MenuSheet } from "@/components/ui/MenuSheet";
-import { Pill } from "@/components/ui/Pill";
 import { SPACE } from "@/constants/tokens";
 import { displayName } from "@/logic/contacts/names";
 import type { TextableNumber } from "@/logic/numbers/numberToText";
@@ -44,10 +43,19 @@ export const RecipientCard = memo(function RecipientCard(props: RecipientCardPro
   const name = displayName(card.contact);
   const likelyName = likelyNameOf(card);
   const toggle = leftOut ? "Put back" : "Leave out";
+  const notes = notesOn(card, facts);
+  const showsText = facts.wording.mode === "individual" && !leftOut;
   const others = numbers.length > 1 ? ` · ${numbers.length - 1} more` : "";
 
   return (
-    <OutlinedCard testID="preview-card" style={[styles.card, leftOut && styles.leftOut]}>
+    <OutlinedCard
+      testID="preview-card"
+      style={[
+        styles.card,
+        (showsText || notes.length > 0) && styles.withBody,
+        leftOut && styles.leftOut
+      ]}
+    >
       <Row wrap style={styles.top}>
         <Words>
           <Heading size="secondary">{name}</Heading>
@@ -57,7 +65,6 @@ export const RecipientCard = memo(function RecipientCard(props: RecipientCardPro
             </AppText>
           )}
         </Words>
-        {leftOut && <Pill small selected icon="minus" tone="warning" label="left out" />}
         {(!leftOut || canPutBack(leftOut)) && (
           <ActionButton
             kind="link"
@@ -72,7 +79,7 @@ export const RecipientCard = memo(function RecipientCard(props: RecipientCardPro
           onPress={() => setShowsMenu(true)}
         />
       </Row>
-      {facts.wording.mode === "individual" && !leftOut && (
+      {showsText && (
         <EditableText
           addressee={name}
           text={cardText(card, facts.wording)}
@@ -82,9 +89,9 @@ export const RecipientCard = memo(function RecipientCard(props: RecipientCardPro
           onCopy={onCopy}
         />
       )}
-      {notesOn(card, facts).map((note) => (
+      {notes.map((note) => (
         <Row wrap key={note.kind} gap="xs" style={styles.note}>
-          <NoteText {...note} isLeftOut={leftOut !== undefined} />
+          <NoteText {...note} leftOut={leftOut} />
           {note.kind === "greeting" && likelyName !== undefined && (
             <ActionButton
               kind="link"
@@ -103,18 +110,23 @@ export const RecipientCard = memo(function RecipientCard(props: RecipientCardPro
   );
 });
 
-function NoteText({ kind, text, isLeftOut }: CardNote & { isLeftOut: boolean }) {
+function NoteText({ kind, text, leftOut }: CardNote & Pick<PreviewCard, "leftOut">) {
+  const isLeftOut = leftOut !== undefined;
   const isCalm = isLeftOut || kind === "lastTexted";
   const tone = isCalm ? "muted" : kind === "unsendable" ? "danger" : "warning";
   return (
     <Words style={layout.row}>
-      {!isCalm && (
+      {kind !== "lastTexted" && (
         <View style={styles.noteIcon}>
-          <Glyph name="alert-outline" size={16} tone={tone} />
+          <Glyph
+            name={isLeftOut ? "minus-circle-outline" : "alert-outline"}
+            size={16}
+            tone={tone}
+          />
         </View>
       )}
       <AppText size="pill" tone={tone} style={layout.fill}>
-        {text}
+        {kind === leftOut && kind !== "byHand" ? `Left out. ${text}` : text}
       </AppText>
     </Words>
   );
@@ -158,7 +170,8 @@ function menuOf(card: PreviewCard, actions: CardActions): MenuRowProps[] {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: 0, paddingBottom: SPACE.xs, paddingHorizontal: SPACE.sm },
+  card: { gap: 0, paddingVertical: 0, paddingHorizontal: SPACE.sm },
+  withBody: { paddingBottom: SPACE.xs },
   leftOut: { borderStyle: "dashed" },
   top: { columnGap: 0, justifyContent: "flex-end", marginEnd: -SPACE.xs },
   note: { paddingTop: 2 },

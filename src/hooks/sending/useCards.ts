@@ -1,32 +1,46 @@
 import { useMemo } from "react";
+import { useStore } from "zustand";
 import { useAddressBook } from "@/context/AddressBookContext";
 import { useDraft } from "@/context/ComposerContext";
-import { useTagIndex } from "@/context/TaggingContext";
+import { useTaggingEngine } from "@/context/TaggingContext";
 import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
-import type { TagIndex } from "@/logic/filter/tagIndex";
-import { listRecipients, resolveAudience, type Recipient } from "@/logic/sending/audience";
-import { currentDraft, messageOf } from "@/logic/sending/draft";
+import {
+  listRecipients,
+  resolveAudience,
+  type Audience,
+  type Recipient
+} from "@/logic/sending/audience";
+import { currentDraft, leftOutTagIds, messageOf } from "@/logic/sending/draft";
 import { applyChanges, buildCards, type CardFacts } from "@/logic/sending/previewCards";
-import { tagLabel } from "@/logic/tags/tagTree";
+import { liveTagId, tagLabel } from "@/logic/tags/tagTree";
+import type { TaggingEngine } from "@/services/tagging/taggingEngine";
 import type { Contact } from "@/types/contact";
 import type { Draft, Wording } from "@/types/draft";
 import { useDoNotText } from "./useDoNotText";
 import { useTextedRecord } from "./useSends";
 
-export type ShownAudience = ReturnType<typeof resolveAudience> & { index: TagIndex };
+type Tagging = ReturnType<TaggingEngine["store"]["getState"]>;
+
+export type ShownAudience = Audience & Pick<Tagging, "index"> & Pick<CardFacts, "leftOutTagOf">;
 
 // Preview opens on the audience that the Send tab has already worked out.
-const audiences = new WeakMap<TagIndex, { choice: unknown; audience: ShownAudience }>();
+const audiences = new WeakMap<Tagging, { choice: unknown; audience: ShownAudience }>();
 const recipientLists = new WeakMap<readonly Contact[], { country: string; list: Recipient[] }>();
 
-function audienceOf(index: TagIndex, draft: Draft): ShownAudience {
+function audienceOf(tagging: Tagging, draft: Draft): ShownAudience {
   const choice = draft.source === "picked" ? draft.picks : draft.filter;
-  let known = audiences.get(index);
-  if (known?.choice !== choice) {
-    known = { choice, audience: { ...resolveAudience(index, draft), index } };
-    audiences.set(index, known);
+  const known = audiences.get(tagging);
+  if (known?.choice === choice) return known.audience;
+
+  const { index } = tagging;
+  const leftOutTagIdOf = tagging.leftOutBy(leftOutTagIds(draft));
+  function leftOutTagOf(dialable: string) {
+    const tagId = leftOutTagIdOf(dialable);
+    return tagId && tagLabel(index.tree, liveTagId(index.tree, tagId) ?? tagId);
   }
-  return known.audience;
+  const audience = { ...resolveAudience(index, draft), index, leftOutTagOf };
+  audiences.set(tagging, { choice, audience });
+  return audience;
 }
 
 function recipientsOf(people: readonly Contact[], country: string): Recipient[] {
@@ -41,24 +55,18 @@ function recipientsOf(people: readonly Contact[], country: string): Recipient[] 
 /** The draft and who it is for, as they last were while this screen was in front. */
 export function useDraftAudience(frozen?: Draft) {
   const stored = useWhileFocused(useDraft((whole) => frozen ?? whole));
-  const index = useWhileFocused(useTagIndex());
+  const tagging = useWhileFocused(useStore(useTaggingEngine().store));
   const draft = useMemo(() => currentDraft(stored), [stored]);
-  return { stored, draft, audience: audienceOf(index, draft) };
+  return { stored, draft, audience: audienceOf(tagging, draft) };
 }
 
 /** A card for each person. A change to one card repeats none of the look-ups for the others. */
-export function useCards({ people, index }: ShownAudience, draft: Draft, wording: Wording) {
+export function useCards(audience: ShownAudience, draft: Draft, wording: Wording) {
+  const { people, index, leftOutTagOf } = audience;
   const { mode, body, groupText } = wording;
   const country = useAddressBook((book) => book.homeCountry);
   const doNotText = useWhileFocused(useDoNotText());
   const texted = useWhileFocused(useTextedRecord(messageOf(wording), draft.replaces ?? undefined));
-  const leftOutTagIdOf = useMemo(
-    () =>
-      (_: string): string | undefined =>
-        undefined,
-    []
-  );
-  const { tree } = index;
 
   const facts = useMemo(
     (): CardFacts => ({
@@ -66,12 +74,9 @@ export function useCards({ people, index }: ShownAudience, draft: Draft, wording
       country,
       doNotText,
       texted,
-      leftOutTagOf(dialable) {
-        const tagId = leftOutTagIdOf(dialable);
-        return tagId && (tree.nodes.has(tagId) ? tagLabel(tree, tagId) : "a tag that you left out");
-      }
+      leftOutTagOf
     }),
-    [mode, body, groupText, country, doNotText, texted, leftOutTagIdOf, tree]
+    [mode, body, groupText, country, doNotText, texted, leftOutTagOf]
   );
   const unchanged = useMemo(
     () => buildCards(recipientsOf(people, facts.country), facts),

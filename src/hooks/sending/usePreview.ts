@@ -4,6 +4,7 @@ import type { CardActions } from "@/components/sending/RecipientCard";
 import { useAddressBook, useAddressBookStore } from "@/context/AddressBookContext";
 import { useComposer } from "@/context/ComposerContext";
 import { useMissingKinds } from "@/context/RecordsContext";
+import { useNotFoundCount } from "@/context/TaggingContext";
 import { useContactSearch } from "@/hooks/contacts/useContactSearch";
 import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
 import { contactWithId } from "@/logic/contacts/directory";
@@ -20,6 +21,7 @@ import { missingTagsError, obstacleTo } from "@/logic/sending/sendRules";
 import { showNotice } from "@/services/notices";
 import type { Contact } from "@/types/contact";
 import type { CardChange, Draft } from "@/types/draft";
+import { NO_FILTER } from "@/types/tagFilter";
 import { useCanText } from "./useCanText";
 import { useCards, useDraftAudience, type ShownAudience } from "./useCards";
 import { useDoNotTextActions } from "./useDoNotText";
@@ -151,7 +153,7 @@ export function usePreview() {
     recipientCount: included.length,
     isEmpty: cards.length === 0 || draft.body.trim() === "",
     lost: audience.lost,
-    notFound: 0,
+    notFound: useNotFoundCount(filter ?? NO_FILTER),
     waiting: useWaitingSend(message),
     earlierLeaveOuts: drafts.countEarlierLeaveOuts(stored),
     actions: useCardActions(openContact),
