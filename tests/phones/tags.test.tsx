@@ -1,4 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
+import DraggableFlatList from "react-native-draggable-flatlist";
 import { aContact, aLink, idOf, someTags } from "../support/builders";
 import { fakeAddressBook } from "./fakes/expo-contacts";
 import { launchApp, press, settle, storedRecords, type } from "./support/launchApp";
@@ -62,4 +64,41 @@ test("the editor works without contacts access, and asks before losing a typed n
   await press("Save");
 
   expect(spokenRows()).toEqual(["Clients, 1 tag, level 1, open", "Hot Leads, level 2"]);
+});
+
+test("Add people fills a tag, and Undo's bar waits for a screen reader", async () => {
+  const isReaderOn = jest.spyOn(AccessibilityInfo, "isScreenReaderEnabled").mockResolvedValue(true);
+  fakeAddressBook.set([ana]);
+  await launchApp("/tags", { records: { tags: someTags("Gym", "Work") } });
+
+  await performAction("Gym", "Add people");
+  await press(/^Ana Diaz/, "checkbox");
+  await press("Add 1 person");
+  await settle(20_000);
+  expect(screen.getByText("Added “Gym” to Ana Diaz.")).toBeTruthy();
+
+  isReaderOn.mockResolvedValue(false);
+  await performAction("Gym", "Move down");
+  await settle(20_000);
+  expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+
+  await press("Undo recent changes");
+  await press("Undo this change");
+  await press("Undo this change");
+  await press("Done");
+  expect(spokenRows()).toEqual(["Gym, 0 people, level 1", "Work, 0 people, level 1"]);
+});
+
+test("the tree lets go of a row when scrolling takes the touch", async () => {
+  await launchApp("/tags", { records: { tags: someTags("Gym", "Work") } });
+  const handle = screen.getByTestId(`drag-${idOf("Gym")}`, { includeHiddenElements: true });
+  act(() => handle.props.onResponderGrant());
+  await settle();
+  expect(screen.getByTestId("tag-tree").props.scrollEnabled).toBe(false);
+
+  act(() => screen.UNSAFE_getByType(DraggableFlatList).props.onScrollBeginDrag());
+  await settle();
+
+  expect(screen.queryByTestId("drop-caption")).toBeNull();
+  expect(screen.getByTestId("tag-tree").props.scrollEnabled).toBe(true);
 });

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { cleanName } from "@protocol/text";
 import { FirstSyncNote } from "@/components/account/FirstSyncNote";
+import { AddPeopleSheet } from "@/components/contacts/AddPeopleSheet";
 import { CreatePathRow } from "@/components/tags/CreatePathRow";
 import { TagDialog } from "@/components/tags/TagDialog";
 import { TagMatchCount } from "@/components/tags/TagMatchCount";
@@ -118,6 +119,7 @@ export default function TagsRoute() {
           onClose={() => setMenuId(undefined)}
         />
       )}
+      {commands.addPeopleSheet && <AddPeopleSheet {...commands.addPeopleSheet} />}
       {commands.dialog && <TagDialog {...commands.dialog} />}
     </Page>
   );

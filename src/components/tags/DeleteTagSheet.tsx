@@ -14,7 +14,8 @@ import { describeChildrenMoving, tagsInside } from "@/logic/tags/tagWording";
 export interface DeleteTagSheetProps {
   tree: TagTree;
   node: TagNode;
-  costs: Record<ChildrenFate, DeletionCost>;
+  /** Undefined while contacts can't be read. */
+  costs: Record<ChildrenFate, DeletionCost | undefined>;
   onDelete: (children: ChildrenFate, keepsPeopleInParent: boolean) => void;
   onClose: () => void;
 }
@@ -30,8 +31,8 @@ export function DeleteTagSheet({ tree, node, costs, onDelete, onClose }: DeleteT
   const costOf = (children: ChildrenFate, what: string) =>
     describeCost(costs[children], what, keepsPeople ? undefined : parent);
 
-  const { losing, leavingParent, elsewhere } = costs.delete;
-  const mayLeaveParent = losing === undefined || leavingParent + elsewhere > 0;
+  const { leavingParent = 0, elsewhere = 0 } = costs.delete ?? {};
+  const mayLeaveParent = !costs.delete || leavingParent + elsewhere > 0;
   const keepPeople = parent && mayLeaveParent && (
     <MenuRow
       role="checkbox"

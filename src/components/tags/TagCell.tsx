@@ -3,12 +3,12 @@ import { View } from "react-native";
 import { themedStyles } from "@/components/ui/themedStyles";
 import { CORNER } from "@/constants/tokens";
 import type { DropSpot } from "@/logic/tags/tagDrop";
-import { DropMark } from "./DropMark";
+import { DropMark } from "./DragMarks";
 import { TagRow, type TagRowProps } from "./TagRow";
 
 interface TagCellProps extends TagRowProps {
-  /** "lifted" is the dragged row, and "travelling" a row inside it. */
-  look: "spotlit" | "lifted" | "travelling" | undefined;
+  /** "lifted" is the dragged row, and "traveling" a row inside it. */
+  look: "spotlit" | "lifted" | "traveling" | undefined;
   dropZone: DropSpot["zone"] | undefined;
   isDropRefused: boolean;
   onHeight: (id: string, height: number) => void;
@@ -37,5 +37,5 @@ export const TagCell = memo(function TagCell(props: TagCellProps) {
 const useStyles = themedStyles((palette) => ({
   spotlit: { borderRadius: CORNER.md, backgroundColor: palette.tint },
   lifted: { opacity: 0 },
-  travelling: { opacity: 0.4 }
+  traveling: { opacity: 0.4 }
 }));

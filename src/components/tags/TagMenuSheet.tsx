@@ -5,6 +5,7 @@ import { tagLabel, type TagNode, type TagTree } from "@/logic/tags/tagTree";
 
 const ICONS: Record<TagCommand, GlyphName> = {
   text: "message-text-outline",
+  addPeople: "account-plus-outline",
   addInside: "tag-plus-outline",
   edit: "pencil-outline",
   move: "file-tree-outline",

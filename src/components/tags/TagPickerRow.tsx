@@ -5,8 +5,7 @@ import { Tappable } from "@/components/ui/Tappable";
 import { Tick } from "@/components/ui/Tick";
 import { SPACE } from "@/constants/tokens";
 import type { TreeRow } from "@/logic/tags/treeRows";
-import { TagRowText } from "./TagRowText";
-import { TreeIndent } from "./TreeIndent";
+import { TagRowText, TreeIndent } from "./TreeRowParts";
 
 /** What one tag's row shows and does. */
 export interface TagChoice {

@@ -10,8 +10,7 @@ import {
   type RoomToMove,
   type TagCommand
 } from "@/logic/tags/tagCommands";
-import { TagRowText } from "./TagRowText";
-import { TreeIndent } from "./TreeIndent";
+import { TagRowText, TreeIndent } from "./TreeRowParts";
 
 export const TAG_ROW_HEIGHT = 56;
 

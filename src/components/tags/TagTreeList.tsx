@@ -8,15 +8,13 @@ import { roomToMove } from "@/logic/tags/tagCommands";
 import type { Place } from "@/logic/tags/tagRules";
 import { isWithin, tagLabel, type TagNode, type TagTree } from "@/logic/tags/tagTree";
 import type { TreeRow } from "@/logic/tags/treeRows";
-import { DropCaption } from "./DropCaption";
-import { LiftedTag } from "./LiftedTag";
+import { DropCaption, LiftedTag, VacatedRow } from "./DragMarks";
 import { trackRowLayouts } from "./rowLayouts";
 import { TagCell } from "./TagCell";
 import { TAG_ROW_HEIGHT, type TagRowProps } from "./TagRow";
 import { useEdgeScroll } from "./useEdgeScroll";
 import { useScrollToRow } from "./useScrollToRow";
 import { useTreeDrag } from "./useTreeDrag";
-import { VacatedRow } from "./VacatedRow";
 
 const NEVER = -1;
 const ROOM_ABOVE = SPACE.xs;
@@ -49,7 +47,7 @@ export function TagTreeList(props: TagTreeListProps) {
   useEdgeScroll(listRef, values, landing !== undefined);
 
   function lookOf(node: TagNode) {
-    if (landing) return isWithin(node, landing.node) ? "travelling" : undefined;
+    if (landing) return isWithin(node, landing.node) ? "traveling" : undefined;
     return node.id === spotlightId ? "spotlit" : undefined;
   }
 
@@ -83,7 +81,6 @@ export function TagTreeList(props: TagTreeListProps) {
         {...listProps}
         ref={listRef}
         testID="tag-tree"
-        data={rows}
         renderItem={renderItem}
         renderPlaceholder={({ item }) => <VacatedRow node={item.node} />}
         onViewableItemsChanged={({ viewableItems }) => {

@@ -13,7 +13,9 @@ import type { TreeRow } from "@/logic/tags/treeRows";
 import { distanceDragged, type DragValues } from "./dragValues";
 import type { RowLayouts } from "./rowLayouts";
 
-type ListProps = DraggableFlatListProps<TreeRow>;
+/** `drags` is part of the row's key, and the list notices a new key only if it is in the data. */
+type ListRow = TreeRow & { drags?: number };
+type ListProps = DraggableFlatListProps<ListRow>;
 
 interface Drag {
   from: number;
@@ -103,8 +105,10 @@ export function useTreeDrag(
     activationDistance: Platform.select({ web: 1, default: 0 }),
     onAnimValInit: (listValues) => setValues((first) => first ?? (listValues as DragValues)),
     // On a phone a dragged cell keeps its last offset until it is laid out, so it gets a new key.
-    keyExtractor: ({ node: { id } }) =>
-      `${keys.get(id)}${id === lastDrag.id ? `:${lastDrag.count}` : ""}`,
+    data: rows.map((row): ListRow =>
+      row.node.id === lastDrag.id ? { ...row, drags: lastDrag.count } : row
+    ),
+    keyExtractor: ({ node, drags = 0 }) => `${keys.get(node.id)}:${drags}`,
     onDragBegin: begin,
     onRelease() {
       const landing = landingAt(newestSpot.current);
@@ -118,7 +122,9 @@ export function useTreeDrag(
         finish();
       }
     },
-    onDragEnd: finish
+    onDragEnd: finish,
+    // After a quick grab Android may scroll instead, and the list would hold the row for good.
+    onScrollBeginDrag: () => drag && finish()
   } satisfies Partial<ListProps>;
 
   return {

@@ -1,5 +1,6 @@
 import { useRouter } from "expo-router";
 import { useTagTree } from "@/context/TaggingContext";
+import { useAddPeople } from "@/hooks/contacts/useAddPeople";
 import { useStartMessage } from "@/hooks/sending/useStartMessage";
 import { filterToParams } from "@/logic/filter/filterParams";
 import type { TagCommand } from "@/logic/tags/tagCommands";
@@ -18,6 +19,7 @@ export function useTagCommands() {
   const tree = useTagTree();
   const { move, createPath, keepNumbered } = useTagChanges();
   const { textFilter } = useStartMessage();
+  const adding = useAddPeople();
   const { ask, dialog } = useTagDialogs();
 
   function drop(id: string, place: Place) {
@@ -31,6 +33,8 @@ export function useTagCommands() {
     switch (command) {
       case "text":
         return textFilter(filterBy(id));
+      case "addPeople":
+        return adding.open(id);
       case "addInside":
         return router.push({ pathname: "/tag/edit", params: { parent: id } });
       case "edit":
@@ -59,6 +63,7 @@ export function useTagCommands() {
     run,
     drop,
     dialog,
+    addPeopleSheet: adding.sheet,
     create: (name?: string) => router.push({ pathname: "/tag/edit", params: name ? { name } : {} }),
     showPeople(id: string) {
       // `at` makes each tap a new address, so Contacts drops its search and shows the whole count.

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import type { TagDialogProps } from "@/components/tags/TagDialog";
-import { useTagIndex } from "@/context/TaggingContext";
-import { countLosses } from "@/logic/tags/deletionCosts";
+import { useNotFound, useTagIndex } from "@/context/TaggingContext";
+import { deletionCost } from "@/logic/tags/deletionCosts";
 import type { ChildrenFate } from "@/logic/tags/tagRemoval";
 import type { TagNode } from "@/logic/tags/tagTree";
 import { showNotice } from "@/services/notices";
@@ -19,6 +19,7 @@ interface Asked {
 export function useTagDialogs(onRemoved?: () => void) {
   const index = useTagIndex();
   const knowsPeople = useKnowsPeople();
+  const notFound = useNotFound();
   const changes = useTagChanges();
   const draftTags = useDraftTags();
   const [asked, setAsked] = useState<Asked>();
@@ -56,9 +57,7 @@ export function useTagDialogs(onRemoved?: () => void) {
       };
     }
     const costOf = (children: ChildrenFate) =>
-      knowsPeople
-        ? { ...countLosses(index, node, children), elsewhere: 0 }
-        : { losing: undefined, leavingParent: 0, elsewhere: 0 };
+      knowsPeople ? deletionCost(index, notFound, node, children) : undefined;
     return {
       ...{ kind, ...shared },
       costs: { moveUp: costOf("moveUp"), delete: costOf("delete") },

@@ -12,7 +12,6 @@ import {
 } from "@/logic/tags/tagTree";
 import type { TagDraft } from "@/logic/tags/treeEdits";
 import { searchTree } from "@/logic/tags/treeRows";
-import { withId } from "@/logic/withId";
 
 /** What the user has chosen so far. It is saved together, so that one Undo takes all of it back. */
 export interface TagChanges {
@@ -70,7 +69,7 @@ export function cycleTag(changes: TagChanges, tagId: string, now: Coverage): Tag
   const shown = coverageAfter(changes, tagId, now);
   const next = shown === true ? false : shown === false && now === "mixed" ? now : true;
   const listed = (ids: readonly string[], wanted: boolean) =>
-    withId(ids, tagId, next === wanted && next !== now);
+    ids.filter((id) => id !== tagId).concat(next === wanted && next !== now ? tagId : []);
   return { ...changes, add: listed(changes.add, true), remove: listed(changes.remove, false) };
 }
 

@@ -1,25 +1,29 @@
 import { countOf, formatNumber } from "@/logic/counting";
 import type { TagIndex } from "@/logic/filter/tagIndex";
 import type { ChildrenFate } from "./tagRemoval";
-import { isWithin, parentOf, subtreeOf, type TagNode, type TagTree } from "./tagTree";
+import { isWithin, parentOf, subtreeOf, type TagNode } from "./tagTree";
 
 /** Who one way of deleting a tag affects. */
 export interface DeletionCost {
-  /** People on this phone who lose a tag. Undefined while contacts can't be read. */
-  losing: number | undefined;
+  /** People on this phone who lose a tag. */
+  losing: number;
   /** Those of them whom the parent would no longer find. */
   leavingParent: number;
   /** Tagged people who have no contact on this phone. */
   elsewhere: number;
 }
 
-export function tagsDeleted(tree: TagTree, node: TagNode, children: ChildrenFate): Set<string> {
-  return new Set((children === "delete" ? subtreeOf(tree, node) : [node]).map(({ id }) => id));
-}
-
-export function countLosses(index: TagIndex, node: TagNode, children: ChildrenFate) {
+export function deletionCost(
+  index: TagIndex,
+  notFound: readonly { tagIds: readonly string[] }[],
+  node: TagNode,
+  children: ChildrenFate
+): DeletionCost {
   const { tree, tagsByPerson } = index;
-  const going = tagsDeleted(tree, node, children);
+  const going = new Set(
+    (children === "delete" ? subtreeOf(tree, node) : [node]).map(({ id }) => id)
+  );
+  const losesTag = (tagIds: readonly string[]) => tagIds.some((id) => going.has(id));
   const parent = parentOf(tree, node);
   const keepsInParent = (id: string) => {
     const other = tree.nodes.get(id);
@@ -27,17 +31,20 @@ export function countLosses(index: TagIndex, node: TagNode, children: ChildrenFa
   };
   const losers = (index.subtrees.get(node.id)?.people.array() ?? [])
     .map((position) => tagsByPerson[position] ?? [])
-    .filter((tagIds) => tagIds.some((id) => going.has(id)));
+    .filter(losesTag);
   const leaving = parent ? losers.filter((tagIds) => !tagIds.some(keepsInParent)) : [];
-  return { losing: losers.length, leavingParent: leaving.length };
+  const elsewhere = notFound.filter(({ tagIds }) => losesTag(tagIds)).length;
+  return { losing: losers.length, leavingParent: leaving.length, elsewhere };
 }
 
 /** `what` is the tag lost, and `parent` the quoted name of a parent that they would also leave. */
-export function describeCost(cost: DeletionCost, what: string, parent?: string): string {
+export function describeCost(
+  cost: DeletionCost | undefined,
+  what: string,
+  parent?: string
+): string {
+  if (!cost) return `Anyone tagged loses ${what}${parent ? `, and may leave ${parent}` : ""}.`;
   const { losing, leavingParent, elsewhere } = cost;
-  if (losing === undefined) {
-    return `Anyone tagged loses ${what}${parent ? `, and may leave ${parent}` : ""}.`;
-  }
   const lose = (count: number) => countOf(count, "person loses", "people lose");
   const who = leavingParent === losing ? "" : `${formatNumber(leavingParent)} of them `;
   const leaves = parent && leavingParent > 0 ? `, and ${who}will no longer be in ${parent}` : "";

@@ -3,6 +3,7 @@ import { childrenOf, type TagNode, type TagTree } from "./tagTree";
 /** Everything that can be done to a tag, in the order that its menu lists them. */
 export const TAG_COMMANDS = {
   text: "Text these people",
+  addPeople: "Add people",
   addInside: "Add tag inside",
   edit: "Rename or edit",
   move: "Move to…",

@@ -1,5 +1,7 @@
 import { contactTagId, type ContactTag } from "@protocol/records";
-import type { RecordDraft, Ruling } from "@/types/recordEdits";
+import { cardOfLink } from "@/logic/matching/cards";
+import { asDeleted, underOwnKey } from "@/logic/matching/linkEdits";
+import type { RecordDraft } from "@/types/recordEdits";
 import { quoted } from "./tagNames";
 import { placeOf } from "./tagRules";
 import { isWithin, liveTagId, subtreeOf, type TagNode, type TagTree } from "./tagTree";
@@ -9,8 +11,11 @@ import {
   TAG_IS_GONE,
   treeEdits,
   type Renaming,
+  type RuleResult,
   type TagDraft
 } from "./treeEdits";
+
+type LinkDraft = RecordDraft<"contactTags">;
 
 export type ChildrenFate = "moveUp" | "delete";
 
@@ -23,7 +28,7 @@ export function deleteTag(
   id: string,
   children: ChildrenFate,
   keepsPeopleInParent = false
-): Ruling<{ renamings: Renaming[] }> {
+): RuleResult<{ renamings: Renaming[] }> {
   const node = tree.nodes.get(id);
   if (!node) return TAG_IS_GONE;
 
@@ -60,7 +65,7 @@ export function mergeTag(
   links: readonly ContactTag[],
   sourceId: string,
   targetId: string
-): Ruling<MergeOutcome> {
+): RuleResult<MergeOutcome> {
   const source = tree.nodes.get(sourceId);
   const target = tree.nodes.get(targetId);
   if (!source || !target) return TAG_IS_GONE;
@@ -90,9 +95,7 @@ export function mergeTag(
   }
 
   const copies = copyLinks(tree, links, (tagId) => heirs.get(tagId));
-  const originals = links
-    .filter((link) => heirs.has(link.tagId))
-    .map((link) => ({ ...link, deleted: true, parked: undefined }));
+  const originals = links.filter((link) => heirs.has(link.tagId)).map(asDeleted);
   const edits = { ...treeEdits(tree, drafts), contactTags: [...copies, ...originals] };
   return { ok: true, edits, joinedCount: pairs.length - 1, movedCount };
 }
@@ -105,14 +108,22 @@ function copyLinks(
   tree: TagTree,
   links: readonly ContactTag[],
   heirOf: (tagId: string) => string | null | undefined
-): RecordDraft<"contactTags">[] {
-  const copies = new Map<string, ContactTag>();
+): LinkDraft[] {
+  const stored = new Map(links.map((link) => [link.id, link]));
+  const copies = new Map<string, LinkDraft>();
   for (const link of links) {
     const tagId = heirOf(liveTagId(tree, link.tagId) ?? link.tagId);
     if (!tagId) continue;
-    const id = contactTagId(tagId, link.contactKey);
-    if (!link.deleted || !copies.has(id)) copies.set(id, { ...link, id, tagId });
+    let copy: LinkDraft = { ...link, id: contactTagId(tagId, link.contactKey), tagId };
+    const holderOf = ({ id }: LinkDraft) => copies.get(id) ?? stored.get(id);
+    if (isSomeoneElse(holderOf(copy), copy)) copy = underOwnKey(copy);
+    const holder = holderOf(copy);
+    copies.set(copy.id, holder && !holder.deleted ? holder : copy);
   }
-  for (const link of links) if (!link.deleted && copies.has(link.id)) copies.set(link.id, link);
   return [...copies.values()];
+}
+
+/** Phones reuse ids, so two people who share a number can have the same key. */
+function isSomeoneElse(a: LinkDraft | undefined, b: LinkDraft) {
+  return Boolean(a?.nameHint && b.nameHint && cardOfLink(a).name !== cardOfLink(b).name);
 }

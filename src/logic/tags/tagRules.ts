@@ -1,9 +1,14 @@
 import { cleanName, nameKey } from "@protocol/text";
 import { placeAmong } from "@/logic/ordering";
-import type { Ruling } from "@/types/recordEdits";
 import { nameProblem, quoted } from "./tagNames";
 import { childrenOf, isWithin, nodeOf, treeWith, type TagNode, type TagTree } from "./tagTree";
-import { siblingsBesides, TAG_IS_GONE, treeEdits, type TagDraft } from "./treeEdits";
+import {
+  siblingsBesides,
+  TAG_IS_GONE,
+  treeEdits,
+  type RuleResult,
+  type TagDraft
+} from "./treeEdits";
 
 export interface Place {
   parentId: string | null;
@@ -18,7 +23,7 @@ interface NewTag {
   now: string;
 }
 
-export function createTag(tree: TagTree, { id, name, parentId, now }: NewTag): Ruling {
+export function createTag(tree: TagTree, { id, name, parentId, now }: NewTag): RuleResult {
   const problem = nameProblem(name);
   if (problem) return { ok: false, message: problem };
   const draft = {
@@ -37,7 +42,7 @@ export function editTag(
   tree: TagTree,
   id: string,
   { name, parentId }: { name: string; parentId: string | null }
-): Ruling {
+): RuleResult {
   const node = tree.nodes.get(id);
   if (!node) return TAG_IS_GONE;
   const staysPut = parentId === node.parentId;
@@ -52,7 +57,7 @@ export function editTag(
 }
 
 /** The subtree goes with the tag. */
-export function moveTag(tree: TagTree, id: string, place: Place): Ruling {
+export function moveTag(tree: TagTree, id: string, place: Place): RuleResult {
   const node = tree.nodes.get(id);
   if (!node) return TAG_IS_GONE;
   // "VIP (2)" keeps its number wherever it goes.
@@ -64,8 +69,8 @@ export function moveTag(tree: TagTree, id: string, place: Place): Ruling {
 export function afterCreating<Extra>(
   tree: TagTree,
   created: readonly TagDraft[],
-  rule: (grown: TagTree) => Ruling<Extra>
-): Ruling<Extra> {
+  rule: (grown: TagTree) => RuleResult<Extra>
+): RuleResult<Extra> {
   const result = rule(treeWith(tree, created));
   if (!result.ok) return result;
   return {
@@ -91,7 +96,7 @@ export function placeOf(tree: TagTree, node: TagNode): Required<Place> {
   return { parentId: node.parentId, position: childrenOf(tree, node.parentId).indexOf(node) };
 }
 
-function put(tree: TagTree, tag: TagDraft, { parentId, position }: Place): Ruling {
+function put(tree: TagTree, tag: TagDraft, { parentId, position }: Place): RuleResult {
   const message = placeRefusal(tree, tag, parentId);
   if (message) return { ok: false, message };
   const siblings: TagDraft[] = siblingsBesides(tree, parentId, tag.id).map((node) => node.tag);

@@ -6,6 +6,10 @@ import { childrenOf, liveTagId, treeWith, type TagNode, type TagTree } from "./t
 
 export type TagDraft = RecordDraft<"tags">;
 
+/** What a rule answers: the edits to make, or why not, in words for the user. */
+export type RuleResult<Extra = unknown> =
+  ({ ok: true; edits: RecordEdits } & Extra) | { ok: false; message: string };
+
 export interface Renaming {
   from: string;
   to: string;
@@ -29,23 +33,26 @@ export function cycleCuts(tree: TagTree): TagNode[] {
  */
 export function treeEdits(tree: TagTree, drafts: readonly TagDraft[]): RecordEdits {
   const byId = new Map<string, TagDraft>(drafts.map((draft) => [draft.id, draft]));
-  for (const { id, tag, name } of clashesUpsetBy(tree, drafts)) {
-    const draft = byId.get(id) ?? tag;
-    if (draft.name === tag.name && !draft.deleted) byId.set(id, { ...draft, name });
-  }
   for (const { id, tag } of cycleCuts(tree)) {
     const draft = byId.get(id) ?? tag;
     if (draft.parentId === tag.parentId && !draft.deleted)
       byId.set(id, { ...draft, parentId: null });
   }
+  keepNumbers(tree, byId);
   return { tags: [...byId.values()] };
 }
 
-/** The numbered tags that would be shown under another name after these edits. */
-function clashesUpsetBy(tree: TagTree, drafts: readonly TagDraft[]): TagNode[] {
-  if (tree.clashes.length === 0) return [];
-  const { nodes } = treeWith(tree, drafts);
-  return tree.clashes.filter(({ id, name }) => nodes.get(id)?.name !== name);
+/** Stores the shown name of each numbered tag that the drafts would rename in passing. */
+function keepNumbers(tree: TagTree, drafts: Map<string, TagDraft>): void {
+  if (tree.clashes.length === 0) return;
+  const { nodes } = treeWith(tree, [...drafts.values()]);
+  const upset = tree.clashes.filter(({ id, tag, name }) => {
+    const after = nodes.get(id);
+    return after?.tag.name === tag.name && after.name !== name;
+  });
+  for (const { id, tag, name } of upset) drafts.set(id, { ...(drafts.get(id) ?? tag), name });
+  // Keeping one number can free a lower one for another tag.
+  if (upset.length > 0) keepNumbers(tree, drafts);
 }
 
 /** The older sibling whose name a numbered tag shares. */

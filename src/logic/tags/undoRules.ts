@@ -66,6 +66,7 @@ export function planUndo(
   keepTagsInUse(tags, links, records, notes);
   let tree = treeWith(treeNow, [...tags.values()]);
   if (tags.size > 0) {
+    followMergedParents(tags, tree);
     const isReshaped = liftStrays(tags, tree, step.treeBefore, notes);
     if (isReshaped) tree = treeWith(treeNow, [...tags.values()]);
     renameClashes(tags, tree, step.treeBefore, notes);
@@ -141,6 +142,13 @@ function keepTagsInUse(
     notes.push(`${quoted(tag.name)} stays, because it has been used since.`);
     // The loop reaches this too, so a path that was created together stays together.
     if (tag.parentId !== null) usedIds.add(tag.parentId);
+  }
+}
+
+function followMergedParents(tags: Map<string, Tag>, tree: TagTree): void {
+  for (const tag of tags.values()) {
+    const parentId = tag.parentId && tree.forwards.get(tag.parentId);
+    if (parentId) tags.set(tag.id, { ...tag, parentId });
   }
 }
 

@@ -3,7 +3,7 @@ import { buildDirectory } from "@/logic/contacts/directory";
 import { matchFilter } from "@/logic/filter/matchFilter";
 import { deleteTag, mergeTag } from "@/logic/tags/tagRemoval";
 import { createTag, editTag, moveTag } from "@/logic/tags/tagRules";
-import { planUndo, undoStepFor } from "@/logic/tags/undoRules";
+import { isInUse, planUndo, undoStepFor } from "@/logic/tags/undoRules";
 import { openRecordStore } from "@/services/records/recordStore";
 import { openScopedStorage } from "@/services/storage/scopedStorage";
 import { openTaggingEngine } from "@/services/tagging/taggingEngine";
@@ -19,18 +19,21 @@ export function outlineOf(nodes) {
 }
 
 /** The real record store and tag index. Each action answers with its ruling and its `undo`. */
-export async function openTagAccount({ tags = [], links = [], contacts = [] }) {
-  const storage = await openScopedStorage(memoryKeyValueStore(), "test");
-  const records = openRecordStore(storage, "user");
+export async function openTagAccount({ tags = [], links = [], contacts = [], phone = undefined }) {
+  const storage = phone?.storage ?? (await openScopedStorage(memoryKeyValueStore(), "test"));
+  const records = phone?.records ?? openRecordStore(storage, "user");
   records.commit({ tags, contactTags: links });
   const directory = buildDirectory(contacts);
   const book = createStore(() => ({ status: "ready", access: "granted", region: "US", directory }));
   const engine = openTaggingEngine(records, storage, book);
   onTestFinished(engine.start());
+  if (phone) phone.settleBeforePush = engine.settleBeforePush;
 
   const index = () => engine.store.getState().index;
   const tree = () => index().tree;
   const liveLinks = () => records.live("contactTags");
+  const linksInUse = () =>
+    Array.from(records.entries("contactTags").values(), ({ record }) => record).filter(isInUse);
 
   function apply(ruling) {
     if (!ruling.ok) return ruling;
@@ -59,9 +62,9 @@ export async function openTagAccount({ tags = [], links = [], contacts = [] }) {
       matchFilter(index(), { ...NO_FILTER, ...filter }).map(
         (position) => directory.contacts[position].deviceContactId
       ),
-    /** Every live record, without its stamp. */
+    /** Every live or parked record, without its stamp. */
     snapshot: () =>
-      [...records.live("tags"), ...liveLinks()]
+      [...records.live("tags"), ...linksInUse()]
         .map(({ updatedAt, ...fields }) => JSON.stringify(fields, Object.keys(fields).sort()))
         .sort(),
     create: (id, name, parentId = null) =>
@@ -69,8 +72,9 @@ export async function openTagAccount({ tags = [], links = [], contacts = [] }) {
     edit: (id, name, parentId = tree().nodes.get(id)?.parentId) =>
       apply(editTag(tree(), id, { name, parentId })),
     move: (id, parentId, position?) => apply(moveTag(tree(), id, { parentId, position })),
-    merge: (id, targetId) => apply(mergeTag(tree(), liveLinks(), id, targetId)),
-    remove: (id, children) => apply(deleteTag(tree(), liveLinks(), id, children)),
+    merge: (id, targetId) => apply(mergeTag(tree(), linksInUse(), id, targetId)),
+    remove: (id, children, keepsPeople?) =>
+      apply(deleteTag(tree(), linksInUse(), id, children, keepsPeople)),
     tag: (contactIds, add, remove = []) =>
       apply({ ok: true, edits: engine.linkEdits(contactIds, { add, remove }) })
   };

@@ -1,5 +1,7 @@
 import { describe, expect, test } from "vitest";
-import { describeDeletion } from "@/logic/tags/tagWording";
+import { RECORD_SCHEMAS } from "@protocol/records";
+import { deletionCost, describeCost } from "@/logic/tags/deletionCosts";
+import { describeChildrenMoving, describeDeletion } from "@/logic/tags/tagWording";
 import { aContact, aLink, aTag, idOf, someTags } from "../../support/builders";
 import { openTagAccount } from "./tagAccount";
 
@@ -86,7 +88,70 @@ describe("naming", () => {
   });
 });
 
+describe("invisible characters", () => {
+  test("make neither a blank tag nor a twin, and joined emoji still work", async () => {
+    const account = await open(["Buyers", "👨👩👧"]);
+    expect(account.create(idOf("1"), "\u200b").message).toMatch(/can't be empty/);
+    expect(account.edit(idOf("Buyers"), " \u2060\u200d").message).toMatch(/can't be empty/);
+    expect(account.create(idOf("2"), "Buyers\u200b").message).toMatch(/already a tag/);
+    expect(account.create(idOf("3"), "👨\u200d👩\u200d👧").ok).toBe(true);
+    expect(account.tree().roots.at(-1).name).toBe("👨\u200d👩\u200d👧");
+  });
+
+  test("in names that are already stored still open, move and merge", async () => {
+    const twin = aTag("Buyers\u200b", { createdAt: "2026-02-01T00:00:00.000Z" });
+    const account = await openTagAccount({ tags: [aTag("Buyers"), twin, aTag("\u200b")] });
+    expect(account.tree().clashes.map(({ id }) => id)).toEqual([twin.id]);
+
+    const [moved] = account.move(idOf("\u200b"), idOf("Buyers")).edits.tags;
+    expect(RECORD_SCHEMAS.tags.safeParse(moved).success).toBe(true);
+    account.merge(twin.id, idOf("Buyers"));
+    expect(account.outline()).toBe("Buyers(\u200b)");
+  });
+});
+
 describe("deleting", () => {
+  const areas = () =>
+    open(
+      ["Areas", "Areas>East", "Areas>East>Docks", "Areas>East>Docks>Pier", "Areas>West"],
+      [
+        ["Areas>East", ana],
+        ["Areas>East", bob],
+        ["Areas>West", bob],
+        ["Areas>East>Docks", cy],
+        ["Areas>East", onAnotherPhone]
+      ]
+    );
+
+  test("says which tags move up, and who leaves the parent or is on another phone", async () => {
+    const account = await areas();
+    const east = account.tree().nodes.get(idOf("Areas>East"));
+    const notFound = [{ tagIds: [idOf("Areas>East>Docks")] }];
+    const cost = (children) =>
+      describeCost(deletionCost(account.index(), notFound, east, children), "it", "“Areas”");
+
+    expect(describeChildrenMoving(account.tree(), east)).toBe(
+      "1 tag moves up into “Areas”, with the 1 tag inside it."
+    );
+    expect(cost("moveUp")).toBe("2 people lose it, and 1 of them will no longer be in “Areas”.");
+    expect(cost("delete")).toBe(
+      "3 people lose it, and 2 of them will no longer be in “Areas”. " +
+        "1 person who is only on another phone will lose it too."
+    );
+  });
+
+  test("can keep its people in the parent, without widening a filter on it", async () => {
+    const account = await areas();
+    const before = account.snapshot();
+    const { undo } = account.remove(idOf("Areas>East"), "delete", true);
+
+    expect(peopleIn(account, "Areas")).toEqual(["Ana", "Bob", "Cy"]);
+    expect(account.linkIds()).toContain(aLink("Areas", onAnotherPhone).id);
+    expect(peopleIn(account, "Areas>East")).toEqual([]);
+    expect(undo()).toEqual([]);
+    expect(account.snapshot()).toEqual(before);
+  });
+
   test("with its children removes every tag and link, and Undo brings all back", async () => {
     const account = await open(
       ["A", "A>B", "A>B>C", "D"],
@@ -169,6 +234,34 @@ describe("merging", () => {
     ]);
   });
 
+  test("carries a parked link along, never over a live one, and Undo takes it back", async () => {
+    const parked = { deleted: true, parked: true };
+    const zed = onAnotherPhone;
+    const account = await openTagAccount({
+      tags: someTags("A", "B"),
+      links: [aLink("A", zed, parked), aLink("A", ana, parked), aLink("B", ana)]
+    });
+    const before = account.snapshot();
+    const stored = (link) => account.records.entries("contactTags").get(link.id).record;
+    const { undo } = account.merge(idOf("A"), idOf("B"));
+
+    expect(stored(aLink("B", zed))).toMatchObject(parked);
+    expect(stored(aLink("A", zed)).parked).toBeUndefined();
+    expect(account.linkIds()).toEqual([aLink("B", ana).id]);
+    undo();
+    expect(account.snapshot()).toEqual(before);
+  });
+
+  test("keeps two people whose links have the same key", async () => {
+    const account = await openTagAccount({
+      tags: someTags("A", "B"),
+      links: [aLink("A", ana, { nameHint: "aaa" }), aLink("B", ana, { nameHint: "bbb" })]
+    });
+    account.merge(idOf("A"), idOf("B"));
+    const hints = account.records.live("contactTags").map((link) => link.nameHint);
+    expect(hints.sort()).toEqual(["aaa", "bbb"]);
+  });
+
   test("into its parent keeps a child that has the merged tag's name", async () => {
     const account = await open(["A", "A>B", "A>B>B"], [["A>B>B", ana]]);
     account.merge(idOf("A>B"), idOf("A"));
@@ -200,6 +293,21 @@ describe("a repaired tree", () => {
     account.merge(idOf("vip"), idOf("VIP"));
     expect(account.outline()).toBe("VIP");
     expect(peopleIn(account, "VIP")).toEqual(["Ana", "Bob"]);
+  });
+
+  test.each([
+    ["the first is deleted", (account) => account.remove(idOf("VIP"), "delete"), "vip (2), A"],
+    ["the first is renamed", (account) => account.edit(idOf("VIP"), "Top"), "Top, vip (2), A"],
+    ["the first is moved", (account) => account.move(idOf("VIP"), idOf("A")), "vip (2), A(VIP)"],
+    ["it is moved", (account) => account.move(idOf("vip"), idOf("A")), "VIP, A(vip (2))"]
+  ])("a numbered namesake keeps its name when %s", async (_, change, outline) => {
+    const [first, second, other] = someTags("VIP", "vip", "A");
+    const account = await openTagAccount({ tags: [first, { ...second, createdAt: later }, other] });
+    const { undo } = change(account);
+    expect(account.outline()).toBe(outline);
+
+    expect(undo()).toEqual([]);
+    expect(account.tree().clashes.map(({ name }) => name)).toEqual(["vip (2)"]);
   });
 
   test("moving one tag of a cycle leaves the other where it was shown", async () => {

@@ -1,6 +1,14 @@
 import { describe, expect, test } from "vitest";
 import { createTag } from "@/logic/tags/tagRules";
-import { aContact, aLink, aTemplate, idOf, LONG_AGO, someTags } from "../../support/builders";
+import {
+  aCategory,
+  aContact,
+  aLink,
+  aTemplate,
+  idOf,
+  LONG_AGO,
+  someTags
+} from "../../support/builders";
 import { openTagAccount } from "./tagAccount";
 
 const ana = aContact("Ana", "+12025550101");
@@ -117,11 +125,28 @@ describe("Undo, after other changes", () => {
     expect(account.snapshot()).toEqual(before);
   });
 
-  test("restores a deleted template", async () => {
+  test("keeps the levels above a new tag that has been used since", async () => {
     const account = await open([]);
-    const template = aTemplate("Hello", "Hi");
-    account.records.commit({ templates: [template] });
-    account.apply({ ok: true, edits: { templates: [{ ...template, deleted: true }] } }).undo();
-    expect(account.records.live("templates")).toMatchObject([{ title: "Hello" }]);
+    const { undo } = account.apply({ ok: true, edits: { tags: someTags("A", "A>B", "C") } });
+    account.tag(["Bob"], [AB]);
+    undo();
+    expect(account.outline()).toBe("A(B)");
+  });
+
+  test.each([
+    ["templates", aTemplate("Hello", "Hi")],
+    ["categories", aCategory("Events")],
+    ["joins", { id: "5550101abc+5550102abc", deleted: false }],
+    ["doNotText", { id: "+12025550101", deleted: false }]
+  ])("takes back deleting one of the %s, and then making it", async (kind, record) => {
+    const account = await open([]);
+    const change = (fields) =>
+      account.apply({ ok: true, edits: { [kind]: [{ ...record, ...fields }] } });
+    const [making, deleting] = [change({}), change({ deleted: true })];
+
+    expect(deleting.undo()).toEqual([]);
+    expect(account.records.live(kind)).toMatchObject([{ id: record.id }]);
+    expect(making.undo()).toEqual([]);
+    expect(account.records.live(kind)).toEqual([]);
   });
 });

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
 import { Glyph } from "@/components/ui/Glyph";
 import { IconAction } from "@/components/ui/IconAction";
 import { themedStyles } from "@/components/ui/themedStyles";
@@ -14,7 +15,7 @@ export function indentOf(depth: number): number {
 }
 
 /** "Level 7", for a row whose indent no longer says it. */
-export function levelNote(depth: number): string | undefined {
+function levelNote(depth: number): string | undefined {
   return depth > DEEPEST_INDENT ? `Level\u00a0${depth + 1}` : undefined;
 }
 
@@ -47,6 +48,35 @@ export function TreeIndent({ name, depth, open, onToggle }: TreeIndentProps) {
         />
       )}
     </View>
+  );
+}
+
+interface TagRowTextProps {
+  name: string;
+  depth: number;
+  childCount: number;
+  isContext: boolean;
+  /** For the second line. Those that are absent are skipped. */
+  details: readonly (string | false | undefined)[];
+}
+
+/** A tag's name and second line, which look the same on the Tags tab and in a picker. */
+export function TagRowText({ name, depth, childCount, isContext, details }: TagRowTextProps) {
+  const note = [...details, levelNote(depth)].filter(Boolean).join(" · ");
+  return (
+    <>
+      <AppText
+        strong={!isContext && (childCount > 0 || depth === 0)}
+        tone={isContext ? "muted" : "text"}
+      >
+        {name}
+      </AppText>
+      {note !== "" && (
+        <AppText size="pill" tone="muted">
+          {note}
+        </AppText>
+      )}
+    </>
   );
 }
 
