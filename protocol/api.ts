@@ -11,6 +11,11 @@ export const emailSchema = z
   .max(254, NOT_AN_EMAIL)
   .regex(z.regexes.html5Email, NOT_AN_EMAIL);
 
+/** For a new account, whose mail must be able to arrive. Earlier accounts may not pass it. */
+export const newEmailSchema = emailSchema
+  .regex(/\.([a-z]{2,}|xn--[a-z\d-]+)$/, "The address needs its ending, like .com.")
+  .refine((email) => !/^\.|\.[.@]/.test(email), "The address has a dot in the wrong place.");
+
 export const passwordSchema = z
   .string("Enter a password.")
   .min(PASSWORD_LENGTH.min, `A password needs at least ${PASSWORD_LENGTH.min} characters.`)
@@ -28,6 +33,13 @@ export const sessionReplySchema = z.object({
   user: z.object({ id: z.string(), email: z.string() }),
   passwordCleared: z.boolean().optional()
 });
+
+export const accountReplySchema = z.object({ hasPassword: z.boolean() });
+
+export const deletionReplySchema = z.object({ id: z.string(), deleted: z.boolean() });
+
+/** Beside an error's message, for a refusal that the app answers with a step of its own. */
+export const refusalReasonSchema = z.enum(["passwordNeeded"]);
 
 const recordListsSchema = z.object({
   doNotText: z.array(RECORD_SCHEMAS.doNotText),
@@ -55,6 +67,7 @@ export const pullReplySchema = recordListsSchema.extend({
 });
 
 export type SessionReply = z.output<typeof sessionReplySchema>;
+export type RefusalReason = z.output<typeof refusalReasonSchema>;
 export type PushReply = z.output<typeof pushReplySchema>;
 export type PullReply = z.output<typeof pullReplySchema>;
 
@@ -65,3 +78,10 @@ export interface Credentials {
 
 /** What a mailed link or code proves: that the caller reads that address's mail. */
 export type MailProof = { token: string } | { email: string; code: string };
+
+/** The first sign-in by mail removes the account's password, unless that password is given. */
+export interface PasswordChoice {
+  password?: string;
+  /** Refuses with the reason `passwordNeeded`, and uses nothing up, in place of removing it. */
+  askFirst?: boolean;
+}

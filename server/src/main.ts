@@ -25,8 +25,9 @@ async function runCommand([command, file, ...extra]: string[]): Promise<string> 
     return `Backed up to ${file}`;
   }
   if (command === "restore" && file) {
-    await restore(settings, file);
-    return "Restored. Phones will put back newer changes when they next sync.";
+    const damagedCopy = await restore(settings, file);
+    const note = damagedCopy ? `\nThe damaged database is kept as ${damagedCopy}` : "";
+    return `Restored. Phones will put back newer changes when they next sync.${note}`;
   }
   if (command === "new-epoch" && !file) {
     await announceRestore(settings);

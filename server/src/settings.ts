@@ -31,6 +31,9 @@ const settingsSchema = z
       .regex(/^smtps?:\/\//, "must start with smtp:// or smtps://")
       .optional(),
     MAIL_FROM: z.string().optional(),
+    OPERATOR_NAME: z.string().optional(),
+    OPERATOR_ADDRESS: z.string().optional(),
+    TIMEOUT_MS: count(10_000),
     AUTH_TRIES_PER_HOUR: count(120),
     REQUESTS_PER_MINUTE: count(1200),
     RECORDS_PER_ACCOUNT: count(250_000)

@@ -11,7 +11,8 @@ import { chooseDelivery } from "./mail/delivery";
 import { createProofMailer } from "./mail/proofMailer";
 import type { Settings } from "./settings";
 
-const STOP_GRACE_MS = 20_000;
+/** The app stops waiting for a reply after this long. */
+const STOP_GRACE_MS = 15_000;
 
 export interface RunningServer {
   url: string;
@@ -43,6 +44,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     url,
     async stop() {
       clearInterval(purgeTimer);
+      mailer.stopWaiting();
       await drain(server);
       await Promise.all([purging, mailer.finish()]);
       await db.destroy();

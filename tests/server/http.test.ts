@@ -86,7 +86,7 @@ describe("the API", () => {
   });
 
   test.each([
-    ["/sync", { "content-length": 2 ** 30 }],
+    ["/sync", { "content-length": 2 ** 20 + 1 }],
     ["/auth/login", { "transfer-encoding": "chunked" }]
   ])("answers 413 on %s before an oversized body has all arrived", async (path, headers) => {
     const authorization = `Bearer ${(await signUp(server.url)).token}`;
@@ -112,6 +112,7 @@ describe("the API", () => {
   test.each([
     ["0", ["192.0.2.1", "192.0.2.2"], [400, 429]],
     ["1", ["192.0.2.1", "192.0.2.2", "192.0.2.3, 192.0.2.2"], [400, 400, 429]],
+    ["1", ["fe80::1%a:b:c:d:e:f:g:h", "fe80::2"], [400, 429]],
     ["1", ["2001:db8::1", "2001:db8:0:1::1", "2001:DB8:0:0:5::2"], [400, 400, 429]]
   ])("behind %s trusted proxies, tries from %j get %j", async (proxies, forwarded, expected) => {
     const { url } = await serverForTest({ TRUSTED_PROXIES: proxies, AUTH_TRIES_PER_HOUR: "1" });

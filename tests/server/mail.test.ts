@@ -5,8 +5,8 @@ import { MINUTE } from "../../server/src/durations";
 import { aTag } from "../support/builders";
 import { startLocalSmtp } from "../support/localSmtp";
 import { startTestServer } from "../support/testServer";
-import { clientOf, logIn, newEmail, signUp } from "./support/client";
-import { passTime, serverForFile, serverForTest } from "./support/servers";
+import { clientOf, logIn, newEmail, PASSWORD, signUp } from "./support/client";
+import { catchErrorLog, passTime, serverForFile, serverForTest } from "./support/servers";
 
 const smtp = await startLocalSmtp();
 afterAll(smtp.stop);
@@ -58,6 +58,61 @@ describe("signing in by mail", () => {
     expect((await logIn(server.url, email, "the owner's own")).status).toBe(200);
   });
 
+  test.each(["token", "code"])(
+    "asked first, a %s keeps the password and the other phones if the password is given",
+    async (way) => {
+      const account = await signUp(server.url);
+      const { email } = account;
+      const { token, code } = await askFor("magic-link", email);
+      const proof = { ...(way === "token" ? { token } : { email, code }), askFirst: true };
+
+      for (let round = 0; round < 3; round++) {
+        expect(await redeem(proof)).toMatchObject({
+          status: 409,
+          body: { reason: "passwordNeeded", message: expect.stringContaining(email) }
+        });
+        expect((await redeem({ ...proof, password: "a wrong one" })).status).toBe(403);
+      }
+      expect((await redeem({ ...proof, password: PASSWORD })).body.passwordCleared).toBe(false);
+      expect(await account.isSignedIn()).toBe(true);
+
+      const later = { token: (await askFor("magic-link", email)).token, askFirst: true };
+      expect((await redeem(later)).body.passwordCleared).toBe(false);
+      expect((await logIn(server.url, email)).status).toBe(200);
+    }
+  );
+
+  test("the fifth wrong code says that a new one is needed, for an unknown address too", async () => {
+    for (const email of [(await signUp(server.url)).email, newEmail()]) {
+      const needsNew = async () =>
+        /need a new code/.test((await redeem({ email, code: "00000000" })).body.message);
+      const ask = () => clientOf(server.url).post("/auth/magic-link", { email });
+      await ask();
+      const answers = [];
+      for (let tries = 0; tries < 6; tries++) answers.push(await needsNew());
+      await ask();
+      expect([...answers, await needsNew()]).toEqual([
+        false,
+        false,
+        false,
+        false,
+        true,
+        true,
+        false
+      ]);
+    }
+  });
+
+  test("a neighbor who floods the network's allowance can't stop an address's first mail", async () => {
+    const { url } = await serverForTest({ ...mailSettings, AUTH_TRIES_PER_HOUR: "2" });
+    const { email } = await signUp(url);
+    for (let mails = 0; mails < 3; mails++)
+      await clientOf(url).post("/auth/magic-link", { email: newEmail() });
+    const { token } = await askFor("magic-link", email, clientOf(url));
+    expect((await clientOf(url).post("/auth/magic-link", { email })).status).toBe(429);
+    expect((await redeem({ token }, url)).status).toBe(200);
+  });
+
   test("a password sign-in under way when the address is proven leaves no session", async () => {
     const { email } = await signUp(server.url);
     const { token } = await askFor("magic-link", email);
@@ -89,7 +144,8 @@ describe("signing in by mail", () => {
     const { token, code } = await askFor("magic-link", email, clientOf(url));
     for (let tries = 0; tries < 5; tries++) await redeem({ email, code: otherCode(code) }, url);
     expect((await redeem({ email, code }, url)).status).toBe(400);
-    expect((await logIn(url, email)).status).toBe(429);
+    await redeem({ email, code }, url);
+    expect((await redeem({ email, code }, url)).status).toBe(429);
 
     for (let mails = 1; mails < 5; mails++) await askFor("magic-link", email, clientOf(url));
     const sixth = await clientOf(url).post("/auth/magic-link", { email });
@@ -113,6 +169,33 @@ describe("resetting a password", () => {
     expect((await logIn(server.url, account.email)).status).toBe(401);
     expect((await logIn(server.url, account.email, "a new password")).status).toBe(200);
     expect((await confirm({ token, password: "yet another" })).status).toBe(400);
+  });
+
+  test.each([
+    [
+      "reset",
+      async ({ email }) =>
+        confirm({ token: (await askFor("reset", email)).token, password: "a new password" })
+    ],
+    [
+      "change",
+      (account) =>
+        account.post("/auth/password", { password: "a new password", currentPassword: PASSWORD })
+    ]
+  ])("a %s ends every earlier link and code", async (_, setPassword) => {
+    const account = await signUp(server.url);
+    const { email } = account;
+    const [link, reset] = [await askFor("magic-link", email), await askFor("reset", email)];
+    expect((await setPassword(account)).status).toBeLessThan(300);
+
+    const password = "someone else's";
+    const replies = [
+      await redeem({ token: link.token }),
+      await redeem({ email, code: link.code }),
+      await confirm({ token: reset.token, password }),
+      await confirm({ email, code: reset.code, password })
+    ];
+    expect(replies.map((reply) => reply.status)).toEqual([400, 400, 400, 400]);
   });
 
   test("a reset by code proves the address, so a later link keeps the password", async () => {
@@ -158,9 +241,30 @@ describe("delivery", () => {
     }
   });
 
+  test("a temporary refusal is tried again", async () => {
+    catchErrorLog();
+    const { email } = await signUp(server.url);
+    smtp.refusals.push(451);
+    const { token } = await askFor("magic-link", email);
+    expect([smtp.refusals, (await redeem({ token })).status]).toEqual([[], 200]);
+  });
+
+  test("a final refusal is not tried again, and failed mails don't use up the allowance", async () => {
+    const log = catchErrorLog();
+    const { url, stop } = await startTestServer(mailSettings);
+    const { email } = await signUp(url);
+    for (let failed = 1; failed <= 6; failed++) {
+      smtp.refusals.push(550);
+      expect((await clientOf(url).post("/auth/reset", { email })).status).toBe(202);
+      await eventually(() => log.mock.calls.length === failed);
+    }
+    await askFor("reset", email, clientOf(url));
+    await stop();
+    expect(smtp.mailsTo(email)).toHaveLength(1);
+  });
+
   test("an SMTP server that is down is logged, without the address", async () => {
-    const log = vi.spyOn(console, "error").mockImplementation(() => {});
-    onTestFinished(() => log.mockRestore());
+    const log = catchErrorLog();
     const gone = await startLocalSmtp();
     const { url } = await serverForTest({ SMTP_URL: gone.url });
     const account = await signUp(url);

@@ -1,8 +1,10 @@
 import { describe, expect, test } from "vitest";
+import { hashPassword } from "../../server/src/accounts/passwords";
+import { countTry } from "../../server/src/accounts/tryLimits";
+import { createUser } from "../../server/src/accounts/users";
 import { DAY, MINUTE } from "../../server/src/durations";
-import { aTag } from "../support/builders";
 import { clientOf, logIn, newEmail, PASSWORD, signUp } from "./support/client";
-import { databaseOf, passTime, serverForFile } from "./support/servers";
+import { databaseOf, passTime, serverForFile, serverForTest } from "./support/servers";
 
 const server = serverForFile(() => ({ TRUSTED_PROXIES: "1" }));
 
@@ -31,6 +33,9 @@ describe("signing up and in", () => {
   test.each([
     [{ email: "ana", password: PASSWORD }, /email address/],
     [{ email: "a@example.test\r\nBcc: b@example.test", password: PASSWORD }, /email address/],
+    [{ email: "sam@gmail", password: PASSWORD }, /ending/],
+    [{ email: "sam@gmail.c", password: PASSWORD }, /ending/],
+    [{ email: "sam.@gmail.com", password: PASSWORD }, /dot/],
     [{ email: "a@example.test", password: "1234567" }, /at least 8/],
     [{ email: "a@example.test", password: "x".repeat(257) }, /at most 256/],
     [{ email: "a@example.test" }, /Enter a password/],
@@ -39,6 +44,11 @@ describe("signing up and in", () => {
   ])("bad sign-up %# is refused with its cause", async (body, cause) => {
     const reply = await clientOf(server.url).post("/auth/signup", body);
     expect([reply.status, reply.body.message]).toEqual([400, expect.stringMatching(cause)]);
+  });
+
+  test("an earlier account whose address would now be refused still signs in", async () => {
+    await createUser(await databaseOf(server), "sam@gmail", await hashPassword(PASSWORD));
+    expect((await logIn(server.url, "sam@gmail")).status).toBe(200);
   });
 
   test("neither passwords nor tokens are stored as they are", async () => {
@@ -70,10 +80,80 @@ describe("signing up and in", () => {
   });
 });
 
+describe("sharing a network", () => {
+  const CARRIER = { "x-forwarded-for": "192.0.2.7" };
+  const strictServer = () => serverForTest({ TRUSTED_PROXIES: "1", AUTH_TRIES_PER_HOUR: "3" });
+
+  test("correct sign-ins don't count, even when they all come at once", async () => {
+    const { url } = await strictServer();
+    const accounts = await Promise.all([signUp(url), signUp(url), signUp(url)]);
+    const crowd = [...accounts, ...Array(11).fill(accounts[0])];
+    const replies = await Promise.all(
+      crowd.map(({ email }) => logIn(url, email, PASSWORD, CARRIER))
+    );
+    expect(replies.map((reply) => reply.status)).toEqual(crowd.map(() => 200));
+    expect((await logIn(url, newEmail(), "guess", CARRIER)).status).toBe(401);
+  });
+
+  test("a neighbor's guesses are stopped, and someone who has signed in there is not", async () => {
+    const { url } = await strictServer();
+    const { email } = await signUp(url);
+    await logIn(url, email, PASSWORD, CARRIER);
+    const guesses = [];
+    while (guesses.length < 4)
+      guesses.push((await logIn(url, newEmail(), "guess", CARRIER)).status);
+    expect(guesses).toEqual([401, 401, 401, 429]);
+    expect((await logIn(url, email, "a slip", CARRIER)).status).toBe(401);
+    expect((await logIn(url, email, PASSWORD, CARRIER)).status).toBe(200);
+  });
+
+  test("after a hundred guesses from all over, each network gets one try, which the owner needs", async () => {
+    const { email } = await signUp(server.url);
+    const db = await databaseOf(server);
+    const allNetworks = { subject: ["password", email], windowMs: 60 * MINUTE };
+    while (await countTry(db, allNetworks, 100));
+
+    const guess = async () => (await logIn(server.url, email, "guess", CARRIER)).status;
+    expect([await guess(), await guess()]).toEqual([401, 429]);
+    expect(
+      (await logIn(server.url, email, PASSWORD, { "x-forwarded-for": "192.0.2.8" })).status
+    ).toBe(200);
+  });
+});
+
+describe("changing a password", () => {
+  test("takes the current one, and ends every other session", async () => {
+    const phone = await signUp(server.url);
+    const tablet = clientOf(server.url, (await logIn(server.url, phone.email)).body.token);
+    const change = async (currentPassword) =>
+      (await phone.post("/auth/password", { password: "a new password", currentPassword })).status;
+    expect((await phone.send("GET", "/auth/account")).body).toEqual({ hasPassword: true });
+    expect([await change(), await change("wrong"), await tablet.isSignedIn()]).toEqual([
+      409,
+      403,
+      true
+    ]);
+
+    expect(await change(PASSWORD)).toBe(204);
+    expect([await phone.isSignedIn(), await tablet.isSignedIn()]).toEqual([true, false]);
+    expect((await logIn(server.url, phone.email)).status).toBe(401);
+    expect((await logIn(server.url, phone.email, "a new password")).status).toBe(200);
+  });
+
+  test("a stolen session gets ten guesses at it", async () => {
+    const thief = await signUp(server.url);
+    const guess = () =>
+      thief.post("/auth/password", { password: PASSWORD, currentPassword: "guess" });
+    const replies = await Promise.all(Array.from({ length: 11 }, guess));
+    expect(replies.map((reply) => reply.status).sort()).toEqual([...Array(10).fill(403), 429]);
+  });
+});
+
 describe("sessions", () => {
   test.each([
     "GET /sync",
     "POST /sync",
+    "GET /auth/account",
     "POST /auth/password",
     "POST /auth/logout",
     "DELETE /account"
@@ -99,19 +179,5 @@ describe("sessions", () => {
     const second = clientOf(server.url, (await logIn(server.url, first.email)).body.token);
     expect((await first.post("/auth/logout")).status).toBe(204);
     expect([await first.isSignedIn(), await second.isSignedIn()]).toEqual([false, true]);
-  });
-
-  test("deleting an account removes all of it, and nothing of another's", async () => {
-    const [leaving, staying] = await Promise.all([signUp(server.url), signUp(server.url)]);
-    for (const account of [leaving, staying]) await account.push({ tags: [aTag("Clients")] });
-
-    expect((await leaving.send("DELETE", "/account")).status).toBe(204);
-    const db = await databaseOf(server);
-    for (const table of ["records", "sessions"]) {
-      const rows = db.selectFrom(table).selectAll().where("user_id", "=", leaving.id);
-      expect(await rows.execute()).toEqual([]);
-    }
-    expect((await staying.pull()).tags).toHaveLength(1);
-    expect((await signUp(server.url, leaving.email)).id).not.toBe(leaving.id);
   });
 });

@@ -3,7 +3,7 @@ import { request } from "node:http";
 import { expect, test, vi } from "vitest";
 import { onPostgres } from "../../scripts/throwawayDatabase";
 import { aTag } from "../support/builders";
-import { clientOf, logIn, manyTags, namesOf, signUp } from "./support/client";
+import { clientOf, logIn, manyTags, namesOf, newEmail, signUp } from "./support/client";
 import { emptyDatabase, serverProgram } from "./support/servers";
 
 const program = serverProgram();
@@ -23,7 +23,9 @@ test("processes that start at once on an empty database share its tables, epoch 
   const replies = await Promise.all(servers.map(({ url }) => clientOf(url, token).pull()));
   expect(new Set(replies.map((reply) => reply.epoch)).size).toBe(1);
   expect((await logIn(servers[1].url, email)).status).toBe(200);
-  expect((await logIn(servers[2].url, email)).status).toBe(429);
+  const guesses = [];
+  for (const { url } of servers) guesses.push((await logIn(url, newEmail())).status);
+  expect(guesses).toEqual([401, 401, 429, 429]);
 });
 
 test("a phone that keeps pulling misses nothing that two processes take at once", async () => {

@@ -1,6 +1,8 @@
 import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
+import { emptyRecordLists } from "@protocol/records";
+import { inPushBatches } from "@/logic/sync/pushing";
 import { aCategory, aContact, aLink, aTag, aTemplate } from "../support/builders";
 import { manyTags, namesOf, signUp } from "./support/client";
 import { serverForFile, serverForTest } from "./support/servers";
@@ -113,16 +115,35 @@ describe("refusing", () => {
     expect(await statusOf({ tags: manyTags("Tag", 1000), categories: [aCategory("One")] })).toBe(
       413
     );
-    expect(await statusOf({ tag: [aTag("Misspelt")] })).toBe(400);
+    expect(await statusOf({ tag: [aTag("Misspelled")] })).toBe(400);
     expect(await statusOf({ tags: aTag("Not a list") })).toBe(400);
     expect(await account.pull()).toMatchObject({ tags: [], categories: [] });
   });
 
-  test("a full push of the longest templates fits", async () => {
+  test.each(["🎉", "語", "\u0001", '["{\\'])(
+    "the app's largest pushes of %j fit",
+    async (letters) => {
+      const account = await signUp(server.url);
+      const body = letters.repeat(1600 / [...letters].length);
+      const templates = Array.from({ length: 400 }, (_, index) => aTemplate(`T${index}`, body));
+      for (const batch of inPushBatches({ ...emptyRecordLists(), templates })) {
+        expect((await account.push(batch)).refused).toEqual([]);
+      }
+    }
+  );
+
+  test("a heap of brackets is refused unparsed, and a pile of accents as too long", async () => {
     const account = await signUp(server.url);
-    const body = "🎉".repeat(1600);
-    const templates = Array.from({ length: 1000 }, (_, index) => aTemplate(`T${index}`, body));
-    expect((await account.push({ templates })).refused).toEqual([]);
+    const brackets = (depth) => `{"tags":${"[".repeat(depth)}${"]".repeat(depth)}}`;
+    expect(await account.post("/sync", brackets(500_000))).toMatchObject({
+      status: 413,
+      body: { message: expect.stringContaining("too many lists") }
+    });
+    const name = `a${"\u0301\u0316".repeat(80_000)}`;
+    const { refused } = await account.push({ tags: [aTag("Pile", { name })] });
+    expect(refused).toMatchObject([
+      { status: 422, message: expect.stringContaining("at most 40") }
+    ]);
   });
 
   test("a full account takes no new records, but still takes edits", async () => {

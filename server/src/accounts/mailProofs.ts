@@ -3,10 +3,22 @@ import type { Database } from "../database/tables";
 import { DAY, MINUTE } from "../durations";
 import { Refusal } from "../refusal";
 import { digestOf, randomCode, randomToken } from "./secrets";
-import { forgetTries, spendTry, type TryLimit } from "./tryLimits";
+import {
+  countTry,
+  forgetTries,
+  networkLimit,
+  refundTries,
+  spendTries,
+  triesSoFar,
+  type Network,
+  type TryCounter,
+  type TryLimit
+} from "./tryLimits";
 import { findUser, lockUser, type User } from "./users";
 
-export type ProofPurpose = "link" | "reset";
+const PURPOSES = ["link", "reset"] as const;
+
+export type ProofPurpose = (typeof PURPOSES)[number];
 
 export interface MailedSecrets {
   token: string;
@@ -14,7 +26,7 @@ export interface MailedSecrets {
 }
 
 /** A link or code that was found good, and is not yet used up. */
-interface CheckedProof {
+export interface CheckedProof {
   token_hash: string;
   user_id: string;
   purpose: string;
@@ -43,6 +55,12 @@ const codeLimit = (email: string): TryLimit => ({
   message: "Too many wrong codes. Open the link in the email instead."
 });
 
+/** Kept for unknown addresses too, so that the wording of a refusal doesn't reveal an account. */
+export const wrongCodesSinceMail = (purpose: string, email: string): TryCounter => ({
+  subject: ["wrong codes", purpose, email],
+  windowMs: PROOF_LIFETIME
+});
+
 export async function issueProof(
   db: Database,
   purpose: ProofPurpose,
@@ -63,13 +81,23 @@ export async function issueProof(
   return secrets;
 }
 
+export async function isUnused(db: Database, { token }: MailedSecrets): Promise<boolean> {
+  const proof = db
+    .selectFrom("mail_proofs")
+    .select("purpose")
+    .where("token_hash", "=", digestOf(token));
+  return (await proof.executeTakeFirst()) !== undefined;
+}
+
 export async function checkProof(
   db: Database,
   purpose: ProofPurpose,
-  proof: MailProof
+  proof: MailProof,
+  network: Network
 ): Promise<CheckedProof> {
-  if ("code" in proof) return checkCode(db, purpose, proof.email, proof.code);
+  if ("code" in proof) return checkCode(db, purpose, proof, network);
 
+  // A link's token is too long to guess, so it is never limited and always works.
   const found = await db
     .selectFrom("mail_proofs")
     .selectAll()
@@ -81,38 +109,71 @@ export async function checkProof(
   return found;
 }
 
-/** Wrong guesses wear out a mail's code, and leave its link good. */
-async function checkCode(db: Database, purpose: ProofPurpose, email: string, code: string) {
-  await spendTry(db, codeLimit(email));
-  const userId = (await findUser(db, email))?.id ?? "";
-  const candidates = await db.transaction().execute(async (trx) => {
+/** Only wrong codes count. They wear out a mail's code, and leave its link good. */
+async function checkCode(
+  db: Database,
+  purpose: ProofPurpose,
+  { email, code }: { email: string; code: string },
+  network: Network
+) {
+  const limits = [networkLimit(network, "wrongGuess"), codeLimit(email)];
+  await spendTries(db, limits);
+  const found = await tryCode(db, purpose, (await findUser(db, email))?.id ?? "", code);
+  if (found) {
+    await refundTries(db, limits);
+    return found;
+  }
+
+  const wrongCodes = wrongCodesSinceMail(purpose, email);
+  await countTry(db, wrongCodes, TRIES_PER_CODE);
+  throw new Refusal(
+    400,
+    (await triesSoFar(db, wrongCodes)) < TRIES_PER_CODE
+      ? "That code is wrong or has expired. Check it, or ask for a new email."
+      : `After ${TRIES_PER_CODE} wrong tries you need a new code. Ask for a new email, or open the link in this one.`
+  );
+}
+
+function tryCode(db: Database, purpose: ProofPurpose, userId: string, code: string) {
+  return db.transaction().execute(async (trx) => {
     await lockUser(trx, userId);
-    return trx
+    const found = await trx
+      .selectFrom("mail_proofs")
+      .selectAll()
+      .where("user_id", "=", userId)
+      .where("purpose", "=", purpose)
+      .where("code_hash", "=", digestOf(userId + code))
+      .where("code_tries", "<", TRIES_PER_CODE)
+      .where("expires_at", ">", Date.now())
+      .executeTakeFirst();
+    if (found) return found;
+
+    await trx
       .updateTable("mail_proofs")
       .set((row) => ({ code_tries: row("code_tries", "+", 1) }))
       .where("user_id", "=", userId)
       .where("purpose", "=", purpose)
-      .where("code_tries", "<", TRIES_PER_CODE)
-      .where("expires_at", ">", Date.now())
-      .returningAll()
       .execute();
+    return undefined;
   });
-  const found = candidates.find((proof) => proof.code_hash === digestOf(userId + code));
-  if (found) return found;
-  throw new Refusal(400, "That code is wrong or has expired. Check it, or ask for a new email.");
 }
 
 /** Locks the user, and ends this proof along with the others mailed for the same purpose. */
 export async function consumeProof(trx: Database, proof: CheckedProof): Promise<User> {
   const user = await lockUser(trx, proof.user_id);
-  const ended = await trx
+  const ended = user ? await endProofs(trx, user, [proof.purpose]) : [];
+  if (!user || !ended.some((row) => row.token_hash === proof.token_hash)) throw staleLink();
+  return user;
+}
+
+/** Also lifts the limits on asking for mail, since no link is left to fall back on. */
+export async function endProofs(trx: Database, user: User, purposes: readonly string[] = PURPOSES) {
+  const mailLimits = purposes.map((purpose) => mailLimit(purpose, user.email));
+  await forgetTries(trx, [...mailLimits, codeLimit(user.email)]);
+  return trx
     .deleteFrom("mail_proofs")
-    .where("user_id", "=", proof.user_id)
-    .where("purpose", "=", proof.purpose)
+    .where("user_id", "=", user.id)
+    .where("purpose", "in", purposes)
     .returning("token_hash")
     .execute();
-  if (!user || !ended.some((row) => row.token_hash === proof.token_hash)) throw staleLink();
-
-  await forgetTries(trx, [mailLimit(proof.purpose, user.email), codeLimit(user.email)]);
-  return user;
 }

@@ -1,3 +1,4 @@
+import { normalizeText } from "@protocol/text";
 import { randomBytes, scrypt, timingSafeEqual, type ScryptOptions } from "node:crypto";
 import { promisify } from "node:util";
 
@@ -6,17 +7,25 @@ const scryptAsync = promisify<string, string, number, ScryptOptions, Buffer>(scr
 /** One of OWASP's equivalent scrypt settings; it takes 32 MB a hash where N = 2^17 takes 128. */
 const COST = { N: 2 ** 15, r: 8, p: 3 };
 
-// Hashes take turns in two of Node's four worker threads. With all four, a rush of sign-ins
-// would stall compression, files and new database connections, which use the same threads.
-const lanes: Promise<unknown>[] = [Promise.resolve(), Promise.resolve()];
+/** Gives a function that runs tasks in the order given, two at a time. */
+export function twoAtATime() {
+  const lanes: Promise<unknown>[] = [Promise.resolve(), Promise.resolve()];
+  return <Result>(task: () => Promise<Result>): Promise<Result> => {
+    const result = Promise.resolve(lanes.shift()).then(task);
+    lanes.push(result.catch(() => {}));
+    return result;
+  };
+}
+
+// Hashes use two of Node's four worker threads. With all four, a rush of sign-ins would stall
+// compression, files and new database connections, which use the same threads.
+const inHashingTurn = twoAtATime();
 
 function deriveKey(password: string, salt: string, cost: typeof COST): Promise<Buffer> {
   // Keyboards differ in how they compose accents.
-  const text = password.normalize("NFKC");
+  const text = normalizeText(password, "NFKC");
   const options = { ...cost, maxmem: 256 * cost.N * cost.r };
-  const key = Promise.resolve(lanes.shift()).then(() => scryptAsync(text, salt, 32, options));
-  lanes.push(key.catch(() => {}));
-  return key;
+  return inHashingTurn(() => scryptAsync(text, salt, 32, options));
 }
 
 /** The result names its cost, so that the cost can be raised later. */

@@ -1,6 +1,7 @@
 import type { SessionReply } from "@protocol/api";
 import type { Database } from "../database/tables";
 import { DAY } from "../durations";
+import { logFailure } from "../logFailure";
 import { Refusal } from "../refusal";
 import { digestOf, randomToken } from "./secrets";
 import type { User } from "./users";
@@ -36,7 +37,9 @@ export async function resumeSession(db: Database, token: string): Promise<User> 
       .updateTable("sessions")
       .set({ expires_at: now + SESSION_LIFETIME })
       .where("token_hash", "=", tokenHash)
-      .execute();
+      .execute()
+      // On a full disk the session is extended later, and a pull still works.
+      .catch((error: unknown) => logFailure("Extending a session", error));
   }
   return found;
 }
@@ -45,6 +48,10 @@ export async function endSession(db: Database, token: string): Promise<void> {
   await db.deleteFrom("sessions").where("token_hash", "=", digestOf(token)).execute();
 }
 
-export async function endSessionsOf(db: Database, userId: string): Promise<void> {
-  await db.deleteFrom("sessions").where("user_id", "=", userId).execute();
+export async function endSessionsOf(db: Database, userId: string, keptToken = ""): Promise<void> {
+  await db
+    .deleteFrom("sessions")
+    .where("user_id", "=", userId)
+    .where("token_hash", "!=", digestOf(keptToken))
+    .execute();
 }

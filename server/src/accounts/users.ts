@@ -42,8 +42,3 @@ export function lockUser(trx: Database, id: string): Promise<User | undefined> {
     .returningAll()
     .executeTakeFirst();
 }
-
-/** Sessions, links and records go with the user. */
-export async function deleteUser(db: Database, id: string): Promise<void> {
-  await db.deleteFrom("users").where("id", "=", id).execute();
-}

@@ -1,6 +1,6 @@
 import Sqlite from "better-sqlite3";
 import { execFileSync } from "node:child_process";
-import { existsSync, writeFileSync } from "node:fs";
+import { existsSync, renameSync, writeFileSync } from "node:fs";
 import type { Settings } from "../settings";
 import { renewEpoch } from "./epoch";
 import { openDatabase } from "./openDatabase";
@@ -23,17 +23,46 @@ export function backUp({ DATABASE_URL, DATA_DIR }: Settings, file: string): void
   new Sqlite(file).exec("delete from epoch").close();
 }
 
-/** Replaces everything in the database with the backup, under a new epoch. */
-export async function restore(settings: Settings, file: string): Promise<void> {
+/**
+ * Replaces everything in the database with the backup, under a new epoch.
+ * If the SQLite file was damaged, gives the path where it is now kept.
+ */
+export async function restore(settings: Settings, file: string): Promise<string | undefined> {
+  let damagedCopy: string | undefined;
   if (settings.DATABASE_URL) {
     const flags = ["--clean", "--if-exists", "--no-owner", "--single-transaction"];
     runPostgresTool("pg_restore", settings.DATABASE_URL, [...flags, file]);
   } else {
+    // The backup is checked first, so that a bad one moves nothing.
     const source = openSqliteData(file);
-    await source.backup(prepareSqliteFile(settings.DATA_DIR));
+    const target = prepareSqliteFile(settings.DATA_DIR);
+    if (existsSync(target) && isDamaged(target)) damagedCopy = moveAside(target);
+    await source.backup(target);
     source.close();
   }
   await announceRestore(settings);
+  return damagedCopy;
+}
+
+function isDamaged(file: string): boolean {
+  // Read-only, so that looking changes nothing that a recovery tool might need.
+  const database = new Sqlite(file, { readonly: true });
+  try {
+    return database.pragma("integrity_check(1)", { simple: true }) !== "ok";
+  } catch (error) {
+    if (error instanceof Sqlite.SqliteError && error.code.startsWith("SQLITE_BUSY")) throw error;
+    return true;
+  } finally {
+    database.close();
+  }
+}
+
+function moveAside(file: string): string {
+  const kept = `${file}.damaged-${new Date().toISOString().replace(/[:.]/g, "-")}`;
+  for (const suffix of ["-wal", "-shm", ""]) {
+    if (existsSync(file + suffix)) renameSync(file + suffix, kept + suffix);
+  }
+  return kept;
 }
 
 export async function announceRestore(settings: Settings): Promise<void> {

@@ -59,7 +59,21 @@ async function createTables({ schema }: Kysely<unknown>): Promise<void> {
   for (const step of steps) await step.execute();
 }
 
+async function addDeletedAccounts({ schema }: Kysely<unknown>): Promise<void> {
+  // Restoring a version 1 backup into PostgreSQL leaves these behind, with rows from after it.
+  for (const table of ["deleted_accounts", "write_test"]) {
+    await schema.dropTable(table).ifExists().execute();
+  }
+  await schema.createTable("deleted_accounts").addColumn("id", "text", key).execute();
+  await schema
+    .createTable("write_test")
+    .addColumn("slot", "integer", key)
+    .addColumn("filler", "text", required)
+    .execute();
+}
+
 /** They run in the order of their names. Add new ones; never change one that has shipped. */
 export const MIGRATIONS: Record<string, Migration> = {
-  "0001-accounts-and-records": { up: createTables }
+  "0001-accounts-and-records": { up: createTables },
+  "0002-deleted-accounts-and-write-test": { up: addDeletedAccounts }
 };

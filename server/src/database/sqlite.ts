@@ -24,6 +24,8 @@ export function sqliteDialect(dataDir: string): SqliteDialect {
   // Kysely would compile the same SQL again for every query.
   const statements = new Map<string, Sqlite.Statement>();
   function prepare(source: string): Sqlite.Statement {
+    // After a disk error SQLite rolls back by itself, and a second rollback's error would hide why.
+    if (source === "rollback" && !database.inTransaction) return prepare("select 1");
     if (statements.size > MAX_KEPT_STATEMENTS) statements.clear();
     const statement = statements.get(source) ?? database.prepare(source);
     statements.set(source, statement);

@@ -36,6 +36,9 @@ export interface Tables {
     body: string;
   };
   epoch: { slot: 1; value: string };
+  /** All that is kept of a deleted account, so that its phones can learn of it. */
+  deleted_accounts: { id: string };
+  write_test: { slot: 1; filler: string };
 }
 
 export type Database = Kysely<Tables>;

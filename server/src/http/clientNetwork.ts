@@ -1,14 +1,17 @@
 import { getConnInfo } from "@hono/node-server/conninfo";
 import type { Context } from "hono";
 import { isIP, isIPv6 } from "node:net";
+import type { Network } from "../accounts/tryLimits";
+import type { Settings } from "../settings";
 
 /** Who is asking, for counting tries. Each trusted proxy adds one entry to X-Forwarded-For. */
-export function clientNetwork(c: Context, trustedProxies: number): string {
+export function clientNetwork(c: Context, settings: Settings): Network {
+  const trustedProxies = settings.TRUSTED_PROXIES;
   const hops = c.req.header("x-forwarded-for")?.split(",") ?? [];
   const forwarded = trustedProxies > 0 ? hops.at(-trustedProxies)?.trim() : undefined;
-  return networkOf(
-    forwarded && isIP(forwarded) ? forwarded : (getConnInfo(c).remote.address ?? "")
-  );
+  const address = forwarded && isIP(forwarded) ? forwarded : getConnInfo(c).remote.address;
+  const withoutZone = (address ?? "").replace(/%.*/, "");
+  return { address: networkOf(withoutZone), triesPerHour: settings.AUTH_TRIES_PER_HOUR };
 }
 
 /** One IPv6 customer holds a whole /64, so its addresses count as one. */

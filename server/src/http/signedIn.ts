@@ -17,7 +17,9 @@ export function requireSession(db: Database, requestsPerMinute: number) {
 
     const user = await resumeSession(db, token);
     await rate.consume(user.id).catch(({ msBeforeNext }: RateLimiterRes) => {
-      throw new Refusal(429, "Too many requests. Try again in a minute.", msBeforeNext);
+      throw new Refusal(429, "Too many requests. Try again in a minute.", {
+        retryAfterMs: msBeforeNext
+      });
     });
     c.set("user", user);
     c.set("token", token);

@@ -16,16 +16,27 @@ export type Deliver = (letter: Letter) => Promise<void>;
 export function chooseDelivery(settings: Settings, publicUrl: string): Deliver | undefined {
   if (settings.SMTP_URL) {
     const from = settings.MAIL_FROM ?? `Group Texting <no-reply@${new URL(publicUrl).hostname}>`;
-    return overSmtp(settings.SMTP_URL, from);
+    return overSmtp(settings.SMTP_URL, from, settings.TIMEOUT_MS);
   }
   return settings.NODE_ENV === "production" ? undefined : asFiles(join(settings.DATA_DIR, "mail"));
 }
 
-function overSmtp(url: string, from: string): Deliver {
-  const transport = createTransport(url);
+function overSmtp(url: string, from: string, timeoutMs: number): Deliver {
+  const transport = createTransport({
+    url,
+    dnsTimeout: timeoutMs,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs
+  });
   return async ({ to, subject, text }) => {
     await transport.sendMail({ from, to: { name: "", address: to }, subject, text });
   };
+}
+
+/** SMTP's 5xx replies are final. A 4xx reply, a timeout or a lost connection may pass. */
+export function isTemporary(error: unknown): boolean {
+  return ((error as { responseCode?: number }).responseCode ?? 0) < 500;
 }
 
 /** Plain text, since a mail's own encoding would break the link across lines. */

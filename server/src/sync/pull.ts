@@ -1,15 +1,40 @@
 import { sql } from "kysely";
+import { z } from "zod";
 import { notSignedIn } from "../accounts/sessions";
 import type { User } from "../accounts/users";
 import type { Database } from "../database/tables";
-import { encodePosition, type PagePosition } from "./pagePosition";
+import { Refusal } from "../refusal";
 import { replyJson } from "./replyJson";
 
 export const RECORDS_PER_PAGE = 2000;
 
+const positionSchema = z.object({
+  receipt: z.int(),
+  /** Stands for the record's kind and id. */
+  key: z.string().regex(/^[\w-]+$/),
+  /** Settled by a pull's first page and carried through the rest. */
+  reset: z.boolean()
+});
+
+/** The last record of the page before. Unlike an offset, it stays true while others push. */
+type PagePosition = z.output<typeof positionSchema>;
+
+function encodePosition({ receipt, key, reset }: PagePosition): string {
+  return Buffer.from(JSON.stringify({ receipt, key, reset })).toString("base64url");
+}
+
+function decodePosition(page: string): PagePosition {
+  try {
+    return positionSchema.parse(JSON.parse(Buffer.from(page, "base64url").toString()));
+  } catch {
+    throw new Refusal(400, "`page` must be the `nextPage` of an earlier reply.");
+  }
+}
+
 interface PullRequest {
   since?: number;
-  after?: PagePosition;
+  /** The `nextPage` of the reply before. */
+  page?: string;
 }
 
 /**
@@ -17,7 +42,8 @@ interface PullRequest {
  * `user` was read before the records, so all up to its last receipt have been committed.
  */
 export async function readPage(db: Database, user: User, request: PullRequest): Promise<string> {
-  const { since, after } = request;
+  const { since } = request;
+  const after = request.page ? decodePosition(request.page) : undefined;
   const missedPurge = (purgedReceipt: number) => since !== undefined && since < purgedReceipt;
   const reset = after?.reset ?? missedPurge(user.purged_receipt);
   const from = reset ? 0 : (since ?? 0);

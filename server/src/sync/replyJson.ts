@@ -5,7 +5,7 @@ interface StoredJson {
   body: string;
 }
 
-/** A JSON object of the four lists and `fields`. Stored records go in as they are, unparsed. */
+/** A JSON object of the record lists and `fields`. Stored records go in as they are, unparsed. */
 export function replyJson(rows: StoredJson[], fields: object = {}): string {
   const lists = RECORD_KINDS.map((kind) => {
     const bodies = rows.filter((row) => row.kind === kind).map((row) => row.body);

@@ -1,9 +1,9 @@
 import type { PushReply } from "@protocol/api";
 import { MAX_RECORDS_PER_PUSH } from "@protocol/limits";
 import { RECORD_KINDS, RECORD_SCHEMAS, type RecordKind, type RecordOf } from "@protocol/records";
+import { hash } from "node:crypto";
 import { Refusal } from "../refusal";
 import type { Arrival } from "./mergePush";
-import { rowKeyOf } from "./rowKeyOf";
 
 export type RawPush = Partial<Record<RecordKind, unknown[]>>;
 
@@ -19,6 +19,14 @@ function isOversized(record: RecordOf<RecordKind>): boolean {
   return Object.values(record).some(
     (field) => typeof field === "string" && field.length > MAX_FIELD_LENGTH
   );
+}
+
+/**
+ * A short name for one account's record, from 96 bits of a digest. Indexing whole ids had a push
+ * write several times as many pages. The start of the user's id keeps an account's keys together.
+ */
+function rowKeyOf(userId: string, kind: RecordKind, id: string): string {
+  return userId.slice(0, 4) + hash("sha256", `${userId} ${kind} ${id}`, "base64url").slice(0, 16);
 }
 
 function claimedId(raw: unknown): string {

@@ -55,3 +55,10 @@ export function passTime(ms) {
   vi.useFakeTimers({ toFake: ["Date"], now: later });
   onTestFinished(() => void vi.useRealTimers());
 }
+
+/** Keeps expected errors out of the test's output, and gives the spy that heard them. */
+export function catchErrorLog() {
+  const log = vi.spyOn(console, "error").mockImplementation(() => {});
+  onTestFinished(() => log.mockRestore());
+  return log;
+}
