@@ -4,7 +4,7 @@ import { SignInForm } from "@/components/account/SignInForm";
 import { Welcome } from "@/components/account/Welcome";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
-import { useExpiredEmail, useSessionStore, useSignInApi } from "@/context/SessionContext";
+import { useEndedSession, useSessionStore, useSignInApi } from "@/context/SessionContext";
 import { useEnterAppOnceSignedIn } from "@/hooks/account/useEnterApp";
 import { useSignInForm } from "@/hooks/account/useSignInForm";
 
@@ -16,13 +16,20 @@ export default function SignInRoute() {
   const router = useRouter();
   const api = useSignInApi();
   const { begin } = useSessionStore();
-  const hasExpired = useExpiredEmail() !== undefined;
+  const ended = useEndedSession();
   const form = useSignInForm(["email", "password"], ({ email, password }) =>
     api.login({ email, password }).then(begin)
   );
 
-  const intro = hasExpired ? (
-    <Callout urgent message="Your session has ended. Nothing is lost: sign in again to go on." />
+  const intro = ended ? (
+    <Callout
+      urgent
+      message={
+        ended.wasDeleted
+          ? `The account ${ended.user.email} was deleted, so its tags, templates and send history are gone from this phone too. Your contacts are as they were.`
+          : "Your session has ended. Nothing is lost: sign in again to go on."
+      }
+    />
   ) : (
     <Welcome />
   );

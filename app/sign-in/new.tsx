@@ -1,16 +1,19 @@
 import { SignInForm } from "@/components/account/SignInForm";
+import { ActionButton } from "@/components/ui/ActionButton";
 import { useSessionStore, useSignInApi } from "@/context/SessionContext";
 import { useEnterAppOnceSignedIn } from "@/hooks/account/useEnterApp";
+import { usePrivacyPolicy } from "@/hooks/account/usePrivacyPolicy";
 import { useSignInForm } from "@/hooks/account/useSignInForm";
 import { useGoBack } from "@/hooks/shell/useGoBack";
 
 export default function SignUpRoute() {
   useEnterAppOnceSignedIn();
   const goBack = useGoBack("/sign-in");
+  const openPrivacyPolicy = usePrivacyPolicy();
   const api = useSignInApi();
   const { begin } = useSessionStore();
-  const form = useSignInForm(["email", "newPassword"], ({ email, newPassword }) =>
-    api.signUp({ email, password: newPassword }).then(begin)
+  const form = useSignInForm(["newEmail", "newPassword"], ({ newEmail, newPassword }) =>
+    api.signUp({ email: newEmail, password: newPassword }).then(begin)
   );
 
   return (
@@ -18,11 +21,14 @@ export default function SignUpRoute() {
       {...form}
       title="Create an account"
       intro={
-        "Your account keeps your tags, templates and the numbers you tag, so they follow you to " +
-        "a new phone. Names and the texts you send stay on this one."
+        "Your account keeps your tags, your templates, and the numbers you tag or mark Do not " +
+        "text, so they follow you to a new phone. Names and the texts you send stay on this one: " +
+        "a tagged name goes only as a short code."
       }
       submitLabel="Create account"
       onBack={goBack}
-    />
+    >
+      <ActionButton kind="link" label="Privacy policy" onPress={openPrivacyPolicy} />
+    </SignInForm>
   );
 }

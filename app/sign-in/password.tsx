@@ -1,36 +1,35 @@
-import { Redirect } from "expo-router";
+import { Redirect, useLocalSearchParams } from "expo-router";
 import { SignInForm } from "@/components/account/SignInForm";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { useSession, useSessionStore } from "@/context/SessionContext";
+import { useSessionUser } from "@/context/SessionContext";
 import { useEnterApp } from "@/hooks/account/useEnterApp";
-import { useSignInForm } from "@/hooks/account/useSignInForm";
-import { showNotice } from "@/services/notices";
-import { httpAccountApi } from "@/services/session/accountApi";
+import { usePasswordChange } from "@/hooks/account/usePasswordChange";
+import { useGoBack } from "@/hooks/shell/useGoBack";
 
-/** Offered after a mailed link has proved an address for the first time. */
-export default function SetPasswordRoute() {
+/** Opened from Account, or with `removed` by a first sign-in by mail that removed the password. */
+export default function PasswordRoute() {
+  const wasRemoved = useLocalSearchParams().removed !== undefined;
   const enterApp = useEnterApp();
-  const sessions = useSessionStore();
-  const session = useSession();
-  const form = useSignInForm(["newPassword"], async ({ newPassword }) => {
-    await httpAccountApi(sessions.clientFor(session)).setPassword(newPassword);
-    showNotice("Your password is saved.");
-    enterApp();
-  });
-  if (!session) return <Redirect href="/sign-in" />;
+  const goBack = useGoBack("/settings/account");
+  const user = useSessionUser();
+  const { hasPassword, form, onForgot } = usePasswordChange(wasRemoved ? enterApp : goBack);
+  if (!user) return <Redirect href="/sign-in" />;
+
+  const intro = wasRemoved
+    ? `You're signed in as ${user.email}, and the earlier password no longer works. Set a new one now, or later in Account.`
+    : `A new password for ${user.email} signs out your other phones.`;
+  const isKnown = hasPassword !== undefined;
 
   return (
     <SignInForm
       {...form}
-      title="Set a password"
-      intro={
-        `You've shown that ${session.user.email} is yours. In case someone else signed up with ` +
-        "it, the earlier password no longer works and other phones are signed out. " +
-        "Set a password now, or keep using one-time links."
-      }
-      submitLabel="Save password"
+      title={!isKnown ? "Your password" : hasPassword ? "Change your password" : "Set a password"}
+      intro={intro}
+      submitLabel={!isKnown && form.failure ? "Try again" : "Save password"}
+      onBack={wasRemoved ? undefined : goBack}
     >
-      <ActionButton kind="link" label="Not now" onPress={enterApp} />
+      {hasPassword && <ActionButton kind="link" label="Reset it by email" onPress={onForgot} />}
+      {wasRemoved && <ActionButton kind="link" label="Not now" onPress={enterApp} />}
     </SignInForm>
   );
 }

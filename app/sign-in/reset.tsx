@@ -1,8 +1,7 @@
 import { MailedProofActions } from "@/components/account/MailedProofActions";
 import { SignInForm } from "@/components/account/SignInForm";
 import { SwitchAccountSheet } from "@/components/account/SwitchAccountSheet";
-import { useSignInApi } from "@/context/SessionContext";
-import { useMailedProof } from "@/hooks/account/useMailedProof";
+import { useMailedProof, useMailedToken } from "@/hooks/account/useMailedProof";
 
 const WORDING = {
   ask: {
@@ -24,18 +23,17 @@ const WORDING = {
 };
 
 export default function ResetPasswordRoute() {
-  const api = useSignInApi();
-  const { step, form, otherWays, question } = useMailedProof({
-    path: "/sign-in/reset",
-    alsoAsk: ["newPassword"],
-    mail: api.mailReset,
-    redeem: api.confirmReset
-  });
+  const token = useMailedToken();
+  // A newer link starts afresh, without the errors of the one before.
+  return <ResetPassword key={token} token={token} />;
+}
 
+function ResetPassword({ token }: { token?: string }) {
+  const { step, form, otherWays, switchQuestion } = useMailedProof("reset", token);
   return (
     <SignInForm {...form} {...WORDING[step]}>
       <MailedProofActions {...otherWays} />
-      {question && <SwitchAccountSheet {...question} />}
+      {switchQuestion && <SwitchAccountSheet {...switchQuestion} />}
     </SignInForm>
   );
 }

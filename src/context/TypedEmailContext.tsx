@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren } from "react";
 import { requiredContext } from "./requiredContext";
-import { useExpiredEmail } from "./SessionContext";
+import { useEndedSession } from "./SessionContext";
 
 const [TypedEmailContext, useTypedEmail] =
   requiredContext<[string, (email: string) => void]>("TypedEmailProvider");
@@ -9,6 +9,7 @@ export { useTypedEmail };
 
 /** Carries the address from one sign-in screen to the next without putting it in a URL. */
 export function TypedEmailProvider({ children }: PropsWithChildren) {
-  const typedEmail = useState(useExpiredEmail() ?? "");
+  const ended = useEndedSession();
+  const typedEmail = useState(ended && !ended.wasDeleted ? ended.user.email : "");
   return <TypedEmailContext value={typedEmail}>{children}</TypedEmailContext>;
 }

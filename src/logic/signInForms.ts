@@ -1,11 +1,13 @@
 import { z } from "zod";
-import { emailSchema, mailedCodeSchema, passwordSchema } from "@protocol/api";
+import { emailSchema, mailedCodeSchema, newEmailSchema, passwordSchema } from "@protocol/api";
 
 /** The rule for each field of the sign-in screens. */
 const FIELD_RULES = z.object({
   email: emailSchema,
+  newEmail: newEmailSchema,
   // Only the server can say what is wrong with a password that already exists.
   password: z.string().min(1, "Enter your password."),
+  currentPassword: z.string().min(1, "Enter your current password."),
   newPassword: passwordSchema,
   code: mailedCodeSchema
 });

@@ -90,6 +90,20 @@ test("a refused record shows its reason, holds up sign-out, and syncs on Retry",
   expect([storedToken(), requestsTo("POST /auth/logout")]).toMatchObject([undefined, [{ token }]]);
 });
 
+test("signing out offline ends the session on reconnecting", async () => {
+  await launchApp("/settings/account");
+  const asPhone = fakeApi.server.connect(storedToken());
+  act(() => fakeNetwork.setConnected(false));
+  await press("Sign out");
+  await heading("Sign in");
+  await asPhone.pull({});
+
+  act(() => fakeNetwork.setConnected(true));
+  await settle();
+  await expect(asPhone.pull({})).rejects.toMatchObject({ status: 401 });
+  expect(fakeKeychain.items.size).toBe(0);
+});
+
 test("deleting the account while offline says why and deletes nothing", async () => {
   fakeNetwork.isConnected = false;
   await launchApp("/settings/account", { records });
@@ -111,7 +125,7 @@ test("a link handed over for someone else is not used unasked, and can be declin
   expect(redeem).not.toHaveBeenCalled();
 
   await press("Sign in here");
-  expect(redeem.mock.calls).toEqual([[{ token: "a-b_c" }]]);
+  expect(redeem.mock.calls).toEqual([[{ token: "a-b_c", askFirst: true }]]);
   await press("Stay in my account");
   expect(storedToken()).toBe(token);
   expect(requestsTo("POST /auth/logout")).toMatchObject([{ token: offered.token }]);

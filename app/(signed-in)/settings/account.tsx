@@ -1,3 +1,4 @@
+import { useRouter } from "expo-router";
 import { DeleteAccountSheet, SignOutSheet } from "@/components/account/ExitSheets";
 import { RefusedChanges } from "@/components/account/RefusedChanges";
 import { SyncSummary } from "@/components/account/SyncSummary";
@@ -6,6 +7,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
 import { Heading } from "@/components/ui/Heading";
 import { Column } from "@/components/ui/Layout";
+import { MenuRow } from "@/components/ui/MenuRow";
 import { Page } from "@/components/ui/Page";
 import { useSessionUser } from "@/context/SessionContext";
 import { useUnmatchedCount } from "@/context/TaggingContext";
@@ -15,6 +17,7 @@ import { useGoBack } from "@/hooks/shell/useGoBack";
 import { describeUnmatched } from "@/logic/sync/wording";
 
 export default function AccountRoute() {
+  const router = useRouter();
   const goBack = useGoBack("/settings");
   const email = useSessionUser()?.email ?? "";
   const unmatchedCount = useUnmatchedCount();
@@ -26,6 +29,12 @@ export default function AccountRoute() {
       <Column gap="xs">
         <Heading>Signed in as</Heading>
         <AppText selectable>{email}</AppText>
+        <MenuRow
+          label="Set or change password"
+          icon="lock-outline"
+          endIcon="chevron-right"
+          onPress={() => router.navigate("/sign-in/password")}
+        />
       </Column>
       <Column>
         <Heading>Sync</Heading>

@@ -50,7 +50,7 @@ export function DeleteAccountSheet({ email, ...exit }: ExitProps & { email: stri
       title="Delete your account?"
       message={
         `This removes ${email} with its tags, templates and send history from the server and ` +
-        "this phone. It can't be undone. Your contacts stay as they are."
+        "all your phones. It can't be undone. Your contacts stay as they are."
       }
       stayLabel="Keep my account"
       confirmLabel="Delete it for good"

@@ -11,7 +11,13 @@ import type { SignInField } from "@/logic/signInForms";
 // `autoComplete` is what password managers go by.
 const INPUTS: Record<SignInField, FieldProps> = {
   email: { label: "Email", autoComplete: "username", inputMode: "email" },
+  newEmail: { label: "Email", autoComplete: "username", inputMode: "email" },
   password: { label: "Password", autoComplete: "current-password", secureTextEntry: true },
+  currentPassword: {
+    label: "Current password",
+    autoComplete: "current-password",
+    secureTextEntry: true
+  },
   newPassword: {
     label: "New password",
     placeholder: `${PASSWORD_LENGTH.min} characters or more`,

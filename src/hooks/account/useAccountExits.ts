@@ -1,30 +1,23 @@
 import { useState } from "react";
-import { useAccountStorage } from "@/context/RecordsContext";
 import { useSession, useSessionStore } from "@/context/SessionContext";
 import { useSyncStatus } from "@/context/SyncContext";
 import { showNotice } from "@/services/notices";
-import { httpAccountApi } from "@/services/session/accountApi";
 import { useRequest } from "./useRequest";
 
 /** Signing out and deleting the account, and the questions that come first. */
 export function useAccountExits() {
   const sessions = useSessionStore();
   const session = useSession();
-  const storage = useAccountStorage();
   const unsentCount = useSyncStatus((status) => status.queued + status.refused);
   const { busy, failure, run, clearFailure } = useRequest();
   const [asking, setAsking] = useState<"signOut" | "delete">();
 
-  const signOut = () =>
-    void run(async () => {
-      await sessions.end();
-      sessions.discard(session);
-    });
+  const signOut = () => void run(sessions.signOut);
 
   const deleteAccount = () =>
     void run(async () => {
-      await httpAccountApi(sessions.clientFor(session)).deleteAccount();
-      await storage.erase().finally(sessions.end);
+      if (!session) return;
+      await sessions.deleteAccount(session);
       showNotice("Your account is deleted. Your contacts are as they were.");
     });
 

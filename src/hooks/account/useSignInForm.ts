@@ -10,10 +10,22 @@ export function useSignInForm<Name extends SignInField>(
   send: (values: Pick<SignInValues, Name>) => Promise<unknown>
 ) {
   const [email, setEmail] = useTypedEmail();
-  const [secrets, setSecrets] = useState({ password: "", newPassword: "", code: "" });
+  const [secrets, setSecrets] = useState({
+    password: "",
+    currentPassword: "",
+    newPassword: "",
+    code: ""
+  });
   const [errors, setErrors] = useState<SignInErrors>({});
   const { busy, failure, run, clearFailure } = useRequest();
-  const values = { ...secrets, email };
+  const values = { ...secrets, email, newEmail: email };
+
+  function onChange(name: SignInField, text: string) {
+    if (name === "email" || name === "newEmail") setEmail(text);
+    else setSecrets((typed) => ({ ...typed, [name]: text }));
+    setErrors((shown) => ({ ...shown, [name]: undefined }));
+    clearFailure();
+  }
 
   return {
     fields,
@@ -21,11 +33,13 @@ export function useSignInForm<Name extends SignInField>(
     errors,
     busy,
     failure,
-    onChange(name: SignInField, text: string) {
-      if (name === "email") setEmail(text);
-      else setSecrets((typed) => ({ ...typed, [name]: text }));
-      setErrors((shown) => ({ ...shown, [name]: undefined }));
-      clearFailure();
+    onChange,
+    /** For another action of the same form, whose failure shows in the same place. */
+    run,
+    /** Empties one field, and takes every error away. */
+    clear(name: SignInField) {
+      onChange(name, "");
+      setErrors({});
     },
     onSubmit() {
       const checked = checkSignInFields(fields, values);

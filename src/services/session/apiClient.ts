@@ -1,9 +1,13 @@
 import axios, { isAxiosError, type AxiosInstance, type AxiosResponse } from "axios";
 import { z } from "zod";
+import { refusalReasonSchema } from "@protocol/api";
 import { noAnswer, RequestFailure } from "./requestFailure";
 
 const TIMEOUT_MS = 15_000;
-const errorBodySchema = z.object({ message: z.string() });
+const errorBodySchema = z.object({
+  message: z.string(),
+  reason: refusalReasonSchema.optional().catch(undefined)
+});
 
 interface Bearer {
   token: string;
@@ -12,11 +16,12 @@ interface Bearer {
 
 function toFailure(response: AxiosResponse | undefined): RequestFailure {
   if (!response) return noAnswer();
+  const body = errorBodySchema.safeParse(response.data).data;
   const message =
-    errorBodySchema.safeParse(response.data).data?.message ??
+    body?.message ??
     `The server couldn't answer (error ${response.status}). Try again in a moment.`;
   const retryAfterSeconds = Number(response.headers["retry-after"]) || 0;
-  return new RequestFailure(message, response.status, retryAfterSeconds * 1000);
+  return new RequestFailure(message, response.status, retryAfterSeconds * 1000, body?.reason);
 }
 
 /** A client keeps one token for life, so one account's request can never carry another's. */

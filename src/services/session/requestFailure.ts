@@ -1,10 +1,13 @@
+import type { RefusalReason } from "@protocol/api";
+
 /** A request that was turned down or went unanswered. The message is for the user. */
 export class RequestFailure extends Error {
   constructor(
     message: string,
     /** Absent when no answer came. */
     readonly status?: number,
-    readonly retryAfterMs = 0
+    readonly retryAfterMs = 0,
+    readonly reason?: RefusalReason
   ) {
     super(message);
   }

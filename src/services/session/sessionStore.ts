@@ -4,6 +4,7 @@ import { sessionReplySchema, type SessionReply } from "@protocol/api";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
 import { httpAccountApi } from "./accountApi";
 import { createApiClient } from "./apiClient";
+import { RequestFailure } from "./requestFailure";
 
 type Session = Pick<SessionReply, "token" | "user">;
 
@@ -13,15 +14,26 @@ export interface TokenVault {
   clear(): Promise<void>;
 }
 
+interface SessionParts {
+  storage: ScopedStorage;
+  /** Gives the keychain's item of that name. */
+  vault(key: string): TokenVault;
+  accounts: { ids(): Promise<string[]>; erase(userId: string): Promise<void> };
+  address(): string;
+}
+
 interface SessionState {
   session?: Session;
-  /** The address whose session the server ended, until someone signs in. */
-  expiredEmail?: string;
+  /** Whose session the server ended, until someone signs in. */
+  ended?: { user: Session["user"]; wasDeleted: boolean };
 }
 
 // Says whose the token is. It goes with the app when that is deleted, and the iOS keychain doesn't.
 const INSTALL_MARKER = "tokenOwner";
 const markerSchema = z.object({ user: sessionReplySchema.shape.user });
+
+/** This many tokens fit the 2 KB that a keychain item is sure to hold. */
+const MAX_SIGNED_OUT_TOKENS = 40;
 
 async function readStored(storage: ScopedStorage, vault: TokenVault): Promise<SessionState> {
   const marker = storage.read(INSTALL_MARKER, markerSchema);
@@ -31,31 +43,29 @@ async function readStored(storage: ScopedStorage, vault: TokenVault): Promise<Se
     if (token !== null) await vault.clear().catch(() => {});
     return {};
   }
-  return token === null ? { expiredEmail: marker.user.email } : { session: { token, ...marker } };
+  return token === null
+    ? { ended: { ...marker, wasDeleted: false } }
+    : { session: { token, ...marker } };
 }
 
-export async function openSessionStore(
-  storage: ScopedStorage,
-  vault: TokenVault,
-  address: () => string
-) {
-  const stored = await readStored(storage, vault);
-  const state = createStore<SessionState>(() => stored);
-
-  let lastChange: Promise<unknown> = Promise.resolve();
-  function inTurn(change: (current?: Session) => Promise<void>): Promise<void> {
-    const done = lastChange.then(() => change(state.getState().session));
-    lastChange = done.catch(() => {});
+/** Gives a function that runs tasks one after another. */
+function oneAtATime() {
+  let last: Promise<unknown> = Promise.resolve();
+  return <Result>(task: () => Promise<Result>): Promise<Result> => {
+    const done = last.then(task);
+    last = done.catch(() => {});
     return done;
-  }
+  };
+}
 
-  const expire = (session: Session) =>
-    inTurn(async (current) => {
-      if (current?.token !== session.token) return;
-      state.setState({ expiredEmail: session.user.email }, true);
-      // A dead token that stays behind is turned down again at the next launch.
-      await vault.clear().catch(() => {});
-    });
+export async function openSessionStore({ storage, vault, accounts, address }: SessionParts) {
+  const tokenItem = vault("groupTexting.token");
+  /** Tokens that are signed out here and may still be live on the server, separated by spaces. */
+  const signedOutItem = vault("groupTexting.signedOutTokens");
+  const stored = await readStored(storage, tokenItem);
+  const state = createStore<SessionState>(() => stored);
+  const inTurn = oneAtATime();
+  const inSignOutTurn = oneAtATime();
 
   /** A client that speaks as `session`, which a 401 then ends, or as nobody. */
   const clientFor = (session?: Session) =>
@@ -64,38 +74,123 @@ export async function openSessionStore(
       session && { token: session.token, onExpired: () => void expire(session) }
     );
 
-  /** Ends a session on the server without waiting. Offline, it lapses there by itself. */
-  function discard(session?: Session) {
-    if (!session) return;
-    httpAccountApi(clientFor(session))
-      .logout()
-      .catch(() => {});
+  /** True only on the API's own word. A 401 can mean a reset password or a restored backup. */
+  const wasDeleted = (userId: string) =>
+    httpAccountApi(clientFor())
+      .wasDeleted(userId)
+      .catch(() => false);
+
+  async function expire({ token, user }: Session) {
+    const isCurrent = () => state.getState().session?.token === token;
+    if (!isCurrent()) return;
+    if (await wasDeleted(user.id)) return forgetAccount(user.id, { tell: true });
+    await inTurn(async () => {
+      if (!isCurrent()) return;
+      state.setState({ ended: { user, wasDeleted: false } }, true);
+      // A dead token that stays behind is turned down again at the next launch.
+      await tokenItem.clear().catch(() => {});
+    });
+  }
+
+  /** Clears a deleted account from this phone. `catchUp` finds whatever a failure leaves. */
+  const forgetAccount = (userId: string, { tell }: { tell: boolean }) =>
+    inTurn(async () => {
+      await accounts.erase(userId).catch(() => {});
+      const { session, ended } = state.getState();
+      const user = (session ?? ended)?.user;
+      if (user?.id !== userId) return;
+      storage.remove(INSTALL_MARKER);
+      state.setState(tell ? { ended: { user, wasDeleted: true } } : {}, true);
+      await tokenItem.clear().catch(() => {});
+    });
+
+  const readSignedOut = async () => (await signedOutItem.read())?.match(/\S+/g) ?? [];
+
+  async function changeSignedOut(change: (tokens: string[]) => string[]) {
+    const tokens = change(await readSignedOut()).slice(-MAX_SIGNED_OUT_TOKENS);
+    await (tokens.length > 0 ? signedOutItem.write(tokens.join(" ")) : signedOutItem.clear());
+  }
+
+  async function endOnServer(token: string) {
+    try {
+      await httpAccountApi(createApiClient(address, { token, onExpired() {} })).logout();
+    } catch (error) {
+      const hasEndedAlready = error instanceof RequestFailure && error.status === 401;
+      if (!hasEndedAlready) throw error;
+    }
+    await inTurn(() => changeSignedOut((tokens) => tokens.filter((other) => other !== token)));
+  }
+
+  /** Ends the signed-out sessions on the server. Those that can't be ended wait for the next call. */
+  const finishSignOuts = () =>
+    inSignOutTurn(async () => {
+      for (const token of await inTurn(readSignedOut)) await endOnServer(token);
+    }).catch(() => {});
+
+  /** Call it in turn. If the keychain can't hold the token, the server is told once. */
+  async function endOnServerSoon(token: string) {
+    await changeSignedOut((tokens) => [...tokens, token]).then(
+      () => void finishSignOuts(),
+      () => void endOnServer(token).catch(() => {})
+    );
+  }
+
+  /** The signed-in account needs no asking, since its next sync finds out. */
+  async function forgetDeletedAccounts() {
+    const { session, ended } = state.getState();
+    const ids = new Set(await accounts.ids());
+    if (ended && !ended.wasDeleted) ids.add(ended.user.id);
+    for (const id of ids) {
+      if (id !== session?.user.id && (await wasDeleted(id)))
+        await forgetAccount(id, { tell: true });
+    }
   }
 
   return {
     state,
     clientFor,
-    discard,
+    finishSignOuts,
+
+    /** Does what had to wait for the server, or what only the server knows to be due. */
+    async catchUp() {
+      await Promise.all([finishSignOuts(), forgetDeletedAccounts().catch(() => {})]);
+    },
+
+    /** Ends a session that was offered and declined. */
+    discard: ({ token }: Session) => inTurn(() => endOnServerSoon(token)),
 
     /** The old marker goes first, so that a crash never pairs one user with another's token. */
     begin: ({ token, user }: Session) =>
-      inTurn(async (replaced) => {
+      inTurn(async () => {
+        const replaced = state.getState().session;
         storage.remove(INSTALL_MARKER);
         await storage.flush();
-        await vault.write(token);
+        await tokenItem.write(token);
         storage.write(INSTALL_MARKER, { user });
         await storage.flush();
         state.setState({ session: { token, user } }, true);
-        discard(replaced);
+        if (replaced && replaced.token !== token) await endOnServerSoon(replaced.token);
       }),
 
-    /** Forgets the session on this phone. Records stay. */
-    end: () =>
+    /** Works offline too. The account's records stay on this phone. */
+    signOut: () =>
       inTurn(async () => {
-        await vault.clear();
+        const { session } = state.getState();
+        if (session) await endOnServerSoon(session.token);
+        await tokenItem.clear();
         storage.remove(INSTALL_MARKER);
         state.setState({}, true);
-      })
+      }),
+
+    async deleteAccount(session: Session) {
+      try {
+        await httpAccountApi(clientFor(session)).deleteAccount();
+      } catch (error) {
+        // The request may have arrived, and only its reply been lost.
+        if (!(await wasDeleted(session.user.id))) throw error;
+      }
+      await forgetAccount(session.user.id, { tell: false });
+    }
   };
 }
 

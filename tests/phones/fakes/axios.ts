@@ -17,7 +17,7 @@ function answer(route, token, { params, data }) {
     "GET /sync": () => api.pull(params),
     "POST /sync": api.push,
     "POST /auth/login": api.login,
-    "POST /auth/logout": () => fakeApi.server.endSession(token),
+    "POST /auth/logout": () => void fakeApi.server.endSession(token),
     ...fakeApi.routes
   };
   return routes[route](data && JSON.parse(data));
@@ -29,7 +29,8 @@ axios.defaults.adapter = async (config) => {
   fakeApi.requests.push({ route, token, body: config.data, timeout: config.timeout });
   try {
     if (!fakeNetwork.isConnected) throw new Error("Network Error");
-    return { status: 200, headers: {}, data: await answer(route, token, config) };
+    const data = await answer(route, token, config);
+    return { status: data === undefined ? 204 : 200, headers: {}, data };
   } catch ({ status, message }) {
     const response = status && { status, headers: {}, data: { message } };
     throw new axios.AxiosError(message, undefined, config, undefined, response);

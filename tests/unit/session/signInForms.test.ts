@@ -26,6 +26,13 @@ test("each field that is asked for says what is wrong with it", () => {
   });
 });
 
+test("only a new account needs an address that mail can reach", () => {
+  const typed = { ...BLANK, email: "sam@gmail", newEmail: "sam@gmail" };
+  expect(checkSignInFields(["email", "newEmail"], typed)).toEqual({
+    errors: { newEmail: "The address needs its ending, like .com." }
+  });
+});
+
 test("only a development build of the phone app talks plain HTTP", () => {
   const addressIn = (isDevelopment, address) => {
     vi.stubGlobal("__DEV__", isDevelopment);
