@@ -21,9 +21,9 @@ export default function SignUpRoute() {
       {...form}
       title="Create an account"
       intro={
-        "Your account keeps your tags, your templates, and the numbers you tag or mark Do not " +
-        "text, so they follow you to a new phone. Names and the texts you send stay on this one: " +
-        "a tagged name goes only as a short code."
+        "Your tags, templates and Do not text list sync to your account. For each person you tag, " +
+        "that includes their phone number and a short code made from their name, but never the " +
+        "name itself. The texts you send stay on this phone."
       }
       submitLabel="Create account"
       onBack={goBack}

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { DeleteAccountSheet, SignOutSheet } from "@/components/account/ExitSheets";
 import { RefusedChanges } from "@/components/account/RefusedChanges";
 import { SyncSummary } from "@/components/account/SyncSummary";
+import { NotFoundNote } from "@/components/contacts/NotFoundNote";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
@@ -10,17 +11,16 @@ import { Column } from "@/components/ui/Layout";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { Page } from "@/components/ui/Page";
 import { useSessionUser } from "@/context/SessionContext";
-import { useUnmatchedCount } from "@/context/TaggingContext";
+import { useNotFound } from "@/context/TaggingContext";
 import { useAccountExits } from "@/hooks/account/useAccountExits";
 import { useSyncDetails } from "@/hooks/account/useSyncDetails";
 import { useGoBack } from "@/hooks/shell/useGoBack";
-import { describeUnmatched } from "@/logic/sync/wording";
 
 export default function AccountRoute() {
   const router = useRouter();
   const goBack = useGoBack("/settings");
   const email = useSessionUser()?.email ?? "";
-  const unmatchedCount = useUnmatchedCount();
+  const notFoundCount = useNotFound().length;
   const sync = useSyncDetails();
   const exits = useAccountExits();
 
@@ -39,8 +39,8 @@ export default function AccountRoute() {
       <Column>
         <Heading>Sync</Heading>
         <SyncSummary {...sync.summary} />
-        {unmatchedCount > 0 && (
-          <Callout icon="account-question-outline" message={describeUnmatched(unmatchedCount)} />
+        {notFoundCount > 0 && (
+          <NotFoundNote count={notFoundCount} onOpen={() => router.push("/not-found-here")} />
         )}
       </Column>
       <RefusedChanges {...sync.refused} />
