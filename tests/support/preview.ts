@@ -43,7 +43,6 @@ export function preview(people: Contact[], stored = aDraft(), world: World = {})
   const record = { isEmpty: texted.length === 0, textsTo, unfinished: new Set<string>() };
   const facts: cardRules.CardFacts = {
     wording: draft,
-    country: "US",
     doNotText: doNotTextList(doNotText),
     texted: textedLookup(record, NOW, drafts.messageOf(draft)),
     leftOutTagOf: (number) => leftOutTags[number]

@@ -10,8 +10,8 @@ import type { MenuRowProps } from "@/components/ui/MenuRow";
 import { MenuSheet } from "@/components/ui/MenuSheet";
 import { SPACE } from "@/constants/tokens";
 import { displayName } from "@/logic/contacts/names";
-import type { TextableNumber } from "@/logic/numbers/numberToText";
 import { phoneLabelText } from "@/logic/numbers/phoneLabels";
+import type { RecipientNumber } from "@/logic/sending/audience";
 import { canPutBack, cardText } from "@/logic/sending/previewCards";
 import type { CardFacts, PreviewCard } from "@/logic/sending/previewCards";
 import { likelyNameOf, notesOn, type CardNote } from "@/logic/sending/previewNotes";
@@ -22,7 +22,7 @@ export interface CardActions {
   leaveOut(cards: readonly PreviewCard[]): void;
   putBack(cards: readonly PreviewCard[], only?: LeftOutReason): void;
   takeLikelyNames(cards: readonly PreviewCard[]): void;
-  chooseNumber(card: PreviewCard, number: TextableNumber): void;
+  chooseNumber(card: PreviewCard, number: RecipientNumber): void;
   editText(card: PreviewCard, text: string): void;
   undoEdit(card: PreviewCard): void;
   addToDoNotText(card: PreviewCard): void;

@@ -71,16 +71,15 @@ export function useCards(audience: ShownAudience, draft: Draft, wording: Wording
   const facts = useMemo(
     (): CardFacts => ({
       wording: { mode, body, groupText },
-      country,
       doNotText,
       texted,
       leftOutTagOf
     }),
-    [mode, body, groupText, country, doNotText, texted, leftOutTagOf]
+    [mode, body, groupText, doNotText, texted, leftOutTagOf]
   );
   const unchanged = useMemo(
-    () => buildCards(recipientsOf(people, facts.country), facts),
-    [people, facts]
+    () => buildCards(recipientsOf(people, country), facts),
+    [people, country, facts]
   );
   const cards = useMemo(
     () => applyChanges(unchanged, index.directory, draft.cardChanges, facts),

@@ -1,7 +1,9 @@
+import { checkGreeting, type OddGreeting } from "@/logic/contacts/greeting";
 import { contactsAt } from "@/logic/contacts/listOrder";
 import { isEmptyFilter, matchFilter } from "@/logic/filter/matchFilter";
 import type { TagIndex } from "@/logic/filter/tagIndex";
-import { textableNumbers, type TextableNumber } from "@/logic/numbers/numberToText";
+import { isMobileNumber, shortNumberKind, textableNumbers } from "@/logic/numbers/numberToText";
+import type { TextableNumber } from "@/logic/numbers/numberToText";
 import { numberMap } from "@/logic/numbers/sameNumber";
 import type { Contact } from "@/types/contact";
 import type { Draft } from "@/types/draft";
@@ -34,19 +36,48 @@ export function resolveAudience(index: TagIndex, { source, filter, picks }: Choi
   return { people: isWholeBook ? [] : contactsAt(directory, positions), lost: 0, isWholeBook };
 }
 
+export interface RecipientNumber extends TextableNumber {
+  kind: "mobile" | "notMobile" | "shortCode" | "emergency";
+}
+
+/** What Preview needs to know of a contact, whatever the message. */
 export interface Recipient {
   contact: Contact;
   /** Best first. */
-  numbers: readonly TextableNumber[];
+  numbers: readonly RecipientNumber[];
+  oddGreeting: OddGreeting | undefined;
   /** Someone else in the audience has the same best number. */
   sharesNumber: boolean;
+}
+
+// A contact is the same object until it is edited, so each is read once for any number of filters.
+const knownFacts = new WeakMap<
+  Contact,
+  Pick<Recipient, "numbers" | "oddGreeting"> & { country: string }
+>();
+
+function factsOf(contact: Contact, country: string) {
+  const known = knownFacts.get(contact);
+  if (known?.country === country) return known;
+  const numbers = textableNumbers(contact, country).map(({ phone, dialable }): RecipientNumber => {
+    const short = shortNumberKind(dialable, country);
+    return {
+      phone,
+      dialable,
+      kind: short ?? (isMobileNumber(phone, country) ? "mobile" : "notMobile")
+    };
+  });
+  const facts = { country, numbers, oddGreeting: checkGreeting(contact) };
+  knownFacts.set(contact, facts);
+  return facts;
 }
 
 export function listRecipients(people: readonly Contact[], country: string): Recipient[] {
   const holders = numberMap<Recipient>();
   return people.map((contact) => {
-    const recipient = { contact, numbers: textableNumbers(contact, country), sharesNumber: false };
-    const best = recipient.numbers[0]?.dialable ?? "";
+    const { numbers, oddGreeting } = factsOf(contact, country);
+    const recipient = { contact, numbers, oddGreeting, sharesNumber: false };
+    const best = numbers[0]?.dialable ?? "";
     for (const other of holders.get(best)) other.sharesNumber = recipient.sharesNumber = true;
     holders.add(best, recipient);
     return recipient;

@@ -1,14 +1,11 @@
 import { TEXT_LIMITS } from "@protocol/limits";
-import { checkGreeting } from "@/logic/contacts/greeting";
 import { shortHash } from "@/logic/matching/digests";
 import { isSamePerson } from "@/logic/matching/samePerson";
-import { isMobileNumber, shortNumberKind } from "@/logic/numbers/numberToText";
-import type { TextableNumber } from "@/logic/numbers/numberToText";
 import { numberMap } from "@/logic/numbers/sameNumber";
 import type { Contact, Directory } from "@/types/contact";
 import type { CardChange, Draft, PersonMark, Wording } from "@/types/draft";
 import type { LeftOutReason, NewSend } from "@/types/sendBatch";
-import type { Recipient } from "./audience";
+import type { Recipient, RecipientNumber } from "./audience";
 import type { DoNotTextList } from "./doNotText";
 import { messageOf } from "./draft";
 import { textError } from "./messageLength";
@@ -22,7 +19,7 @@ export type Warning =
 
 export interface PreviewCard extends Recipient {
   /** The one that will be texted. */
-  number?: TextableNumber;
+  number?: RecipientNumber;
   /** Every reason to leave this person out, the weightiest first, overruled or not. */
   reasons: readonly LeftOutReason[];
   /** The first of them that the user has not overruled. */
@@ -37,23 +34,22 @@ export interface PreviewCard extends Recipient {
 /** Everything beyond the address book that a card depends on. */
 export interface CardFacts {
   wording: Wording;
-  country: string;
   doNotText: DoNotTextList;
   texted: TextedLookup;
   /** The name of a left-out tag that this number's owner is in. */
   leftOutTagOf(dialable: string): string | undefined;
 }
 
-export const numberDigest = ({ dialable }: TextableNumber) => shortHash(dialable);
+const numberDigest = ({ dialable }: RecipientNumber) => shortHash(dialable);
 
 /** The one source of both what a card shows and what reaches the message sheet. */
-export function cardText({ contact, change }: PreviewCard, wording: Wording): string {
+export function cardText(card: PreviewCard, wording: Wording): string {
   if (wording.mode === "group") return messageOf(wording);
-  return change?.text ?? renderMessage(wording.body, valuesOf(contact, change));
+  return card.change?.text ?? renderMessage(wording.body, valuesOf(card, card.change));
 }
 
-function valuesOf(contact: Contact, change: CardChange | undefined): Contact {
-  const likely = change?.likelyName ? checkGreeting(contact)?.likely : undefined;
+function valuesOf({ contact, oddGreeting }: Recipient, change: CardChange | undefined): Contact {
+  const likely = change?.likelyName ? oddGreeting?.likely : undefined;
   return likely === undefined ? contact : { ...contact, firstName: likely };
 }
 
@@ -66,8 +62,7 @@ function textChecker({ mode, body }: Wording) {
   const canBeEmpty = withoutPlaceholders(body) === "";
   const usesFullName = FULL_NAME.test(body);
 
-  function greetsOddly(contact: Contact): boolean {
-    const odd = checkGreeting(contact);
+  function greetsOddly({ contact, oddGreeting: odd }: Recipient): boolean {
     if (!odd?.likely || !usesFullName) return odd !== undefined;
     // A title in the first name reads well before a last name, as in "Dr. Patel".
     const lastNames = contact.lastName?.toLowerCase().split(" ") ?? [];
@@ -77,7 +72,7 @@ function textChecker({ mode, body }: Wording) {
       .some((word) => lastNames.includes(word));
   }
 
-  return (contact: Contact, change?: CardChange): Warning[] => {
+  return (recipient: Recipient, change?: CardChange): Warning[] => {
     const warnings: Warning[] = [];
     if (mode === "group") return warnings;
     if (change?.text !== undefined) {
@@ -85,7 +80,7 @@ function textChecker({ mode, body }: Wording) {
       if (hasPlaceholder(change.text)) warnings.push("typedPlaceholder");
       return warnings;
     }
-    const values = valuesOf(contact, change);
+    const values = valuesOf(recipient, change);
     let longest = body.length;
     let hasGap = false;
     for (const placeholder of used) {
@@ -95,7 +90,7 @@ function textChecker({ mode, body }: Wording) {
     }
     const mayBeUnsendable = canBeEmpty || longest > TEXT_LIMITS.templateBody;
     if (mayBeUnsendable && textError(renderMessage(body, values))) warnings.push("unsendable");
-    if (greets && values === contact && greetsOddly(contact)) warnings.push("greeting");
+    if (greets && values === recipient.contact && greetsOddly(recipient)) warnings.push("greeting");
     if (hasGap) warnings.push("emptyPlaceholder");
     return warnings;
   };
@@ -110,24 +105,23 @@ const firstStanding = (reasons: readonly LeftOutReason[], change: CardChange | u
 export const canPutBack = (reason: LeftOutReason) =>
   reason !== "doNotText" && reason !== "noNumber";
 
-function cardMaker({ wording, country, doNotText, texted, leftOutTagOf }: CardFacts) {
+function cardMaker({ wording, doNotText, texted, leftOutTagOf }: CardFacts) {
   const checkText = textChecker(wording);
 
   return (recipient: Recipient, change?: CardChange, mark?: PersonMark): PreviewCard => {
-    const { contact, numbers, sharesNumber } = recipient;
+    const { contact, numbers, oddGreeting, sharesNumber } = recipient;
     const chosen = change?.number && numbers.find((each) => numberDigest(each) === change.number);
     const number = chosen || numbers[0];
     const reasons: LeftOutReason[] = [];
-    const warnings = checkText(contact, change);
+    const warnings = checkText(recipient, change);
 
     if (doNotText.hasContact(contact)) reasons.push("doNotText");
     else if (!number) reasons.push("noNumber");
     else {
-      const { dialable, phone } = number;
-      const isShort = shortNumberKind(dialable, country) !== undefined;
+      const { dialable, kind } = number;
       if (leftOutTagOf(dialable) !== undefined) reasons.push("leftOutTag");
-      if (isShort) reasons.push("shortCode");
-      else if (!isMobileNumber(phone, country)) warnings.push("notMobile");
+      if (kind === "notMobile") warnings.push("notMobile");
+      else if (kind !== "mobile") reasons.push("shortCode");
       if (!texted.isEmpty) {
         const lastAt = texted.lastAt(dialable);
         if (repeatAt(contact, dialable, wording, texted) !== undefined) reasons.push("repeat");
@@ -136,7 +130,18 @@ function cardMaker({ wording, country, doNotText, texted, leftOutTagOf }: CardFa
       if (change?.excluded) reasons.push("byHand");
     }
     const leftOut = firstStanding(reasons, change);
-    return { contact, numbers, sharesNumber, number, reasons, leftOut, warnings, change, mark };
+    return {
+      contact,
+      numbers,
+      oddGreeting,
+      sharesNumber,
+      number,
+      reasons,
+      leftOut,
+      warnings,
+      change,
+      mark
+    };
   };
 }
 
@@ -238,16 +243,12 @@ export function putBack({ reasons, change }: PreviewCard, only?: LeftOutReason):
 }
 
 /** With no text, or the text that the message gives anyway, the card is no longer edited. */
-export function editText(
-  { contact, change }: PreviewCard,
-  body: string,
-  text?: string
-): CardChange {
-  return { text: text === renderMessage(body, valuesOf(contact, change)) ? undefined : text };
+export function editText(card: PreviewCard, body: string, text?: string): CardChange {
+  return { text: text === renderMessage(body, valuesOf(card, card.change)) ? undefined : text };
 }
 
 /** What was overruled for one number says nothing about another. */
-export function chooseNumber(card: PreviewCard, number: TextableNumber): CardChange {
+export function chooseNumber(card: PreviewCard, number: RecipientNumber): CardChange {
   return number === card.number ? {} : { number: numberDigest(number), putBack: undefined };
 }
 

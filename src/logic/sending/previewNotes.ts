@@ -1,7 +1,5 @@
-import { checkGreeting } from "@/logic/contacts/greeting";
 import { displayName } from "@/logic/contacts/names";
 import { countOf, formatNumber } from "@/logic/counting";
-import { shortNumberKind } from "@/logic/numbers/numberToText";
 import type { Contact } from "@/types/contact";
 import type { LeftOutReason } from "@/types/sendBatch";
 import { textError } from "./messageLength";
@@ -40,8 +38,8 @@ const REASONS: Record<LeftOutReason, Wordings> = {
   },
   shortCode: {
     counted: counted("with a short code or emergency number"),
-    onCard: (card, { country }) =>
-      shortNumberKind(dialableOf(card), country) === "emergency"
+    onCard: ({ number }) =>
+      number?.kind === "emergency"
         ? "This is an emergency number."
         : "This is a short code, not a person's number."
   },
@@ -108,8 +106,8 @@ export function notesOn(card: PreviewCard, facts: CardFacts): CardNote[] {
 }
 
 /** The name that a flagged greeting can be changed to in one tap. */
-export function likelyNameOf({ contact, warnings }: PreviewCard): string | undefined {
-  return warnings.includes("greeting") ? checkGreeting(contact)?.likely : undefined;
+export function likelyNameOf({ oddGreeting, warnings }: PreviewCard): string | undefined {
+  return warnings.includes("greeting") ? oddGreeting?.likely : undefined;
 }
 
 /** One line at the top of Preview. */
