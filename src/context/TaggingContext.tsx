@@ -46,11 +46,6 @@ export function useNotFoundCount(filter: TagFilter): number {
   return countMissed(useNotFound(), useTagTree(), filter);
 }
 
-/** Gives the one of `withoutIds` that someone with this number is in, found on this phone or not. */
-export function useLeftOutByNumber(withoutIds: readonly string[]) {
-  return useStore(useTaggingEngine().store, (state) => state.leftOutBy)(withoutIds);
-}
-
 export function useUnmatchedCount(): number {
   return useNotFound().length;
 }

@@ -41,14 +41,14 @@ export function joinId(a: Card, b: Card): string {
   return texts.sort().join("|");
 }
 
-export function cardsInJoin(id: string): [Card, Card] | undefined {
-  const parts = /^(.*?):(.+?)\|(.*?):(.+)$/.exec(id);
-  if (!parts) return undefined;
-  const { 1: number = "", 2: name = "", 3: otherNumber = "", 4: otherName = "" } = parts;
-  return [
-    { number, name },
-    { number: otherNumber, name: otherName }
-  ];
+export function cardsInJoin(id: string): Card[] {
+  const { 0: number = "", 1: name, 2: otherNumber = "", 3: otherName } = id.split(/[:|]/);
+  return name && otherName
+    ? [
+        { number, name },
+        { number: otherNumber, name: otherName }
+      ]
+    : [];
 }
 
 /** Parked links went with their contact or their tag, and may come back. */

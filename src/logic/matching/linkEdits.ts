@@ -1,7 +1,8 @@
-import { contactTagId, type ContactTag } from "@protocol/records";
+import { contactTagId, type ContactTag, type Join } from "@protocol/records";
+import { compareText } from "@/logic/ordering";
 import { liveTagId, type TagTree } from "@/logic/tags/tagTree";
 import type { Entries, RecordDraft } from "@/types/recordEdits";
-import { cardOfLink, makeContactKey, type Card } from "./cards";
+import { cardOfLink, cardsInJoin, makeContactKey, type Card } from "./cards";
 import type { Entry, Matcher, SyncedCard } from "./matcher";
 
 type LinkDraft = RecordDraft<"contactTags">;
@@ -19,18 +20,19 @@ export const asDeleted = (link: ContactTag): LinkDraft => ({
 
 /** The tag that a link stands for. A parked link counts only while its own tag is in the tree. */
 export function tagOfLink(tree: TagTree, link: ContactTag, countParked: boolean) {
-  if (!link.deleted) return tree.forwards.get(link.tagId) ?? link.tagId;
+  if (!link.deleted) return (tree.forwards.size > 0 && tree.forwards.get(link.tagId)) || link.tagId;
   return countParked && link.parked && tree.nodes.has(link.tagId) ? link.tagId : undefined;
 }
 
 export function tagsOfEntry(tree: TagTree, entry: Entry): string[] {
   const tagIds: string[] = [];
-  entry.cards.forEach((card) =>
-    card.links.forEach((link) => {
-      const tagId = tagOfLink(tree, link, card.isSure);
+  for (let next = 0; next < entry.cards.length; next++) {
+    const { links, isSure } = entry.cards[next] as SyncedCard;
+    for (let at = 0; at < links.length; at++) {
+      const tagId = tagOfLink(tree, links[at] as ContactTag, isSure);
       if (tagId !== undefined && !tagIds.includes(tagId)) tagIds.push(tagId);
-    })
-  );
+    }
+  }
   return tagIds;
 }
 
@@ -97,4 +99,21 @@ export function planUpkeep(
     })
   );
   return drafts;
+}
+
+/** A contact of another name who is joined to this one, and the edit that takes the join back. */
+export function findSharing(matcher: Matcher, contactId: string, liveJoins: () => Join[]) {
+  const entry = matcher.entryWithId(contactId);
+  if (!entry) return undefined;
+  const isOther = (one: Entry) => matcher.digestOf(one) !== matcher.digestOf(entry);
+  const shared = entry.cards.filter((card) => card.isSure && card.shownOn.some(isOther));
+  const other = shared[0]?.shownOn.find(isOther);
+  if (!other) return undefined;
+  const [newest] = liveJoins()
+    .filter(({ id }) => {
+      const [a, b] = cardsInJoin(id);
+      return a && a.name !== b?.name && shared.some((card) => card === matcher.find(a));
+    })
+    .sort((a, b) => compareText(b.updatedAt, a.updatedAt));
+  return newest && { other: other.contact, edits: { joins: [{ id: newest.id, deleted: true }] } };
 }

@@ -1,7 +1,7 @@
 import type { ContactTag } from "@protocol/records";
 import { primaryPhone } from "@/logic/numbers/phoneNumbers";
 import { isSameNumber } from "@/logic/numbers/sameNumber";
-import type { Contact, Directory } from "@/types/contact";
+import type { Contact, Directory, Phone } from "@/types/contact";
 import {
   cardOfLink,
   cardsInJoin,
@@ -15,6 +15,7 @@ import {
 /** A contact in this phone's address book. */
 export interface Entry {
   contact: Contact;
+  /** The one that keys a new link comes first. */
   numbers: string[];
   /** Of the name. Made on first use, since a start needs few of them. */
   digest: string | undefined;
@@ -31,8 +32,9 @@ export interface SyncedCard extends Card {
   links: ContactTag[];
   joined: readonly SyncedCard[];
   shownOn: readonly Entry[];
-  /** False if it is shown on a guess, or nowhere. */
-  isSure: boolean;
+  /** False if it is shown on a guess, or nowhere. */ isSure: boolean;
+  /** Keeps it from being matched twice at once. */
+  round: number;
 }
 
 /** All that ends in the same digits or, with no number, has the same name. */
@@ -56,6 +58,7 @@ const WHOLE_NUMBER = /^\+?\d{9,}$/;
 /** The card and all that are joined to it. */
 export function personOf(card: SyncedCard): SyncedCard[] {
   const person = [card];
+  if (card.joined.length === 0) return person;
   for (let at = 0; at < person.length; at++) {
     person[at]?.joined.forEach((other) => person.includes(other) || person.push(other));
   }
@@ -63,7 +66,10 @@ export function personOf(card: SyncedCard): SyncedCard[] {
 }
 
 /** Where the names agree, a country code is not compared: a phone may have guessed it wrongly. */
-const isAlike = (a: string, b: string) => a.slice(-9) === b.slice(-9) || isSameNumber(a, b);
+function isAlike(a: string, b: string): boolean {
+  const digits = a.length < 9 || b.length < 9 ? Math.max(7, Math.min(a.length, b.length)) : 9;
+  return a.slice(-digits) === b.slice(-digits) || isSameNumber(a, b);
+}
 
 export type Matcher = ReturnType<typeof createMatcher>;
 
@@ -73,7 +79,8 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
   const cards: SyncedCard[] = [];
   let entries: readonly Entry[] = NONE;
   let positionOf: Directory["positionOf"] = new Map();
-  let takenOnTrust: [SyncedCard[], Entry][] = [];
+  const unchecked: Entry[] = [];
+  let round = 0;
 
   const digestOf = (entry: Entry) => (entry.digest ??= digestName(entry.contact));
   const entryWithId = (id = "") => entries[positionOf.get(id) ?? -1];
@@ -89,10 +96,12 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
   const placesOf = (entry: Entry) =>
     entry.numbers.length === 0
       ? [neighborsAt(digestOf(entry))]
-      : entry.numbers.map((number) => neighborsAt(lastDigits(number)));
+      : entry.numbers.map(lastDigits).map(neighborsAt);
 
-  const find = ({ number, name }: Card, neighbors = neighborsOf({ number, name })) =>
-    neighbors.cards.find((card) => card.name === name && isAlike(card.number, number));
+  const find = ({ number, name }: Card, { cards } = neighborsOf({ number, name })) =>
+    cards.length === 0
+      ? undefined
+      : cards.find((card) => card.name === name && isAlike(card.number, number));
 
   function file(card: Card & { deviceId?: string }): SyncedCard {
     const { number, name, deviceId } = card;
@@ -107,40 +116,48 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
         links: [],
         joined: NONE,
         shownOn: NONE,
-        isSure: false
+        isSure: false,
+        round: 0
       };
       neighbors.cards = plus(neighbors.cards, found);
       cards.push(found);
     }
+    // A join may know only the last seven digits.
+    if (found.number.length === 7) found.number = number;
     found.deviceId ??= deviceId;
     return found;
   }
 
   /** Until it is joined, a card with no name borrows that of the contact with its id and number. */
-  function holds(entry: Entry, card: Card & Partial<SyncedCard>): boolean {
+  function holds(entry: Entry, card: SyncedCard): boolean {
     if (card.number === "") return entry.numbers.length === 0 && digestOf(entry) === card.name;
     if (!isUnnamed(card)) {
       return digestOf(entry).startsWith(card.name) && hasNumber(entry, card.number, isAlike);
     }
-    const owner = card.joined?.length ? undefined : entryWithId(card.deviceId);
+    const owner = card.joined.length > 0 ? undefined : entryWithId(card.deviceId);
     if (!owner || (owner !== entry && digestOf(owner) !== digestOf(entry))) return false;
     return hasNumber(owner, card.number, isAlike) && hasNumber(entry, card.number, isAlike);
   }
 
   function holdersOf(person: SyncedCard[]): readonly Entry[] {
-    let holders: readonly Entry[] = NONE;
-    person.forEach((card) =>
-      card.neighbors.entries.forEach((entry) => {
-        if (holders.includes(entry)) return;
-        const isTrusted =
-          entry.digest === undefined &&
-          entry.contact.deviceContactId === card.deviceId &&
-          hasNumber(entry, card.number, isAlike);
-        if (isTrusted) takenOnTrust.push([person, entry]);
-        if (isTrusted || holds(entry, card)) holders = plus(holders, entry);
-      })
+    const { deviceId, number, neighbors } = person[0] as SyncedCard;
+    const only = neighbors.entries.length === 1 ? neighbors.entries[0] : undefined;
+    // Hashing every name would slow the start, so an id and a number do until `checkNames`.
+    if (
+      only &&
+      !only.digest &&
+      only.contact.deviceContactId === deviceId &&
+      isAlike(only.numbers[0] ?? "", number)
+    ) {
+      if (person.length === 1 || person.every((card) => card.neighbors === neighbors)) {
+        unchecked.push(only);
+        return neighbors.entries;
+      }
+    }
+    const holders = person.flatMap((card) =>
+      card.neighbors.entries.filter((entry) => holds(entry, card))
     );
-    return holders;
+    return holders.length > 1 ? [...new Set(holders)] : holders;
   }
 
   /** The one guess: a number that was one person's, and has only ever been one person's here. */
@@ -157,87 +174,95 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
     const named = Array.from(names, (name) => find(makeCard(number, name), neighbors));
     const theirs = named[0] ? personOf(named[0]) : [];
     if (names.size > 1 && !named.every((card) => card && theirs.includes(card))) return NONE;
-    return [...new Set([...holders, ...holdersOf(theirs)])];
+    return [...new Set([...holders, ...(named[0] ? holdersOf(theirs) : [])])];
   }
 
   /** Matches these cards' people again, and gives the entries whose tags may have changed. */
-  function match(changed: Iterable<SyncedCard>): Entry[] {
+  function match(changed: readonly SyncedCard[]): Entry[] {
     const touched: Entry[] = [];
-    const done = new Set<SyncedCard>();
-    for (const start of changed) {
-      if (start.joined.length > 0 && done.has(start)) continue;
+    round += 1;
+    // Indexed loops, because with no JIT an iterator or a callback costs more than the work here.
+    for (let next = 0; next < changed.length; next++) {
+      const start = changed[next] as SyncedCard;
+      if (start.round === round) continue;
       const person = personOf(start);
       const holders = holdersOf(person);
       const shownOn = holders.length > 0 ? holders : guessFor(person);
-      person.forEach((card) => {
-        if (card !== start) done.add(card);
-        card.shownOn.forEach((entry) => {
-          entry.cards = entry.cards.filter((other) => other !== card);
+      for (let at = 0; at < person.length; at++) {
+        const card = person[at] as SyncedCard;
+        if (card.shownOn.length > 0)
+          touched.push(...card.shownOn.map((entry) => hide(card, entry)));
+        for (let shown = 0; shown < shownOn.length; shown++) {
+          const entry = shownOn[shown] as Entry;
+          entry.cards = plus(entry.cards, card);
           touched.push(entry);
-        });
-        shownOn.forEach((entry) => (entry.cards = plus(entry.cards, card)));
+        }
         card.shownOn = shownOn;
         card.isSure = holders.length > 0;
-      });
-      touched.push(...shownOn);
+        card.round = round;
+      }
     }
     return touched;
   }
 
   /** A guess follows the joins of whoever had the number, so it depends on all their cards. */
   const matchAround = (changed: readonly SyncedCard[]) =>
-    match(new Set(changed.flatMap(personOf).flatMap((card) => card.neighbors.cards)));
+    match(changed.flatMap(personOf).flatMap((card) => card.neighbors.cards));
+
+  function readQuickly({ number }: Phone): string {
+    const bare = number.replace(PUNCTUATION, "");
+    return WHOLE_NUMBER.test(bare) ? bare : readNumber(number);
+  }
 
   function newEntry(contact: Contact): Entry {
-    const numbers = contact.phones.map(({ number }) => {
-      const bare = number.replace(PUNCTUATION, "");
-      return WHOLE_NUMBER.test(bare) ? bare : readNumber(number);
-    });
-    return {
-      contact,
-      numbers: numbers.filter(Boolean),
-      digest: undefined,
-      seenAs: undefined,
-      cards: NONE
-    };
+    const { phones } = contact;
+    const main = phones.length > 1 ? primaryPhone(contact) : undefined;
+    const read = (main ? [main, ...phones.filter((one) => one !== main)] : phones).map(readQuickly);
+    const numbers = read.includes("") ? read.filter(Boolean) : read;
+    const entry = { contact, numbers, digest: undefined, seenAs: undefined, cards: NONE };
+    placesOf(entry).forEach((place) => (place.entries = plus(place.entries, entry)));
+    return entry;
   }
 
   return {
     cards: cards as readonly SyncedCard[],
-    entries: () => entries,
+    everyone: () => entries,
     entryWithId,
     digestOf,
     /** The digest of a contact that has no name. */
     noName: digestName({ deviceContactId: "", phones: [], emails: [] }),
     readNumber,
     find,
-    holds,
     match,
     matchAround,
     cardsFiledUnder: (key: number | string) => filed.get(key)?.cards ?? NONE,
     entriesWith: (number: string) =>
       neighborsAt(lastDigits(number)).entries.filter((entry) => hasNumber(entry, number)),
 
-    areOnePerson: (a: ContactTag, b: ContactTag) =>
-      b.nameHint === null || personOf(file(cardOfLink(a))).includes(file(cardOfLink(b))),
+    areOnePerson(a: Card, b: Card): boolean {
+      const found = find(a);
+      return (found ? personOf(found) : [a]).some(
+        ({ number, name }) => name === b.name && isAlike(number, b.number)
+      );
+    },
 
     /** The card that a new link gets. `preferred` picks another of the entry's numbers. */
     cardOf(entry: Entry, preferred = ""): Card {
-      const primary = readNumber(primaryPhone(entry.contact)?.number ?? "");
-      const kept = entry.numbers.find((own) => isAlike(own, preferred));
-      const number = kept ?? (primary ? undefined : entry.numbers[0]);
-      return makeCard(number === undefined ? primary : readNumber(number), digestOf(entry));
+      const number = entry.numbers.find((own) => isAlike(own, preferred)) ?? entry.numbers[0];
+      return makeCard(number ? readNumber(number) : "", digestOf(entry));
     },
 
     /** These three leave the matching to the caller, and give the cards that it must cover. */
     addLinks(links: readonly ContactTag[]): SyncedCard[] {
       const changed: SyncedCard[] = [];
-      let last: ContactTag | undefined;
-      links.forEach((link) => {
+      let card: SyncedCard | undefined;
+      links.forEach((link, at) => {
         // One person's links are stored together, which saves looking most of them up.
-        const isSame = last?.contactKey === link.contactKey && last.nameHint === link.nameHint;
-        if (!isSame) changed.push(file(cardOfLink(link)));
-        changed[changed.length - 1]?.links.push((last = link));
+        const last = card && links[at - 1];
+        if (!card || last?.contactKey !== link.contactKey || last.nameHint !== link.nameHint) {
+          changed.push((card = file(cardOfLink(link))));
+        }
+        card.links.push(link);
       });
       return changed;
     },
@@ -247,7 +272,7 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
       return card;
     },
     setJoin(id: string, isLive: boolean): SyncedCard[] {
-      const pair = cardsInJoin(id)?.map(file) ?? [];
+      const pair = cardsInJoin(id).map(file);
       pair.forEach((card, at) => {
         const other = pair[1 - at] as SyncedCard;
         const place = card.joined.indexOf(other);
@@ -266,7 +291,7 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
         const entry = before[positionOf.get(contact.deviceContactId) ?? -1];
         if (entry?.contact === contact) return entry;
         const added = newEntry(contact);
-        placesOf(added).forEach((place) => (place.entries = plus(place.entries, added)));
+
         changed.push(added);
         return added;
       });
@@ -284,13 +309,18 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
 
     /** An id and a number settle a match at first. This checks those matches by name as well. */
     checkNames(): Entry[] {
-      const wrong = takenOnTrust.filter(
-        ([person, entry]) => !person.some((card) => holds(entry, card))
+      const isWrong = (entry: Entry) => (card: SyncedCard) =>
+        !personOf(card).some((one) => holds(entry, one));
+      return matchAround(
+        unchecked.splice(0).flatMap((entry) => entry.cards.filter(isWrong(entry)))
       );
-      takenOnTrust = [];
-      return matchAround(wrong.flatMap(([person]) => person));
     }
   };
+}
+
+function hide(card: SyncedCard, entry: Entry): Entry {
+  entry.cards = entry.cards.filter((other) => other !== card);
+  return entry;
 }
 
 /** Whether the person has had one number, and nobody else had it when they were tagged. */

@@ -16,16 +16,21 @@ export interface NotFoundPerson {
 }
 
 /** A guess shows no parked links, so those are listed for the user to confirm. */
-export function listNotFound(matcher: Matcher, tree: TagTree, deleted: ReadonlySet<SyncedCard>) {
+const isHiddenOn = (card: SyncedCard) => (link: ContactTag) =>
+  card.shownOn.length > 0 ? link.parked : !link.deleted;
+
+export function listNotFound(matcher: Matcher, tree: TagTree, deleted: readonly SyncedCard[]) {
   const listed = new Set(deleted);
   const people: NotFoundPerson[] = [];
-  for (const card of matcher.cards.filter((one) => !one.isSure)) {
+  for (const card of matcher.cards.filter(
+    (one) => !one.isSure && one.links.some(isHiddenOn(one))
+  )) {
     if (listed.has(card)) continue;
     const person = personOf(card);
     person.forEach((one) => listed.add(one));
     const nodeOf = (link: ContactTag) => tree.nodes.get(tagOfLink(tree, link, true) ?? "") ?? [];
-    const isHidden = (link: ContactTag) => link.deleted === card.shownOn.length > 0;
-    const links = person.flatMap((one) => one.links).filter(isHidden);
+
+    const links = person.flatMap((one) => one.links).filter(isHiddenOn(card));
     const nodes = [...new Set(links.flatMap(nodeOf))].sort((a, b) => a.index - b.index);
     if (nodes.length === 0) continue;
     people.push({
@@ -61,7 +66,7 @@ export function leftOutByNumber(matcher: Matcher, tree: TagTree, withoutIds: rea
     for (const { id } of tree.order) if (isUnder(tree, id, withoutId)) reasons.set(id, withoutId);
   }
   const numbers = numberMap<string>();
-  const asInKeys = new Map<string, string>();
+  const asStored = new Map<string, string>();
   for (const card of reasons.size > 0 ? matcher.cards : []) {
     const link = card.links.find((one) => reasons.has(tagOfLink(tree, one, true)));
     const reason = link && reasons.get(tagOfLink(tree, link, true));
@@ -69,11 +74,13 @@ export function leftOutByNumber(matcher: Matcher, tree: TagTree, withoutIds: rea
     const synced = personOf(card).map(({ number }) => number);
     for (const number of [...synced, ...card.shownOn.flatMap((entry) => entry.numbers)]) {
       numbers.add(number, reason);
-      asInKeys.set(number, reason);
+      asStored.set(number, reason);
     }
   }
   return (number: string): string | undefined =>
-    asInKeys.size === 0
+    asStored.size === 0
       ? undefined
-      : (numbers.get(number)[0] ?? asInKeys.get(matcher.readNumber(number)));
+      : (numbers.get(number)[0] ??
+        asStored.get(matcher.readNumber(number)) ??
+        asStored.get(number.slice(-7)));
 }

@@ -2,13 +2,16 @@ import { z } from "zod";
 import type { ContactTag } from "@protocol/records";
 import { shortHash } from "@/logic/matching/digests";
 import { planUpkeep, underOwnKey } from "@/logic/matching/linkEdits";
-import type { Entry, Matcher, SyncedCard } from "@/logic/matching/matcher";
+import type { Entry, Matcher } from "@/logic/matching/matcher";
 import {
   compareWithSeen,
   findDeleted,
+  isWorthKeeping,
+  joinsForEdit,
+  namingJoins,
   seenRow,
   withoutId,
-  type SeenRow
+  type SeenEdit
 } from "@/logic/matching/seenContacts";
 import type { TagTree } from "@/logic/tags/tagTree";
 import type { RecordStore } from "@/services/records/recordStore";
@@ -26,55 +29,39 @@ interface UpkeepParts {
   storage: ScopedStorage;
   seen: SeenTable;
   tree(): TagTree;
-  /** Undefined while there is no read to go by. */
-  access(): "granted" | "limited" | undefined;
+  /** How much of the address book the last read holds. */
+  read(): "all" | "some" | "none";
   onCompared(touched: Entry[]): void;
   onSyncDue(): void;
 }
 
 /** Everything that matching writes without a tap: joins for edits, and parking and reviving. */
 export function openLinkUpkeep(parts: UpkeepParts) {
-  const { matcher, records, storage, seen, tree, access } = parts;
+  const { matcher, records, storage, seen, tree, read } = parts;
   let editedId = storage.read(EDITING, z.string());
   let isEditing = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let deleted: ReadonlySet<SyncedCard> | undefined;
-  let isSettled = false;
+  /** What the latest read changed. Undefined until it has been compared. */
+  let news: { edits: SeenEdit[]; gone: string[] } | undefined;
+  let mayOweLinks = true;
   let overwritten: ContactTag[] = [];
 
-  const rowOf = (entry: Entry): SeenRow =>
-    (entry.seenAs ??= seenRow(
-      shortHash(entry.contact.deviceContactId),
+  function rowOf(entry: Entry): string {
+    const { contact, numbers } = entry;
+    return (entry.seenAs ??= seenRow(
+      shortHash(contact.deviceContactId),
       matcher.digestOf(entry),
-      entry.numbers.map(matcher.readNumber)
+      numbers.map(matcher.readNumber)
     ));
+  }
 
   function commitJoins(ids: readonly string[]) {
     // A join that the user took back stays so, unless they make that edit again in the app.
-    const isNew = (id: string) => {
+    const joins = ids.flatMap((id) => {
       const stored = records.entries("joins").get(id)?.record;
-      return !stored || (stored.deleted && isEditing);
-    };
-    const joins = ids.filter(isNew).map((id) => ({ id, deleted: false }));
+      return !stored || (stored.deleted && isEditing) ? { id, deleted: false } : [];
+    });
     if (joins.length > 0) records.commit({ joins });
-  }
-
-  /** Writes a join for each edit since the last read, and only then remembers the new read. */
-  function compare() {
-    if (!access()) return undefined;
-    const now = new Map<SeenRow, Entry>();
-    matcher.entries().forEach((entry) => now.set(rowOf(entry), entry));
-    const touched = matcher.checkNames();
-    const news = compareWithSeen({ matcher, before: seen.rows(), now, editedId });
-    commitJoins(news.joins);
-    seen.update(news.add, news.remove);
-    if (!isEditing) endEditing();
-
-    const gone = access() === "granted" && now.size > 0 ? news.gone : [];
-    const { cards, joins } = findDeleted(matcher, gone, now.keys());
-    deleted = cards;
-    parts.onCompared(touched);
-    return { gone, joins, cards, finished: [...news.finished, ...gone] };
   }
 
   function endEditing() {
@@ -83,9 +70,28 @@ export function openLinkUpkeep(parts: UpkeepParts) {
     storage.remove(EDITING);
   }
 
-  const finishComparing = () => void (deleted ?? compare());
+  /** Writes a join for each edit since the last read, and only then remembers the new read. */
+  function compare() {
+    if (news || read() === "none") return;
+    const now = new Map<string, Entry>();
+    matcher.everyone().forEach((entry) => now.set(rowOf(entry), entry));
+    const touched = matcher.checkNames();
+    const { added, edits, gone, replaced, carried } = compareWithSeen(
+      matcher,
+      seen.rows(),
+      now,
+      editedId
+    );
+    commitJoins(replaced.flatMap((row) => namingJoins(matcher, row)));
+    commitJoins(edits.flatMap((edit) => joinsForEdit(matcher, edit)));
+    const kept = [...added, ...carried.map(([row]) => row)];
+    seen.update([...kept, ...replaced.map(withoutId)], [...replaced, ...kept.map(withoutId)]);
+    if (!isEditing) endEditing();
+    news = { edits: [...edits, ...carried], gone: read() === "all" && now.size > 0 ? gone : [] };
+    parts.onCompared(touched);
+  }
 
-  /** A deletion that is still to be pushed may yet lose to another phone's later edit. */
+  /** A tag's deletion that is still to be pushed may yet lose to another phone's later edit. */
   const owedLinks = () =>
     planUpkeep(matcher.cards, tree(), (tagId) => {
       const tag = records.entries("tags").get(tagId);
@@ -99,62 +105,69 @@ export function openLinkUpkeep(parts: UpkeepParts) {
         unread.splice(-CONTACTS_PER_TURN).forEach(rowOf);
         compareInTurns(unread);
       }, delay);
-    } else if (compare()?.gone.length || owedLinks().length > 0) parts.onSyncDue();
+      return;
+    }
+    compare();
+    mayOweLinks = owedLinks().length > 0;
+    if (news?.gone.length || mayOweLinks) parts.onSyncDue();
   }
 
   return {
-    finishComparing,
-    /** The cards that the next sync will park. Undefined until the read has been compared. */
-    deleted: () => deleted,
-    stop: () => clearTimeout(timer),
-
-    forgetRead() {
-      deleted = undefined;
-      isSettled = false;
-    },
-    compareRead: () =>
+    compare,
+    compareSoon: () =>
       compareInTurns(
-        matcher.entries().filter((entry) => !entry.seenAs),
+        matcher.everyone().filter((entry) => !entry.seenAs),
         AFTER_PAINT_MS
       ),
+    forgetRead: () => void (news = undefined),
+    stop: () => clearTimeout(timer),
+    /** The cards that the next sync will park. Undefined until the read has been compared. */
+    deletedCards: () => news && findDeleted(matcher, news.gone).flatMap(({ cards }) => cards),
 
     /** `lost` are links whose place on the server was taken by someone else's with the same key. */
     noteChange(lost: readonly ContactTag[]) {
-      isSettled = false;
+      mayOweLinks = true;
       overwritten.push(...lost);
+      if (lost.length > 0) parts.onSyncDue();
     },
 
     /** Keeps a contact's tags through an edit that leaves nothing to recognize them by. */
     async whileEditing<Result>(contactId: string, saveAndReread: () => Promise<Result>) {
-      finishComparing();
+      compare();
       isEditing = true;
       storage.write(EDITING, (editedId = shortHash(contactId)));
       await storage.flush().catch(() => {});
       return saveAndReread().finally(() => {
-        finishComparing();
+        compare();
         endEditing();
       });
     },
 
     /** Only after a complete pull, since an earlier write could undo another phone's untagging. */
     settleBeforePush() {
-      if (isSettled) return;
-      const news = deleted && compare();
-      const parked = [...(news?.cards ?? [])].flatMap(({ links }) =>
-        links.filter((link) => !link.deleted)
-      );
+      if (!news && read() !== "none") return;
+      const { edits = [], gone = [] } = news ?? {};
+      commitJoins(edits.flatMap((edit) => joinsForEdit(matcher, edit)));
+      const deleted = findDeleted(matcher, gone);
+      const parked = deleted
+        .flatMap(({ cards }) => cards)
+        .flatMap(({ links }) => links.filter((link) => !link.deleted));
+      commitJoins(deleted.flatMap(({ row }) => namingJoins(matcher, row)));
       const contactTags = [
         ...overwritten.map(underOwnKey).filter(({ id }) => !records.entries("contactTags").get(id)),
-        ...(news || !access() ? owedLinks() : []),
+        ...(mayOweLinks ? owedLinks() : []),
         ...parked.map((link) => ({ ...link, deleted: true, parked: true }))
       ];
       overwritten = [];
-      commitJoins(news?.joins ?? []);
+      mayOweLinks = false;
       if (contactTags.length > 0) records.commit({ contactTags });
-      if (!news) return;
-      seen.update(news.finished.map(withoutId), news.finished);
-      deleted = new Set();
-      isSettled = true;
+
+      const finished = [
+        ...gone,
+        ...edits.filter((edit) => !isWorthKeeping(edit)).map(([row]) => row)
+      ];
+      seen.update(finished.map(withoutId), finished);
+      news &&= { edits: edits.filter(isWorthKeeping), gone: [] };
     }
   };
 }

@@ -1,11 +1,6 @@
 import { z } from "zod";
-import {
-  nameIn,
-  numberCode,
-  rowsByNumber,
-  SEEN_ROW,
-  type SeenRow
-} from "@/logic/matching/seenContacts";
+import { groupBy } from "@/logic/groupBy";
+import { codesIn, nameIn, numberCode, SEEN_ROW, type SeenRow } from "@/logic/matching/seenContacts";
 import { openChunkedTable, type ChunkedTable } from "@/services/storage/chunkedTable";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
 
@@ -30,7 +25,8 @@ export function openSeenTable(storage: ScopedStorage) {
   return {
     rows: () => table().rows,
     namesWith: (number: string) =>
-      (byNumber ??= rowsByNumber(table().rows.keys())).get(numberCode(number))?.map(nameIn) ?? [],
+      (byNumber ??= groupBy(table().rows.keys(), codesIn)).get(numberCode(number))?.map(nameIn) ??
+      [],
     update(add: readonly SeenRow[], remove: readonly SeenRow[] = []) {
       if (add.length + remove.length === 0) return;
       byNumber = undefined;

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { buildTagIndex, withPeopleTags, withTree, type TagIndex } from "@/logic/filter/tagIndex";
-import { joinId, type Card } from "@/logic/matching/cards";
+import { cardOfLink, joinId, type Card } from "@/logic/matching/cards";
 import { nameDigester } from "@/logic/matching/digests";
-import { planTagging, tagsOfEntry, type TagChange } from "@/logic/matching/linkEdits";
+import { findSharing, planTagging, tagsOfEntry, type TagChange } from "@/logic/matching/linkEdits";
 import { createMatcher, type Entry } from "@/logic/matching/matcher";
 import { leftOutByNumber, listNotFound, type NotFoundPerson } from "@/logic/matching/notFound";
 import { numberReader } from "@/logic/numbers/numberReader";
@@ -17,11 +17,19 @@ import { upgradeFromFormat1 } from "./upgradeFromFormat1";
 
 type Book = Pick<AddressBookState, "status" | "access" | "region" | "directory">;
 
+const READ_WITH = {
+  granted: "all",
+  limited: "some",
+  denied: "none",
+  undetermined: "none"
+} as const;
+
 interface TaggingState {
   index: TagIndex;
-  /** These two are new functions after each change, and do their work only when called. */
+  /** These are new functions after each change, and do their work only when called. */
   notFound(): readonly NotFoundPerson[];
   leftOutBy(withoutIds: readonly string[]): (number: string) => string | undefined;
+  findSharing(contactId: string): ReturnType<typeof findSharing>;
 }
 
 export type TaggingEngine = ReturnType<typeof openTaggingEngine>;
@@ -49,10 +57,7 @@ export function openTaggingEngine(
   const upkeep = openLinkUpkeep({
     ...{ matcher, records, storage, seen },
     tree: () => currentIndex().tree,
-    access: () =>
-      book.status === "ready" && (book.access === "granted" || book.access === "limited")
-        ? book.access
-        : undefined,
+    read: () => (book.status === "ready" ? READ_WITH[book.access] : "none"),
     onCompared: (touched) => publish(touched),
     onSyncDue: () => syncListeners.forEach((listener) => listener())
   });
@@ -62,17 +67,18 @@ export function openTaggingEngine(
   const currentIndex = (): TagIndex => store.getState().index;
 
   function indexEveryone(tree: TagTree): TagIndex {
-    const tagsByPerson = matcher.entries().map((entry) => tagsOfEntry(tree, entry));
+    const tagsByPerson = matcher.everyone().map((entry) => tagsOfEntry(tree, entry));
     return buildTagIndex(tree, book.directory, tagsByPerson);
   }
 
   function stateWith(index: TagIndex): TaggingState {
-    const deleted = upkeep.deleted();
+    const deleted = upkeep.deletedCards();
     let list: NotFoundPerson[] | undefined;
     return {
       index,
       notFound: () => (list ??= deleted ? listNotFound(matcher, index.tree, deleted) : []),
-      leftOutBy: (withoutIds) => leftOutByNumber(matcher, index.tree, withoutIds)
+      leftOutBy: (withoutIds) => leftOutByNumber(matcher, index.tree, withoutIds),
+      findSharing: (contactId) => findSharing(matcher, contactId, () => records.live("joins"))
     };
   }
 
@@ -80,7 +86,7 @@ export function openTaggingEngine(
     const tags = new Map<number, string[]>();
     touched.forEach(({ contact }) => {
       const position = book.directory.positionOf.get(contact.deviceContactId) ?? -1;
-      const entry = matcher.entries()[position];
+      const entry = matcher.everyone()[position];
       if (entry && !tags.has(position)) tags.set(position, tagsOfEntry(index.tree, entry));
     });
     store.setState(stateWith(tags.size > 0 ? withPeopleTags(index, tags) : index));
@@ -106,15 +112,18 @@ export function openTaggingEngine(
       const id = (after ?? before)?.id ?? "";
       return isLive === (before?.deleted === false) ? [] : matcher.setJoin(id, isLive);
     });
-    const changed = new Set([
+    const changed = [
       ...contactTags.flatMap(({ before }) => (before ? matcher.removeLink(before) : [])),
       ...matcher.addLinks(contactTags.flatMap(({ after }) => after ?? [])),
       ...(index === last ? [] : cardsOfChangedTags(last.tree, index.tree))
-    ]);
+    ];
     if (origin === "sync" || tags.length + joins.length > 0) {
       upkeep.noteChange(
         contactTags.flatMap(({ before, after }) =>
-          before?.nameHint && !before.deleted && after && !matcher.areOnePerson(before, after)
+          before?.nameHint &&
+          !before.deleted &&
+          after?.nameHint &&
+          !matcher.areOnePerson(cardOfLink(before), cardOfLink(after))
             ? before
             : []
         )
@@ -126,7 +135,7 @@ export function openTaggingEngine(
   function followBook(next: Book) {
     const last = book;
     // Who was there until now is what tells an edited contact from a stranger.
-    upkeep.finishComparing();
+    upkeep.compare();
     upkeep.forgetRead();
     book = next;
     if (next.region !== last.region) {
@@ -137,7 +146,7 @@ export function openTaggingEngine(
     const hasSameOrder = next.directory.positionOf === last.directory.positionOf;
     if (hasSameOrder) publish(touched, { ...currentIndex(), directory: next.directory });
     else store.setState(stateWith(indexEveryone(currentIndex().tree)));
-    upkeep.compareRead();
+    upkeep.compareSoon();
   }
 
   return {
@@ -149,14 +158,14 @@ export function openTaggingEngine(
     start() {
       const stops = [records.subscribe(followRecords), bookStore.subscribe(followBook)];
       if (upgradeFromFormat1(storage, records, seen)) publish(matcher.match(matcher.cards));
-      if (bookStore.getState() === book) upkeep.compareRead();
+      if (bookStore.getState() === book) upkeep.compareSoon();
       else followBook(bookStore.getState());
       return () => [...stops, upkeep.stop].forEach((stop) => stop());
     },
 
     /** The edits that add and remove these people's tags. The caller commits them. */
     linkEdits(contactIds: Iterable<string>, change: TagChange): RecordEdits {
-      upkeep.finishComparing();
+      upkeep.compare();
       const parts = { matcher, tree: currentIndex().tree, links: records.entries("contactTags") };
       const entries = [...new Set(contactIds)].flatMap((id) => matcher.entryWithId(id) ?? []);
       return { contactTags: entries.flatMap((entry) => planTagging(parts, entry, change)) };

@@ -10,17 +10,19 @@ import { openTaggingEngine } from "@/services/tagging/taggingEngine";
 import { aContact, idOf, someTags } from "../../support/builders";
 import { memoryKeyValueStore } from "../../support/memoryKeyValueStore";
 
-export const TAG_NAMES = ["Buyers", "Family", "Gym"];
+export const TAG_NAMES = ["Buyers", "Closed", "Family", "Gym"];
 export const LANDLINE = "+12025550100";
 
 beforeEach(() => vi.useFakeTimers({ now: Date.parse("2026-06-01T00:00:00Z") }));
 afterEach(() => vi.useRealTimers());
 
+const nameOf = (tagId) => TAG_NAMES.find((name) => idOf(name) === tagId);
+
 /** `person(7, "Ana Diaz", number)` has the id "7". */
 export const person = (id, name, number?, fields = {}) =>
   aContact(name, number, { deviceContactId: String(id), ...fields });
 
-/** An account with three tags, whose phones run the real storage, sync and tagging. */
+/** An account with four tags, whose phones run the real storage, sync and tagging. */
 export async function anAccount() {
   const server = createMemoryServer();
   const { token, user } = server.signUp({ email: "me@example.com", password: "password" });
@@ -30,21 +32,26 @@ export async function anAccount() {
   const allLinks = async () => (await api.pull({})).contactTags;
   return {
     api,
+    userId: user.id,
     allLinks,
-    /** The server's live links, as "Buyers 7|+12025550101", with "*" after one that has a hint. */
+    allJoins: async () => (await api.pull({})).joins,
+    /** The server's live links, as "Buyers 7|+12025550101". */
     async links() {
-      const nameOf = (link) => TAG_NAMES.find((name) => idOf(name) === link.tagId);
       return (await allLinks())
         .filter((link) => !link.deleted)
-        .map((link) => `${nameOf(link)} ${link.contactKey}${link.nameHint ? "*" : ""}`)
+        .map((link) => `${nameOf(link.tagId)} ${link.contactKey}`)
         .sort();
     },
-    phoneWith: (contacts, book = {}) => signIn(api, user.id, contacts, book)
+    /** Signs in on a new phone, or starts the app on `disk`. */
+    async phoneWith(contacts, book = {}, disk = memoryKeyValueStore()) {
+      const phone = await startApp({ api, userId: user.id, disk }, contacts, book);
+      await phone.sync();
+      return phone;
+    }
   };
 }
 
-async function signIn(api, userId, contacts, firstState) {
-  const disk = memoryKeyValueStore();
+export async function startApp({ api, userId, disk }, contacts, firstState = {}) {
   const ready = { status: "ready", access: "granted", region: "US" };
   const book = createStore(() => ({
     ...ready,
@@ -62,6 +69,7 @@ async function signIn(api, userId, contacts, firstState) {
     /** Whether the engine has asked for a sync since the last one. */
     wantsSync: false,
     state: () => phone.engine.store.getState(),
+    flush: () => storage.flush(),
 
     /** Starts the app, which reads the address book afterwards. */
     async restart(newContacts?) {
@@ -69,7 +77,7 @@ async function signIn(api, userId, contacts, firstState) {
       await storage?.flush();
       const { status, directory } = book.getState();
       book.setState({ status: "loading", directory: buildDirectory([]) });
-      storage = await openScopedStorage(disk, "user");
+      storage = await openScopedStorage(disk, `user/${userId}`);
       phone.records = openRecordStore(storage, userId);
       phone.engine = openTaggingEngine(phone.records, storage, book);
       phone.engine.onSettleDue(() => (phone.wantsSync = true));
@@ -81,6 +89,8 @@ async function signIn(api, userId, contacts, firstState) {
       book.setState({ directory: buildDirectory(newContacts), ...state });
       pause();
     },
+    editInApp: (id, newContacts) =>
+      phone.engine.whileEditing(String(id), async () => phone.setContacts(newContacts)),
     async sync() {
       phone.wantsSync = false;
       const run = {
@@ -100,6 +110,17 @@ async function signIn(api, userId, contacts, firstState) {
     },
     tag: (ids, ...add) => phone.change(ids, { add }),
     untag: (ids, ...remove) => phone.change(ids, { remove }),
+    /** Who is listed as not found. */
+    notFound: () =>
+      phone
+        .state()
+        .notFound()
+        .map(({ numbers, tagIds }) => ({ numbers, tags: tagIds.map(nameOf) })),
+    /** Whether Preview leaves a number out of a send that leaves this tag out. */
+    leavesOut(tag) {
+      const reasonFor = phone.state().leftOutBy([idOf(tag)]);
+      return (number) => reasonFor(number) !== undefined;
+    },
     /** Each tagged contact's tags, by id. */
     shown() {
       const { index } = phone.state();
@@ -111,7 +132,6 @@ async function signIn(api, userId, contacts, firstState) {
     }
   };
   await phone.restart();
-  await phone.sync();
   return phone;
 }
 
@@ -122,4 +142,8 @@ export async function withFirstTagged(...contacts) {
   phone.tag(contacts[0].deviceContactId, "Buyers");
   await phone.sync();
   return { account, phone };
+}
+
+export async function syncInTurn(...phones) {
+  for (const phone of phones) await phone.sync();
 }
