@@ -4,15 +4,20 @@ import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { useFonts } from "expo-font";
 import { router, SplashScreen, Stack, type ErrorBoundaryProps } from "expo-router";
 import { useEffect } from "react";
-import { StandInPage } from "@/components/shell/StandInPage";
+import { useColorScheme } from "react-native";
 import { StorageWarnings } from "@/components/shell/StorageWarnings";
 import { ThemedApp } from "@/components/shell/ThemedApp";
-import { DeviceProvider, useDeviceStorage } from "@/context/DeviceContext";
+import { ActionButton, type ActionButtonProps } from "@/components/ui/ActionButton";
+import { EmptyState } from "@/components/ui/EmptyState";
+import type { GlyphName } from "@/components/ui/Glyph";
+import { Page } from "@/components/ui/Page";
+import { PAPER_THEMES } from "@/constants/paperThemes";
+import { DeviceProvider, useDeviceStorage, usePreference } from "@/context/DeviceContext";
 import { SessionProvider } from "@/context/SessionContext";
-import { useAppliedScheme } from "@/hooks/shell/useAppliedScheme";
 import { useOtherWindow } from "@/hooks/shell/useOtherWindow";
 import { useStackOptions } from "@/hooks/shell/useStackOptions";
 import { useStorageWarnings } from "@/hooks/shell/useStorageWarnings";
+import { applySystemColors } from "@/services/systemColors";
 
 // The splash stays until the stored theme is known, so the wrong one never flashes.
 void SplashScreen.preventAutoHideAsync();
@@ -58,6 +63,16 @@ function Screens() {
   );
 }
 
+/** Light or dark, from the user's choice and the system's. */
+function useAppliedScheme(): "light" | "dark" {
+  const [theme] = usePreference("theme");
+  const system = useColorScheme() === "dark" ? "dark" : "light";
+  const scheme = theme === "auto" ? system : theme;
+
+  useEffect(() => applySystemColors(theme, PAPER_THEMES[scheme].palette.page), [theme, scheme]);
+  return scheme;
+}
+
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
   return (
     <StandInPage
@@ -66,5 +81,25 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
       message="What you saved is still here, and any texts you were sending are paused."
       action={{ label: "Back to Contacts", onPress: () => retry().then(() => router.replace("/")) }}
     />
+  );
+}
+
+interface StandInPageProps {
+  icon: GlyphName;
+  title: string;
+  message: string;
+  action: ActionButtonProps;
+}
+
+/** Shown in place of the whole app, so it brings its own theme. */
+function StandInPage({ action, ...explanation }: StandInPageProps) {
+  return (
+    <ThemedApp scheme={useColorScheme() === "dark" ? "dark" : "light"}>
+      <Page list title="Group Texting">
+        <EmptyState {...explanation}>
+          <ActionButton {...action} />
+        </EmptyState>
+      </Page>
+    </ThemedApp>
   );
 }

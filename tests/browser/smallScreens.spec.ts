@@ -111,7 +111,7 @@ test("nothing is cut off on a small phone with its text at 200%", async ({ page,
   await tap("Back");
 
   await tap("Select");
-  await tap("Select all");
+  for (const name of [/^Ana/, /^Bo/, /^Cy/]) await page.getByRole("checkbox", { name }).click();
   await expectWhole("Contacts");
   await tap("Add tags");
   await tick(/^Closed/);
@@ -144,7 +144,7 @@ test("nothing is cut off on a small phone with its text at 200%", async ({ page,
   await tap("Back");
   await page.getByRole("radio", { name: "Individual" }).click();
   await tap("Preview");
-  await tap("Edit text to Ana Diaz");
+  await tap(/^Edit text to Ana Diaz/);
   await page.keyboard.type("!");
   await expectWhole("Preview");
   await tap("Back");

@@ -1,4 +1,5 @@
 import { Platform, View } from "react-native";
+import { Badge } from "react-native-paper";
 import { AppText } from "@/components/ui/AppText";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
 import { Tappable } from "@/components/ui/Tappable";
@@ -43,7 +44,7 @@ export function TabCapsule({ tabs, activeName, onSelect }: TabCapsuleProps) {
             >
               <View>
                 <Glyph name={icon} tone={tone} />
-                {waiting ? <View style={styles.dot} /> : null}
+                {waiting ? <Badge aria-hidden size={9} style={styles.dot} /> : null}
               </View>
               {/* Five labels share one row, so as in the systems' own bars they barely grow. */}
               <AppText size="caption" tone={tone} maxFontSizeMultiplier={1.1} style={styles.label}>
@@ -75,15 +76,5 @@ const useStyles = themedStyles((palette) => ({
   },
   active: { backgroundColor: palette.accent },
   label: { letterSpacing: -0.2, textAlign: "center" },
-  dot: {
-    position: "absolute",
-    top: -2,
-    end: -6,
-    width: 12,
-    height: 12,
-    borderRadius: CORNER.full,
-    borderWidth: 2,
-    borderColor: palette.tint,
-    backgroundColor: palette.danger
-  }
+  dot: { position: "absolute", top: -1, end: -5 }
 }));

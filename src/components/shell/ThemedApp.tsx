@@ -1,9 +1,16 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { PropsWithChildren } from "react";
+import { KeyboardAvoidingView, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ThemeProvider as PaperThemeProvider } from "react-native-paper";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { layout } from "@/components/ui/Layout";
+import { themedStyles } from "@/components/ui/themedStyles";
 import { PAPER_THEMES } from "@/constants/paperThemes";
-import { AppFrame } from "./AppFrame";
+import { COLUMN_WIDTH } from "@/constants/tokens";
+import { BuildLabel } from "./BuildLabel";
+import { NoticeHost } from "./NoticeHost";
 
 export function ThemedApp({ scheme, children }: PropsWithChildren<{ scheme: "light" | "dark" }>) {
   const theme = PAPER_THEMES[scheme];
@@ -19,3 +26,26 @@ export function ThemedApp({ scheme, children }: PropsWithChildren<{ scheme: "lig
     </PaperThemeProvider>
   );
 }
+
+/** Keeps every screen clear of the system bars and the keyboard, in a phone-width column. */
+function AppFrame({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        <SafeAreaView style={layout.fill}>
+          <BuildLabel />
+          <View style={layout.fill}>
+            {children}
+            <NoticeHost />
+          </View>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  window: { flex: 1, alignItems: "center", backgroundColor: palette.page },
+  column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH }
+}));

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { FONT, TEXT_SIZE } from "@/constants/tokens";
-import { BROWSER_TEXT_SCALE } from "./browserTextScale";
+import { BROWSER_TEXT_SCALE } from "./useFontScale";
 import { themedStyles } from "./themedStyles";
 
 export type Tone = "text" | "muted" | "accent" | "onAccent" | "warning" | "danger";

@@ -1,7 +1,7 @@
 import type { Ref } from "react";
 import { Platform, TextInput, View, type TextInputProps, type TextStyle } from "react-native";
 import { CORNER, FONT, SPACE, TEXT_SIZE } from "@/constants/tokens";
-import { BROWSER_TEXT_SCALE } from "./browserTextScale";
+import { BROWSER_TEXT_SCALE } from "./useFontScale";
 import { FieldLabel } from "./FieldLabel";
 import { useErrorInView } from "./FormScroll";
 import { LiveText } from "./LiveText";

@@ -10,10 +10,10 @@ interface IconActionProps extends TappableProps {
 
 export function IconAction({ icon, tone = "accent", style, ...rest }: IconActionProps) {
   return (
-    <Tappable {...rest} style={[styles.centred, style]}>
+    <Tappable {...rest} style={[styles.centered, style]}>
       <Glyph name={icon} size={24} tone={tone} />
     </Tappable>
   );
 }
 
-const styles = StyleSheet.create({ centred: { alignItems: "center" } });
+const styles = StyleSheet.create({ centered: { alignItems: "center" } });

@@ -1,6 +1,5 @@
-import type { PropsWithChildren } from "react";
-import { Modal } from "react-native";
-import { useBrowserBack } from "./useBrowserBack";
+import { useEffect, type PropsWithChildren } from "react";
+import { Modal, Platform } from "react-native";
 
 export type OverlayProps = PropsWithChildren<{ label: string; onClose: () => void }>;
 
@@ -18,4 +17,19 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
       {children}
     </Modal>
   );
+}
+
+/** Takes over the browser's Back button, which would change the screen under an open dialog. */
+function useBrowserBack(onBack: () => void): void {
+  useEffect(() => {
+    if (Platform.OS !== "web") return;
+    function takeOver(event: NavigateEvent) {
+      if (event.navigationType !== "traverse" || !event.userInitiated) return;
+      event.preventDefault();
+      onBack();
+    }
+    // Older browsers have no `navigation`. There the dialog stays until it is closed.
+    window.navigation?.addEventListener("navigate", takeOver);
+    return () => window.navigation?.removeEventListener("navigate", takeOver);
+  }, [onBack]);
 }

@@ -25,7 +25,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, value === "" && styles.empty]}
       />
       <View style={[styles.side, styles.start]}>
         <Glyph name="magnify" tone="muted" />
@@ -44,7 +44,8 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
 }
 
 const styles = StyleSheet.create({
-  input: { paddingHorizontal: TOUCH_TARGET },
+  input: { paddingStart: TOUCH_TARGET, paddingEnd: TOUCH_TARGET },
+  empty: { paddingEnd: 0 },
   side: { position: "absolute", top: 0, bottom: 0, justifyContent: "center" },
   start: { start: SPACE.md - 2, pointerEvents: "none" },
   end: { end: 0 }

@@ -38,7 +38,8 @@ if (!IS_BROWSER) {
 /** Undefined for a press by keyboard, which a browser reports as a click with no count. */
 function readTap(controlId: string, event: GestureResponderEvent | undefined): Tap | undefined {
   const touch: Partial<NativeTouchEvent> & { detail?: number } = event?.nativeEvent ?? {};
-  if (IS_BROWSER ? !touch.detail : screenReaderIsOn) return undefined;
+  const isByKeyboard = IS_BROWSER && (touch.pageX === undefined || touch.detail === 0);
+  if (isByKeyboard || screenReaderIsOn) return undefined;
   return { controlId, x: touch.pageX ?? NaN, y: touch.pageY ?? NaN, time: touch.timestamp ?? NaN };
 }
 

@@ -1,2 +1,0 @@
-/** A phone applies its owner's text size by itself. */
-export const BROWSER_TEXT_SCALE: number = 1;
