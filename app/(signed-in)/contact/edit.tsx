@@ -10,7 +10,8 @@ import { Callout } from "@/components/ui/Callout";
 import { Row } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
 import { UnsavedChangesSheet } from "@/components/ui/UnsavedChangesSheet";
-import { SPACE } from "@/constants/tokens";
+import { useFontScale } from "@/components/ui/useFontScale";
+import { BAR_TEXT_GROWTH, SPACE } from "@/constants/tokens";
 import { useAddressBook, useAddressBookStore } from "@/context/AddressBookContext";
 import { useContact } from "@/hooks/contacts/useContact";
 import { useContactEditor } from "@/hooks/contacts/useContactEditor";
@@ -98,6 +99,17 @@ function ContactEditor({ opened, onReopen, onBack }: ContactEditorProps) {
     else startAnother(`Tagged ${displayName(contact)}.`);
   }
 
+  // With large text, two buttons above the keyboard would leave no room for the form.
+  const hasLargeText = useFontScale() > BAR_TEXT_GROWTH;
+  const addAnother = !opened && (
+    <ActionButton
+      kind="second"
+      label="Save and add another"
+      disabled={editor.busy || isBetweenPeople}
+      onPress={saveAndAddAnother}
+      style={styles.second}
+    />
+  );
   const footer = (
     <>
       {editor.problem && (
@@ -115,15 +127,7 @@ function ContactEditor({ opened, onReopen, onBack }: ContactEditorProps) {
         </Callout>
       )}
       <Row wrap style={styles.buttons}>
-        {!opened && (
-          <ActionButton
-            kind="second"
-            label="Save and add another"
-            disabled={editor.busy || isBetweenPeople}
-            onPress={saveAndAddAnother}
-            style={styles.second}
-          />
-        )}
+        {!hasLargeText && addAnother}
         <ActionButton
           label={isBetweenPeople ? "Done" : "Save"}
           busy={editor.busy}
@@ -154,6 +158,7 @@ function ContactEditor({ opened, onReopen, onBack }: ContactEditorProps) {
       >
         <ContactTags tags={tags.tags} onRemove={tags.remove} onAdd={() => setTagging(true)} />
       </ContactFormFields>
+      {hasLargeText && addAnother}
       {tagging && <BulkTagSheet {...tags.sheet} onClose={() => setTagging(false)} />}
       {question && <UnsavedChangesSheet {...question} />}
     </Page>

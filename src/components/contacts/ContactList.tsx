@@ -115,7 +115,8 @@ export function ContactList(props: ContactListProps) {
     );
   }
 
-  const hasRail = !props.sections && positions.length > 0;
+  const isEmpty = positions.length === 0;
+  const hasRail = !props.sections && !isEmpty;
   return (
     <View style={styles.listAndRail}>
       <VirtualizedList<number>
@@ -130,7 +131,7 @@ export function ContactList(props: ContactListProps) {
           header && (
             <View
               onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
-              style={styles.header}
+              style={[styles.header, isEmpty && styles.endMargin]}
             >
               {header}
             </View>
@@ -150,9 +151,9 @@ export function ContactList(props: ContactListProps) {
         scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
         style={layout.fill}
-        contentContainerStyle={[styles.content, !hasRail && styles.endMargin]}
+        contentContainerStyle={[styles.content, !hasRail && !isEmpty && styles.endMargin]}
       />
-      {ticks && positions.length > 0 && (
+      {ticks && !isEmpty && (
         <TickLane
           {...{ shape, ticks, scrollTo }}
           top={Math.max(0, headerHeight - headerScrolled)}

@@ -10,6 +10,7 @@ import {
 } from "@/logic/addressBook/contactForm";
 import { isEmptyEdit, readContactForm } from "@/logic/addressBook/formReading";
 import { contactWithId } from "@/logic/contacts/directory";
+import { isSamePerson } from "@/logic/matching/samePerson";
 import type { SaveFailure } from "@/services/addressBook/contactSaver";
 import type { Contact } from "@/types/contact";
 
@@ -34,7 +35,15 @@ export function useContactEditor(opened: Contact | undefined) {
   /** Resolves to the contact's id once it is saved. */
   async function save({ inSystemForm = false } = {}): Promise<string | undefined> {
     const nothingToWrite = reading.ok ? isEmptyEdit(reading.edit) : !changed;
-    if (opened && nothingToWrite) return opened.deviceContactId;
+    if (opened && nothingToWrite) {
+      // Tags may still be saved, and must not go to someone who has taken over the id.
+      const now = contactWithId(book.getState().directory, opened.deviceContactId);
+      if (!now || isSamePerson(opened, now)) return opened.deviceContactId;
+      const message =
+        "Not saved. This contact changed outside the app, and may now be someone else.";
+      setFailure({ ok: false, message, outdated: true });
+      return undefined;
+    }
     setChecked(true);
     setFailure(undefined);
     if (!reading.ok || saving.current) return undefined;
@@ -42,19 +51,14 @@ export function useContactEditor(opened: Contact | undefined) {
     saving.current = true;
     setBusy(true);
     const { edit } = reading;
+    const typedNumbers = edit.phones.flatMap(({ to }) => to?.text ?? []);
     const keepingTagsAndDoNotText = async (contactId: string, write: () => Promise<void>) => {
-      await carryOver(
-        start,
-        edit.phones.flatMap(({ to }) => to?.text ?? [])
-      );
+      await carryOver(start, typedNumbers);
       await tagging.whileEditing(contactId, write);
       // The phone's own form can save numbers that were never typed here.
       const saved = inSystemForm && contactWithId(book.getState().directory, contactId);
-      if (saved)
-        await carryOver(
-          start,
-          saved.phones.map(({ number }) => number)
-        );
+      const savedNumbers = saved ? saved.phones.map(({ number }) => number) : [];
+      await carryOver(start, savedNumbers);
     };
     const outcome = await addressBook.save(opened, edit, keepingTagsAndDoNotText, { inSystemForm });
     if (outcome.ok) return outcome.contactId;
