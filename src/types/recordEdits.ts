@@ -5,10 +5,6 @@ export type RecordDraft<Kind extends RecordKind> = Omit<RecordOf<Kind>, "userId"
 
 export type RecordEdits = { [Kind in RecordKind]?: readonly RecordDraft<Kind>[] };
 
-/** What a rule answers: the edits to make, or why not, in words for the user. */
-export type Ruling<Extra = unknown> =
-  ({ ok: true; edits: RecordEdits } & Extra) | { ok: false; message: string };
-
 export type PushState = "pushed" | "queued" | { refused: string };
 
 /** A record and its place in the sync queue, always stored together. */
