@@ -16,6 +16,7 @@ const BETWEEN_TERMS = /[\s,|]+/;
 const SPACE_IN_NUMBER = /([\d)])[\s-]+(?=[\d(])/g;
 const TRUNK_ZERO = /(\+\d+)\(0\)?/;
 const EXIT_CODE = /^00(?=\d{4})/;
+const OPENING_LENGTH = 2;
 
 // A contact that hasn't changed is the same object, so a save folds only one person again.
 const foldedTexts = new WeakMap<Contact, { homeCountry: string; text: string }>();
@@ -28,8 +29,8 @@ export function createContactSearch({ contacts }: Directory, homeCountry: string
   const formsOf = typedFormsIn(homeCountry);
   const texts: string[] = [];
   const everyone: number[] = [];
-  // Only the first key of a search has to scan everyone, and there are few different keys.
-  const byFirstKey = new Map<string, readonly number[]>();
+  // Only the first keys of a search scan many people, so their results are kept.
+  const byOpening = new Map<string, readonly number[]>();
   let last: { terms: string[]; found: readonly number[] } = { terms: [], found: everyone };
 
   function textOf(contact: Contact): string {
@@ -54,8 +55,9 @@ export function createContactSearch({ contacts }: Directory, homeCountry: string
     if (typed === "") return undefined;
     prepareMore(Infinity);
     const terms = termsOf(typed);
-    const found = byFirstKey.get(typed) ?? (terms.length > 0 ? scan(terms) : scanAsWritten(typed));
-    if (typed.length === 1) byFirstKey.set(typed, found);
+    const key = terms.join(" ") || typed;
+    const found = byOpening.get(key) ?? (terms.length > 0 ? scan(terms) : scanAsWritten(typed));
+    if (key.length <= OPENING_LENGTH) byOpening.set(key, found);
     if (terms.length > 0) last = { terms, found };
     return found;
   }
