@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AppState, Platform } from "react-native";
+import { AccessibilityInfo, AppState, Platform } from "react-native";
+import { DOUBLE_TAP_MS } from "@/components/ui/doubleTap";
+import { STOP_WINDOW_MS } from "@/services/sending/queueRunner";
 import { aContact, someTags } from "../support/builders";
 import { fakeClipboard } from "./fakes/expo-clipboard";
 import { fakeAddressBook } from "./fakes/expo-contacts";
@@ -21,11 +23,13 @@ async function closeSheet(action, androidAnswer?) {
   fakeSms.close(action);
   await settle();
   if (isAndroid && androidAnswer) await press(androidAnswer);
+  if (!isAndroid && action === "cancel") await settle(STOP_WINDOW_MS);
 }
 
-async function previewForEveryone(message = "Hi {First Name}", mode = "Individual") {
-  fakeAddressBook.set(people);
+async function previewForEveryone(message = "Hi {First Name}", mode = "Individual", book = people) {
+  fakeAddressBook.set(book);
   await launchApp("/contacts");
+  await type("Search contacts", "555");
   await press("Text filtered");
   await type("Message", message);
   await press(mode, "radio");
@@ -45,7 +49,7 @@ test("the core job: tag people, filter by the parent tag, preview, send, and see
   await press("Text filtered");
   await type("Message", "Hi {First Name}");
   await press("Preview");
-  await press("Edit text to Bob Ek");
+  await press(/^Edit text to Bob Ek/);
   await type("Text to Bob Ek", "Bobby!");
   const send = screen.getByRole("button", { name: "Send 3 texts" });
   await act(async () => [1, 2].forEach(() => fireEvent.press(send)));
@@ -80,11 +84,50 @@ test("a kill during the second sheet asks about it, and never reopens the first"
   expect(sentTo()).toEqual(["+12025550101", "2025550102", "2025550103"]);
 });
 
-test("a group is one sheet of bare numbers, and only Android is told to check them", async () => {
+test("a group is one sheet of bare numbers with its hand edit, and only Android is told to check them", async () => {
   await previewForEveryone("Party at 8", "Group");
   expect(screen.queryByText(/Check the recipients/) !== null).toBe(isAndroid);
+  await press(/^Edit text to the group/);
+  await type("Text to the group", "Party at 9");
   await press("Send group text");
-  expect(sentTo()).toEqual(["+12025550101,2025550102,2025550103"]);
+  expect(fakeSms.sheets).toEqual([
+    { numbers: ["+12025550101", "2025550102", "2025550103"], body: "Party at 9" }
+  ]);
+});
+
+test("450 people are texted once each, with a restart between batches", async () => {
+  const numbers = Array.from({ length: 450 }, (_, n) => `+1202555${1000 + n}`);
+  const crowd = numbers.map((number, n) => aContact(`P${100 + n}`, number));
+  await previewForEveryone("Hi {First Name}", "Individual", crowd);
+
+  for (const [button, count] of [
+    ["Send 450 texts", 200],
+    ["Send next 200", 200],
+    ["Send next 50", 50]
+  ]) {
+    await press(button);
+    for (let turn = 0; turn < count; turn += 1) {
+      fakeSms.close("send");
+      await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_MS + 50));
+      if (isAndroid) await act(async () => fireEvent.press(screen.getByText(/^Sent, /)));
+    }
+    await settle();
+    expect(screen.getByText(`${count} sent`)).toBeOnTheScreen();
+    await launchApp("/send");
+  }
+  expect(sentTo()).toEqual(numbers);
+  expect(screen.queryByText(/waiting/)).toBeNull();
+}, 300_000);
+
+onIos("with a screen reader on, a cancelled sheet waits for a tap", async () => {
+  await previewForEveryone();
+  await press("Send 3 texts");
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+  await closeSheet("cancel");
+  await settle(60_000);
+  expect(fakeSms.sheets).toHaveLength(1);
+  await press("Open next");
+  expect(fakeSms.sheets).toHaveLength(2);
 });
 
 test("a message is saved as a template letter for letter", async () => {
@@ -102,7 +145,7 @@ test("a refused sheet pauses the batch and offers Copy", async () => {
   await press("Send 3 texts");
   expect(screen.getByText("This device can't send text messages")).toBeOnTheScreen();
   expect(screen.getByText("0 sent, 3 pending")).toBeOnTheScreen();
-  await press("Copy");
+  await press("Copy text to Ana Diaz");
   expect(fakeClipboard.text).toBe("Hi Ana");
 });
 
@@ -125,8 +168,8 @@ test("leaving the queue's screen records the open sheet and opens no other", asy
   await closeSheet("send");
 
   expect(fakeSms.sheets).toHaveLength(1);
-  const results = isAndroid ? "0 sent, 3 pending" : "1 sent, 2 pending";
-  expect(screen.getByText(`A batch is paused: ${results}.`)).toBeOnTheScreen();
+  const waiting = `${isAndroid ? 3 : 2} texts are waiting: “Hi {First Name}”`;
+  expect(screen.getByText(waiting)).toBeOnTheScreen();
 });
 
 onIos("only a failed send is failed: a stuck sheet pauses everyone left", async () => {

@@ -15,7 +15,8 @@ import type { SendBatch } from "@/types/sendBatch";
 export function QueueProgress({ batch }: { batch: SendBatch }) {
   const styles = useStyles();
   const isDone = batch.status === "done";
-  const part = batch.parts > 1 ? `Batch ${batch.part} of ${batch.parts} · ` : "";
+  const part =
+    batch.status === "sending" && batch.parts > 1 ? `Batch ${batch.part} of ${batch.parts} · ` : "";
   const handled = 1 - countResults(batch, "pending") / countIncluded(batch);
 
   return (

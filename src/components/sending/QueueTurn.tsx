@@ -71,8 +71,8 @@ function promptFor({ phase, question, waitsForTap }: QueueTurnProps, name: strin
     return [didItGo, "Its sheet gave no result. Look in your messaging app if you're unsure."];
   }
   if (phase === "gap") {
-    const next = waitsForTap ? "Choose Open next to go on" : "The next opens in a moment";
-    return ["That text was cancelled.", `${next}, or Stop to pause.`];
+    const next = waitsForTap ? "Choose Open next to go on." : "This one opens in a moment.";
+    return ["The last text was cancelled.", `${next} Stop pauses the batch.`];
   }
   if (!question) return [];
   const { contact, newNumber } = question;

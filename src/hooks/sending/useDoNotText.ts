@@ -3,8 +3,14 @@ import { useAccountStorage, useLiveRecords, useRecordStore } from "@/context/Rec
 import { useUndoableCommit } from "@/context/UndoContext";
 import { displayName } from "@/logic/contacts/names";
 import { countPeople } from "@/logic/counting";
-import { carryOverEdits, doNotTextEdits, doNotTextList } from "@/logic/sending/doNotText";
-import { numbersOf, removalEdits, type DoNotTextList } from "@/logic/sending/doNotText";
+import {
+  carryOverEdits,
+  doNotTextEdits,
+  doNotTextList,
+  numbersOf,
+  removalEdits,
+  type DoNotTextList
+} from "@/logic/sending/doNotText";
 import { showNotice } from "@/services/notices";
 import type { Contact } from "@/types/contact";
 

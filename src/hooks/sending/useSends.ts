@@ -3,7 +3,7 @@ import { useMemo, useState } from "react";
 import { useBatches, useComposer } from "@/context/ComposerContext";
 import { useMissingKinds } from "@/context/RecordsContext";
 import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
-import { NOT_SYNCED, waitingSends } from "@/logic/sending/batchSummary";
+import { isUnfinished, NOT_SYNCED, waitingSends } from "@/logic/sending/batchSummary";
 import { digestText, textedLookup, type TextedLookup } from "@/logic/sending/texted";
 import type { NewSend } from "@/types/sendBatch";
 
@@ -12,6 +12,10 @@ export const queueRoute = (id: string) => ({ pathname: "/send/queue", params: { 
 /** The history, held still while the screen is behind the queue. */
 export function useHistory() {
   return useWhileFocused(useBatches((batches) => batches));
+}
+
+export function useHasWaitingBatch(): boolean {
+  return useBatches((batches) => batches.some(isUnfinished));
 }
 
 /** Why no send can start yet, if so. */

@@ -89,7 +89,10 @@ export function openBatchStore(storage: ScopedStorage, clock: () => number = Dat
   }
 
   function forget(batches: readonly SendBatch[]) {
-    for (const { id } of batches) storage.remove(BATCHES + id);
+    for (const { id } of batches) {
+      storage.remove(BATCHES + id);
+      opened.delete(id);
+    }
     history.setState({ batches: all().filter((batch) => !batches.includes(batch)) });
     const ids = new Set(all().map((batch) => batch.id));
     for (const name of storage.names(ITEMS)) {

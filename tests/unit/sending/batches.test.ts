@@ -1,6 +1,11 @@
 import { describe, expect, test } from "vitest";
-import { describeBatch, describeResults, explainResult } from "@/logic/sending/batchSummary";
-import { summaryOrder, waitingSends } from "@/logic/sending/batchSummary";
+import {
+  describeBatch,
+  describeResults,
+  explainResult,
+  summaryOrder,
+  waitingSends
+} from "@/logic/sending/batchSummary";
 import { aContact, DAY } from "../../support/builders";
 import { aPhone, crowd, idle, numberOf, sendingRig } from "../../support/sendingRig";
 

@@ -1,8 +1,14 @@
 import { describe, expect, test } from "vitest";
 import { buildDirectory } from "@/logic/contacts/directory";
 import { describeResults } from "@/logic/sending/batchSummary";
-import { carryOverEdits, doNotTextEdits, doNotTextList } from "@/logic/sending/doNotText";
-import { listedRows, numbersOf, removalEdits } from "@/logic/sending/doNotText";
+import {
+  carryOverEdits,
+  doNotTextEdits,
+  doNotTextList,
+  listedRows,
+  numbersOf,
+  removalEdits
+} from "@/logic/sending/doNotText";
 import { aContact, DAY } from "../../support/builders";
 import { aPhone, idle, sendingRig } from "../../support/sendingRig";
 

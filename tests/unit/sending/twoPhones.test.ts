@@ -174,7 +174,7 @@ test("on two phones, no listed number reaches a sheet, nobody gets a repeat unas
   }
 
   const steps = fc.array(fc.noBias(step), { maxLength: 140, size: "max" });
-  await fc.assert(fc.asyncProperty(steps, play), { seed: 11, numRuns: 250 });
+  await fc.assert(fc.asyncProperty(steps, play), { seed: 11, numRuns: 250, endOnFailure: true });
   expect([...seen].sort().join(" ")).toBe(
     "cancelled contactGone doNotText numberChanged repeat sent"
   );
