@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
@@ -33,13 +33,13 @@ interface RecipientCardProps {
   card: PreviewCard;
   facts: CardFacts;
   actions: CardActions;
+  onMenu: (card: PreviewCard) => void;
   onCopy?: (text: string) => void;
 }
 
 export const RecipientCard = memo(function RecipientCard(props: RecipientCardProps) {
-  const { card, facts, actions, onCopy } = props;
+  const { card, facts, actions, onMenu, onCopy } = props;
   const { number, numbers, leftOut, change } = card;
-  const [showsMenu, setShowsMenu] = useState(false);
   const name = displayName(card.contact);
   const likelyName = likelyNameOf(card);
   const toggle = leftOut ? "Put back" : "Leave out";
@@ -76,7 +76,7 @@ export const RecipientCard = memo(function RecipientCard(props: RecipientCardPro
         <IconAction
           icon="dots-horizontal"
           label={`More for ${name}`}
-          onPress={() => setShowsMenu(true)}
+          onPress={() => onMenu(card)}
         />
       </Row>
       {showsText && (
@@ -103,9 +103,6 @@ export const RecipientCard = memo(function RecipientCard(props: RecipientCardPro
           )}
         </Row>
       ))}
-      {showsMenu && (
-        <MenuSheet title={name} items={menuOf(card, actions)} onClose={() => setShowsMenu(false)} />
-      )}
     </OutlinedCard>
   );
 });
@@ -132,7 +129,11 @@ function NoteText({ kind, text, leftOut }: CardNote & Pick<PreviewCard, "leftOut
   );
 }
 
-function menuOf(card: PreviewCard, actions: CardActions): MenuRowProps[] {
+interface CardMenuProps extends Pick<RecipientCardProps, "card" | "actions"> {
+  onClose: () => void;
+}
+
+export function CardMenu({ card, actions, onClose }: CardMenuProps) {
   const { numbers, leftOut, change } = card;
   const items: MenuRowProps[] = [];
   if (numbers.length > 1 && leftOut !== "doNotText") {
@@ -166,7 +167,7 @@ function menuOf(card: PreviewCard, actions: CardActions): MenuRowProps[] {
       onPress: () => actions.addToDoNotText(card)
     });
   }
-  return items;
+  return <MenuSheet title={displayName(card.contact)} items={items} onClose={onClose} />;
 }
 
 const styles = StyleSheet.create({

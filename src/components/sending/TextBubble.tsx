@@ -27,7 +27,7 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: "center",
     minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACE.sm,
-    paddingVertical: 4,
+    paddingVertical: 3,
     borderRadius: CORNER.sm
   }
 }));
