@@ -79,8 +79,8 @@ const privacyPolicy = (settings: Settings) => html`
     <li>Your tags, templates and template categories.</li>
     <li>
       For each contact that you tag: one phone number, the address book's id for the contact, and a
-      short digest of the name. If the contact's number or name changes, the number and the digest
-      from before and after.
+      short digest of the name. If the contact's number or name changes, or you say that two entries
+      are one person, both numbers and digests, until the account is deleted.
     </li>
     <li>The numbers that you mark Do not text.</li>
   </ul>
