@@ -59,7 +59,7 @@ test("the rail answers a screen reader and a finger, and the sort order outlasts
   expect(screen.queryByLabelText("Jump to letter")).toBeNull();
 });
 
-test("a long press starts a selection, a screen reader extends it, and the platform's way out ends it", async () => {
+test("a selection starts by a long press, grows by a screen reader, ignores a canceled touch, and ends", async () => {
   const backListeners = jest.spyOn(BackHandler, "addEventListener");
   await launchApp("/contacts");
   fireEvent(screen.getByRole("button", { name: "Kai Lund" }), "longPress");
@@ -68,6 +68,12 @@ test("a long press starts a selection, a screen reader extends it, and the platf
   fireEvent(screen.getByRole("checkbox", { name: "Ana Diaz" }), "accessibilityAction", {
     nativeEvent: { actionName: "tickUpTo" }
   });
+  expect(screen.getByText("3 selected")).toBeVisible();
+
+  const lane = screen.getByTestId("tick-lane", { includeHiddenElements: true });
+  fireEvent(lane, "responderGrant", { nativeEvent: { pageY: 220, locationY: 20 } });
+  expect(screen.getByText("2 selected")).toBeVisible();
+  fireEvent(lane, "responderTerminate");
   expect(screen.getByText("3 selected")).toBeVisible();
 
   if (Platform.OS === "android") act(() => void backListeners.mock.lastCall[1]());

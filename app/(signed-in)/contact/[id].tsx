@@ -14,6 +14,7 @@ import { UndoBar } from "@/components/tags/UndoBar";
 import { UndoButton } from "@/components/tags/UndoButton";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
+import { Callout } from "@/components/ui/Callout";
 import { Heading } from "@/components/ui/Heading";
 import { Column } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
@@ -23,7 +24,8 @@ import { useUndoHistory, useUndoOffer } from "@/context/UndoContext";
 import { useContact } from "@/hooks/contacts/useContact";
 import { useContactsGate } from "@/hooks/contacts/useContactsGate";
 import { useContactTags } from "@/hooks/contacts/useContactTags";
-import { useReachContact } from "@/hooks/contacts/useReachContact";
+import { useChannels } from "@/hooks/contacts/useChannels";
+import { useSharedTags } from "@/hooks/contacts/useSharedTags";
 import { useDoNotText, useDoNotTextSwitch } from "@/hooks/sending/useDoNotText";
 import { usePracticeSheet } from "@/hooks/sending/usePracticeSheet";
 import { useGoBack } from "@/hooks/shell/useGoBack";
@@ -43,8 +45,9 @@ export default function ContactRoute() {
 function ContactDetail({ contact, onBack }: { contact: Contact; onBack: () => void }) {
   const id = contact.deviceContactId;
   const router = useRouter();
-  const { reach, choice } = useReachContact(contact);
+  const { openChannel, choice } = useChannels(contact);
   const { tags, remove, sheet } = useContactTags(id);
+  const shared = useSharedTags(id);
   const [tagging, setTagging] = useState(false);
   const practiceSheet = usePracticeSheet();
   const offer = useUndoOffer({ sinceOpened: true });
@@ -56,9 +59,9 @@ function ContactDetail({ contact, onBack }: { contact: Contact; onBack: () => vo
 
   const edit = () => router.push({ pathname: "/contact/edit", params: { id } });
 
-  function reachOrAsk(channel: Channel) {
+  function openOrAsk(channel: Channel) {
     if (isDoNotText && (channel === "text" || channel === "whatsApp")) setAsked(channel);
-    else reach(channel);
+    else openChannel(channel);
   }
 
   return (
@@ -74,8 +77,13 @@ function ContactDetail({ contact, onBack }: { contact: Contact; onBack: () => vo
         }
       >
         <ContactHeader contact={contact} />
-        <ChannelButtons contact={contact} onPress={reachOrAsk} />
+        <ChannelButtons contact={contact} onPress={openOrAsk} />
         <ContactTags tags={tags} onRemove={remove} onAdd={() => setTagging(true)} />
+        {shared && (
+          <Callout message={shared.message}>
+            <ActionButton kind="link" label="Separate them" onPress={shared.onSeparate} />
+          </Callout>
+        )}
         <DoNotTextSwitch {...doNotTextSwitch} />
         <ContactFields {...{ contact, homeCountry }} />
         {choice && <DestinationSheet {...choice} />}
@@ -91,7 +99,7 @@ function ContactDetail({ contact, onBack }: { contact: Contact; onBack: () => vo
                 kind: "danger",
                 onPress() {
                   setAsked(undefined);
-                  reach(asked);
+                  openChannel(asked);
                 }
               }
             ]}

@@ -6,7 +6,7 @@ import {
   type GestureResponderEvent,
   type ViewStyle
 } from "react-native";
-import { DOUBLE_TAP_MS } from "@/components/ui/doubleTap";
+import { DOUBLE_TAP_MS, useDoubleTapGuard } from "@/components/ui/doubleTap";
 import { useSteadyCallback } from "@/components/ui/useSteadyCallback";
 import { rowAtPoint, rowFrame, type ListShape } from "@/logic/contacts/listLayout";
 import type { DateSection } from "@/logic/contacts/listOrder";
@@ -30,6 +30,7 @@ interface Drag {
   startY: number;
   row: number;
   extendTo: (row: number) => void;
+  takeBack: () => void;
 }
 
 /** How near an edge, in points, the list starts to scroll. */
@@ -45,6 +46,7 @@ const TAP_SLOP = 10;
  * rather than in it, so that the list can't take the drag, nor drop the row on which it began.
  */
 export function TickLane({ shape, top, scrollOffset, scrollTo, ticks, onHeading }: TickLaneProps) {
+  const { view, isWaiting, accepts } = useDoubleTapGuard({ repeatable: true });
   const drag = useRef<Drag>(undefined);
   const lastTap = useRef({ spot: "", time: 0 });
   const [isDragging, setIsDragging] = useState(false);
@@ -84,7 +86,9 @@ export function TickLane({ shape, top, scrollOffset, scrollTo, ticks, onHeading 
     return () => cancelAnimationFrame(frame);
   }, [isDragging, scrollNearEdge]);
 
-  function start({ nativeEvent }: GestureResponderEvent) {
+  function start(event: GestureResponderEvent) {
+    if (isWaiting || !accepts(event)) return;
+    const { nativeEvent } = event;
     // On Android `locationY` goes wrong once the finger leaves the lane, so it is read only here.
     const y = top + nativeEvent.locationY;
     if (scrollOffset() + y > contentEnd) return;
@@ -94,8 +98,8 @@ export function TickLane({ shape, top, scrollOffset, scrollTo, ticks, onHeading 
     if (tap.spot === spot && tap.time - time < DOUBLE_TAP_MS) return;
     lastTap.current = tap;
     if (section) return onHeading(section);
-    const extendTo = ticks.toggle(index);
-    drag.current = { listTop: nativeEvent.pageY - y, y, startY: y, row: index, extendTo };
+    const range = ticks.toggle(index);
+    drag.current = { listTop: nativeEvent.pageY - y, y, startY: y, row: index, ...range };
   }
 
   function move({ nativeEvent }: GestureResponderEvent) {
@@ -112,12 +116,19 @@ export function TickLane({ shape, top, scrollOffset, scrollTo, ticks, onHeading 
     setIsDragging(false);
   }
 
+  // The system has taken the touch, as for Android's back swipe, which starts at this edge.
+  function cancel() {
+    drag.current?.takeBack();
+    stop();
+  }
+
   const wheel = Platform.select({
     web: { onWheel: (event: WheelEvent) => scrollTo(Math.max(0, scrollOffset() + event.deltaY)) }
   });
 
   return (
     <View
+      ref={view}
       aria-hidden
       testID="tick-lane"
       {...wheel}
@@ -127,7 +138,7 @@ export function TickLane({ shape, top, scrollOffset, scrollTo, ticks, onHeading 
       onResponderGrant={start}
       onResponderMove={move}
       onResponderRelease={stop}
-      onResponderTerminate={stop}
+      onResponderTerminate={cancel}
       style={[styles.lane, holdsTouch, { top }]}
     />
   );

@@ -34,14 +34,17 @@ export function useTicks({ directory, positions, isTicked, setTicked }: TickedLi
     forgetRecent();
   }
 
-  /** Flips a row, and returns how to carry that on to another. */
+  /** Flips a row, and returns how to carry that on to another or take it all back. */
   function toggle(row: number) {
     const position = positions[row] ?? -1;
     const ticked = !isTickedAt(position);
     setTicked(rowsBetween(row, row), ticked);
     const earlier = recent.directory === directory ? recent.ticked.slice(0, 1) : [];
     setRecent({ directory, ticked: ticked ? [position, ...earlier] : [] });
-    return (to: number) => tickRows(row, to, ticked);
+    return {
+      extendTo: (to: number) => tickRows(row, to, ticked),
+      takeBack: () => setTicked([], ticked)
+    };
   }
 
   const isSectionTicked = ({ start, end }: DateSection) =>

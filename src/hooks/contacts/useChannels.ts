@@ -33,11 +33,11 @@ async function open(channel: Channel, address: string, phone: PhoneSetup) {
 }
 
 /** The six buttons of a contact's page. `choice` asks which number or address to use. */
-export function useReachContact(contact: Contact) {
+export function useChannels(contact: Contact) {
   const book = useAddressBookStore();
   const [asked, setAsked] = useState<{ channel: Channel; phone: PhoneSetup }>();
 
-  function reach(channel: Channel) {
+  function openChannel(channel: Channel) {
     const { directory, region } = book.getState();
     const home = homeCountryOf(directory.contacts, region);
     const phone = { platform: sheetPlatform(), region, home };
@@ -55,5 +55,5 @@ export function useReachContact(contact: Contact) {
     onPick: (address) => void open(asked.channel, address, asked.phone),
     onClose: () => setAsked(undefined)
   };
-  return { reach, choice };
+  return { openChannel, choice };
 }
