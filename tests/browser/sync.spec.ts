@@ -51,7 +51,7 @@ test("acceptance 10: sync across devices", async ({ page, phone, newPhone }) => 
   await second.tab("Templates").click();
   await expect(second.button("Use Welcome")).toBeVisible();
   await openAccount(second);
-  await expect(second.page.getByText("1 tagged person was not found")).toBeVisible();
+  await expect(second.page.getByRole("main").getByText("1 tagged person was not found")).toBeVisible();
   await expect(second.page.getByText(/^Last synced/)).toBeVisible();
   await second.expectAccessible();
   expect((await phone.serverRecords()).contactTags).toHaveLength(2);

@@ -1,4 +1,4 @@
-import { countOf, countPeople } from "@/logic/counting";
+import { countOf } from "@/logic/counting";
 import type { Refusal, UnsentSummary } from "@/types/syncStatus";
 
 export function describeRefused(
@@ -18,14 +18,6 @@ export function describeRefused(
 export function describeUnsent({ queued, refused }: UnsentSummary): string {
   if (queued > 0) return `${countOf(queued, "change is", "changes are")} waiting to sync`;
   return refused > 0 ? "Some changes failed to sync" : "Nothing is waiting to sync";
-}
-
-export function describeUnmatched(count: number): string {
-  const people = countPeople(count).replace(" ", " tagged ");
-  return (
-    `${people} ${count === 1 ? "was" : "were"} not found on this phone. ` +
-    "Their tags are kept, and return when they appear in your contacts."
-  );
 }
 
 export function describeLastSync(syncedAt: string | undefined): string {
