@@ -9,7 +9,7 @@ import { TemplateOfferSheet } from "@/components/sending/DraftQuestions";
 import { MessageField } from "@/components/sending/MessageField";
 import { ModeChoice } from "@/components/sending/ModeChoice";
 import { RecipientsStep } from "@/components/sending/RecipientsStep";
-import { WaitingSendNotes } from "@/components/sending/WaitingBatchNote";
+import { WaitingSendNotes } from "@/components/sending/WaitingSendNotes";
 import { TemplatePickerSheet } from "@/components/templates/TemplatePickerSheet";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";

@@ -12,5 +12,6 @@ const LIST = {
 /** FlatList props that draw little until it is scrolled, so a long list opens as fast as a short. */
 export function useCardList() {
   const [wasScrolled, setWasScrolled] = useState(false);
-  return { ...LIST, windowSize: wasScrolled ? 9 : 3, onScroll: () => setWasScrolled(true) };
+  const ahead = wasScrolled ? { windowSize: 9 } : { windowSize: 2, maxToRenderPerBatch: 4 };
+  return { ...LIST, ...ahead, onScroll: () => setWasScrolled(true) };
 }

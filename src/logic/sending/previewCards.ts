@@ -170,6 +170,7 @@ export function applyChanges(
   cardChanges: Draft["cardChanges"],
   facts: CardFacts
 ): PreviewCard[] {
+  if (cardChanges.size === 0) return leaveOutSharedNumbers(cards);
   const makeCard = cardMaker(facts);
   const { found, doubtful } = locateMarks(directory, cardChanges.keys());
   return leaveOutSharedNumbers(
