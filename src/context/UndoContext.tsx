@@ -64,8 +64,8 @@ export function useUndoableCommit(): (message: string, edits: RecordEdits) => vo
   };
 }
 
-/** Undoes change `id` if it is still the newest, and answers with what to tell the user. */
-function useUndo(): (id: number) => string | undefined {
+/** Undoes change `id` if it is still the newest, and answers with what could not go back exactly. */
+function useUndo(): (id: number) => string[] | undefined {
   const store = useUndoStore();
   const records = useRecordStore();
   const tagging = useTaggingEngine();
@@ -75,7 +75,7 @@ function useUndo(): (id: number) => string | undefined {
     store.setState({ changes, offered: undefined });
     const { edits, notes } = planUndo(newest.step, records, tagging.store.getState().index.tree);
     records.commit(edits);
-    return ["Undone.", ...notes.slice(0, 3)].join(" ");
+    return notes.slice(0, 3);
   };
 }
 
@@ -93,8 +93,8 @@ export function useUndoOffer({ sinceOpened = false } = {}) {
     message: offered.message,
     subject: (templates ?? categories) ? "templates" : "tags",
     onUndo() {
-      const outcome = undo(offered.id);
-      if (outcome) showNotice(outcome);
+      const notes = undo(offered.id);
+      if (notes) showNotice(["Undone.", ...notes].join(" "));
     },
     onDismiss: () => store.setState({ offered: undefined })
   } as const;

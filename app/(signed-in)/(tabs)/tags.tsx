@@ -93,8 +93,8 @@ export default function TagsRoute() {
       footer={footer}
     >
       <Column gap="xs" style={styles.search}>
-        {commands.clash && !isSearching && <ClashNote {...commands.clash} />}
         <SearchField label="Search tags" value={query} onChangeText={browser.setQuery} />
+        {commands.clash && !isSearching && <ClashNote {...commands.clash} />}
         <CreatePathRow tree={tree} path={readPath(tree, query)} onCreate={createPath} />
       </Column>
       {matchCount === 0 ? (
@@ -107,6 +107,7 @@ export default function TagsRoute() {
         <TagTreeList
           key={isSearching ? "found" : "all"}
           {...{ tree, rows, onAction, onDrop }}
+          isCovered={commands.dialog !== undefined}
           counts={browser.counts}
           spotlightId={browser.spotlightId}
         />

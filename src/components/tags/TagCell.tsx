@@ -27,9 +27,7 @@ export const TagCell = memo(function TagCell(props: TagCellProps) {
       onLayout={(event) => onHeight(row.id, (height.current = event.nativeEvent.layout.height))}
     >
       {dropZone && <DropMark zone={dropZone} depth={row.depth} isRefused={isDropRefused} />}
-      <View style={look && styles[look]}>
-        <TagRow {...row} />
-      </View>
+      <TagRow {...row} style={look && styles[look]} />
     </View>
   );
 });

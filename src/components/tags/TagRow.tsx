@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import { DragHandle } from "@/components/ui/DragHandle";
 import { IconAction } from "@/components/ui/IconAction";
 import { Words } from "@/components/ui/Layout";
@@ -28,6 +28,7 @@ export interface TagRowProps extends RoomToMove {
   isContext: boolean;
   onAction: (action: TagRowAction, id: string) => void;
   onGrab: () => void;
+  style?: ViewStyle;
 }
 
 export function TagRow(props: TagRowProps) {
@@ -39,7 +40,7 @@ export function TagRow(props: TagRowProps) {
   const actions = commandsFor(props).map((name) => ({ name, label: TAG_COMMANDS[name] }));
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, props.style]}>
       <TreeIndent name={label} depth={depth} open={open} onToggle={() => onAction("toggle", id)} />
       <View style={styles.rest}>
         <Words>

@@ -26,13 +26,15 @@ interface TagTreeListProps {
   counts: ReadonlyMap<string, number> | undefined;
   /** A tag that has just changed: it is tinted and brought into view. */
   spotlightId: string | undefined;
+  /** A dialog is over the list, which then can't scroll and needs no rows drawn ahead. */
+  isCovered: boolean;
   /** Must not change between renders, or every row redraws. */
   onAction: TagRowProps["onAction"];
   onDrop: (id: string, place: Place) => void;
 }
 
 export function TagTreeList(props: TagTreeListProps) {
-  const { tree, rows, counts, spotlightId, onAction, onDrop } = props;
+  const { tree, rows, counts, spotlightId, isCovered, onAction, onDrop } = props;
   const [layouts] = useState(() => trackRowLayouts(TAG_ROW_HEIGHT, ROOM_ABOVE));
   const [lastKeyed, setLastKeyed] = useState(NO_KEYED_ROWS);
   const keyed = lastKeyed.rows === rows ? lastKeyed : rekey(lastKeyed, rows, spotlightId);
@@ -91,7 +93,7 @@ export function TagTreeList(props: TagTreeListProps) {
         animationConfig={NO_BOUNCE}
         autoscrollThreshold={NEVER}
         initialNumToRender={10}
-        windowSize={3}
+        windowSize={isCovered ? 1 : 3}
         keyboardShouldPersistTaps="handled"
         containerStyle={styles.container}
         contentContainerStyle={styles.content}

@@ -1,18 +1,22 @@
 import { useState } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
+import { Callout } from "@/components/ui/Callout";
 import { Heading } from "@/components/ui/Heading";
 import { IconAction } from "@/components/ui/IconAction";
 import { OutlinedCard } from "@/components/ui/Layout";
-import { LiveText } from "@/components/ui/LiveText";
 import { Sheet } from "@/components/ui/Sheet";
-import { countOf } from "@/logic/counting";
+
+interface Change {
+  id: number;
+  message: string;
+}
 
 interface UndoHistory {
   /** Newest first. */
-  changes: readonly { id: number; message: string }[];
-  /** Answers with what to tell the user. */
-  onUndo: (id: number) => string | undefined;
+  changes: readonly Change[];
+  /** Answers with what could not go back exactly, or with undefined if it undid nothing. */
+  onUndo: (id: number) => string[] | undefined;
 }
 
 /** Keeps Undo within reach after its bar has gone. It shows each change before taking it back. */
@@ -31,30 +35,27 @@ export function UndoButton(history: UndoHistory) {
 function RecentChangesSheet({ changes, onUndo, onClose }: UndoHistory & { onClose: () => void }) {
   const [outcome, setOutcome] = useState<string>();
   const [newest, ...earlier] = changes;
-  const left = newest ? `${countOf(changes.length, "change")} left.` : "Nothing is left to undo.";
 
-  const footer = (
-    <>
-      {outcome && <LiveText urgent size="secondary">{`${outcome} ${left}`}</LiveText>}
-      {newest ? (
-        <ActionButton
-          key={newest.id}
-          icon="undo"
-          label="Undo this change"
-          onPress={() => setOutcome(onUndo(newest.id) ?? outcome)}
-        />
-      ) : (
-        <ActionButton kind="second" label="Done" onPress={onClose} />
-      )}
-    </>
+  function undo({ id, message }: Change) {
+    const notes = onUndo(id);
+    if (notes) setOutcome([`Undone: ${message}`, ...notes].join(" "));
+  }
+
+  const footer = newest ? (
+    <ActionButton icon="undo" label="Undo this change" onPress={() => undo(newest)} />
+  ) : (
+    <ActionButton kind="second" label="Done" onPress={onClose} />
   );
 
   return (
     <Sheet title="Recent changes" onClose={onClose} footer={footer}>
-      {newest && (
+      {outcome && <Callout urgent icon="check" message={outcome} />}
+      {newest ? (
         <OutlinedCard>
           <AppText strong>{newest.message}</AppText>
         </OutlinedCard>
+      ) : (
+        <AppText tone="muted">Nothing is left to undo.</AppText>
       )}
       {earlier.length > 0 && <Heading>Before that</Heading>}
       {earlier.map(({ id, message }) => (
