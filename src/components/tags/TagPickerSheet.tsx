@@ -70,8 +70,8 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
         key={matchCount === undefined ? "all" : "found"}
         data={rows}
         style={styles.list}
-        // Every row drawn ahead slows opening and closing the sheet, so they wait for a scroll.
-        windowSize={hasScrolled ? 5 : 1}
+        // Every row drawn ahead slows opening and closing the sheet, so most wait for a scroll.
+        windowSize={hasScrolled ? 5 : 1.5}
         onScroll={() => setHasScrolled(true)}
         keyExtractor={(row) => row.node.id}
         keyboardShouldPersistTaps="handled"
