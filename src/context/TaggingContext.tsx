@@ -45,7 +45,3 @@ export function useNotFound(): readonly NotFoundPerson[] {
 export function useNotFoundCount(filter: TagFilter): number {
   return countMissed(useNotFound(), useTagTree(), filter);
 }
-
-export function useUnmatchedCount(): number {
-  return useNotFound().length;
-}

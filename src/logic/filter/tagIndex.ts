@@ -5,9 +5,23 @@ import type { Directory } from "@/types/contact";
 /** One bit for each position in the directory. */
 export type PeopleSet = TypedFastBitSet;
 
-interface Subtree {
-  people: PeopleSet;
-  count: number;
+/** The people in a tag or inside it. They are counted when first asked for. */
+class Subtree {
+  private counted: number | undefined;
+  readonly people: PeopleSet;
+
+  constructor(people: PeopleSet) {
+    this.people = people;
+  }
+
+  get count(): number {
+    return (this.counted ??= this.people.size());
+  }
+
+  flip(position: number) {
+    this.people.flip(position);
+    if (this.counted !== undefined) this.counted += this.people.has(position) ? 1 : -1;
+  }
 }
 
 /**
@@ -43,7 +57,7 @@ export function buildTagIndex(
     tagged: emptyPeopleSet(directory)
   };
   tagsByPerson.forEach((tagIds, position) => {
-    for (const tagId of tagIds ?? []) directPeople(index, tagId).add(position);
+    tagIds?.forEach((tagId) => directPeople(index, tagId).add(position));
   });
   gatherSubtrees(index, tree.order);
   return { ...index, tagged: everyoneTagged(index) };
@@ -129,15 +143,14 @@ function setMembership(index: TagIndex, position: number, tagId: string, isMembe
   for (let node = nodeOf(index.tree, tagId); node; node = nodeOf(index.tree, node.parentId)) {
     const subtree = index.subtrees.get(node.id);
     if (!subtree || subtree.people.has(position) === isMember) return;
-    subtree.people.flip(position);
-    subtree.count += isMember ? 1 : -1;
+    subtree.flip(position);
   }
 }
 
 function addSubtrees(index: TagIndex, people: PeopleSet, nodes: readonly TagNode[]): PeopleSet {
   for (const { id } of nodes) {
     const subtree = index.subtrees.get(id);
-    if (subtree?.count) people.union(subtree.people);
+    if (subtree) people.union(subtree.people);
   }
   return people;
 }
@@ -146,7 +159,7 @@ function addSubtrees(index: TagIndex, people: PeopleSet, nodes: readonly TagNode
 function gatherSubtrees(index: TagIndex, nodes: readonly TagNode[]) {
   for (const { id, children } of [...nodes].reverse()) {
     const people = addSubtrees(index, directPeople(index, id).clone(), children);
-    index.subtrees.set(id, { people, count: people.size() });
+    index.subtrees.set(id, new Subtree(people));
   }
 }
 

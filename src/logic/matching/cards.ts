@@ -9,15 +9,10 @@ export interface Card {
 /** Enough to tell apart the people who share a number, and too little to work out a name from. */
 const NAME_LENGTH = 3;
 const LONGEST_NUMBER = 18;
+const NOT_DIALED = /[^+\d]/g;
 
 export function makeContactKey(deviceId: string, number: string): string {
   return `${deviceId}|${number}`;
-}
-
-export function splitContactKey(contactKey: string): { deviceId: string; number: string } {
-  const bar = contactKey.lastIndexOf("|");
-  if (bar < 0) return { deviceId: contactKey, number: "" };
-  return { deviceId: contactKey.slice(0, bar), number: contactKey.slice(bar + 1) };
 }
 
 export function makeCard(number: string, digest: string): Card {
@@ -25,7 +20,9 @@ export function makeCard(number: string, digest: string): Card {
 }
 
 export function cardOfLink({ contactKey, nameHint }: Pick<ContactTag, "contactKey" | "nameHint">) {
-  const { deviceId, number } = splitContactKey(contactKey);
+  const bar = contactKey.lastIndexOf("|");
+  const deviceId = bar < 0 ? contactKey : contactKey.slice(0, bar);
+  const number = contactKey.slice(deviceId.length + 1).replace(NOT_DIALED, "");
   if (nameHint !== null) return { deviceId, number, name: makeCard(number, nameHint).name };
   return { deviceId, number, name: `#${deviceId.slice(-16).replace(/\W/g, "")}` };
 }

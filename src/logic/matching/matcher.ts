@@ -1,4 +1,4 @@
-import type { ContactTag } from "@protocol/records";
+import type { ContactTag, Join } from "@protocol/records";
 import { primaryPhone } from "@/logic/numbers/phoneNumbers";
 import { isSameNumber } from "@/logic/numbers/sameNumber";
 import type { Contact, Directory, Phone } from "@/types/contact";
@@ -29,8 +29,9 @@ export interface Entry {
 export interface SyncedCard extends Card {
   deviceId: string | undefined;
   neighbors: Neighbors;
-  links: ContactTag[];
+  links: readonly ContactTag[];
   joined: readonly SyncedCard[];
+  joinedAt: string;
   shownOn: readonly Entry[];
   /** False if it is shown on a guess, or nowhere. */ isSure: boolean;
   /** Keeps it from being matched twice at once. */
@@ -58,15 +59,18 @@ const WHOLE_NUMBER = /^\+?\d{9,}$/;
 /** The card and all that are joined to it. */
 export function personOf(card: SyncedCard): SyncedCard[] {
   const person = [card];
-  if (card.joined.length === 0) return person;
   for (let at = 0; at < person.length; at++) {
-    person[at]?.joined.forEach((other) => person.includes(other) || person.push(other));
+    const { joined } = person[at] as SyncedCard;
+    for (let next = 0; next < joined.length; next++) {
+      if (!person.includes(joined[next] as SyncedCard)) person.push(joined[next] as SyncedCard);
+    }
   }
   return person;
 }
 
 /** Where the names agree, a country code is not compared: a phone may have guessed it wrongly. */
 function isAlike(a: string, b: string): boolean {
+  if (a === b) return true;
   const digits = a.length < 9 || b.length < 9 ? Math.max(7, Math.min(a.length, b.length)) : 9;
   return a.slice(-digits) === b.slice(-digits) || isSameNumber(a, b);
 }
@@ -93,10 +97,11 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
     return neighbors;
   }
   const neighborsOf = ({ number, name }: Card) => neighborsAt(number ? lastDigits(number) : name);
+  const neighborsOfNumber = (number: string) => neighborsAt(lastDigits(number));
   const placesOf = (entry: Entry) =>
     entry.numbers.length === 0
       ? [neighborsAt(digestOf(entry))]
-      : entry.numbers.map(lastDigits).map(neighborsAt);
+      : entry.numbers.map(neighborsOfNumber);
 
   const find = ({ number, name }: Card, { cards } = neighborsOf({ number, name })) =>
     cards.length === 0
@@ -113,8 +118,9 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
         name,
         deviceId,
         neighbors,
-        links: [],
+        links: NONE,
         joined: NONE,
+        joinedAt: "",
         shownOn: NONE,
         isSure: false,
         round: 0
@@ -174,7 +180,10 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
     const named = Array.from(names, (name) => find(makeCard(number, name), neighbors));
     const theirs = named[0] ? personOf(named[0]) : [];
     if (names.size > 1 && !named.every((card) => card && theirs.includes(card))) return NONE;
-    return [...new Set([...holders, ...(named[0] ? holdersOf(theirs) : [])])];
+    // The tags follow a holder to a new number, unless they were made after the holder had left it.
+    const leftAt = named[0]?.joinedAt ?? "";
+    const follows = person.some(({ links }) => links.some((link) => link.updatedAt <= leftAt));
+    return follows ? [...new Set([...holders, ...holdersOf(theirs)])] : holders;
   }
 
   /** Matches these cards' people again, and gives the entries whose tags may have changed. */
@@ -190,8 +199,11 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
       const shownOn = holders.length > 0 ? holders : guessFor(person);
       for (let at = 0; at < person.length; at++) {
         const card = person[at] as SyncedCard;
-        if (card.shownOn.length > 0)
-          touched.push(...card.shownOn.map((entry) => hide(card, entry)));
+        for (let hidden = 0; hidden < card.shownOn.length; hidden++) {
+          const entry = card.shownOn[hidden] as Entry;
+          entry.cards = minus(entry.cards, card);
+          touched.push(entry);
+        }
         for (let shown = 0; shown < shownOn.length; shown++) {
           const entry = shownOn[shown] as Entry;
           entry.cards = plus(entry.cards, card);
@@ -237,7 +249,7 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
     matchAround,
     cardsFiledUnder: (key: number | string) => filed.get(key)?.cards ?? NONE,
     entriesWith: (number: string) =>
-      neighborsAt(lastDigits(number)).entries.filter((entry) => hasNumber(entry, number)),
+      neighborsOfNumber(number).entries.filter((entry) => hasNumber(entry, number)),
 
     areOnePerson(a: Card, b: Card): boolean {
       const found = find(a);
@@ -255,15 +267,16 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
     /** These three leave the matching to the caller, and give the cards that it must cover. */
     addLinks(links: readonly ContactTag[]): SyncedCard[] {
       const changed: SyncedCard[] = [];
-      let card: SyncedCard | undefined;
-      links.forEach((link, at) => {
-        // One person's links are stored together, which saves looking most of them up.
-        const last = card && links[at - 1];
-        if (!card || last?.contactKey !== link.contactKey || last.nameHint !== link.nameHint) {
-          changed.push((card = file(cardOfLink(link))));
-        }
-        card.links.push(link);
-      });
+      // One person's links are stored together, which saves looking most of them up.
+      for (let from = 0, to = 1; from < links.length; from = to++) {
+        const first = links[from] as ContactTag;
+        while (links[to]?.contactKey === first.contactKey && links[to]?.nameHint === first.nameHint)
+          to++;
+        const card = file(cardOfLink(first));
+        const run = links.slice(from, to);
+        card.links = card.links.length === 0 ? run : card.links.concat(run);
+        changed.push(card);
+      }
       return changed;
     },
     removeLink(link: ContactTag): SyncedCard {
@@ -271,15 +284,14 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
       card.links = card.links.filter((other) => other.id !== link.id);
       return card;
     },
-    setJoin(id: string, isLive: boolean): SyncedCard[] {
+    setJoin({ id, updatedAt }: Join, isLive: boolean): SyncedCard[] {
       const pair = cardsInJoin(id).map(file);
-      pair.forEach((card, at) => {
-        const other = pair[1 - at] as SyncedCard;
-        const place = card.joined.indexOf(other);
-        card.joined = isLive
-          ? plus(card.joined, other)
-          : card.joined.filter((_, at) => at !== place);
-      });
+      const { 0: a, 1: b } = pair;
+      if (!a || !b) return [];
+      a.joined = isLive ? plus(a.joined, b) : minus(a.joined, b);
+      b.joined = isLive ? plus(b.joined, a) : minus(b.joined, a);
+      if (updatedAt > a.joinedAt) a.joinedAt = updatedAt;
+      if (updatedAt > b.joinedAt) b.joinedAt = updatedAt;
       return pair;
     },
 
@@ -291,15 +303,13 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
         const entry = before[positionOf.get(contact.deviceContactId) ?? -1];
         if (entry?.contact === contact) return entry;
         const added = newEntry(contact);
-
         changed.push(added);
         return added;
       });
       positionOf = directory.positionOf;
       before.forEach((entry) => {
         if (entryWithId(entry.contact.deviceContactId) === entry) return;
-        for (const place of placesOf(entry))
-          place.entries = place.entries.filter((one) => one !== entry);
+        for (const place of placesOf(entry)) place.entries = minus(place.entries, entry);
         changed.push(entry);
       });
       if (changed.length === 0) return [];
@@ -318,11 +328,6 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
   };
 }
 
-function hide(card: SyncedCard, entry: Entry): Entry {
-  entry.cards = entry.cards.filter((other) => other !== card);
-  return entry;
-}
-
 /** Whether the person has had one number, and nobody else had it when they were tagged. */
 export function mayBeGuessed(person: readonly SyncedCard[]): boolean {
   const links = person.flatMap((card) => card.links).filter(isKept);
@@ -336,4 +341,10 @@ export function mayBeGuessed(person: readonly SyncedCard[]): boolean {
 /** Nearly every list here has one item, and spreading is slow with no JIT. */
 function plus<Item>(list: readonly Item[], item: Item): readonly Item[] {
   return list.length === 0 ? [item] : [...list, item];
+}
+
+/** Takes out one occurrence, since two phones can spell one join differently. */
+function minus<Item>(list: readonly Item[], item: Item): readonly Item[] {
+  const place = list.indexOf(item);
+  return list.filter((_, at) => at !== place);
 }

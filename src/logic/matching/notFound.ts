@@ -1,5 +1,6 @@
 import type { ContactTag } from "@protocol/records";
 import { numberMap } from "@/logic/numbers/sameNumber";
+import { compareText } from "@/logic/ordering";
 import { isWithin, liveTagId, type TagTree } from "@/logic/tags/tagTree";
 import type { TagFilter } from "@/types/tagFilter";
 import type { Card } from "./cards";
@@ -40,7 +41,7 @@ export function listNotFound(matcher: Matcher, tree: TagTree, deleted: readonly 
       links: links.filter((link) => tagOfLink(tree, link, true))
     });
   }
-  return people;
+  return people.sort((a, b) => compareText(a.card.number, b.card.number));
 }
 
 function isUnder(tree: TagTree, tagId: string | undefined, aboveId: string): boolean {

@@ -86,11 +86,11 @@ export function compareWithSeen(
 }
 
 /** The joins that an edit calls for. It has none until the person has a tag, old card or new. */
-export function joinsForEdit(matcher: Matcher, [row, entry]: SeenEdit): string[] {
+export function joinsForEdit(matcher: Matcher, [row, entry]: SeenEdit, isNew = false): string[] {
   const own = cardsOfRow(matcher, row);
   // A guess follows the contact it rests on, so their edit is synced too.
   const guessed = cardsNear(matcher, row).filter(
-    (card) => !card.isSure && hasNumberOf(row, card) && mayBeGuessed(personOf(card))
+    (card) => isNew && !card.isSure && hasNumberOf(row, card) && mayBeGuessed(personOf(card))
   );
   const pairs = [...own, ...guessed].map(
     ({ number }) => [number, matcher.cardOf(entry, number)] as const

@@ -83,7 +83,8 @@ export function openLinkUpkeep(parts: UpkeepParts) {
       editedId
     );
     commitJoins(replaced.flatMap((row) => namingJoins(matcher, row)));
-    commitJoins(edits.flatMap((edit) => joinsForEdit(matcher, edit)));
+    const isNew = ([, entry]: SeenEdit) => !seen.rows().has(rowOf(entry));
+    commitJoins(edits.flatMap((edit) => joinsForEdit(matcher, edit, isNew(edit))));
     const kept = [...added, ...carried.map(([row]) => row)];
     seen.update([...kept, ...replaced.map(withoutId)], [...replaced, ...kept.map(withoutId)]);
     if (!isEditing) endEditing();

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import type { Join } from "@protocol/records";
 import { buildTagIndex, withPeopleTags, withTree, type TagIndex } from "@/logic/filter/tagIndex";
 import { cardOfLink, joinId, type Card } from "@/logic/matching/cards";
 import { nameDigester } from "@/logic/matching/digests";
@@ -51,7 +52,7 @@ export function openTaggingEngine(
     namesSeenWith: seen.namesWith
   });
   matcher.addLinks(Array.from(records.entries("contactTags").values(), ({ record }) => record));
-  records.live("joins").forEach(({ id }) => matcher.setJoin(id, true));
+  records.live("joins").forEach((join) => matcher.setJoin(join, true));
   matcher.setContacts(book.directory);
 
   const upkeep = openLinkUpkeep({
@@ -109,8 +110,8 @@ export function openTaggingEngine(
     const index = tags.length > 0 ? withTree(last, readTree()) : last;
     const joined = joins.flatMap(({ before, after }) => {
       const isLive = after?.deleted === false;
-      const id = (after ?? before)?.id ?? "";
-      return isLive === (before?.deleted === false) ? [] : matcher.setJoin(id, isLive);
+      const join = (after ?? before) as Join;
+      return isLive === (before?.deleted === false) ? [] : matcher.setJoin(join, isLive);
     });
     const changed = [
       ...contactTags.flatMap(({ before }) => (before ? matcher.removeLink(before) : [])),

@@ -56,6 +56,19 @@ describe("an edited number", () => {
     await syncInTurn(...phones, ...phones);
     expect(phones.map((each) => each.shown())).toEqual([{ 7: BUYER }, { 7: BUYER }]);
   });
+  test("brings her nothing that is put on its next owner from another phone", async () => {
+    const { account, phone } = await withFirstTagged(
+      person(7, "Ana", OLD),
+      person(8, "Bob", LANDLINE)
+    );
+    phone.setContacts([person(7, "Ana", NEW), person(8, "Bob", "+12025550108")]);
+    await phone.sync();
+    const next = await account.phoneWith([person(1, "Carl", OLD), person(2, "Dee", LANDLINE)]);
+    next.tag([1, 2], "Gym");
+    await syncInTurn(next, phone);
+    await phone.restart();
+    expect(phone.shown()).toEqual({ 7: BUYER });
+  });
 
   test("can be swapped with someone else's", async () => {
     const { phone } = await withFirstTagged(person(7, "Ana", OLD), person(8, "Bob", NEW));
