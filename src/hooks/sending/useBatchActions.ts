@@ -4,7 +4,7 @@ import { useAddressBook } from "@/context/AddressBookContext";
 import { useComposer } from "@/context/ComposerContext";
 import { isListed, numbersOf } from "@/logic/sending/doNotText";
 import { EXCERPT_LENGTH } from "@/logic/sending/newBatch";
-import { addresseeOf, peopleOf } from "@/logic/sending/sendItems";
+import { addresseeOf, earlierChoices, peopleOf } from "@/logic/sending/sendItems";
 import { sheetPlatform } from "@/services/messageSheet/messageSheet";
 import { showNotice } from "@/services/notices";
 import type { Contact } from "@/types/contact";
@@ -19,15 +19,23 @@ export function useBatchActions(batch: SendBatch, items: readonly SendItem[]) {
   const router = useRouter();
   const { batches, queue } = useComposer();
   const directory = useAddressBook((book) => book.directory);
+  const homeCountry = useAddressBook((book) => book.homeCountry);
   const doNotText = useDoNotText();
   const { setNumbers } = useDoNotTextActions();
   const start = useStartMessage();
 
   /** Those whom Preview left out were never meant to get it, so they aren't "these people". */
-  function withPeople(act: (people: Contact[]) => void) {
+  function withPeople(act: (people: Contact[], itemOf: Map<Contact, SendItem>) => void) {
     const people = peopleOf(directory, batch, items, (result) => result !== "excluded");
-    if (people.size > 0) act([...people.keys()]);
+    if (people.size > 0) act([...people.keys()], people);
     else showNotice(ALL_GONE);
+  }
+
+  function textAgain() {
+    withPeople((people, itemOf) => {
+      const choices = earlierChoices({ directory, homeCountry }, itemOf, { withEdits: false });
+      start.textAgain({ people, choices, mode: batch.mode });
+    });
   }
 
   /** The waiting texts stay as they are until the changed message is sent. */
@@ -39,14 +47,14 @@ export function useBatchActions(batch: SendBatch, items: readonly SendItem[]) {
         ...peopleOf(directory, each, batches.itemsOf(each.id) ?? [], (is) => is === "pending")
       ]);
     if (waiting.length === 0) return showNotice(ALL_GONE);
-    const edited = waiting.filter(([, item]) => item.edited && batch.mode === "individual");
+    const withEdits = batch.mode === "individual";
     // Format 1 kept only the start of a message, which is all of a short one.
     const isWhole = batch.excerpt.length < EXCERPT_LENGTH;
     start.textAgain({
       people: waiting.map(([contact]) => contact),
       mode: batch.mode,
       body: batches.messageOf(batch.id) ?? (isWhole ? batch.excerpt : ""),
-      edits: new Map(edited.map(([contact, item]) => [contact, item.renderedText])),
+      choices: earlierChoices({ directory, homeCountry }, new Map(waiting), { withEdits }),
       replaces: batch.sendId
     });
   }
@@ -93,7 +101,7 @@ export function useBatchActions(batch: SendBatch, items: readonly SendItem[]) {
   return {
     rowMenu,
     withPeople,
-    textAgain: () => withPeople((people) => start.textAgain({ people, mode: batch.mode })),
+    textAgain,
     changeRest,
     cancelRest: () => queue.cancelRest(batch.sendId)
   };

@@ -120,10 +120,7 @@ export function usePreview() {
   const included = cardRules.includedCards(cards);
   const syncObstacle = useCanStartSend();
   const missing = useMissingKinds();
-  const obstacle =
-    syncObstacle ??
-    missingTagsError(drafts.leftOutTagIds(draft), missing) ??
-    obstacleTo(draft, included);
+  const obstacle = syncObstacle ?? missingTagsError(draft, missing) ?? obstacleTo(draft, included);
 
   function send() {
     if (obstacle || catchUp || composer.draft.getState() !== stored) return;

@@ -119,7 +119,9 @@ export function followEdit(draft: Draft, before: Contact, after: Contact): Draft
   const picks = new Map(draft.picks);
   if (picks.delete(from)) picks.set(to, true);
   const { text, excluded, number } = draft.cardChanges.get(from) ?? {};
-  const moved = (mark: PersonMark) => (mark === to ? { text, excluded, number } : null);
+  // A Leave out also stays under the old mark, which a duplicate entry still answers to.
+  const left = excluded ? { text: undefined, number: undefined } : null;
+  const moved = (mark: PersonMark) => (mark === to ? { text, excluded, number } : left);
   return { ...draft, picks, cardChanges: withChanges(draft.cardChanges, [from, to], moved) };
 }
 
@@ -163,15 +165,16 @@ export interface EarlierSend {
   people: readonly Contact[];
   mode: Draft["mode"];
   body?: string;
-  edits?: ReadonlyMap<Contact, string>;
+  choices?: ReadonlyMap<Contact, CardChange>;
   replaces?: string;
 }
 
 /** A draft for the people of a batch. With no body of its own, it keeps the one being written. */
-export function draftAgain(draft: Draft, { people, mode, body, edits, replaces }: EarlierSend) {
+export function draftAgain(draft: Draft, send: EarlierSend) {
+  const { people, mode, body, choices = [], replaces } = send;
   const message =
     body === undefined ? { body: draft.body, templateId: draft.templateId } : { body };
-  const changes = [...(edits ?? [])].map(([contact, text]) => [markOf(contact), { text }] as const);
+  const changes = [...choices].map(([contact, change]) => [markOf(contact), change] as const);
   const clean = addressPeople({ ...EMPTY_DRAFT, ...message, mode }, people);
   return { ...changeCards(clean, new Map(changes)), replaces: replaces ?? null };
 }

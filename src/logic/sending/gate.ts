@@ -1,5 +1,4 @@
-import { dialableNumber } from "@/logic/numbers/dialableNumber";
-import { numberToText, type TextableNumber } from "@/logic/numbers/numberToText";
+import { numberToText, textableNumbers, type TextableNumber } from "@/logic/numbers/numberToText";
 import { normalizeNumber } from "@/logic/numbers/phoneNumbers";
 import type { Contact, Directory } from "@/types/contact";
 import type { PauseCause, SendBatch, SendItem, SkipReason } from "@/types/sendBatch";
@@ -91,8 +90,8 @@ function alreadyGot(batch: SendBatch, position: number, item: SendItem, texted: 
 }
 
 /** Stricter than `isSameNumber`: adding an area code or a foreign country's code is a correction. */
-function holds({ phones }: Contact, dialable: string, homeCountry: string): boolean {
-  const held = phones.map(({ number }) => dialableNumber(number));
+function holds(contact: Contact, dialable: string, homeCountry: string): boolean {
+  const held = textableNumbers(contact, homeCountry).map((number) => number.dialable);
   const inFull = (number: string) => normalizeNumber(number, homeCountry);
   return held.includes(dialable) || held.map(inFull).includes(inFull(dialable));
 }

@@ -51,15 +51,29 @@ function positionsNamedAs(mark: PersonMark, directory: Directory): number[] {
   return byName.get(mark.slice(0, NUMBER_AT)) ?? [];
 }
 
-/** The person's own entry if it is unchanged, else one just like it, else their entry as edited. */
-function findMarked(directory: Directory, mark: PersonMark) {
-  const { contacts, positionOf } = directory;
+function ownEntry({ contacts, positionOf }: Directory, mark: PersonMark) {
   const position = positionOf.get(mark.slice(ID_AT)) ?? -1;
-  const likeness = compareWith(mark, contacts[position]);
-  if (likeness === "same") return { position, likeness };
-  const isTwin = (at: number) => compareWith(mark, contacts[at]) === "same";
-  const twin = positionsNamedAs(mark, directory).find(isTwin);
-  return twin === undefined ? { position, likeness } : { position: twin, likeness: "same" };
+  return { position, likeness: compareWith(mark, contacts[position]) };
+}
+
+function twinsOf(directory: Directory, mark: PersonMark): number[] {
+  const isTwin = (at: number) => compareWith(mark, directory.contacts[at]) === "same";
+  return positionsNamedAs(mark, directory).filter(isTwin);
+}
+
+/** The person's own entry, edited or not, else one just like it. */
+function findMarked(directory: Directory, mark: PersonMark) {
+  const own = ownEntry(directory, mark);
+  if (own.likeness === "same" || own.likeness === "edited") return own;
+  const [twin] = twinsOf(directory, mark);
+  return twin === undefined ? own : { position: twin, likeness: "same" };
+}
+
+/** Once a mark's entry has been edited or has gone, every entry that is surely that person. */
+export function successorsOf(directory: Directory, mark: PersonMark): number[] {
+  const { position, likeness } = ownEntry(directory, mark);
+  if (likeness === "same") return [];
+  return twinsOf(directory, mark).concat(likeness === "edited" ? position : []);
 }
 
 /**

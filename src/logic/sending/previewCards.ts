@@ -10,7 +10,7 @@ import type { DoNotTextList } from "./doNotText";
 import { messageOf } from "./draft";
 import { textError } from "./messageLength";
 import { nearMissesIn } from "./nearMisses";
-import { locateMarks, markOf } from "./personMarks";
+import { locateMarks, markOf, successorsOf } from "./personMarks";
 import { placeholdersIn, renderMessage, valueFor, withoutPlaceholders } from "./rendering";
 import type { TextedLookup } from "./texted";
 
@@ -40,7 +40,7 @@ export interface CardFacts {
   leftOutTagOf(dialable: string): string | undefined;
 }
 
-const numberDigest = ({ dialable }: RecipientNumber) => shortHash(dialable);
+export const numberDigest = ({ dialable }: { dialable: string }) => shortHash(dialable);
 
 /** The one source of both what a card shows and what reaches the message sheet. */
 export function cardText(card: PreviewCard, wording: Wording): string {
@@ -152,7 +152,9 @@ export function repeatAt(
   wording: Wording,
   texted: TextedLookup
 ) {
-  return texted.repeatAt(dialable, () => renderMessage(messageOf(wording), contact));
+  const { phones } = contact;
+  const others = phones.length > 1 ? phones.map(({ number }) => number) : undefined;
+  return texted.repeatAt(dialable, () => renderMessage(messageOf(wording), contact), others);
 }
 
 /** The cards before any change by the user. Those who already got the message come last. */
@@ -173,6 +175,10 @@ export function applyChanges(
   if (cardChanges.size === 0) return leaveOutSharedNumbers(cards);
   const makeCard = cardMaker(facts);
   const { found, doubtful } = locateMarks(directory, cardChanges.keys());
+  // A Leave out outlasts an edit or a merge of one of the person's duplicate entries.
+  for (const [mark, { excluded }] of cardChanges) {
+    if (excluded) for (const position of successorsOf(directory, mark)) found.set(position, mark);
+  }
   return leaveOutSharedNumbers(
     cards.map((card) => {
       const position = directory.positionOf.get(card.contact.deviceContactId) ?? -1;

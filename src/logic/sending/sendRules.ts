@@ -1,9 +1,9 @@
 import type { RecordKind } from "@protocol/records";
 import { displayName } from "@/logic/contacts/names";
 import { countPeople, formatNumber } from "@/logic/counting";
-import type { Wording } from "@/types/draft";
+import type { Draft, Wording } from "@/types/draft";
 import type { SendMode } from "@/types/sendBatch";
-import { messageOf } from "./draft";
+import { leftOutTagIds, messageOf } from "./draft";
 import { lengthError } from "./messageLength";
 import { SEND_LIMIT } from "./newBatch";
 import { cardText, type PreviewCard } from "./previewCards";
@@ -33,9 +33,11 @@ export function groupHasPlaceholder(wording: Wording): boolean {
   return wording.mode === "group" && placeholdersIn(messageOf(wording)).length > 0;
 }
 
-/** With links missing, someone in a left-out tag would look as if they were outside it. */
-export function missingTagsError(withoutIds: readonly string[], missing: readonly RecordKind[]) {
-  if (withoutIds.length === 0 || !missing.some((kind) => KINDS_BEHIND_A_FILTER.includes(kind))) {
+/** With links missing, someone in a left-out tag would look untagged, or outside it. */
+export function missingTagsError(draft: Draft, missing: readonly RecordKind[]) {
+  const leavesTagsOut =
+    leftOutTagIds(draft).length > 0 || (draft.source === "filter" && draft.filter.untagged);
+  if (!leavesTagsOut || !missing.some((kind) => KINDS_BEHIND_A_FILTER.includes(kind))) {
     return undefined;
   }
   return "Some tags are still to download, so someone you left out could be texted. Go online and wait for the sync.";

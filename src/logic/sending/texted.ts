@@ -64,14 +64,22 @@ export function textedLookup(record: TextedRecord, now: number, message: string,
 
   return {
     isEmpty: record.isEmpty,
-    /** When this number got this message, if in the last 3 days or in a send that is unfinished. */
-    repeatAt(dialable: string, textOf: () => string): number | undefined {
+    /**
+     * When this number got this message, if in the last 3 days or in a send that is unfinished.
+     * The person's `otherNumbers` may be shared, so there only their own text counts.
+     */
+    repeatAt(dialable: string, textOf: () => string, otherNumbers: readonly string[] = []) {
       let text: string | undefined;
+      const isRecent = (sent: SentText) =>
+        sent.at > now - REPEAT_MS || record.unfinished.has(sent.send);
+      const isOwnText = (sent: SentText) =>
+        isRecent(sent) && sent.text === (text ??= digestText(textOf()));
       const isRepeat = (sent: SentText) =>
-        sent.send === replaced ||
-        ((sent.at > now - REPEAT_MS || record.unfinished.has(sent.send)) &&
-          (sent.message === digest || sent.text === (text ??= digestText(textOf()))));
-      return latestOf(record.textsTo(dialable).filter(isRepeat));
+        sent.send === replaced || (isRecent(sent) && sent.message === digest) || isOwnText(sent);
+      return latestOf([
+        ...record.textsTo(dialable).filter(isRepeat),
+        ...otherNumbers.flatMap(record.textsTo).filter(isOwnText)
+      ]);
     },
     /** When this number was last texted, if within a week. */
     lastAt: (dialable: string) =>

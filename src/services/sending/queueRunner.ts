@@ -194,8 +194,9 @@ export function createQueueRunner(ports: QueuePorts) {
       const parts = newBatches(send, new Date(ports.clock()).toISOString(), ports.newId);
       const firstId = parts[0]?.batch.id;
       if (firstId === undefined) return undefined;
-      batches.addSend(parts, send.message);
+      // In this order, a kill leaves the changed message in the draft, and nobody waiting for both.
       if (send.replaces) withdraw(send);
+      batches.addSend(parts, send.message);
       run(firstId);
       return firstId;
     },

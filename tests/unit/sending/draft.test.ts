@@ -141,8 +141,8 @@ describe("leave-outs and hand edits", () => {
   });
 
   test("a changed message replaces a waiting send only while it is for the same people", () => {
-    const edits = new Map([[ana, "Mine"]]);
-    const send = { people: [ana, bob], mode: "individual", body: "Yo", edits, replaces: "old" };
+    const choices = new Map([[ana, { text: "Mine" }]]);
+    const send = { people: [ana, bob], mode: "individual", body: "Yo", choices, replaces: "old" };
     const draft = drafts.draftAgain(changed.draft, send);
     expect(preview([ana, bob], draft).texts).toEqual(["Mine", "Yo"]);
     expect(drafts.currentDraft({ ...draft, body: "Quite another" }).replaces).toBe("old");

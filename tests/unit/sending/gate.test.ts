@@ -87,6 +87,17 @@ describe.each(Object.keys(WAYS))("on %s", (way) => {
     expect(later.lookup("").lastAt(ANA)).toBeUndefined();
   });
 
+  test.each([
+    ["a duplicate entry still has", [withNumbers(ana, NEW), { ...ana, deviceContactId: "77" }]],
+    [
+      "turns out to be a fax",
+      [{ ...ana, phones: [{ label: "home fax", number: ANA }, ...withNumbers(ana, NEW).phones] }]
+    ]
+  ])("an old number that %s is asked about too", async (_, contacts) => {
+    const rig = await reach(bookBecomes(...contacts));
+    expect([rig.texted(), rig.state().question?.newNumber.dialable]).toEqual([[], NEW]);
+  });
+
   test("a corrected number can be skipped", async () => {
     const rig = await reach(bookBecomes(withNumbers(ana, NEW)));
     await rig.say("skip");

@@ -256,10 +256,13 @@ describe("limits", () => {
   });
 
   test("while links may be missing, only a filter that leaves a tag out has to wait", () => {
-    expect(missingTagsError(["closed"], ["contactTags"])).toBeDefined();
-    expect(missingTagsError(["closed"], ["joins"])).toBeDefined();
-    expect(missingTagsError(["closed"], ["templates"])).toBeUndefined();
-    expect(missingTagsError([], ["contactTags"])).toBeUndefined();
+    const errorFor = (filter, kind) =>
+      missingTagsError(aDraft({ filter: { ...aDraft().filter, ...filter } }), [kind]);
+    expect(errorFor({ withoutIds: ["closed"] }, "contactTags")).toBeDefined();
+    expect(errorFor({ withoutIds: ["closed"] }, "joins")).toBeDefined();
+    expect(errorFor({ untagged: true }, "contactTags")).toBeDefined();
+    expect(errorFor({ withoutIds: ["closed"] }, "templates")).toBeUndefined();
+    expect(errorFor({ tagIds: ["buyers"] }, "contactTags")).toBeUndefined();
   });
 });
 

@@ -144,6 +144,15 @@ describe("format 1", () => {
     expect([ana, bob, cy].map(isRepeat)).toEqual([true, true, false]);
   });
 
+  test("a waiting text is never offered to a stranger who has its contact's id", async () => {
+    const { deviceContactId } = fixture.addressBook[2];
+    const stranger = { ...crowd(1)[0], deviceContactId };
+    const rig = await open([...fixture.addressBook.slice(0, 2), stranger]);
+    rig.queue.answer(rig.all()[0].id, 1, "sent");
+    await idle();
+    expect(rig.state().question).toMatchObject({ reason: "contactGone", contact: undefined });
+  });
+
   test("a paused batch opens whole, and finishes through the gate", async () => {
     const moved = { ...fixture.addressBook[2], phones: [{ label: "mobile", number: numberOf(9) }] };
     const rig = await open([...fixture.addressBook.slice(0, 2), moved]);
