@@ -1,4 +1,5 @@
 import type { ContactTag } from "@protocol/records";
+import { isSameNumber } from "@/logic/numbers/sameNumber";
 
 /** A number and a name's digest. A link with no digest has `#` and the end of its id instead. */
 export interface Card {
@@ -31,6 +32,13 @@ export const isUnnamed = (card: Card) => card.name[0] === "#";
 
 /** Every spelling of a number ends in the same six digits, so cards are filed under those. */
 export const lastDigits = (number: string) => Number(number.slice(-6));
+
+/** Where the names agree, a country code is not compared: a phone may have guessed it wrongly. */
+export function isAlike(a: string, b: string): boolean {
+  if (a === b) return true;
+  const digits = a.length < 9 || b.length < 9 ? Math.max(7, Math.min(a.length, b.length)) : 9;
+  return a.slice(-digits) === b.slice(-digits) || isSameNumber(a, b);
+}
 
 /** A stored format, as in `+12025550101:k3x|+12025550199:k3x`. */
 export function joinId(a: Card, b: Card): string {

@@ -2,8 +2,9 @@ import { contactTagId, type ContactTag, type Join } from "@protocol/records";
 import { compareText } from "@/logic/ordering";
 import { liveTagId, type TagTree } from "@/logic/tags/tagTree";
 import type { Entries, RecordDraft } from "@/types/recordEdits";
+import type { Entry, SyncedCard } from "./cardFile";
 import { cardOfLink, cardsInJoin, makeContactKey, type Card } from "./cards";
-import type { Entry, Matcher, SyncedCard } from "./matcher";
+import type { Matcher } from "./matcher";
 
 type LinkDraft = RecordDraft<"contactTags">;
 

@@ -1,48 +1,16 @@
-import type { ContactTag, Join } from "@protocol/records";
 import { primaryPhone } from "@/logic/numbers/phoneNumbers";
 import { isSameNumber } from "@/logic/numbers/sameNumber";
 import type { Contact, Directory, Phone } from "@/types/contact";
 import {
-  cardOfLink,
-  cardsInJoin,
-  isKept,
-  isUnnamed,
-  lastDigits,
-  makeCard,
-  type Card
-} from "./cards";
-
-/** A contact in this phone's address book. */
-export interface Entry {
-  contact: Contact;
-  /** The one that keys a new link comes first. */
-  numbers: string[];
-  /** Of the name. Made on first use, since a start needs few of them. */
-  digest: string | undefined;
-  /** Its row in the table of seen contacts, once that has been made. */
-  seenAs: string | undefined;
-  /** The cards whose tags it shows. */
-  cards: readonly SyncedCard[];
-}
-
-/** A card that a link or a join names. */
-export interface SyncedCard extends Card {
-  deviceId: string | undefined;
-  neighbors: Neighbors;
-  links: readonly ContactTag[];
-  joined: readonly SyncedCard[];
-  joinedAt: string;
-  shownOn: readonly Entry[];
-  /** False if it is shown on a guess, or nowhere. */ isSure: boolean;
-  /** Keeps it from being matched twice at once. */
-  round: number;
-}
-
-/** All that ends in the same digits or, with no number, has the same name. */
-interface Neighbors {
-  entries: readonly Entry[];
-  cards: readonly SyncedCard[];
-}
+  createCardFile,
+  minus,
+  NONE,
+  personOf,
+  plus,
+  type Entry,
+  type SyncedCard
+} from "./cardFile";
+import { isAlike, isKept, isUnnamed, makeCard, type Card } from "./cards";
 
 interface Readers {
   digestName(contact: Contact): string;
@@ -52,35 +20,15 @@ interface Readers {
   namesSeenWith(number: string): readonly string[];
 }
 
-const NONE: readonly never[] = [];
 const PUNCTUATION = /[ ().-]/g;
 const WHOLE_NUMBER = /^\+?\d{9,}$/;
-
-/** The card and all that are joined to it. */
-export function personOf(card: SyncedCard): SyncedCard[] {
-  const person = [card];
-  for (let at = 0; at < person.length; at++) {
-    const { joined } = person[at] as SyncedCard;
-    for (let next = 0; next < joined.length; next++) {
-      if (!person.includes(joined[next] as SyncedCard)) person.push(joined[next] as SyncedCard);
-    }
-  }
-  return person;
-}
-
-/** Where the names agree, a country code is not compared: a phone may have guessed it wrongly. */
-function isAlike(a: string, b: string): boolean {
-  if (a === b) return true;
-  const digits = a.length < 9 || b.length < 9 ? Math.max(7, Math.min(a.length, b.length)) : 9;
-  return a.slice(-digits) === b.slice(-digits) || isSameNumber(a, b);
-}
 
 export type Matcher = ReturnType<typeof createMatcher>;
 
 /** Works out which contacts show which cards. It changes in place, and never writes a record. */
 export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers) {
-  const filed = new Map<number | string, Neighbors>();
-  const cards: SyncedCard[] = [];
+  const cardFile = createCardFile();
+  const { cards, find, neighborsAt, neighborsOfNumber } = cardFile;
   let entries: readonly Entry[] = NONE;
   let positionOf: Directory["positionOf"] = new Map();
   const unchecked: Entry[] = [];
@@ -91,48 +39,10 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
   const hasNumber = (entry: Entry, number: string, agree = isSameNumber) =>
     entry.numbers.some((own) => agree(own, number) || readNumber(own) === number);
 
-  function neighborsAt(key: number | string): Neighbors {
-    let neighbors = filed.get(key);
-    if (!neighbors) filed.set(key, (neighbors = { entries: NONE, cards: NONE }));
-    return neighbors;
-  }
-  const neighborsOf = ({ number, name }: Card) => neighborsAt(number ? lastDigits(number) : name);
-  const neighborsOfNumber = (number: string) => neighborsAt(lastDigits(number));
   const placesOf = (entry: Entry) =>
     entry.numbers.length === 0
       ? [neighborsAt(digestOf(entry))]
       : entry.numbers.map(neighborsOfNumber);
-
-  const find = ({ number, name }: Card, { cards } = neighborsOf({ number, name })) =>
-    cards.length === 0
-      ? undefined
-      : cards.find((card) => card.name === name && isAlike(card.number, number));
-
-  function file(card: Card & { deviceId?: string }): SyncedCard {
-    const { number, name, deviceId } = card;
-    const neighbors = neighborsOf(card);
-    let found = find(card, neighbors);
-    if (!found) {
-      found = {
-        number,
-        name,
-        deviceId,
-        neighbors,
-        links: NONE,
-        joined: NONE,
-        joinedAt: "",
-        shownOn: NONE,
-        isSure: false,
-        round: 0
-      };
-      neighbors.cards = plus(neighbors.cards, found);
-      cards.push(found);
-    }
-    // A join may know only the last seven digits.
-    if (found.number.length === 7) found.number = number;
-    found.deviceId ??= deviceId;
-    return found;
-  }
 
   /** Until it is joined, a card with no name borrows that of the contact with its id and number. */
   function holds(entry: Entry, card: SyncedCard): boolean {
@@ -237,62 +147,22 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
   }
 
   return {
-    cards: cards as readonly SyncedCard[],
+    ...cardFile,
     everyone: () => entries,
     entryWithId,
     digestOf,
     /** The digest of a contact that has no name. */
     noName: digestName({ deviceContactId: "", phones: [], emails: [] }),
     readNumber,
-    find,
     match,
     matchAround,
-    cardsFiledUnder: (key: number | string) => filed.get(key)?.cards ?? NONE,
     entriesWith: (number: string) =>
       neighborsOfNumber(number).entries.filter((entry) => hasNumber(entry, number)),
-
-    areOnePerson(a: Card, b: Card): boolean {
-      const found = find(a);
-      return (found ? personOf(found) : [a]).some(
-        ({ number, name }) => name === b.name && isAlike(number, b.number)
-      );
-    },
 
     /** The card that a new link gets. `preferred` picks another of the entry's numbers. */
     cardOf(entry: Entry, preferred = ""): Card {
       const number = entry.numbers.find((own) => isAlike(own, preferred)) ?? entry.numbers[0];
       return makeCard(number ? readNumber(number) : "", digestOf(entry));
-    },
-
-    /** These three leave the matching to the caller, and give the cards that it must cover. */
-    addLinks(links: readonly ContactTag[]): SyncedCard[] {
-      const changed: SyncedCard[] = [];
-      // One person's links are stored together, which saves looking most of them up.
-      for (let from = 0, to = 1; from < links.length; from = to++) {
-        const first = links[from] as ContactTag;
-        while (links[to]?.contactKey === first.contactKey && links[to]?.nameHint === first.nameHint)
-          to++;
-        const card = file(cardOfLink(first));
-        const run = links.slice(from, to);
-        card.links = card.links.length === 0 ? run : card.links.concat(run);
-        changed.push(card);
-      }
-      return changed;
-    },
-    removeLink(link: ContactTag): SyncedCard {
-      const card = file(cardOfLink(link));
-      card.links = card.links.filter((other) => other.id !== link.id);
-      return card;
-    },
-    setJoin({ id, updatedAt }: Join, isLive: boolean): SyncedCard[] {
-      const pair = cardsInJoin(id).map(file);
-      const { 0: a, 1: b } = pair;
-      if (!a || !b) return [];
-      a.joined = isLive ? plus(a.joined, b) : minus(a.joined, b);
-      b.joined = isLive ? plus(b.joined, a) : minus(b.joined, a);
-      if (updatedAt > a.joinedAt) a.joinedAt = updatedAt;
-      if (updatedAt > b.joinedAt) b.joinedAt = updatedAt;
-      return pair;
     },
 
     /** Takes a new read, matching only around the contacts that are not the same objects. */
@@ -336,15 +206,4 @@ export function mayBeGuessed(person: readonly SyncedCard[]): boolean {
     links.every((link) => link.sole || link.nameHint === null) &&
     person.every(({ number }) => number !== "" && isAlike(number, person[0]?.number ?? ""))
   );
-}
-
-/** Nearly every list here has one item, and spreading is slow with no JIT. */
-function plus<Item>(list: readonly Item[], item: Item): readonly Item[] {
-  return list.length === 0 ? [item] : [...list, item];
-}
-
-/** Takes out one occurrence, since two phones can spell one join differently. */
-function minus<Item>(list: readonly Item[], item: Item): readonly Item[] {
-  const place = list.indexOf(item);
-  return list.filter((_, at) => at !== place);
 }

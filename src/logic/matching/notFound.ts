@@ -3,9 +3,10 @@ import { numberMap } from "@/logic/numbers/sameNumber";
 import { compareText } from "@/logic/ordering";
 import { isWithin, liveTagId, type TagTree } from "@/logic/tags/tagTree";
 import type { TagFilter } from "@/types/tagFilter";
+import { personOf, type SyncedCard } from "./cardFile";
 import type { Card } from "./cards";
 import { tagOfLink } from "./linkEdits";
-import { personOf, type Matcher, type SyncedCard } from "./matcher";
+import type { Matcher } from "./matcher";
 
 /** Someone who has tags in the account, and no contact on this phone to show them. */
 export interface NotFoundPerson {

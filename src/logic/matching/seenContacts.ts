@@ -1,7 +1,8 @@
 import { groupBy } from "@/logic/groupBy";
+import { personOf, type Entry, type SyncedCard } from "./cardFile";
 import { isKept, isUnnamed, joinId, lastDigits, makeCard } from "./cards";
 import { shortHash } from "./digests";
-import { mayBeGuessed, personOf, type Entry, type Matcher, type SyncedCard } from "./matcher";
+import { mayBeGuessed, type Matcher } from "./matcher";
 import { compareTraits, isLastingId } from "./samePerson";
 
 /**
@@ -144,7 +145,7 @@ const hasNumberOf = (row: SeenRow, { number }: SyncedCard) =>
 
 function cardsNear(matcher: Matcher, row: SeenRow): SyncedCard[] {
   const keys = endingsIn(row).map(lastDigits);
-  return (keys.length > 0 ? keys : [nameIn(row)]).flatMap(matcher.cardsFiledUnder);
+  return (keys.length > 0 ? keys : [nameIn(row)]).flatMap((key) => matcher.neighborsAt(key).cards);
 }
 
 /** The cards, still in use, that this contact surely held. */

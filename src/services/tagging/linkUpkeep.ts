@@ -1,8 +1,9 @@
 import { z } from "zod";
 import type { ContactTag } from "@protocol/records";
+import type { Entry } from "@/logic/matching/cardFile";
 import { shortHash } from "@/logic/matching/digests";
 import { planUpkeep, underOwnKey } from "@/logic/matching/linkEdits";
-import type { Entry, Matcher } from "@/logic/matching/matcher";
+import type { Matcher } from "@/logic/matching/matcher";
 import {
   compareWithSeen,
   findDeleted,

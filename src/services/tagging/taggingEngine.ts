@@ -1,10 +1,11 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Join } from "@protocol/records";
 import { buildTagIndex, withPeopleTags, withTree, type TagIndex } from "@/logic/filter/tagIndex";
+import type { Entry } from "@/logic/matching/cardFile";
 import { cardOfLink, joinId, type Card } from "@/logic/matching/cards";
 import { nameDigester } from "@/logic/matching/digests";
 import { findSharing, planTagging, tagsOfEntry, type TagChange } from "@/logic/matching/linkEdits";
-import { createMatcher, type Entry } from "@/logic/matching/matcher";
+import { createMatcher } from "@/logic/matching/matcher";
 import { leftOutByNumber, listNotFound, type NotFoundPerson } from "@/logic/matching/notFound";
 import { numberReader } from "@/logic/numbers/numberReader";
 import { buildTagTree, liveTagId, type TagTree } from "@/logic/tags/tagTree";
