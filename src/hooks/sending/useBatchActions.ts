@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { MenuRowProps } from "@/components/ui/MenuRow";
 import { useAddressBook } from "@/context/AddressBookContext";
 import { useComposer } from "@/context/ComposerContext";
+import { BLANK_CONTACT } from "@/logic/addressBook/contactForm";
 import { isListed, numbersOf } from "@/logic/sending/doNotText";
 import { EXCERPT_LENGTH } from "@/logic/sending/newBatch";
 import { addresseeOf, earlierChoices, peopleOf } from "@/logic/sending/sendItems";
@@ -21,7 +22,7 @@ export function useBatchActions(batch: SendBatch, items: readonly SendItem[]) {
   const directory = useAddressBook((book) => book.directory);
   const homeCountry = useAddressBook((book) => book.homeCountry);
   const doNotText = useDoNotText();
-  const { setNumbers } = useDoNotTextActions();
+  const { setContact } = useDoNotTextActions();
   const start = useStartMessage();
 
   /** Those whom Preview left out were never meant to get it, so they aren't "these people". */
@@ -90,7 +91,8 @@ export function useBatchActions(batch: SendBatch, items: readonly SendItem[]) {
         icon: listed ? "message-outline" : "message-off-outline",
         label: listed ? "Take off Do not text" : "Do not text",
         onPress() {
-          setNumbers(numbers, !listed);
+          const phones = numbers.map((number) => ({ label: "", number }));
+          if (!setContact({ ...(contact ?? BLANK_CONTACT), phones }, !listed)) return;
           showNotice(`${name} is ${listed ? "off" : "on"} Do not text.`);
         }
       });

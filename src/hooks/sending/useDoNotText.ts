@@ -1,4 +1,5 @@
 import { useMemo } from "react";
+import { useAddressBookStore } from "@/context/AddressBookContext";
 import { useAccountStorage, useLiveRecords, useRecordStore } from "@/context/RecordsContext";
 import { useUndoableCommit } from "@/context/UndoContext";
 import { displayName } from "@/logic/contacts/names";
@@ -8,6 +9,7 @@ import {
   doNotTextEdits,
   doNotTextList,
   numbersOf,
+  planTakingOff,
   removalEdits,
   type DoNotTextList
 } from "@/logic/sending/doNotText";
@@ -20,26 +22,48 @@ export function useDoNotText(): DoNotTextList {
   return useMemo(() => doNotTextList(listed.map(({ id }) => id)), [listed]);
 }
 
+const nameOrCount = (people: readonly Contact[]) =>
+  people.length === 1 && people[0] ? displayName(people[0]) : countPeople(people.length);
+
 export function useDoNotTextActions() {
   const records = useRecordStore();
   const storage = useAccountStorage();
+  const book = useAddressBookStore();
   const commitUndoably = useUndoableCommit();
   const list = () => doNotTextList(records.live("doNotText").map(({ id }) => id));
-  const setNumbers = (numbers: readonly string[], on: boolean) =>
-    void records.commit(doNotTextEdits(list(), numbers, on));
+
+  /** The edits, and the people whom they change. It tells the user of anyone who has to stay. */
+  function plan(people: readonly Contact[], on: boolean) {
+    if (on) return { edits: doNotTextEdits(list(), numbersOf(people), true), changed: people };
+    const { edits, keptFor, staying } = planTakingOff(list(), people, book.getState().directory);
+    const [owner] = keptFor;
+    if (owner) {
+      const [who, whose] = [nameOrCount(staying), displayName(owner)];
+      showNotice(
+        `Do not text stays on for ${who}, through a number shared with ${whose}. Take ${whose} off, or edit the number.`
+      );
+    }
+    return { edits, changed: people.filter((each) => !staying.includes(each)) };
+  }
 
   return {
-    setNumbers,
     remove: (listed: string) => void records.commit(removalEdits(list(), listed)),
-    setContacts: (contacts: readonly Contact[], on: boolean) => setNumbers(numbersOf(contacts), on),
+    /** Answers with whether they are now as asked. */
+    setContact(contact: Contact, on: boolean): boolean {
+      const { edits, changed } = plan([contact], on);
+      records.commit(edits);
+      return changed.length > 0;
+    },
     /** Says what it did, and offers Undo. */
     setSelection(contacts: readonly Contact[], on: boolean) {
       const people = contacts.filter((contact) => numbersOf([contact]).length > 0);
-      const [first] = people;
-      if (!first) return showNotice("Do not text lists numbers, and there is none here.");
-      const who = people.length === 1 ? displayName(first) : countPeople(people.length);
-      const message = on ? `Put ${who} on Do not text` : `Took ${who} off Do not text`;
-      commitUndoably(message, doNotTextEdits(list(), numbersOf(people), on));
+      if (people.length === 0) {
+        return showNotice("Do not text lists numbers, and there is none here.");
+      }
+      const { edits, changed } = plan(people, on);
+      if (changed.length === 0) return;
+      const who = nameOrCount(changed);
+      commitUndoably(on ? `Put ${who} on Do not text` : `Took ${who} off Do not text`, edits);
     },
     /** Await this before writing an edit, so that no kill can leave a new number unlisted. */
     async carryOver(opened: Contact, writtenNumbers: readonly string[]) {
@@ -55,10 +79,10 @@ export function useDoNotTextActions() {
 /** The props of `DoNotTextSwitch`. */
 export function useDoNotTextSwitch(contact: Contact) {
   const isOn = useDoNotText().hasContact(contact);
-  const { setContacts } = useDoNotTextActions();
+  const { setContact } = useDoNotTextActions();
   return {
     isOn,
     hasNumber: numbersOf([contact]).length > 0,
-    onChange: (on: boolean) => setContacts([contact], on)
+    onChange: (on: boolean) => void setContact(contact, on)
   };
 }

@@ -1,6 +1,6 @@
 import { checkGreeting, type OddGreeting } from "@/logic/contacts/greeting";
 import { contactsAt } from "@/logic/contacts/listOrder";
-import { isEmptyFilter, matchFilter } from "@/logic/filter/matchFilter";
+import { isEmptyFilter, matchFilter, narrowsDown } from "@/logic/filter/matchFilter";
 import type { TagIndex } from "@/logic/filter/tagIndex";
 import { isMobileNumber, shortNumberKind, textableNumbers } from "@/logic/numbers/numberToText";
 import type { TextableNumber } from "@/logic/numbers/numberToText";
@@ -16,7 +16,7 @@ export interface Audience {
   people: readonly Contact[];
   /** How many picked people are no longer in the address book. */
   lost: number;
-  /** The filter names no tag to text, and narrows nothing. Such an audience is not offered. */
+  /** The filter narrows nothing. Such an audience is not offered. */
   isWholeBook: boolean;
 }
 
@@ -29,10 +29,8 @@ export function resolveAudience(index: TagIndex, { source, filter, picks }: Choi
     return { people: contactsAt(directory, positions), lost, isWholeBook: false };
   }
   const positions = isEmptyFilter(filter) ? [] : matchFilter(index, filter);
-  const isWholeBook =
-    filter.tagIds.length === 0 &&
-    positions.length > 0 &&
-    positions.length === directory.contacts.length;
+  const isEveryone = positions.length > 0 && positions.length === directory.contacts.length;
+  const isWholeBook = isEveryone && !narrowsDown(index, filter);
   return { people: isWholeBook ? [] : contactsAt(directory, positions), lost: 0, isWholeBook };
 }
 

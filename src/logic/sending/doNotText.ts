@@ -1,4 +1,5 @@
 import { displayName } from "@/logic/contacts/names";
+import { isSamePerson } from "@/logic/matching/samePerson";
 import { dialableNumber } from "@/logic/numbers/dialableNumber";
 import { isSameNumber, numberMap } from "@/logic/numbers/sameNumber";
 import { compareText } from "@/logic/ordering";
@@ -44,6 +45,25 @@ export function doNotTextEdits(
   const dialable = numbers.flatMap((number) => dialableNumber(number) || []);
   const ids = on ? dialable : list.numbers.filter(doNotTextList(dialable).hasNumber);
   return { doNotText: ids.map((id) => ({ id, deleted: !on })) };
+}
+
+/**
+ * The edits that take these people off. Someone who is listed only through another person's number
+ * can't take that person off: the number stays, and `keptFor` says whose it is.
+ */
+export function planTakingOff(list: DoNotTextList, people: readonly Contact[], book: Directory) {
+  const isAllIn = (numbers: DoNotTextList) => (contact: Contact) =>
+    numbersOf([contact]).every(numbers.hasNumber);
+  const theirs = doNotTextList(numbersOf(people));
+  const listedForThem = doNotTextList(numbersOf(people.filter(isAllIn(list))));
+  const keptFor = book.contacts
+    .filter((other) => theirs.hasContact(other) && !listedForThem.hasContact(other))
+    .filter((other) => isAllIn(list)(other) && isAllIn(theirs)(other))
+    .filter((other) => !people.some((each) => isSamePerson(each, other)));
+  const kept = doNotTextList(numbersOf(keptFor));
+  const going = theirs.numbers.filter((number) => !kept.hasNumber(number));
+  const staying = people.filter(kept.hasContact);
+  return { edits: doNotTextEdits(list, going, false), keptFor, staying };
 }
 
 /** Takes one entry off. A number with no area code must not take others that end like it. */

@@ -27,7 +27,8 @@ describe("the audience", () => {
   const moved = { ...ana, deviceContactId: "91" };
 
   test("is nobody for an emptied filter, a deleted tag, or a filter that narrows nothing", () => {
-    for (const part of [{}, { tagIds: ["gone"] }, { withoutIds: ["gone"] }, { untagged: true }]) {
+    const untagged = [{ untagged: true }, { untagged: true, tagIds: ["a"], match: "any" }];
+    for (const part of [{}, { tagIds: ["gone"] }, { withoutIds: ["gone"] }, ...untagged]) {
       const draft = aDraft({ filter: { ...NO_FILTER, ...part } });
       expect(audienceIn([ana, bob], draft).people).toEqual([]);
     }

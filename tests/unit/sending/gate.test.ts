@@ -7,6 +7,7 @@ import {
   doNotTextList,
   listedRows,
   numbersOf,
+  planTakingOff,
   removalEdits
 } from "@/logic/sending/doNotText";
 import { aContact, DAY } from "../../support/builders";
@@ -228,6 +229,24 @@ describe("Do not text", () => {
   test("turning it off takes off every spelling, and nobody else", () => {
     const list = doNotTextList([ANA, "2025550101", BOB]);
     expect(idsIn(doNotTextEdits(list, [ANA], false))).toEqual([`-${ANA}`, "-2025550101"]);
+  });
+
+  test.each([
+    ["keeps the number of someone who has no other", [BOB], [bob], []],
+    ["takes it off if he stays listed by another", [BOB, NEW], [withNumbers(bob, BOB, NEW)], [BOB]],
+    ["takes it off if it was listed for her", [ANA, BOB], [bob], [ANA, BOB]],
+    [
+      "takes it off her own duplicate",
+      [BOB],
+      [{ ...withNumbers(ana, BOB), deviceContactId: "7" }],
+      [BOB]
+    ]
+  ])("turning it off for someone with a shared number %s", (_, listed, others, lifted) => {
+    const sharer = withNumbers(ana, ANA, BOB);
+    const book = buildDirectory([sharer, ...others]);
+    const { edits, staying } = planTakingOff(doNotTextList(listed), [sharer], book);
+    expect(idsIn(edits)).toEqual(lifted.map((number) => `-${number}`));
+    expect(staying).toEqual(lifted.length > 0 ? [] : [sharer]);
   });
 
   test("removing a number with no area code leaves the full numbers that end like it", () => {
