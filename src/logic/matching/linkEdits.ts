@@ -60,7 +60,7 @@ export function planTagging(
   { add = [], remove = [] }: TagChange
 ): LinkDraft[] {
   const shown = tagsOfEntry(tree, entry);
-  const drafts = entry.cards
+  const drafts = (remove.length > 0 ? entry.cards : [])
     .flatMap((card) => card.links)
     .filter((link) => {
       const tagId = tagOfLink(tree, link, true) ?? "";
@@ -71,7 +71,10 @@ export function planTagging(
   for (const tagId of add.filter((one) => !shown.includes(one))) {
     const card = matcher.cardOf(entry);
     const isNamesake = (other: Entry) => matcher.digestOf(other) === entry.digest;
-    const sole = card.number !== "" && matcher.entriesWith(card.number).every(isNamesake);
+    const isShared =
+      !matcher.neighborsOfNumber(card.number).entries.every(isNamesake) &&
+      !matcher.entriesWith(card.number).every(isNamesake);
+    const sole = card.number !== "" && !isShared;
     const link = newLink(tagId, entry.contact.deviceContactId, card, sole);
     const stored = links.get(link.id)?.record;
     const isTaken = stored && !entry.cards.some((own) => own.isSure && own.links.includes(stored));
