@@ -75,9 +75,7 @@ export function adopt(
 
   const arrivals = moved.map((node) => {
     if (hasOwnName(node) && !inUse.has(node.key)) return { ...node.tag, parentId };
-    const keepsNumber = !hasOwnName(node) && !taken.has(node.key);
-    if (keepsNumber) taken.add(node.key);
-    const name = keepsNumber ? node.name : claimNumberedName(node.tag.name, taken);
+    const name = claimNumberedName(node.tag.name, taken);
     if (name !== node.name) renamings.push({ from: node.name, to: name });
     return { ...node.tag, parentId, name };
   });

@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { RECORD_SCHEMAS } from "@protocol/records";
 import { deletionCost, describeCost } from "@/logic/tags/deletionCosts";
+import { landingOf } from "@/logic/tags/tagDrop";
 import { describeChildrenMoving, describeDeletion } from "@/logic/tags/tagWording";
 import { aContact, aLink, aTag, idOf, someTags } from "../../support/builders";
 import { openTagAccount } from "./tagAccount";
@@ -140,6 +141,17 @@ describe("deleting", () => {
     );
   });
 
+  test("also keeps in the parent someone whose link forwards to the deleted tag", async () => {
+    const merged = aTag("Old", { deleted: true, mergedInto: idOf("Areas>East") });
+    const account = await openTagAccount({
+      tags: [...someTags("Areas", "Areas>East"), merged],
+      links: [aLink("Old", ana)],
+      contacts: [ana]
+    });
+    account.remove(idOf("Areas>East"), "delete", true);
+    expect(peopleIn(account, "Areas")).toEqual(["Ana"]);
+  });
+
   test("can keep its people in the parent, without widening a filter on it", async () => {
     const account = await areas();
     const before = account.snapshot();
@@ -252,6 +264,18 @@ describe("merging", () => {
     expect(account.snapshot()).toEqual(before);
   });
 
+  test("replaces the target's parked link with a live one", async () => {
+    const account = await openTagAccount({
+      tags: someTags("A", "B"),
+      links: [
+        aLink("A", onAnotherPhone),
+        aLink("B", onAnotherPhone, { deleted: true, parked: true })
+      ]
+    });
+    account.merge(idOf("A"), idOf("B"));
+    expect(account.linkIds()).toEqual([aLink("B", onAnotherPhone).id]);
+  });
+
   test("keeps two people whose links have the same key", async () => {
     const account = await openTagAccount({
       tags: someTags("A", "B"),
@@ -308,6 +332,18 @@ describe("a repaired tree", () => {
 
     expect(undo()).toEqual([]);
     expect(account.tree().clashes.map(({ name }) => name)).toEqual(["vip (2)"]);
+  });
+
+  test("a numbered namesake may be dropped or moved beside another tag of its stored name", async () => {
+    const [first, second, ...others] = someTags("VIP", "vip", "A", "A>VIP");
+    const account = await openTagAccount({
+      tags: [first, { ...second, createdAt: later }, ...others]
+    });
+    const [dragged, over] = ["vip", "A"].map((path) => account.tree().nodes.get(idOf(path)));
+
+    expect(landingOf(account.tree(), dragged, over, "inside").refusal).toBeUndefined();
+    account.move(dragged.id, over.id);
+    expect(account.outline()).toBe("VIP, A(VIP, vip (2))");
   });
 
   test("moving one tag of a cycle leaves the other where it was shown", async () => {
