@@ -1,5 +1,6 @@
-import { contactTagId, type ContactTag, type Join } from "@protocol/records";
+import { contactTagId, type ContactTag, type Join, type Tag } from "@protocol/records";
 import { compareText } from "@/logic/ordering";
+import { traceMerges } from "@/logic/tags/tagMerges";
 import { liveTagId, type TagTree } from "@/logic/tags/tagTree";
 import type { Entries, RecordDraft } from "@/types/recordEdits";
 import type { Entry, SyncedCard } from "./cardFile";
@@ -19,10 +20,10 @@ export const asDeleted = (link: ContactTag): LinkDraft => ({
   parked: undefined
 });
 
-/** The tag that a link stands for. A parked link counts only while its own tag is in the tree. */
+/** The tag that a link stands for. A parked link counts only while that tag is in the tree. */
 export function tagOfLink(tree: TagTree, link: ContactTag, countParked: boolean) {
   if (!link.deleted) return (tree.forwards.size > 0 && tree.forwards.get(link.tagId)) || link.tagId;
-  return countParked && link.parked && tree.nodes.has(link.tagId) ? link.tagId : undefined;
+  return countParked && link.parked ? liveTagId(tree, link.tagId) : undefined;
 }
 
 export function tagsOfEntry(tree: TagTree, entry: Entry): string[] {
@@ -103,6 +104,19 @@ export function planUpkeep(
     })
   );
   return drafts;
+}
+
+/** Brings back each tag that one phone deleted before another merged a tag into it. */
+export function reviveMergeTargets({ records, forwards }: TagTree): RecordDraft<"tags">[] {
+  const merged = records.filter((tag) => tag.deleted && tag.mergedInto);
+  const stranded = merged.filter(({ id }) => !forwards.has(id));
+  if (stranded.length === 0) return [];
+  const { ends } = traceMerges(new Map(merged.map((tag) => [tag.id, tag])));
+  const isWanted = ({ id, updatedAt }: Tag) =>
+    stranded.some((tag) => ends.get(tag.id) === id && tag.updatedAt > updatedAt);
+  return records
+    .filter((tag) => tag.deleted && !tag.mergedInto && isWanted(tag))
+    .map((tag) => ({ ...tag, deleted: false }));
 }
 
 /** A contact of another name who is joined to this one, and the edit that takes the join back. */

@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { ContactTag } from "@protocol/records";
 import type { Entry } from "@/logic/matching/cardFile";
 import { shortHash } from "@/logic/matching/digests";
-import { planUpkeep, underOwnKey } from "@/logic/matching/linkEdits";
+import { planUpkeep, reviveMergeTargets, underOwnKey } from "@/logic/matching/linkEdits";
 import type { Matcher } from "@/logic/matching/matcher";
 import {
   compareWithSeen,
@@ -147,6 +147,8 @@ export function openLinkUpkeep(parts: UpkeepParts) {
 
     /** Only after a complete pull, since an earlier write could undo another phone's untagging. */
     settleBeforePush() {
+      const tags = reviveMergeTargets(tree());
+      if (tags.length > 0) records.commit({ tags });
       if (!news && read() !== "none") return;
       const { edits = [], gone = [] } = news ?? {};
       commitJoins(edits.flatMap((edit) => joinsForEdit(matcher, edit)));

@@ -128,13 +128,40 @@ describe("while one phone is offline", () => {
   async function twoPhones() {
     const { account, phone } = await withFirstTagged(ana, other);
     const away = await account.phoneWith([person(91, "Ana", HERS), other]);
-    const change = (rule, ...rest) => {
-      const links = Array.from(phone.records.entries("contactTags").values(), (one) => one.record);
-      phone.records.commit(rule(phone.state().index.tree, links, idOf("Buyers"), ...rest).edits);
-      vi.advanceTimersByTime(1000);
-    };
+    const change = (rule, ...rest) => changeOn(phone, rule, "Buyers", ...rest);
     return { account, phone, away, change };
   }
+
+  /** Gives the edits that undo it. */
+  function changeOn({ records, state }, rule, tag, ...rest) {
+    const links = Array.from(records.entries("contactTags").values(), (one) => one.record);
+    const undo = records.commit(rule(state().index.tree, links, idOf(tag), ...rest).edits);
+    vi.advanceTimersByTime(1000);
+    return undo;
+  }
+
+  test("a deleted tag that it merges another into returns, with that tag's people", async () => {
+    const { phone, away } = await twoPhones();
+    changeOn(phone, deleteTag, "Gym", "delete");
+    changeOn(away, mergeTag, "Buyers", idOf("Gym"));
+    await syncInTurn(phone, away, phone);
+    expect([phone.shown(), away.shown()]).toEqual([{ 7: ["Gym"] }, { 91: ["Gym"] }]);
+
+    changeOn(phone, deleteTag, "Gym", "delete");
+    await syncInTurn(phone, away, phone);
+    expect([phone.shown(), away.shown()]).toEqual([{}, {}]);
+  });
+
+  test("a link that it makes to a merged tag returns with that tag's deleted target", async () => {
+    const { phone, away, change } = await twoPhones();
+    away.tag(8, "Buyers");
+    change(mergeTag, idOf("Gym"));
+    const undo = changeOn(phone, deleteTag, "Gym", "delete");
+    await syncInTurn(phone, away, phone);
+    phone.records.commit(undo);
+    await syncInTurn(phone, away);
+    expect(away.shown()).toEqual({ 91: ["Gym"], 8: ["Gym"] });
+  });
 
   test("a link that it makes to a tag merged meanwhile moves to the target", async () => {
     const { account, phone, away, change } = await twoPhones();
