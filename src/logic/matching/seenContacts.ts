@@ -148,11 +148,12 @@ function cardsNear(matcher: Matcher, row: SeenRow): SyncedCard[] {
   return (keys.length > 0 ? keys : [nameIn(row)]).flatMap((key) => matcher.neighborsAt(key).cards);
 }
 
-/** The cards, still in use, that this contact surely held. */
+/** The cards that this contact surely held. */
 function cardsOfRow(matcher: Matcher, row: SeenRow): SyncedCard[] {
   return cardsNear(matcher, row).filter((card) => {
     const isJoined = card.joined.length > 0;
-    if (!isJoined && !card.links.some(isKept)) return false;
+    // A deleted link counts, since its deletion may yet be undone.
+    if (!isJoined && card.links.length === 0) return false;
     if (isUnnamed(card)) return !isJoined && shortHash(card.deviceId ?? "") === idIn(row);
     return (
       nameIn(row).startsWith(card.name) && (!card.isSure || !card.number || hasNumberOf(row, card))

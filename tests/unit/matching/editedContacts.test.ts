@@ -140,6 +140,14 @@ describe("a new name and a new number together", () => {
     await phone.restart([person(IOS_ID, "Ana Ruiz", NEW)]);
     expect(phone.shown()).toEqual({ [IOS_ID]: BUYER });
   });
+  test("leave an earlier untagging to be undone", async () => {
+    const { phone } = await withFirstTagged(person(7, "Ana", OLD));
+    const undo = phone.untag(7, "Buyers");
+    await phone.editInApp(7, [person(7, "Anna", NEW)]);
+    await phone.sync();
+    phone.records.commit(undo);
+    expect(phone.shown()).toEqual({ 7: BUYER });
+  });
 
   test("are a stranger on Android, and the tagged person is listed as not found", async () => {
     const { phone } = await withFirstTagged(person(7, "Ana", OLD));
