@@ -1,7 +1,7 @@
 import { RECORD_KINDS, type RecordKind, type RecordOf, type Tag } from "@protocol/records";
 import type { Entries, RecordEdits } from "@/types/recordEdits";
 import { claimNumberedName, quoted } from "./tagNames";
-import { childrenOf, liveTagId, treeWith, type TagTree } from "./tagTree";
+import { childrenOf, liveTagId, tagLabel, treeWith, type TagTree } from "./tagTree";
 import { cycleCuts, keysInUse, namesakeOf } from "./treeEdits";
 
 export interface UndoStep {
@@ -72,6 +72,7 @@ export function planUndo(
     renameClashes(tags, tree, step.treeBefore, notes);
   }
 
+  notes.push(...mergeNotes(step, records, tree));
   const contactTags = links.filter((link) => link.deleted || liveTagId(tree, link.tagId));
   if (contactTags.length !== links.length) notes.push("A tag has been deleted since.");
   const edits: Required<RecordEdits> = {
@@ -143,6 +144,19 @@ function keepTagsInUse(
     // The loop reaches this too, so a path that was created together stays together.
     if (tag.parentId !== null) usedIds.add(tag.parentId);
   }
+}
+
+/** A merge since the change has copied its links to another tag, where Undo leaves them. */
+function mergeNotes({ made }: UndoStep, records: CurrentRecords, tree: TagTree): string[] {
+  const mergedIds = (made.contactTags ?? [])
+    .filter(({ tagId }) => tree.forwards.has(tagId))
+    .filter(({ id, deleted }) => !deleted && records.entries("contactTags").get(id)?.record.deleted)
+    .map(({ tagId }) => tagId);
+  return [...new Set(mergedIds)].map((id) => {
+    const source = quoted(records.entries("tags").get(id)?.record.name ?? "");
+    const target = quoted(tagLabel(tree, tree.forwards.get(id)!));
+    return `${source} has since been merged into ${target}, and its people stay there.`;
+  });
 }
 
 function followMergedParents(tags: Map<string, Tag>, tree: TagTree): void {

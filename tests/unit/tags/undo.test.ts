@@ -125,6 +125,15 @@ describe("Undo, after other changes", () => {
     expect(account.snapshot()).toEqual(before);
   });
 
+  test("of tagging says that people stay in the tag that it has been merged into", async () => {
+    const account = await open(["A", "B"]);
+    const { undo } = account.tag(["Ana", "Bob"], [A]);
+    account.merge(A, B);
+
+    expect(undo()).toEqual(["“A” has since been merged into “B”, and its people stay there."]);
+    expect(account.matching({ tagIds: [B] })).toEqual(["Ana", "Bob"]);
+  });
+
   test("keeps the levels above a new tag that has been used since", async () => {
     const account = await open([]);
     const { undo } = account.apply({ ok: true, edits: { tags: someTags("A", "A>B", "C") } });
