@@ -75,10 +75,6 @@ export function planUndo(
   notes.push(...mergeNotes(step, records, tree));
   const contactTags = links.filter((link) => link.deleted || liveTagId(tree, link.tagId));
   if (contactTags.length !== links.length) notes.push("A tag has been deleted since.");
-  const given = listed(step.made, "contactTags").filter((link) => !link.deleted);
-  if (given.some((link) => tree.forwards.has(link.tagId))) {
-    notes.push("A tag has been merged since, and its people stay in the tag that it went into.");
-  }
   const edits: Required<RecordEdits> = {
     tags: [...tags.values()],
     contactTags,

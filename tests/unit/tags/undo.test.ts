@@ -19,14 +19,6 @@ const open = (paths, links = []) =>
   openTagAccount({ tags: someTags(...paths), links, contacts: [ana, bob] });
 
 describe("Undo, after other changes", () => {
-  test("says so when a merge since has taken the tagged people along", async () => {
-    const account = await open(["A", "B"]);
-    const { undo } = account.tag(["Ana"], [A]);
-    account.merge(A, B);
-
-    expect(undo()).toEqual([expect.stringContaining("merged since")]);
-  });
-
   test("keeps a rename made since the move", async () => {
     const account = await open(["A", "B"]);
     const { undo } = account.move(B, A);
