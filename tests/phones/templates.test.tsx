@@ -69,4 +69,5 @@ it("stops a double tap at the question, and undoes a category's deletion", async
   expect(await storedRecords("categories")).toEqual([]);
   await press("Undo");
   expect(screen.getByRole("button", { name: "Events, 2 templates" })).toBeVisible();
+  expect(screen.queryByRole("button", { name: "Keep category" })).toBeNull();
 });

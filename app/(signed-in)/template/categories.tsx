@@ -97,7 +97,10 @@ export default function CategoriesRoute() {
       {open?.sheet === "delete" && category && (
         <DeleteCategorySheet
           name={category.name}
-          onDelete={() => remove(category)}
+          onDelete={() => {
+            close();
+            remove(category);
+          }}
           onClose={close}
         />
       )}

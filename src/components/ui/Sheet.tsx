@@ -1,5 +1,12 @@
-import { useLayoutEffect, type ReactNode } from "react";
-import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet, View } from "react-native";
+import { useLayoutEffect, type Context, type ReactNode } from "react";
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  View,
+  VirtualizedList
+} from "react-native";
 import type { GestureResponderEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_WIDTH, CORNER, SPACE } from "@/constants/tokens";
@@ -21,6 +28,10 @@ interface SheetProps {
 }
 
 const NO_FORM = {};
+
+// A sheet may be opened from inside a list. Its own list would then count as part of that one, and
+// would not scroll. The types leave this context out.
+const EnclosingList = (VirtualizedList as unknown as { contextType: Context<null> }).contextType;
 
 /** Every dialog and menu. It is open for as long as it is rendered. */
 export function Sheet({ title, onClose, footer, list, children }: SheetProps) {
@@ -51,7 +62,9 @@ export function Sheet({ title, onClose, footer, list, children }: SheetProps) {
           </Row>
           {list ? (
             <FormErrorsContext value={NO_FORM}>
-              <View style={[layout.fill, styles.content]}>{children}</View>
+              <View style={[layout.fill, styles.content]}>
+                <EnclosingList value={null}>{children}</EnclosingList>
+              </View>
               {bottom}
             </FormErrorsContext>
           ) : (
