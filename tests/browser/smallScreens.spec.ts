@@ -92,6 +92,9 @@ test("nothing is cut off on a small phone with its text at 200%", async ({ page,
   await close();
   await expectWhole("Account");
   await tap("Back");
+  await tap(/^Do not text/);
+  await expectWhole("Do not text");
+  await tap("Back");
   await tap("How-to videos");
   await expectWhole("How-to videos");
   await tap("Text everyone in a tag");
@@ -162,8 +165,14 @@ test("nothing is cut off on a small phone with its text at 200%", async ({ page,
   await tap("Not sent");
   await expectWhole("Paused");
   await tap("Cancel the rest");
+  await expectUsable("Cancel the rest?");
+  await tap(/^Cancel \d/);
   await expectUsable("Summary");
   await tap("Done");
   await tap("History");
   await expectWhole("Send history");
+
+  await page.goto("/contact/edit");
+  await page.getByLabel("Phone", { exact: true }).fill("+12025550102");
+  await expectWhole("New contact");
 });

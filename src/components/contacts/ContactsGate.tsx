@@ -32,8 +32,8 @@ export function ContactsGate({ reason, onAllow, onOpenSettings, onRetry }: Conta
         >
           <ActionButton label="Continue" onPress={onAllow} />
           <AppText size="secondary" tone="muted" style={layout.centredText}>
-            Names, companies and emails stay on this phone. The numbers of people you tag are saved
-            to your account, so that your tags can follow you to a new phone.
+            Names, companies and emails stay on this phone. The numbers of people you tag or mark Do
+            not text are saved to your account, so that they follow you to a new phone.
           </AppText>
         </EmptyState>
       );
