@@ -345,6 +345,22 @@ test("a drag along the ticks selects a range, takes it back, and scrolls at the 
   await finger.lift();
 });
 
+test("Do not text can't be lifted through someone who only has that person's number", async ({
+  page,
+  phone
+}) => {
+  const { row } = contactsTab(page);
+  const phones = [{ label: "mobile", number: "+12025550177" }, ...ana.phones];
+  await phone.open("/contacts", { contacts: [ana, aContact("Oli", undefined, { phones })] });
+  await phone.button("Select").click();
+  await row("Ana").click();
+  await phone.button("Do not text").click();
+  await row("Oli").click();
+  await page.getByRole("switch", { name: "Do not text" }).click();
+  await expect(page.getByText(/^Do not text stays on for Oli/).first()).toBeVisible();
+  await expect(page.getByRole("switch", { name: "Do not text" })).toBeChecked();
+});
+
 test("Do not text is set for a selection, shows on rows, makes Text ask, and follows an edit", async ({
   page,
   phone
