@@ -40,7 +40,7 @@ export function useDoNotTextActions() {
     if (owner) {
       const [who, whose] = [nameOrCount(staying), displayName(owner)];
       showNotice(
-        `Do not text stays on for ${who}, through a number shared with ${whose}. Take ${whose} off, or edit the number.`
+        `Do not text stays on for ${who}, through a number shared with ${whose}. Take ${whose} off, or remove that number from the contact.`
       );
     }
     return { edits, changed: people.filter((each) => !staying.includes(each)) };
