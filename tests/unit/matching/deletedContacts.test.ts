@@ -172,6 +172,15 @@ describe("while one phone is offline", () => {
     expect(await account.links()).toEqual([`Gym 7|${HERS}`, "Gym 8|+12025550102"]);
   });
 
+  test("a link that it makes stays put when its later rename beats the merge", async () => {
+    const { phone, away, change } = await twoPhones();
+    change(mergeTag, idOf("Gym"));
+    away.records.commit({ tags: [aTag("Buyers", { name: "Clients" })] });
+    away.tag(8, "Buyers");
+    await syncInTurn(away, phone, away);
+    expect([phone.shown()[8], away.shown()[8]]).toEqual([["Clients"], ["Clients"]]);
+  });
+
   test("such a link counts for the target, and comes off with it, before it is moved", async () => {
     const { phone, change } = await twoPhones();
     change(mergeTag, idOf("Gym"));

@@ -132,6 +132,22 @@ describe("an edited name", () => {
     await phone.restart();
     expect([phone.shown(), phone.state().findSharing("7")]).toEqual([{ 9: BUYER }, undefined]);
   });
+
+  test.each([
+    ["stays separated when it reaches another phone", "outside", { 9: BUYER }],
+    ["is joined again when it is repeated in the app", "inApp", { 7: BUYER, 9: BUYER }]
+  ])("that was separated %s", async (_, where, shown) => {
+    const [ana, carl] = [person(7, "Ana", LANDLINE), person(7, "Carl", LANDLINE)];
+    const { account, phone } = await withFirstTagged(ana);
+    const late = await account.phoneWith([ana]);
+    phone.setContacts([carl]);
+    phone.setContacts([carl, person(9, "Ana", LANDLINE)]);
+    phone.records.commit(phone.state().findSharing("7").edits);
+    await syncInTurn(phone, late);
+    await (where === "inApp" ? late.editInApp(7, [carl]) : late.setContacts([carl]));
+    await syncInTurn(late, phone);
+    expect(phone.shown()).toEqual(shown);
+  });
 });
 
 describe("a new name and a new number together", () => {

@@ -61,6 +61,7 @@ describe("a new link", () => {
       first.tag(7, "Buyers");
       if (has === "has") await syncInTurn(first, second);
       second.tag(7, "Buyers");
+      if (has === "has") expect(second.shown()).toEqual({ 7: BUYER, 8: BUYER });
       await syncInTurn(second, first, first, second);
       for (const each of [first, second]) expect(each.shown()).toEqual({ 7: BUYER, 8: BUYER });
     }
@@ -120,6 +121,15 @@ describe("on a new phone", () => {
   ])("%s, tagged in the US, is found in %s as %s", async (old, region, now) => {
     const found = await shownThere([person(7, "Ana", old)], [person(1, "Ana", now)], { region });
     expect(found).toEqual(["1"]);
+  });
+
+  test("tags find no housemate who came to share her number between two of them", async () => {
+    const { account, phone } = await withFirstTagged(ana);
+    const bob = person(8, "Bob", MOBILE);
+    phone.setContacts([ana, bob]);
+    phone.tag(7, "Gym");
+    await phone.sync();
+    expect((await account.phoneWith([bob])).shown()).toEqual({});
   });
 
   test("a housemate who loads first has her tags only until she loads, and writes nothing", async () => {

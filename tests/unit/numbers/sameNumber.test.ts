@@ -52,6 +52,11 @@ describe("the same number", () => {
     expect(isSameNumber("202 555 0143", "555-0143")).toBe(true);
   });
 
+  test("the area code that is left off can have up to four digits", () => {
+    expect(isSameNumber("555 0143", "+49 6221 555 0143")).toBe(true);
+    expect(isSameNumber("555 0143", "+49 6221 9555 0143")).toBe(false);
+  });
+
   test("every country's mobile is the same at home and from abroad", () => {
     const missed = getCountries().filter((country) => {
       const example = getExampleNumber(country, examples);

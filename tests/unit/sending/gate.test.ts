@@ -141,6 +141,16 @@ describe.each(Object.keys(WAYS))("on %s", (way) => {
   });
 });
 
+test("choosing an old number in one send doesn't answer for anyone in the next", async () => {
+  const rig = await sendingRig(aPhone([withNumbers(ana, NEW), withNumbers(bob, "+12025550198")]));
+  rig.start(undefined, { people: [ana] });
+  rig.queue.answerNumber(rig.state().question, "oldNumber");
+  await rig.sendAll();
+  rig.start(undefined, { people: [bob] });
+  await idle();
+  expect([rig.texted(), rig.state().question?.reason]).toEqual([[ANA], "numberChanged"]);
+});
+
 describe("a repeat", () => {
   const putBack = { card: () => ({ putBack: true }) };
 

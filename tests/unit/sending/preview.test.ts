@@ -132,6 +132,14 @@ describe("who starts left out", () => {
     expect(preview([ana], repeated.draft, closed).texts).toEqual([]);
   });
 
+  test("a Put back for one number doesn't pass to the next that is chosen", () => {
+    const cy = withPhones("Cy", ["mobile", "202-555-0112"], ["home", "202-555-0113"]);
+    const closed = { leftOutTags: { 2025550112: "Closed", 2025550113: "Closed" } };
+    const shown = preview([cy], aDraft(), closed).putBack("Cy");
+    const chosen = shown.change("Cy", (card) => cardRules.chooseNumber(card, card.numbers[1]));
+    expect([shown.numbers, chosen.numbers]).toEqual([["2025550112"], []]);
+  });
+
   test("whatever the user does, everyone is accounted for and no number is texted unasked", () => {
     const numbers = ["202-555-0101", "+12025550101", "2025550102", "2025550103", "911", "x"];
     const world = { doNotText: ["+12025550103"], ...gotIt(DAY) };

@@ -96,6 +96,21 @@ test("the phone's late word that a text went overrules the user's guess that it 
   expect(rig.batches.find("b1").results).toEqual(["sent", "pending"]);
 });
 
+test("a late Sent that comes while Resume is being stored opens no second sheet for them", async () => {
+  const rig = await started(2);
+  rig.queue.stop("b1");
+  rig.queue.answer("b1", 0, "keep");
+  const { setItem } = rig.disk;
+  let finishWriting;
+  const slowWrite = new Promise((resolve) => (finishWriting = resolve));
+  rig.disk.setItem = (key, text) => slowWrite.then(() => setItem(key, text));
+  rig.queue.resume("b1");
+  await rig.close("sent");
+  finishWriting();
+  await idle();
+  expect(rig.texted()).toEqual([numberOf(0), numberOf(1)]);
+});
+
 test.each(["busy", "unavailable"])(
   "a %s sheet pauses the batch and fails nobody",
   async (cause) => {
