@@ -8,7 +8,7 @@ import { useSessionUser } from "@/context/SessionContext";
 import { SyncProvider } from "@/context/SyncContext";
 import { TaggingProvider } from "@/context/TaggingContext";
 import { UndoProvider } from "@/context/UndoContext";
-import { useSyncBanner } from "@/hooks/account/useSyncBanner";
+import { useSyncBanner } from "@/hooks/account/useSyncDetails";
 import { useStackOptions } from "@/hooks/shell/useStackOptions";
 import { useStorageWarnings } from "@/hooks/shell/useStorageWarnings";
 

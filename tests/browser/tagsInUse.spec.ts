@@ -49,6 +49,16 @@ test("a typed path is created from Add tags, Move to and search", async ({ page,
   ]);
 });
 
+test("a path typed in the filter is created, chosen and ready to fill", async ({ page, phone }) => {
+  await phone.open("/contacts", { contacts, records: { tags: someTags("Clients") } });
+  await phone.button("Filter by tags").click();
+  await typeTag(page, "clients/Hot");
+  await phone.button("Create “Hot” inside “Clients”").click();
+  await expect(tick(page, /^Hot/)).toBeChecked();
+  await phone.button("Done").click();
+  await expect(phone.button(/^Add people/)).toBeVisible();
+});
+
 test("removing a parent offers to take people out of its children", async ({ page, phone }) => {
   const tags = someTags("Buyers", "Buyers>First-time", "Buyers>Investors");
   const contactTags = [

@@ -30,6 +30,7 @@ import { useContactsGate } from "@/hooks/contacts/useContactsGate";
 import { useNotFoundNote } from "@/hooks/contacts/useNotFoundNote";
 import { useDoNotTextActions } from "@/hooks/sending/useDoNotText";
 import { useStartMessage } from "@/hooks/sending/useStartMessage";
+import { useTagChanges } from "@/hooks/tags/useTagChanges";
 import { contactIdsAt } from "@/logic/contacts/listOrder";
 import type { Contact } from "@/types/contact";
 
@@ -54,6 +55,7 @@ function ContactsTab() {
   const { setSelection: setDoNotText } = useDoNotTextActions();
   const firstSync = useFirstSync("contactTags");
   const notFound = useNotFoundNote();
+  const { createPath } = useTagChanges();
   const adding = useAddPeople();
   const [sheet, setSheet] = useState<"tags" | "filter">();
   const room = useWindowDimensions().height / useFontScale();
@@ -73,7 +75,13 @@ function ContactsTab() {
   const withNumbers = picked.contacts.filter((contact) => contact.phones.length > 0);
   const [onlyTagId = ""] = filter.tagIds.length === 1 ? filter.tagIds : [];
   const isEmptyTag = index.subtrees.get(onlyTagId)?.count === 0;
-  const filtering = { index, filter, matchCount: positions.length, onChange: results.setFilter };
+  const filtering = {
+    index,
+    filter,
+    matchCount: positions.length,
+    onChange: results.setFilter,
+    createPath
+  };
   const closeSheet = () => setSheet(undefined);
   const addContact = () => router.push("/contact/edit");
   const openContact = ({ deviceContactId: id }: Contact) =>

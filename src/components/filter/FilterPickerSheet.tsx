@@ -12,6 +12,7 @@ import { countPeople } from "@/logic/counting";
 import { roleOf, toggleRole } from "@/logic/filter/filterEditing";
 import { isEmptyFilter } from "@/logic/filter/matchFilter";
 import type { TagIndex } from "@/logic/filter/tagIndex";
+import type { TagPath } from "@/logic/tags/tagPaths";
 import { tagLabel, type TagNode } from "@/logic/tags/tagTree";
 import type { TagFilter } from "@/types/tagFilter";
 import { FilterSummary } from "./FilterSummary";
@@ -21,11 +22,13 @@ interface FilterPickerSheetProps {
   filter: TagFilter;
   matchCount: number;
   onChange: (filter: TagFilter) => void;
+  /** Makes a typed path, and gives the new tag's id. */
+  createPath?: (path: TagPath) => string;
   onClose: () => void;
 }
 
 export function FilterPickerSheet(props: FilterPickerSheetProps) {
-  const { index, filter, matchCount, onChange, onClose } = props;
+  const { index, filter, matchCount, onChange, createPath, onClose } = props;
   const { tree } = index;
 
   function choiceFor({ id }: TagNode) {
@@ -54,6 +57,9 @@ export function FilterPickerSheet(props: FilterPickerSheetProps) {
       title="Filter by tags"
       {...{ tree, choiceFor, onClose }}
       revealIds={[...filter.tagIds, ...filter.withoutIds]}
+      onCreate={
+        createPath && ((path) => onChange(toggleRole(filter, createPath(path), "included")))
+      }
       header={
         <>
           <Row wrap gap="md">

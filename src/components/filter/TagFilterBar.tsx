@@ -21,6 +21,7 @@ import {
 } from "@/logic/filter/matchFilter";
 import type { TagIndex } from "@/logic/filter/tagIndex";
 import { NO_FILTER, type TagFilter } from "@/types/tagFilter";
+import type { TagPath } from "@/logic/tags/tagPaths";
 import { FilterPickerSheet } from "./FilterPickerSheet";
 import { FilterPills } from "./FilterPills";
 import { FilterSummary } from "./FilterSummary";
@@ -31,12 +32,13 @@ interface TagFilterBarProps {
   /** How many people the screen is about, for the picker, which covers the screen's own count. */
   matchCount: number;
   onChange: (filter: TagFilter) => void;
+  createPath?: (path: TagPath) => string;
   /** Above a list of contacts: its search box, and whom that has found. The count shows too. */
   search?: { field: ReactNode; found: readonly number[] | undefined };
 }
 
 export function TagFilterBar(props: TagFilterBarProps) {
-  const { index, matchCount, onChange, search } = props;
+  const { index, matchCount, onChange, createPath, search } = props;
   const { tree } = index;
   const styles = useStyles();
   const filter = followMerges(tree, props.filter);
@@ -114,7 +116,7 @@ export function TagFilterBar(props: TagFilterBarProps) {
       )}
       {picking && (
         <FilterPickerSheet
-          {...{ index, filter, onChange, matchCount }}
+          {...{ index, filter, onChange, createPath, matchCount }}
           onClose={() => setPicking(false)}
         />
       )}

@@ -1,3 +1,4 @@
+import { useRouter } from "expo-router";
 import { useStore } from "zustand";
 import type { RecordKind } from "@protocol/records";
 import { useLiveRecords, useMissingKinds, useRecordStore } from "@/context/RecordsContext";
@@ -33,4 +34,15 @@ export function useFirstSync(kind: RecordKind) {
   const downloaded = useSyncStatus((status) => (isMissing ? status.downloaded : 0));
   const problem = useSyncStatus((status) => (status.isSyncing ? undefined : status.problem));
   return isMissing ? { downloaded, problem, onRetry: () => void engine.sync() } : undefined;
+}
+
+/** The props of `SyncBanner`. */
+export function useSyncBanner() {
+  const router = useRouter();
+  return {
+    isOffline: useSyncStatus((status) => status.isOffline),
+    hasFailed: useSyncStatus((status) => status.problem !== undefined),
+    refusedCount: useSyncStatus((status) => status.refused),
+    onReview: () => router.navigate("/settings/account")
+  };
 }

@@ -25,11 +25,14 @@ export function useTagChanges() {
     Array.from(records.entries("contactTags").values(), ({ record }) => record).filter(isInUse);
 
   return {
+    /** Gives the id of the last level. */
     createPath(path: TagPath) {
       const tree = currentTree();
       const tags = draftTags(tree, path);
       commit(`Created ${describeNewPath(tree, path).what}.`, { tags });
-      openTags.reveal(currentTree(), tags.at(-1)!.id);
+      const { id } = tags.at(-1)!;
+      openTags.reveal(currentTree(), id);
+      return id;
     },
 
     move(id: string, place: Place, created: readonly TagDraft[] = []) {
