@@ -44,9 +44,12 @@ test("stamps, owns and queues every kind of edit, and finds them so after a rest
   expect(records.unsent()).toEqual({ queued: 4, refused: 0, firstRefusals: [] });
 });
 
-test("stamps each edit later than the last, even when the clock goes back", () => {
+test.each([
+  ["stands still", 0],
+  ["goes back", 3_600_000]
+])("stamps each edit later than the last, even when the clock %s", (_, lost) => {
   records.commit({ tags: [aTag("A")] });
-  clock -= 3_600_000;
+  clock -= lost;
   records.commit({ tags: [aTag("A", { name: "B" })] });
   expect(entryOf("A").record.updatedAt).toBe("2027-01-01T12:00:00.001Z");
 });

@@ -212,6 +212,22 @@ test("on a full disk, still pushes edits, and pulls again what it could not stor
   expect(phone.tagNames()).toEqual(["Mine", "Theirs"]);
 });
 
+test("misses nothing pulled on a full disk, if it is killed as room returns", async () => {
+  await phone.sync();
+  await phone.storage.flush();
+  phone.disk.failWrites = true;
+  vi.setSystemTime(Date.now() + 1000);
+  await phone.sync();
+  await server.push({ tags: [aTag("Theirs")] });
+  await phone.sync();
+  phone.disk.failWrites = false;
+  for (const disk of await disksIfKilled(phone.disk, phone.storage.flush)) {
+    phone = await syncingPhone(backend, session, disk);
+    await phone.sync();
+    expect(phone.tagNames()).toEqual(["Theirs"]);
+  }
+});
+
 test.each(["purge", "restore"])("starts over when a %s lands between two pages", async (event) => {
   await server.push({ tags: [aTag("Old"), aTag("Gone")] });
   await phone.sync();
@@ -225,6 +241,17 @@ test.each(["purge", "restore"])("starts over when a %s lands between two pages",
   await server.push({ tags: [aTag("X"), aTag("Y")] });
   await phone.sync();
   expect(phone.tagNames()).toEqual(event === "purge" ? ["Old", "X", "Y"] : ["Old"]);
+});
+
+test("learns of a deletion that was purged before its page was read", async () => {
+  await server.push({ tags: [aTag("Gone")] });
+  await phone.sync();
+  const gone = aTag("Gone", { deleted: true, updatedAt: phone.records.now() });
+  await server.push({ tags: [aTag("X"), aTag("Y"), gone] });
+  vi.setSystemTime(Date.now() + 31 * DAY);
+  watchLine(() => backend.purge());
+  await phone.sync();
+  expect(phone.tagNames()).toEqual(["X", "Y"]);
 });
 
 test("splits a big queue into pushes that the server and a slow line can take", async () => {
