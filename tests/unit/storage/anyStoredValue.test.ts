@@ -7,6 +7,7 @@ import { openBatchStore } from "@/services/sending/batchStore";
 import { openDraftStore } from "@/services/sending/draftStore";
 import { openScopedStorage } from "@/services/storage/scopedStorage";
 import format1 from "../../fixtures/device-1.json";
+import format2 from "../../fixtures/device-2.json";
 import { memoryKeyValueStore } from "../../support/memoryKeyValueStore";
 import { startApp } from "../matching/account";
 
@@ -51,27 +52,22 @@ async function useEverything({ user, addressBook }, disk) {
   vi.clearAllTimers();
 }
 
-test.each([[1, format1]])(
-  "the app opens whatever one value of format %i holds",
-  async (_, fixture) => {
-    const keys = Object.keys(fixture.values).filter((key) => !key.endsWith("/contents"));
-    const path = fc.array(fc.nat(), { maxLength: 5 });
-    const property = fc.asyncProperty(
-      fc.constantFrom(...keys),
-      path,
-      junk,
-      async (key, at, part) => {
-        const { format, data } = JSON.parse(fixture.values[key]);
-        const spoiled = JSON.stringify({ format, data: spoil(data, at, part) });
-        const disk = memoryKeyValueStore({ ...fixture.values, [key]: spoiled });
+test.each([
+  [1, format1],
+  [2, format2]
+])("the app opens whatever one value of format %i holds", async (_, fixture) => {
+  const keys = Object.keys(fixture.values).filter((key) => !key.endsWith("/contents"));
+  const path = fc.array(fc.nat(), { maxLength: 5 });
+  const property = fc.asyncProperty(fc.constantFrom(...keys), path, junk, async (key, at, part) => {
+    const { format, data } = JSON.parse(fixture.values[key]);
+    const spoiled = JSON.stringify({ format, data: spoil(data, at, part) });
+    const disk = memoryKeyValueStore({ ...fixture.values, [key]: spoiled });
 
-        await useEverything(fixture, disk);
+    await useEverything(fixture, disk);
 
-        const setAside = [...disk.values].filter(([name]) => name.includes("/setAside/"));
-        // A batch's texts can't be read without its message, so they may go aside with it.
-        if (!key.endsWith("/message")) for (const [, text] of setAside) expect(text).toBe(spoiled);
-      }
-    );
-    await fc.assert(property, { seed: 1, numRuns: Number(process.env.RUNS ?? 500) });
-  }
-);
+    const setAside = [...disk.values].filter(([name]) => name.includes("/setAside/"));
+    // A batch's texts can't be read without its message, so they may go aside with it.
+    if (!key.endsWith("/message")) for (const [, text] of setAside) expect(text).toBe(spoiled);
+  });
+  await fc.assert(property, { seed: 1, numRuns: Number(process.env.RUNS ?? 500) });
+});
