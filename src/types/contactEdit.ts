@@ -2,15 +2,15 @@ export type TextField = "firstName" | "lastName" | "company" | "instagram";
 export type ListField = "phones" | "emails";
 
 /** A number or an email address. */
-export interface Labelled {
+export interface Labeled {
   label: string;
   text: string;
 }
 
 /** Without `from` it adds an entry, and without `to` it removes one. */
 export interface EntryChange {
-  from?: Labelled;
-  to?: Labelled;
+  from?: Labeled;
+  to?: Labeled;
 }
 
 /** Only what the user changed, so that saving leaves everything else as the phone has it. */

@@ -182,12 +182,12 @@ function Footer({ draft, recipientCount, obstacle, catchUp, send }: Preview) {
   return (
     <>
       {obstacle && (
-        <LiveText urgent size="secondary" tone="danger" style={layout.centredText}>
+        <LiveText urgent size="secondary" tone="danger" style={layout.centeredText}>
           {obstacle}
         </LiveText>
       )}
       {!obstacle && batches > 1 && (
-        <AppText size="caption" tone="muted" style={layout.centredText}>
+        <AppText size="caption" tone="muted" style={layout.centeredText}>
           {`In ${batches} batches of up to ${BATCH_SIZE}. Each waits until you start it.`}
         </AppText>
       )}

@@ -39,7 +39,7 @@ export function ChannelButtons({ contact, onPress }: ChannelButtonsProps) {
           style={[styles.button, { minWidth }]}
         >
           <Glyph name={CHANNEL_LOOKS[channel].icon} size={24} tone="accent" />
-          <AppText strong size="pill" tone="accent" style={layout.centredText}>
+          <AppText strong size="pill" tone="accent" style={layout.centeredText}>
             {CHANNEL_LOOKS[channel].label}
           </AppText>
         </Tappable>

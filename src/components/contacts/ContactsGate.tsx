@@ -31,7 +31,7 @@ export function ContactsGate({ reason, onAllow, onOpenSettings, onRetry }: Conta
           message="Group Texting works straight from your address book, so it needs access to show, tag and text your contacts."
         >
           <ActionButton label="Continue" onPress={onAllow} />
-          <AppText size="secondary" tone="muted" style={layout.centredText}>
+          <AppText size="secondary" tone="muted" style={layout.centeredText}>
             Names, companies and emails stay on this phone. The numbers of people you tag or mark Do
             not text are saved to your account, so that they follow you to a new phone.
           </AppText>

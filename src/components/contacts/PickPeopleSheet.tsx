@@ -77,7 +77,7 @@ export function PickPeopleSheet(props: PickPeopleSheetProps) {
           ticks={picked && ticks}
           onOpen={(contact) => onPick([contact])}
           empty={
-            <AppText tone="muted" style={[layout.centredText, styles.empty]}>
+            <AppText tone="muted" style={[layout.centeredText, styles.empty]}>
               {matches.length > 0 ? "They are all in this tag already." : whyEmpty}
             </AppText>
           }

@@ -95,7 +95,7 @@ export function FilterPickerSheet(props: FilterPickerSheetProps) {
               size="pill"
               tone="muted"
               maxFontSizeMultiplier={BAR_TEXT_GROWTH}
-              style={layout.centredText}
+              style={layout.centeredText}
             >
               No tags chosen yet
             </LiveText>

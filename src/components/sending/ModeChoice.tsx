@@ -55,7 +55,7 @@ export function ModeChoice(props: ModeProblemsProps & { onChange(mode: SendMode)
     <Column gap="xs">
       <ModeProblems {...props} />
       <BoxSwitch label="Mode" options={MODES} value={mode} onChange={props.onChange} />
-      <AppText size="caption" tone="muted" style={layout.centredText}>
+      <AppText size="caption" tone="muted" style={layout.centeredText}>
         {MODE_MEANINGS[mode]}
       </AppText>
     </Column>

@@ -6,7 +6,7 @@ import { themedStyles } from "@/components/ui/themedStyles";
 export function BuildLabel() {
   return (
     <View role="banner" style={useStyles().label}>
-      <AppText size="caption" tone="muted" maxFontSizeMultiplier={1.1} style={layout.centredText}>
+      <AppText size="caption" tone="muted" maxFontSizeMultiplier={1.1} style={layout.centeredText}>
         Practice mode: no real texts are sent
       </AppText>
     </View>

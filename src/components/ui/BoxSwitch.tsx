@@ -45,7 +45,7 @@ export function BoxSwitch<Value extends string>(props: BoxSwitchProps<Value>) {
                 size={compact ? "pill" : "secondary"}
                 strong={active}
                 tone={active ? "accent" : "muted"}
-                style={layout.centredText}
+                style={layout.centeredText}
               >
                 {option.label}
               </AppText>

@@ -22,11 +22,11 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
       <View style={styles.badge}>
         <Glyph name={icon} size={32} tone="accent" />
       </View>
-      <Heading size="title" style={layout.centredText}>
+      <Heading size="title" style={layout.centeredText}>
         {title}
       </Heading>
       {message ? (
-        <AppText tone="muted" style={layout.centredText}>
+        <AppText tone="muted" style={layout.centeredText}>
           {message}
         </AppText>
       ) : null}

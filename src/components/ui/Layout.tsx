@@ -36,7 +36,7 @@ export const layout = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   wrap: { flexWrap: "wrap" },
   fill: { flex: 1 },
-  centredText: { textAlign: "center" }
+  centeredText: { textAlign: "center" }
 });
 
 const useStyles = themedStyles((palette) => ({

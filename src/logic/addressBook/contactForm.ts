@@ -1,10 +1,10 @@
 import type { Contact } from "@/types/contact";
-import type { Labelled, ListField, TextField } from "@/types/contactEdit";
+import type { Labeled, ListField, TextField } from "@/types/contactEdit";
 
-export interface FormRow extends Labelled {
+export interface FormRow extends Labeled {
   key: string;
   /** What the row held when the editor opened. */
-  saved?: Labelled;
+  saved?: Labeled;
 }
 
 export type ContactForm = Record<TextField, string> & Record<ListField, readonly FormRow[]>;
@@ -29,13 +29,13 @@ export function blankRow(field: ListField, key: string): FormRow {
   return { key, label: NEW_LABELS[field], text: "" };
 }
 
-export function entriesOf(contact: Contact, field: ListField): Labelled[] {
+export function entriesOf(contact: Contact, field: ListField): Labeled[] {
   return field === "phones"
     ? contact.phones.map(({ label, number }) => ({ label, text: number }))
     : contact.emails.map((text) => ({ label: NEW_LABELS.emails, text }));
 }
 
-export function isSameEntry(a: Labelled, b: Labelled | undefined): boolean {
+export function isSameEntry(a: Labeled, b: Labeled | undefined): boolean {
   return a.text === b?.text && a.label === b.label;
 }
 

@@ -1,10 +1,10 @@
 import type { Contact } from "@/types/contact";
-import type { ContactEdit, EntryChange, Labelled, ListField } from "@/types/contactEdit";
+import type { ContactEdit, EntryChange, Labeled, ListField } from "@/types/contactEdit";
 import { entriesOf, TEXT_FIELDS } from "./contactForm";
 import { isRepeat } from "./repeats";
 
 export function editedContact(contact: Contact, edit: ContactEdit): Contact {
-  function listAfter(field: ListField): Labelled[] {
+  function listAfter(field: ListField): Labeled[] {
     const before = entriesOf(contact, field);
     const numbered = before.map(({ text }, index) => ({ id: String(index), text }));
     return entriesAfter(field, numbered, edit[field]).map(({ id, label, text }) => ({
