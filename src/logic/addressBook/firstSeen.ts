@@ -79,6 +79,7 @@ export function findDates(
   }
   const newcomers: Contact[] = [];
   const oldIdMarks: string[] = [];
+  if (absent.size === 0) return { addedAt, newcomers: unknown, updated, oldIdMarks };
   for (const contact of unknown) {
     const now = firstSeenAt(UNDATED, contact);
     const earlier = absent.get(now.personMark);

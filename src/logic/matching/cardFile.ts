@@ -13,6 +13,8 @@ export interface Entry {
   seenAs: string | undefined;
   /** The cards whose tags it shows. */
   cards: readonly SyncedCard[];
+  /** Those tags, as the tag index last had them. */
+  tagIds: readonly string[] | undefined;
 }
 
 /** A card that a link or a join names. */

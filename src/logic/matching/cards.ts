@@ -47,7 +47,8 @@ export function joinId(a: Card, b: Card): string {
 }
 
 export function cardsInJoin(id: string): Card[] {
-  const { 0: number = "", 1: name, 2: otherNumber = "", 3: otherName } = id.split(/[:|]/);
+  const parts = id.replace("|", ":").split(":");
+  const { 0: number = "", 1: name, 2: otherNumber = "", 3: otherName } = parts;
   return name && otherName
     ? [
         { number, name },

@@ -141,7 +141,14 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
     const main = phones.length > 1 ? primaryPhone(contact) : undefined;
     const read = (main ? [main, ...phones.filter((one) => one !== main)] : phones).map(readQuickly);
     const numbers = read.includes("") ? read.filter(Boolean) : read;
-    const entry = { contact, numbers, digest: undefined, seenAs: undefined, cards: NONE };
+    const entry = {
+      contact,
+      numbers,
+      digest: undefined,
+      seenAs: undefined,
+      cards: NONE,
+      tagIds: undefined
+    };
     placesOf(entry).forEach((place) => (place.entries = plus(place.entries, entry)));
     return entry;
   }

@@ -3,7 +3,7 @@ import { isKeptForGood, type RecordKind, type RecordOf } from "@protocol/records
 import { groupBy } from "@/logic/groupBy";
 import type { Entries, RecordEntry } from "@/types/recordEdits";
 
-const SLICE_SIZE = 1000;
+const SLICE_SIZE = 4000;
 
 type Fields = Record<string, unknown>;
 
@@ -52,8 +52,8 @@ export function expiredDeletes(entries: Iterable<RecordEntry<RecordKind>>, now: 
 }
 
 /**
- * Slices small enough to store between two frames or so. One person's links stay together: they
- * share a stored chunk, and in the server's order every slice would rewrite every chunk.
+ * Slices that each take a moment to store. The screen is drawn again after each, so smaller ones
+ * add work. One person's links stay together, or else every slice would rewrite every stored chunk.
  */
 export function inSlices<Item extends RecordOf<RecordKind>>(records: readonly Item[]): Item[][] {
   const groups = groupBy(records, (record) => [

@@ -8,7 +8,7 @@ import {
   grantPracticeAccess,
   readPracticeContacts,
   readPracticeDevice,
-  writePractice
+  writePracticeContacts
 } from "@/services/practice/practiceStorage";
 import type { Contact } from "@/types/contact";
 import type { DeviceContacts } from "@/types/deviceContacts";
@@ -35,7 +35,7 @@ function shownOf(stored: Contact): Contact {
 
 function writeContacts(contacts: readonly Contact[]) {
   if (!canRead(readPracticeDevice().contactsAccess)) throw new Error("Access to contacts is off");
-  writePractice("addressBook", contacts);
+  writePracticeContacts(contacts);
 }
 
 async function grantWithNotice() {

@@ -32,8 +32,22 @@ type StoredContact = Omit<Contact, "phones" | "emails"> & Partial<Contact>;
 // Checking every field of a large address book would distort the start-up benchmark.
 const addressBookSchema = z.custom<readonly StoredContact[]>(Array.isArray);
 
+let lastBook: { text: string | null; contacts: readonly Contact[] } | undefined;
+const storedBook = () => localStorage.getItem("practice.addressBook");
+
+/** A phone reads one contact without reading all, so the text is parsed only when it has changed. */
 export function readPracticeContacts(): readonly Contact[] {
-  return readPractice("addressBook", addressBookSchema)?.map(withLists) ?? PRACTICE_PEOPLE;
+  const text = storedBook();
+  if (lastBook?.text !== text) {
+    const contacts = readPractice("addressBook", addressBookSchema)?.map(withLists);
+    lastBook = { text, contacts: contacts ?? PRACTICE_PEOPLE };
+  }
+  return lastBook.contacts;
+}
+
+export function writePracticeContacts(contacts: readonly Contact[]): void {
+  writePractice("addressBook", contacts);
+  lastBook = { text: storedBook(), contacts };
 }
 
 /** A missing list counts as empty. */

@@ -8,12 +8,17 @@ import { openLinkTable } from "./linkTable";
 type RecordTables = { [Kind in RecordKind]: RecordTable<Kind> };
 
 // Shapes only: a record that breaks one of the server's limits must still open on the phone.
-const text = z.string();
-const time = z.iso.datetime();
-const pushState = z.union([z.enum(["pushed", "queued"]), z.object({ refused: text })]);
-const optionalText = text.nullish().transform((value) => value ?? undefined);
-const unordered = { id: text, updatedAt: time, deleted: z.boolean() };
-const common = { id: text, sortIndex: z.number(), updatedAt: time, deleted: z.boolean() };
+// They are plain functions because a start checks every value, and a schema costs far more.
+const TIME = z.regexes.datetime({});
+const text = (value: unknown) => typeof value === "string";
+const textOrNull = (value: unknown) => value === null || text(value);
+const textOrNothing = (value: unknown) => value === undefined || textOrNull(value);
+const time = (value: unknown) => text(value) && TIME.test(value);
+const flag = (value: unknown) => typeof value === "boolean";
+const isPushState = (value: unknown) =>
+  value === "pushed" || value === "queued" || text((value as { refused?: unknown })?.refused);
+const unordered = { id: text, updatedAt: time, deleted: flag };
+const common = { id: text, sortIndex: Number.isFinite, updatedAt: time, deleted: flag };
 
 /** A record is stored as its push state and then its values, in the order of these columns. */
 const COLUMNS = {
@@ -22,12 +27,12 @@ const COLUMNS = {
   tags: {
     ...common,
     name: text,
-    parentId: text.nullable(),
+    parentId: textOrNull,
     createdAt: time,
-    mergedInto: optionalText
+    mergedInto: textOrNothing
   },
   categories: { ...common, name: text },
-  templates: { ...common, categoryId: text.nullable(), title: text, body: text }
+  templates: { ...common, categoryId: textOrNull, title: text, body: text }
 };
 
 export function openRecordTables(
@@ -37,13 +42,21 @@ export function openRecordTables(
 ): RecordTables {
   function openTable<Kind extends keyof typeof COLUMNS>(name: Kind, rowsPerChunk: number) {
     const fields = Object.keys(COLUMNS[name]) as (keyof RecordEntry<Kind>["record"])[];
-    const row = z
-      .tuple([pushState, ...Object.values(COLUMNS[name])])
-      .transform((values: unknown[]) => {
-        const record: Record<PropertyKey, unknown> = { userId };
-        fields.forEach((field, column) => (record[field] = values[column + 1]));
-        return { record, pushState: values[0] } as RecordEntry<Kind>;
+    const checks: ((value: unknown) => boolean)[] = Object.values(COLUMNS[name]);
+
+    function readRow(values: unknown) {
+      if (!Array.isArray(values) || values.length > fields.length + 1 || !isPushState(values[0])) {
+        throw new Error("A stored record has the wrong shape");
+      }
+      const record: Record<PropertyKey, unknown> = { userId };
+      checks.forEach((check, column) => {
+        const value: unknown = values[column + 1];
+        if (!check(value)) throw new Error("A stored record has a value of the wrong type");
+        // JSON has no undefined, so a value that was left out comes back as null.
+        record[fields[column] as string] = check === textOrNothing ? (value ?? undefined) : value;
       });
+      return { record, pushState: values[0] } as RecordEntry<Kind>;
+    }
 
     return openChunkedTable<RecordEntry<Kind>>(storage, {
       name,
@@ -51,7 +64,7 @@ export function openRecordTables(
       keyOf: ({ record }) => record.id,
       encode: (entries) =>
         entries.map((entry) => [entry.pushState, ...fields.map((field) => entry.record[field])]),
-      decoder: z.array(row),
+      decoder: z.custom<unknown[]>(Array.isArray).transform((rows) => rows.map(readRow)),
       onDamaged: () => onDamaged(name)
     });
   }

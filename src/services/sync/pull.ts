@@ -43,6 +43,7 @@ async function merge<Kind extends RecordKind>(run: SyncRun, kind: Kind, pulled: 
   for (const page of pulled.pages) {
     for (const record of page[kind] as RecordOf<Kind>[]) arrived.set(record.id, record);
   }
+  const absent = pulled.isWhole ? absentFromServer(entries, arrived) : [];
 
   for (const slice of inSlices([...arrived.values()])) {
     const put = takenFromServer(entries, slice);
@@ -50,7 +51,8 @@ async function merge<Kind extends RecordKind>(run: SyncRun, kind: Kind, pulled: 
     run.records.applyFromSync({ [kind]: { put } });
     await run.letScreenDraw();
   }
-  const drop = pulled.isWhole ? absentFromServer(entries, arrived) : [];
+  // The user may have edited one of these while the slices were stored.
+  const drop = absent.filter((id) => entries.get(id)?.pushState === "pushed");
   if (drop.length > 0) run.records.applyFromSync({ [kind]: { put: [], drop } });
 }
 

@@ -34,6 +34,8 @@ interface TaggingState {
   findSharing(contactId: string): ReturnType<typeof findSharing>;
 }
 
+const forgetTags = (entry: Entry) => void (entry.tagIds = undefined);
+
 export type TaggingEngine = ReturnType<typeof openTaggingEngine>;
 
 /** Keeps the tag index in step with the links, the joins, the tags and the address book. */
@@ -69,7 +71,9 @@ export function openTaggingEngine(
   const currentIndex = (): TagIndex => store.getState().index;
 
   function indexEveryone(tree: TagTree): TagIndex {
-    const tagsByPerson = matcher.everyone().map((entry) => tagsOfEntry(tree, entry));
+    const tagsByPerson = matcher
+      .everyone()
+      .map((entry) => (entry.tagIds ??= tagsOfEntry(tree, entry)));
     return buildTagIndex(tree, book.directory, tagsByPerson);
   }
 
@@ -85,11 +89,13 @@ export function openTaggingEngine(
   }
 
   function publish(touched: readonly Entry[], index = currentIndex()) {
-    const tags = new Map<number, string[]>();
-    touched.forEach(({ contact }) => {
-      const position = book.directory.positionOf.get(contact.deviceContactId) ?? -1;
-      const entry = matcher.everyone()[position];
-      if (entry && !tags.has(position)) tags.set(position, tagsOfEntry(index.tree, entry));
+    const tags = new Map<number, readonly string[]>();
+    touched.forEach(forgetTags);
+    touched.forEach((entry) => {
+      if (entry.tagIds) return;
+      const position = book.directory.positionOf.get(entry.contact.deviceContactId) ?? -1;
+      if (matcher.everyone()[position] === entry)
+        tags.set(position, (entry.tagIds = tagsOfEntry(index.tree, entry)));
     });
     store.setState(stateWith(tags.size > 0 ? withPeopleTags(index, tags) : index));
   }
@@ -147,7 +153,10 @@ export function openTaggingEngine(
     const touched = matcher.setContacts(next.directory);
     const hasSameOrder = next.directory.positionOf === last.directory.positionOf;
     if (hasSameOrder) publish(touched, { ...currentIndex(), directory: next.directory });
-    else store.setState(stateWith(indexEveryone(currentIndex().tree)));
+    else {
+      touched.forEach(forgetTags);
+      store.setState(stateWith(indexEveryone(currentIndex().tree)));
+    }
     upkeep.compareSoon();
   }
 

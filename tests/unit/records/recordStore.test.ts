@@ -131,3 +131,15 @@ test("a merge or its Undo that is cut off after one write leaves nobody untagged
   expect(await tagsOfAnaIfCutOff(() => (undo = merge()))).toHaveLength(1);
   expect(await tagsOfAnaIfCutOff(() => records.commit(undo))).toHaveLength(1);
 });
+
+test("sets aside a stored record that has any value of the wrong type", async () => {
+  const row = ["pushed", idOf("A"), 0, NOON, false, "A", null, NOON, null];
+  const namesAfterStoring = async (values) => {
+    storage.write("tags/0", [values]);
+    await restart();
+    return records.live("tags").map((tag) => tag.name);
+  };
+  expect(await namesAfterStoring(row)).toEqual(["A"]);
+  for (const at of row.keys()) expect(await namesAfterStoring(row.with(at, {}))).toEqual([]);
+  expect(await namesAfterStoring(row.with(3, "noon"))).toEqual([]);
+});
