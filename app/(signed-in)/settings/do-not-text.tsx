@@ -44,11 +44,11 @@ export default function DoNotTextRoute() {
             </AppText>
           }
           renderItem={({ item }) => (
-            <Addressee name={item.names || item.number} number={item.names && item.number}>
+            <Addressee name={item.names || item.number} number={item.names && item.written}>
               <ActionButton
                 kind="danger"
                 label="Remove"
-                spokenLabel={`Remove ${item.names} ${item.number}`}
+                spokenLabel={`Remove ${item.names} ${item.written}`}
                 onPress={() => setRemoving(item)}
               />
             </Addressee>
@@ -57,7 +57,7 @@ export default function DoNotTextRoute() {
       )}
       {removing && (
         <QuestionSheet
-          title={`Remove ${removing.number}?`}
+          title={`Remove ${removing.written}?`}
           message={
             removing.hasOthers
               ? `${removing.names} will still be left out, since another of their numbers is listed.`

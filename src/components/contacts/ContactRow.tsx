@@ -50,8 +50,8 @@ export function ContactRow(props: ContactRowProps) {
 
   // The second line goes first to what prevents a wrong text, then to the company and the tags.
   const letters = (Math.min(width, COLUMN_WIDTH) - BESIDE_TEXT) / (LETTER_WIDTH * fontScale);
-  const detail = number ?? company;
-  const detailLetters = number ? number.length + 3 : Math.min(company.length + 1, letters * 0.4);
+  const detail = number ?? (doNotText && tags.length > 0 ? "" : company);
+  const detailLetters = number ? number.length + 3 : Math.min(detail.length + 1, letters * 0.4);
   const room = letters - detailLetters - (doNotText ? DO_NOT_TEXT.length + 3 : 0);
   const shown = pillsThatFit(tags, room);
   const more = shown < tags.length && `+${tags.length - shown}`;

@@ -84,6 +84,8 @@ export function carryOverEdits(
 
 export interface ListedRow {
   number: string;
+  /** As a contact has it saved, if one does. */
+  written: string;
   /** Of the contacts who have this number, or "". */
   names: string;
   /** Whether they would all stay listed without it, through other numbers. */
@@ -100,8 +102,10 @@ export function listedRows(list: DoNotTextList, { contacts }: Directory): Listed
     .map((number) => {
       const people = holders.get(number);
       const isOther = (other: string) => !isSameNumber(other, number) && list.hasNumber(other);
+      const saved = people[0]?.phones.find((each) => dialableNumber(each.number) === number);
       return {
         number,
+        written: saved?.number ?? number,
         names: [...new Set(people.map(displayName))].join(", "),
         hasOthers: people.length > 0 && people.every((each) => numbersOf([each]).some(isOther))
       };

@@ -270,12 +270,12 @@ describe("Do not text", () => {
   });
 
   test("Settings names each number's contacts, and says who would stay listed", () => {
-    const list = doNotTextList(["+13015550000", BOB, ANA, NEW]);
+    const list = doNotTextList(["+13015550000", BOB, "2025550101", NEW]);
     expect(listedRows(list, buildDirectory([twoNumbers, bob]))).toEqual([
-      { number: ANA, names: "Ana Diaz", hasOthers: true },
-      { number: NEW, names: "Ana Diaz", hasOthers: true },
-      { number: BOB, names: "Bob Ek", hasOthers: false },
-      { number: "+13015550000", names: "", hasOthers: false }
+      { number: NEW, written: NEW, names: "Ana Diaz", hasOthers: true },
+      { number: "2025550101", written: "(202) 555-0101", names: "Ana Diaz", hasOthers: true },
+      { number: BOB, written: BOB, names: "Bob Ek", hasOthers: false },
+      { number: "+13015550000", written: "+13015550000", names: "", hasOthers: false }
     ]);
   });
 });
