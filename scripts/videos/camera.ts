@@ -1,7 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
-import { FRAMES_PER_SECOND, type Shot } from "./film";
-import { clearMark, drawFinger, drawFrame, type Box, type Point } from "./marks";
-import { stillPicture } from "./studio";
+import type { VIDEO_SCRIPTS, VideoId } from "@/constants/howToVideos";
+import { FRAMES_PER_SECOND, lengthOf, type Shot } from "./film";
+import { passTime, stillPicture, type Controls, type Setting } from "./studio";
 
 const FRAME = 1 / FRAMES_PER_SECOND;
 const SECONDS = { aim: 0.56, press: 0.16, result: 1, letter: 0.08, look: 1.8 };
@@ -10,6 +10,48 @@ const SCROLL_FRAMES = 10;
 const DRAG_FRAMES = 16;
 
 const eased = (share: number) => (1 - Math.cos(Math.PI * share)) / 2;
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+interface Box extends Point {
+  width: number;
+  height: number;
+}
+
+/** Nothing in the app is this color. */
+const ORANGE = "232 98 23";
+
+/** Draws over the app: a fingertip, or a frame around what a caption is about. */
+function draw(page: Page, css: string): Promise<void> {
+  return page.evaluate((style) => {
+    const mark = document.getElementById("mark") ?? document.createElement("div");
+    mark.id = "mark";
+    mark.style.cssText = `position: fixed; z-index: 99999; pointer-events: none; ${style}`;
+    document.body.append(mark);
+  }, css);
+}
+
+function outline({ x, y, width, height }: Box, radius: number): string {
+  return `left: ${x}px; top: ${y}px; width: ${width}px; height: ${height}px; box-sizing: border-box;
+    border: 3px solid rgb(${ORANGE}); border-radius: ${radius}px;`;
+}
+
+function drawFinger(page: Page, { x, y }: Point, radius: number, pressed = false) {
+  const circle = { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius };
+  const fill = `background: rgb(${ORANGE} / ${pressed ? 0.55 : 0.16})`;
+  return draw(page, outline(circle, radius) + fill);
+}
+
+function drawFrame(page: Page, { x, y, width, height }: Box) {
+  return draw(page, outline({ x: x - 7, y: y - 5, width: width + 14, height: height + 10 }, 14));
+}
+
+function clearMark(page: Page) {
+  return draw(page, "display: none");
+}
 
 /** The part of an element that its contents fill, or all of a field. */
 function contentOf(target: Locator): Promise<Box> {
@@ -27,6 +69,13 @@ function contentOf(target: Locator): Promise<Box> {
  */
 export function cameraOn(page: Page) {
   const shots: Shot[] = [];
+  let secondsPassed = 0;
+
+  /** Lets the app's long timers run for as long as the film has so far. */
+  async function keepTime() {
+    await passTime(page, lengthOf(shots) - secondsPassed);
+    secondsPassed = lengthOf(shots);
+  }
 
   async function shoot(seconds: number) {
     shots.push({ picture: await page.screenshot(), seconds });
@@ -34,6 +83,7 @@ export function cameraOn(page: Page) {
 
   async function shootAtRest(seconds: number) {
     await clearMark(page);
+    await keepTime();
     shots.push({ picture: await stillPicture(page), seconds });
   }
 
@@ -69,10 +119,10 @@ export function cameraOn(page: Page) {
     return box;
   }
 
-  /** `down` is how far down the target, from 0 to 1. */
-  async function pointOn(target: Locator, down = 0.5): Promise<Point> {
+  /** `down` and `across` say where on the target, from 0 to 1. */
+  async function pointOn(target: Locator, down = 0.5, across = 0.5): Promise<Point> {
     const { x, y, width, height } = await reveal(target);
-    return { x: x + width / 2, y: y + height * down };
+    return { x: x + width * across, y: y + height * down };
   }
 
   /** A row can be far wider than its words, and a tap on blank space is hard to follow. */
@@ -108,6 +158,7 @@ export function cameraOn(page: Page) {
     async tap(...targets: Locator[]) {
       for (const target of targets) {
         await lowerFinger(await pointOnWords(target));
+        await keepTime();
         await target.click();
         await shootAtRest(SECONDS.result);
       }
@@ -127,9 +178,13 @@ export function cameraOn(page: Page) {
       await shootAtRest(SECONDS.aim);
     },
 
-    async drag(handle: Locator, onto: Locator, { fromDown = 0.5, toDown = 0.5 } = {}) {
+    async drag(
+      handle: Locator,
+      onto: Locator,
+      { fromDown = 0.5, toDown = 0.5, across = 0.5 } = {}
+    ) {
       const to = await pointOn(onto, toDown);
-      const from = await pointOn(handle, fromDown);
+      const from = await pointOn(handle, fromDown, across);
       await lowerFinger(from);
       await page.mouse.move(from.x, from.y);
       await page.mouse.down();
@@ -140,6 +195,7 @@ export function cameraOn(page: Page) {
         await shoot(2 * FRAME);
       }
       shots.push({ picture: await stillPicture(page), seconds: SECONDS.look / 2 });
+      await keepTime();
       await page.mouse.up();
       await shootAtRest(SECONDS.result);
     },
@@ -155,4 +211,17 @@ export function cameraOn(page: Page) {
   return camera;
 }
 
-export type Camera = ReturnType<typeof cameraOn>;
+type Action = (phone: ReturnType<typeof cameraOn> & Controls) => Promise<void>;
+
+export interface Scene<Step extends PropertyKey = string> extends Setting {
+  steps: Record<Step, Action>;
+}
+
+type Scripts = typeof VIDEO_SCRIPTS;
+
+/** A scene for each video of a group, with an action for each of its written steps and no others. */
+export type ScenesOf<Group extends Scripts[VideoId]["group"]> = {
+  [Id in VideoId as Scripts[Id]["group"] extends Group ? Id : never]: Scene<
+    keyof Scripts[Id]["steps"]
+  >;
+};

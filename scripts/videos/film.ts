@@ -39,7 +39,7 @@ export async function encodeFilm(captions: readonly Shot[], screen: readonly Sho
       ...(await writePlaylist(folder, "screen", screen)),
       ...["-filter_complex", `[0]${steady}[above];[1]${steady}[below];[above][below]vstack`],
       ...["-t", lengthOf(screen).toFixed(2)],
-      ...["-c:v", "libx264", "-crf", "28", "-g", "1000", "-level", "4.0"],
+      ...["-c:v", "libx264", "-crf", "31", "-g", "1000", "-level", "4.0"],
       ...["-colorspace", "bt709", "-color_primaries", "bt709", "-color_trc", "iec61966-2-1"],
       ...["-movflags", "+faststart", file]
     ]);

@@ -5,47 +5,36 @@ interface VideoScript {
   steps: Record<string, string>;
 }
 
+/** A how-to video is a band of captions above the app's screen. `scale` is pixels to the point. */
+export const VIDEO_FRAME = {
+  width: 400,
+  captionHeight: 88,
+  screenHeight: 720,
+  scale: 2
+} as const;
+
 const CONFIRM_EACH = "Send each text in your phone’s own message sheet. This one is a stand-in.";
 
 /** In the library's order. After a change here, record again with `npm run videos -- <id>`. */
 export const VIDEO_SCRIPTS = {
-  "create-tag": {
+  "tag-people": {
     group: "Tags",
-    title: "Create a tag",
+    title: "Tag people",
     steps: {
-      open: "Open Tags and tap New tag.",
-      name: "Name it after people you text together.",
-      save: "Tap Save. The tag is ready for its first people."
-    }
-  },
-  "tag-one-person": {
-    group: "Tags",
-    title: "Tag one person",
-    steps: {
-      open: "In Contacts, tap the person.",
-      add: "Tap Add tags.",
-      choose: "Tick every tag that fits, then tap Save tags.",
-      remove: "To take a tag off again, tap it."
-    }
-  },
-  "tag-many-people": {
-    group: "Tags",
-    title: "Tag many people at once",
-    steps: {
-      select: "In Contacts, tap Select.",
-      tick: "Tick the people you want.",
-      choose: "Tap Add tags, and tick a tag.",
-      save: "Tap Save tags. They all have it now."
+      select: "In Contacts, tap Tag your first people. Next time, tap Select.",
+      tick: "Tick the people you want, or drag along the ticks.",
+      name: "Tap Add tags and type a name. A slash puts one tag inside another.",
+      save: "Tap Create, then Save tags. They all have it now."
     }
   },
   "nest-tags": {
     group: "Tags",
     title: "Put a tag inside another",
     steps: {
-      menu: "In Tags, tap the three dots beside the broader tag.",
-      add: "Tap Add tag inside.",
+      menu: "In Tags, tap the three dots beside the broader tag, then Add tag inside.",
       name: "Name the narrower tag, then tap Save.",
-      result: "Whoever gets the new tag also counts in the tags above it."
+      people: "To fill it, tap its three dots, then Add people.",
+      result: "They now count in the tags above it too."
     }
   },
   "move-tag": {
@@ -73,17 +62,18 @@ export const VIDEO_SCRIPTS = {
     steps: {
       menu: "In Tags, tap the three dots beside the tag, then Delete.",
       children: "Choose what happens to the tags inside. No contact is deleted.",
-      undo: "Changed your mind? Tap Undo, and it is all back."
+      bar: "Undo shows for a few seconds.",
+      undo: "After that, the curved arrow takes back your last 20 changes, one at a time."
     }
   },
-  "filter-by-tag": {
+  "drill-down": {
     group: "Filters",
-    title: "See everyone in a tag",
+    title: "Drill down through tags",
     steps: {
-      filter: "In Contacts, tap a tag above the list.",
-      nested: "A broad tag also finds the people in every tag inside it.",
-      clear: "Tap the cross to see everyone again.",
-      fromTags: "Tapping a tag in Tags shows its people too."
+      filter: "In Contacts, tap a tag. It finds everyone in the tags inside it too.",
+      down: "Those tags now appear beside it, with their counts. Tap one to narrow the list.",
+      up: "Tap the arrow to go back up a level.",
+      clear: "Tap the crossed-out funnel to see everyone again."
     }
   },
   "all-or-any": {
@@ -100,7 +90,7 @@ export const VIDEO_SCRIPTS = {
     title: "Leave a tag out",
     steps: {
       include: "In Contacts, tap Filter and tick the tag you want.",
-      leaveOut: "Tap Leave out beside the tag you want to skip.",
+      leaveOut: "Tap the minus beside the tag you want to leave out.",
       result: "Tap Done. The line above the list says who is left."
     }
   },
@@ -117,12 +107,33 @@ export const VIDEO_SCRIPTS = {
   },
   "edit-one-text": {
     group: "Sending",
-    title: "Change one person’s text",
+    title: "Check and change each text",
     steps: {
       preview: "Tap Preview to see exactly what each person will get.",
-      edit: "Tap Edit on a card, and change the words.",
-      done: "Tap Done. Only that person’s text has changed.",
+      check: "Warnings are under To check. For odd greetings, tap Fix all.",
+      edit: "Tap a text to change it for just that person, then tap Done.",
       leaveOut: "To skip someone this time, tap Leave out."
+    }
+  },
+  "large-tag": {
+    group: "Sending",
+    title: "Text a tag of over 200",
+    steps: {
+      preview: "Write to a tag of up to 2,000 people, and tap Preview.",
+      start: "Tap Send. You send each text yourself, in batches of 200.",
+      summary: "After each batch, the summary says how many are left.",
+      later: "Go on now, or tap Finish later. The rest wait, even if the app closes.",
+      next: "In Send, tap Send next 200 when you are ready."
+    }
+  },
+  "do-not-text": {
+    group: "Sending",
+    title: "Put someone on Do not text",
+    steps: {
+      turnOn: "When someone asks you to stop, open their page and turn on Do not text.",
+      row: "Contacts marks them, and they keep their tags.",
+      preview: "Every send now leaves them out, and Preview says so.",
+      list: "Settings has the whole list, where you can remove a number."
     }
   },
   "pick-people": {
@@ -150,10 +161,10 @@ export const VIDEO_SCRIPTS = {
     title: "Stop now and finish later",
     steps: {
       start: CONFIRM_EACH,
-      stop: "To pause, tap Stop. On iPhone, where the sheet covers it, leave the app.",
-      cancel: "Cancel the open text. It waits with the rest.",
+      stop: "To pause, tap Stop. On iPhone, cancel the sheet first, and tap within 3 seconds.",
       leave: "Tap Finish later. Your place is kept, even if the app closes.",
-      resume: "In Send, tap Open paused batch, then Resume."
+      resume: "In Send, tap Open paused batch, then Resume.",
+      retry: "At the end, Try again offers any text that you didn’t send."
     }
   },
   "send-history": {
@@ -187,7 +198,7 @@ export const VIDEO_SCRIPTS = {
   },
   "file-templates": {
     group: "Templates",
-    title: "Organise templates",
+    title: "Organize templates",
     steps: {
       drag: "In Templates, drag one by its handle to change the order.",
       open: "Tap Categories, then New category.",
@@ -197,11 +208,12 @@ export const VIDEO_SCRIPTS = {
   },
   "find-contact": {
     group: "Contacts",
-    title: "Find someone fast",
+    title: "Find and tag one person",
     steps: {
       rail: "In Contacts, slide along the letters to jump through the list.",
-      search: "Or search for part of a name, company or number.",
-      open: "Tap the person to text, call or email them."
+      search: "Or search for any part of a name, company or number.",
+      open: "Tap the person to text, call or email them.",
+      tag: "Tap Add tags, tick the ones that fit, then tap Save tags."
     }
   },
   "add-contact": {
@@ -210,8 +222,9 @@ export const VIDEO_SCRIPTS = {
     steps: {
       open: "In Contacts, tap the plus.",
       fill: "Type their name and number.",
-      save: "Tap Save. They go into your phone’s own address book.",
-      newest: "Back in Contacts, tap Date added to see the newest first."
+      tag: "Tap Add tags to tag them now.",
+      save: "Tap Save to add them to your phone. On Android, save in its form too.",
+      newest: "Back in Contacts, tap A–Z at the top to put the newest first."
     }
   }
 } as const satisfies Record<string, VideoScript>;

@@ -2,18 +2,18 @@ import type { VideoId } from "./howToVideos";
 
 /** Apart from the list, which the recorder reads outside the bundler. */
 export const VIDEO_FILES: Record<VideoId, number> = {
-  "create-tag": require("../../assets/videos/create-tag.mp4"),
-  "tag-one-person": require("../../assets/videos/tag-one-person.mp4"),
-  "tag-many-people": require("../../assets/videos/tag-many-people.mp4"),
+  "tag-people": require("../../assets/videos/tag-people.mp4"),
   "nest-tags": require("../../assets/videos/nest-tags.mp4"),
   "move-tag": require("../../assets/videos/move-tag.mp4"),
   "merge-tags": require("../../assets/videos/merge-tags.mp4"),
   "delete-tag": require("../../assets/videos/delete-tag.mp4"),
-  "filter-by-tag": require("../../assets/videos/filter-by-tag.mp4"),
+  "drill-down": require("../../assets/videos/drill-down.mp4"),
   "all-or-any": require("../../assets/videos/all-or-any.mp4"),
   "leave-out-tag": require("../../assets/videos/leave-out-tag.mp4"),
   "text-a-tag": require("../../assets/videos/text-a-tag.mp4"),
   "edit-one-text": require("../../assets/videos/edit-one-text.mp4"),
+  "large-tag": require("../../assets/videos/large-tag.mp4"),
+  "do-not-text": require("../../assets/videos/do-not-text.mp4"),
   "pick-people": require("../../assets/videos/pick-people.mp4"),
   "group-text": require("../../assets/videos/group-text.mp4"),
   "finish-later": require("../../assets/videos/finish-later.mp4"),

@@ -1,4 +1,4 @@
-import type { ScenesOf } from "../scene";
+import type { ScenesOf } from "../camera";
 
 export const CONTACT_SCENES: ScenesOf<"Contacts"> = {
   "find-contact": {
@@ -6,7 +6,9 @@ export const CONTACT_SCENES: ScenesOf<"Contacts"> = {
       rail: ({ drag, slider }) =>
         drag(slider("Jump to letter"), slider("Jump to letter"), { fromDown: 0.02, toDown: 0.46 }),
       search: ({ write, field }) => write(field("Search contacts"), "lantern"),
-      open: ({ tap, button }) => tap(button("Rosa Delgado"))
+      open: ({ tap, button }) => tap(button("Rosa Delgado")),
+      tag: ({ tap, button, checkbox }) =>
+        tap(button("Add tags"), checkbox("VIP"), button("Save tags"))
     }
   },
   "add-contact": {
@@ -17,9 +19,11 @@ export const CONTACT_SCENES: ScenesOf<"Contacts"> = {
         await write(field("Last name"), "Park");
         await write(field("Phone"), "(202) 555-0188");
       },
+      tag: ({ tap, button, checkbox }) =>
+        tap(button("Add tags"), checkbox("Open House"), button("Save tags")),
       save: ({ tap, button }) => tap(button("Save")),
-      async newest({ tap, show, button, radio }) {
-        await tap(button("Back"), radio("Date added"));
+      async newest({ tap, show, button }) {
+        await tap(button("Back"), button(/Sort by Date added/));
         await show(button("Lee Park").getByText("Lee Park"));
       }
     }

@@ -1,18 +1,20 @@
-import type { ScenesOf } from "../scene";
+import type { ScenesOf } from "../camera";
+import { DEEPER_TAGS } from "../realtor";
 
 export const FILTER_SCENES: ScenesOf<"Filters"> = {
-  "filter-by-tag": {
+  "drill-down": {
+    tags: DEEPER_TAGS,
     steps: {
-      filter: ({ tap, checkbox }) => tap(checkbox("Clients")),
-      async nested({ show, button }) {
-        await show(button("Aaliyah Brooks").getByText("Buyers"));
-        await show(button("Amir Haddad").getByText("Sellers"));
+      async filter({ tap, show, checkbox, text }) {
+        await tap(checkbox("Clients"));
+        await show(text("16 contacts"));
       },
-      clear: ({ tap, button }) => tap(button("Remove the tag filter")),
-      async fromTags({ tap, show, tab, button, text }) {
-        await tap(tab("Tags"), button("Sellers"));
-        await show(text("3 contacts"));
-      }
+      async down({ tap, show, checkbox, text }) {
+        await tap(checkbox("Buyers"), checkbox("First Home"));
+        await show(text("2 contacts"));
+      },
+      up: ({ tap, button }) => tap(button(/^Back up to/)),
+      clear: ({ tap, button }) => tap(button("Remove the tag filter"))
     }
   },
   "all-or-any": {
@@ -32,7 +34,7 @@ export const FILTER_SCENES: ScenesOf<"Filters"> = {
       leaveOut: ({ tap, checkbox }) => tap(checkbox("Leave out Open House")),
       async result({ tap, show, button, text }) {
         await tap(button("Done"));
-        await show(text(/Buyers.*not.*Open House/));
+        await show(text(/not in Open House/));
       }
     }
   }

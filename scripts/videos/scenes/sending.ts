@@ -1,11 +1,17 @@
-import type { Controls } from "../controls";
-import type { ScenesOf } from "../scene";
+import { PRACTICE_PEOPLE } from "@/services/practice/practicePeople";
+import type { ScenesOf } from "../camera";
+import { crowdOf, REALTOR_TAGS } from "../realtor";
+import type { Controls } from "../studio";
 
-const INVITATION = "Hi {First Name}, 14 Alder Lane is open on Saturday at 11.";
+const INVITATION = "Hi {First Name}, our open house at 14 Alder Lane is this Saturday at 11.";
+const CROWD = crowdOf(424);
+const NEWSLETTER = ["Aaliyah", "Amir", "Bea", "Camille", "Carlos", "Chloé"].concat(
+  CROWD.map((one) => one.deviceContactId)
+);
 
-/** Leaves Send holding an invitation to Bea, Chloé and Grace. */
-export async function writeInvitation({ checkbox, button, field }: Controls) {
-  await checkbox("Open House").click();
+/** Leaves Send holding an invitation. Open House is Bea, Chloé and Grace. */
+export async function writeInvitation({ checkbox, button, field }: Controls, tag = "Open House") {
+  await checkbox(tag).click();
   await button("Text filtered").click();
   await field("Message").fill(INVITATION);
 }
@@ -19,6 +25,16 @@ async function openFirstSheet(on: Controls) {
 /** The stand-in sheet's button, once the sheet is that person's. */
 function sheetButton({ dialog }: Controls, hasText: string, name = "Send") {
   return dialog("New message").filter({ hasText }).getByRole("button", { name });
+}
+
+/** Off camera, and from inside the page, since a round trip for each tap would take minutes. */
+async function sendRestOfBatch({ part }: Controls) {
+  await part("queue-progress").evaluate(async (progress) => {
+    while (progress.textContent?.includes(" of ")) {
+      document.querySelector<HTMLElement>('[role="dialog"] [aria-label="Send"]')?.click();
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+  });
 }
 
 export const SENDING_SCENES: ScenesOf<"Sending"> = {
@@ -41,21 +57,69 @@ export const SENDING_SCENES: ScenesOf<"Sending"> = {
     }
   },
   "edit-one-text": {
+    contacts: PRACTICE_PEOPLE.map((one) =>
+      one.firstName === "Grace" ? { ...one, firstName: "GRACE" } : one
+    ),
+    tags: { "Open House": ["Bea", "Chloé", "GRACE"], VIP: ["Aaliyah"] },
     prepare: writeInvitation,
     steps: {
       preview: ({ tap, button }) => tap(button("Preview")),
-      async edit({ tap, write, button, field }) {
-        await tap(button("Edit text to Bea Lindqvist"));
-        await write(field("Text to Bea Lindqvist"), " It has a studio!");
+      async check({ tap, show, button, text }) {
+        await show(text(/^Hi GRACE/));
+        await tap(button(/^Fix all/));
+        await show(text(/^Hi Grace/));
       },
-      async done({ tap, show, button, text }) {
+      async edit({ tap, write, button, field }) {
+        await tap(button(/^Edit text to Bea/));
+        await write(field("Text to Bea Lindqvist"), " It has a studio!");
         await tap(button("Done editing text to Bea Lindqvist"));
-        await show(text(/Hi Bea.*studio/));
       },
       async leaveOut({ tap, show, button }) {
         await tap(button("Leave out Chloé Marchand"));
         await show(button("Send 2 texts"));
       }
+    }
+  },
+  "large-tag": {
+    contacts: [...PRACTICE_PEOPLE, ...CROWD],
+    tags: { Newsletter: NEWSLETTER, ...REALTOR_TAGS },
+    prepare: (on) => writeInvitation(on, "Newsletter"),
+    steps: {
+      async preview({ tap, show, button, text }) {
+        await tap(button("Preview"));
+        await show(text("Texting 430 people"));
+      },
+      async start(phone) {
+        await phone.show(phone.text(/^In 3 batches/));
+        await phone.tap(phone.button("Send 430 texts"), sheetButton(phone, "Hi"));
+        await phone.show(phone.text("2 of 200"));
+        await sendRestOfBatch(phone);
+      },
+      summary: ({ show, text }) => show(text("230 people are left")),
+      later: ({ tap, button }) => tap(button("Finish later")),
+      async next({ tap, show, button, text }) {
+        await tap(button("Send next 200"));
+        await show(text(/^Batch 2 of 3/));
+      }
+    }
+  },
+  "do-not-text": {
+    email: "rita@example.com",
+    async prepare(on) {
+      await writeInvitation(on);
+      await on.tab("Contacts").click();
+    },
+    steps: {
+      turnOn: ({ tap, button, toggle }) => tap(button("Bea Lindqvist"), toggle("Do not text")),
+      async row({ tap, show, button }) {
+        await tap(button("Back"));
+        await show(button("Bea Lindqvist").getByText("Do not text"));
+      },
+      async preview({ tap, show, button, checkbox }) {
+        await tap(button("Text filtered"), button("Preview"));
+        await show(checkbox(/^Show only 1 on Do not text/));
+      },
+      list: ({ tap, tab, button }) => tap(button("Back"), tab("Settings"), button("Do not text"))
     }
   },
   "pick-people": {
@@ -98,13 +162,16 @@ export const SENDING_SCENES: ScenesOf<"Sending"> = {
     prepare: openFirstSheet,
     steps: {
       start: (phone) => phone.tap(sheetButton(phone, "Bea")),
-      stop: ({ tap, button }) => tap(button("Stop")),
-      async cancel(phone) {
-        await phone.tap(sheetButton(phone, "Chloé", "Cancel"));
-        await phone.show(phone.text(/^1 sent, 2 pending/));
+      async stop(phone) {
+        await phone.tap(sheetButton(phone, "Chloé", "Cancel"), phone.button("Stop"));
+        await phone.show(phone.text(/^1 sent, .*pending/));
       },
       leave: ({ tap, button }) => tap(button("Finish later")),
-      resume: ({ tap, button }) => tap(button("Open paused batch"), button("Resume"))
+      resume: ({ tap, button }) => tap(button("Open paused batch"), button("Resume")),
+      async retry(phone) {
+        await phone.tap(sheetButton(phone, "Grace"));
+        await phone.show(phone.button("Try again with 1"));
+      }
     }
   },
   "send-history": {
@@ -112,6 +179,7 @@ export const SENDING_SCENES: ScenesOf<"Sending"> = {
       await openFirstSheet(on);
       await sheetButton(on, "Bea").click();
       await sheetButton(on, "Chloé", "Cancel").click();
+      await on.button("Open next").click();
       await sheetButton(on, "Grace").click();
       await on.button("Done").click();
       await on.tab("Contacts").click();

@@ -1,53 +1,46 @@
-import type { Controls } from "../controls";
+import type { Controls } from "../studio";
 import { REALTOR_TAGS } from "../realtor";
-import type { ScenesOf } from "../scene";
+import type { ScenesOf } from "../camera";
 
 const WITH_HOUSE_HUNTERS = { ...REALTOR_TAGS, "House Hunters": ["Devon", "June", "Omar"] };
 
 const openTags = ({ tab }: Controls) => tab("Tags").click();
 
 export const TAG_SCENES: ScenesOf<"Tags"> = {
-  "create-tag": {
+  "tag-people": {
+    tags: {},
     steps: {
-      open: ({ tap, tab, button }) => tap(tab("Tags"), button("New tag")),
-      name: ({ write, field }) => write(field("Name"), "Neighbors"),
-      async save({ tap, show, button }) {
-        await tap(button("Save"));
-        await show(button("Neighbors"));
-      }
-    }
-  },
-  "tag-one-person": {
-    steps: {
-      open: ({ tap, button }) => tap(button("Ana Ferreira")),
-      add: ({ tap, button }) => tap(button("Add tags")),
-      choose: ({ tap, checkbox, button }) =>
-        tap(checkbox("Sellers"), checkbox("VIP"), button("Save tags")),
-      remove: ({ tap, button }) => tap(button("Remove tag VIP"))
-    }
-  },
-  "tag-many-people": {
-    steps: {
-      select: ({ tap, button }) => tap(button("Select")),
-      tick: ({ tap, checkbox }) =>
-        tap(checkbox("Aaliyah Brooks"), checkbox("Amir Haddad"), checkbox("Ana Ferreira")),
-      choose: ({ tap, button, checkbox }) => tap(button("Add tags"), checkbox("Open House")),
+      select: ({ tap, button }) => tap(button("Tag your first people")),
+      async tick({ tap, drag, checkbox }) {
+        await tap(checkbox("Aaliyah Brooks"));
+        await drag(checkbox("Ana Ferreira"), checkbox("Bruno Ferreira"), { across: 0.09 });
+      },
+      async name({ tap, write, button, field }) {
+        await tap(button("Add tags"));
+        await write(field("Search or create a tag"), "Clients/Buyers");
+      },
       async save({ tap, show, button, text }) {
-        await tap(button("Save tags"));
-        await show(text("to 3 people"));
+        await tap(button(/^Create “Buyers”/), button("Save tags"));
+        await show(text("to 4 people"));
       }
     }
   },
   "nest-tags": {
     prepare: openTags,
     steps: {
-      menu: ({ tap, button }) => tap(button("Actions for Buyers")),
-      add: ({ tap, button }) => tap(button("Add tag inside")),
+      menu: ({ tap, button }) => tap(button("Actions for Buyers"), button("Add tag inside")),
       async name({ write, tap, field, button }) {
         await write(field("Name"), "First Home");
         await tap(button("Save"));
       },
-      result: ({ show, button }) => show(button(/^First Home, .*level 3/))
+      async people({ tap, button, checkbox }) {
+        await tap(button("Actions for First Home"), button("Add people"));
+        await tap(checkbox("Ana Ferreira"), checkbox("Camille Roux"), button("Add 2 people"));
+      },
+      async result({ show, button }) {
+        await show(button("Buyers, 8 people"));
+        await show(button("Clients, 11 people"));
+      }
     }
   },
   "move-tag": {
@@ -89,8 +82,12 @@ export const TAG_SCENES: ScenesOf<"Tags"> = {
         hold(2);
         await tap(button("Move its children up"));
       },
+      async bar({ show, hold, button }) {
+        await show(button("Undo"));
+        hold(1.5);
+      },
       async undo({ tap, show, button }) {
-        await tap(button("Undo"));
+        await tap(button("Undo recent changes"), button("Undo this change"), button("Done"));
         await show(button("Clients, 9 people"));
       }
     }

@@ -1,5 +1,5 @@
-import type { Controls } from "../controls";
-import type { ScenesOf } from "../scene";
+import type { Controls } from "../studio";
+import type { ScenesOf } from "../camera";
 
 const openTemplates = ({ tab }: Controls) => tab("Templates").click();
 

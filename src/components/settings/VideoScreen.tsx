@@ -4,8 +4,8 @@ import { useEffect } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Callout } from "@/components/ui/Callout";
 import { themedStyles } from "@/components/ui/themedStyles";
+import { VIDEO_FRAME } from "@/constants/howToVideos";
 import { CORNER } from "@/constants/tokens";
-import { VIDEO_FRAME } from "@/constants/videoFrame";
 
 const SHAPE = VIDEO_FRAME.width / (VIDEO_FRAME.captionHeight + VIDEO_FRAME.screenHeight);
 /** Leaves room to see that the steps follow. */
