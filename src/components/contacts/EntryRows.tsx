@@ -31,7 +31,7 @@ interface EntryRowsProps {
 export function EntryRows({ field, rows, errors, onChange, firstInput, noteFor }: EntryRowsProps) {
   const { heading, noun, inputMode } = LOOKS[field];
   const [addedCount, setAddedCount] = useState(0);
-  const [relabelled, setRelabelled] = useState<FormRow>();
+  const [relabeled, setRelabeled] = useState<FormRow>();
   const addedKey = (count: number) => `${field}-added-${count}`;
 
   function change({ key }: FormRow, changes: Partial<FormRow>) {
@@ -56,7 +56,7 @@ export function EntryRows({ field, rows, errors, onChange, firstInput, noteFor }
                   label={phoneLabelText(row.label)}
                   spokenLabel={`${phoneLabelText(row.label)}, change the label of number ${index + 1}`}
                   endIcon="chevron-down"
-                  onPress={() => setRelabelled(row)}
+                  onPress={() => setRelabeled(row)}
                   style={styles.label}
                 />
               )}
@@ -97,19 +97,19 @@ export function EntryRows({ field, rows, errors, onChange, firstInput, noteFor }
         onPress={add}
         style={styles.add}
       />
-      {relabelled && (
+      {relabeled && (
         <MenuSheet
           title="Kind of number"
-          items={[...new Set([...PHONE_LABELS, relabelled.saved?.label ?? "mobile"])].map(
+          items={[...new Set([...PHONE_LABELS, relabeled.saved?.label ?? "mobile"])].map(
             (label) => ({
               label: phoneLabelText(label),
               role: "radio",
-              "aria-checked": label === relabelled.label,
-              endIcon: label === relabelled.label ? "check" : undefined,
-              onPress: () => change(relabelled, { label })
+              "aria-checked": label === relabeled.label,
+              endIcon: label === relabeled.label ? "check" : undefined,
+              onPress: () => change(relabeled, { label })
             })
           )}
-          onClose={() => setRelabelled(undefined)}
+          onClose={() => setRelabeled(undefined)}
         />
       )}
     </Column>

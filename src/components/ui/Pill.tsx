@@ -7,7 +7,7 @@ import { themedStyles } from "./themedStyles";
 
 interface PillProps {
   label: string;
-  /** Outlined and ticked, for those who can't tell the colours apart. */
+  /** Outlined and ticked, for those who can't tell the colors apart. */
   selected?: boolean;
   icon?: GlyphName;
   endIcon?: GlyphName;
