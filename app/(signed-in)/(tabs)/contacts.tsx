@@ -131,6 +131,7 @@ function ContactsTab() {
   const footer = picked.selecting ? (
     <SelectionFooter
       count={pickedIds.length}
+      hasTags={index.tree.order.length > 0}
       hiddenCount={picked.hiddenCount}
       goneCount={picked.goneCount}
       ticks={picked.ticks}

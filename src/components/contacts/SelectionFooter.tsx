@@ -53,6 +53,8 @@ interface SelectionFooterProps {
   ticks: Ticks;
   /** Everyone selected is on the Do not text list. */
   allDoNotText: boolean;
+  /** Until a tag exists, tagging is the main action. */
+  hasTags: boolean;
   onDropHidden: () => void;
   onDoNotText: (on: boolean) => void;
   onAddTags: () => void;
@@ -60,7 +62,7 @@ interface SelectionFooterProps {
 }
 
 export function SelectionFooter(props: SelectionFooterProps) {
-  const { count, hiddenCount, goneCount, ticks, allDoNotText } = props;
+  const { count, hiddenCount, goneCount, ticks, allDoNotText, hasTags } = props;
   const hidden = hiddenCount > 0 ? `, including ${formatNumber(hiddenCount)} not shown` : "";
   const gone = goneCount > 0 ? `. ${formatNumber(goneCount)} left your address book.` : "";
 
@@ -84,13 +86,14 @@ export function SelectionFooter(props: SelectionFooterProps) {
       </TickCount>
       <Row wrap style={styles.actions}>
         <ActionButton
-          kind="second"
+          kind={hasTags ? "second" : "main"}
           label="Add tags"
           disabled={count === 0}
           onPress={props.onAddTags}
           style={styles.action}
         />
         <ActionButton
+          kind={hasTags ? "main" : "second"}
           label="Text selected"
           disabled={count === 0}
           onPress={props.onText}
