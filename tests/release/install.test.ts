@@ -58,6 +58,7 @@ test.concurrent(
     const mail = readFileSync(await job.printed(/saved as (.+)\n/), "utf8");
     await second.page.goto(/http\S+/.exec(mail)[0]);
     await second.button("Sign in here").click();
+    await second.button("Sign in without it").click();
     await expectSoon(second.button("Save password")).toBeVisible();
     expect([...phone.faults, ...second.faults]).toEqual([]);
 
