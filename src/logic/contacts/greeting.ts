@@ -9,7 +9,10 @@ const wordsIn = (list: string) => new Set(list.split(/\s+/));
 
 const TITLES = wordsIn(`mr mrs ms miss mx dr dra doc doctor prof professor rev reverend fr father
   pastor rabbi imam sir dame hon atty attorney capt captain sgt lt col officer coach nurse sr sra
-  srta señor señora lic ing mme mlle herr frau dott shri smt д-р`);
+  srta señor señora lic ing mme mlle herr frau dott shri smt д-р mister madam madame monsieur judge senator
+  governor mayor sergeant lieutenant colonel general pvt cpl cmdr adm gov msgr`);
+/** Without the period these are names. */
+const TITLES_ONLY_WITH_PERIOD = wordsIn("sen. rep. gen. maj. det. bro. sis.");
 const NOTES = wordsIn(`buyer seller lead client customer prospect tenant landlord agent realtor
   broker lender vip work office home cell mobile new old gym vet boss from at
   the of via aka do not dnc dnd unknown test none no name zz zzz xx aa aaa phd dds cpa esq`);
@@ -29,6 +32,7 @@ const LETTER = /\p{L}/u;
 const HAS_CAPITALS = /[A-Za-z\u00c0-\u02af\u0370-\u058f\u1e00-\u1fff]/;
 const INITIALS = /^(?:[A-Z]\.?J\.?|[B-DF-HJ-NP-TV-XZ]{2,3}|(?:\p{L}\.){2,}\p{L}?|\p{L}\.\p{L})$/u;
 const ONE_INITIAL = /^[A-Za-zА-Яа-я]\.?$/;
+const STRAY_PERIOD = /(\p{L}{3})\.+$/u;
 const START_OF_PART = /(?<=^|^mc|^[do]['’]|[.-])\p{L}/gu;
 const SLIP_OF_THE_SHIFT_KEY = /^(?:\p{Ll}\p{Lu}{2,}|\p{Lu}{2,}\p{Ll}{2,})$/u;
 
@@ -98,7 +102,7 @@ function nameIn(words: readonly string[]): string {
   const text = name.join(" ");
   const isOneCase = text === text.toUpperCase() || text === text.toLowerCase();
   const isMiscased = HAS_CAPITALS.test(text) && (isOneCase || SLIP_OF_THE_SHIFT_KEY.test(text));
-  return isMiscased ? name.map(capitalized).join(" ") : text;
+  return (isMiscased ? name.map(capitalized).join(" ") : text).replace(STRAY_PERIOD, "$1");
 }
 
 /** A word whose case sets it apart from the name before it, as in "Ana plumber" or "Ana HOT". */
@@ -116,7 +120,8 @@ function capitalized(word: string, index: number): string {
 }
 
 function isTitle(word: string): boolean {
-  return TITLES.has(word.toLowerCase().replace(/\.$/, ""));
+  const lower = word.toLowerCase();
+  return TITLES.has(lower.replace(/\.$/, "")) || TITLES_ONLY_WITH_PERIOD.has(lower);
 }
 
 function isNote(word: string): boolean {

@@ -23,17 +23,21 @@ const CANDIDATE = new RegExp(
     // One brace is missing, or is another bracket.
     /[{｛]{1,3} ?(?:(?:first|last)[\s_-]?name|company(?: name)?)\b[\])]?/,
     /[[(]?\b(?:(?:first|last)[\s_-]?name|company)[}｝]{1,3}/,
-    /[[<«]{1,2}[\w\s.'’-]{1,40}[\]>»]{1,2}/,
+    /[[<«【［]{1,2}[\w\s.'’\u00ad\u200b-\u200f\u2060-]{1,40}[\]>»】］]{1,2}/,
     /\({1,2}(?:(?:first|last)[\s_-]?name|company(?:[\s_-]?name)?)\){1,2}/,
     /\*\|\w{1,20}\|\*/,
     /%{1,2}[a-z][a-z _]{2,20}%{1,2}/,
-    /[$#](?:first|last)_?name\b#?/,
+    /(?:[$#]|\B@)(?:first|last)_?name\b#?/,
     /\b(?:first|last|company)_name\b/
   ]
     .map((pattern) => pattern.source)
     .join("|"),
   "gi"
 );
+
+/** What a borrowed text leaves for its sender to fill in, such as "[Your Name]". */
+const UNFILLED_BLANK =
+  /\[(?:(?:insert|your) [\w ]{1,30}|[\w ]{0,20}\b(?:name|address|date|time|link))\]/i;
 
 /** One letter added, dropped or changed, or two swapped. */
 function isTypoOf(typed: string, word: string): boolean {
@@ -80,7 +84,7 @@ export function placeholderProblem(body: string): PlaceholderProblem | undefined
     const all = misses.map((miss) => miss.written).join(", ");
     return { message: `${all} aren't placeholders, and will go out as written.`, fix: "Fix them" };
   }
-  const written = first?.written ?? unknown;
+  const written = first?.written ?? unknown ?? UNFILLED_BLANK.exec(body)?.[0];
   if (written === undefined) return undefined;
   return {
     message: `${written} isn't a placeholder, and will go out as written.`,

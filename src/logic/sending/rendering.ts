@@ -41,7 +41,9 @@ const PAIRS = ["()", "[]", "（）", "“”", '""', "«»", "「」"];
 /** Not the start of a smiley, a decimal or ".com". */
 const OPENING_MARK = /^(?:[,，、،。！？؟：；]+|[!?]+|[.…]+(?![\p{L}\p{N}])|[;:](?=\s|$))/u;
 const OPENING_DASH = /^[-–—]+(?=\s)/;
-const AFTER_SENTENCE = /(?:^|[\r\n.…!?:;。！？؟：；])$/;
+const POSSESSIVE = /^['’]s\b/;
+const JOINING_DASH = /^[–—]\S/;
+const AFTER_SENTENCE = /(?:^|[\r\n.…!?:;。！？؟：；¿¡])$/;
 
 function withoutEnding(text: string, characters: string): string {
   let end = text.length;
@@ -54,7 +56,7 @@ const withoutIndent = (text: string) => text.replace(/^[^\S\r\n]+/, "");
 /** Joins the two sides of a missing value, dropping the space or punctuation that was there for it. */
 function closeGap(before: string, after: string): string {
   const left = withoutEnding(before, SPACES);
-  const right = withoutIndent(after);
+  const right = withoutIndent(after.replace(POSSESSIVE, ""));
   if (PAIRS.includes(left.slice(-1) + right.slice(0, 1))) {
     return closeGap(left.slice(0, -1), right.slice(1));
   }
@@ -64,8 +66,9 @@ function closeGap(before: string, after: string): string {
 
   if (mark && AFTER_SENTENCE.test(left.slice(-1))) {
     const rest = right.slice(mark.length);
-    return left + (startsLine ? withoutIndent(rest) : rest);
+    return left + (startsLine || /[¿¡]$/.test(left.slice(-1)) ? withoutIndent(rest) : rest);
   }
+  if (JOINING_DASH.test(after)) return startsLine ? left + after.slice(1) : withoutComma + after;
   if (mark || /^(?:$|[\r\n)\]])/.test(right)) return withoutComma + right;
   const isSpaced = left !== before || right !== after;
   return left + (isSpaced && !startsLine && !/[([]$/.test(left.slice(-1)) ? " " : "") + right;

@@ -11,7 +11,7 @@ const check = (firstName: string, lastName = "Patel", middleName?: string) =>
 describe("a first name", () => {
   test.each([
     "Mary Ann", "DJ", "AJ", "T.J.", "José", "小龍", "Jean-Luc", "Min-jun", "Min ho", "D’Andre", "deShawn",
-    "María del Carmen", "Ana & Bob", "Mary J.", "Dean", "Mom", "Son", "Md", "Al", "Ольга", "ნინო", "محمد",
+    "María del Carmen", "Ana & Bob", "Mary J.", "Dean", "Mom", "Son", "Md", "Gen", "Al", "Ольга", "ნინო", "محمد",
     "علی\u200cرضا", "प्रिया", "민수", "ジョン・ポール", "\u202aAna\u202c", " Ana ", ""
   ])("reads well as %j", (name) => {
     expect(check(name)).toBeUndefined();
@@ -22,7 +22,8 @@ describe("a first name", () => {
     ["MARY-KATE", "Mary-Kate"], ["MCKENZIE", "McKenzie"], ["d'andre", "D'Andre"], ["ОЛЬГА", "Ольга"],
     ["ΝΊΚΟΣ", "Νίκος"], ["İPEK", "İpek"], ["MARÍA DEL CARMEN", "María del Carmen"],
     ["Dr.", "Dr. Patel"], ["DR", "Dr Patel"], ["Mr. & Mrs.", "Mr. & Mrs. Patel"], ["Dr. Sam", "Sam"],
-    ["Dr.Sam", "Sam"], ["mrs ana", "Ana"], ["J. Robert", "Robert"],
+    ["Dr.Sam", "Sam"], ["mrs ana", "Ana"], ["J. Robert", "Robert"], ["Judge", "Judge Patel"],
+    ["Gen. Sam", "Sam"], ["Mister Sam", "Sam"], ["Ana.", "Ana"],
     ["Angela (buyer 2019)", "Angela"], ["ANGELA [old", "Angela"], ["(work) Bo", "Bo"], ["小龍（客户）", "小龍"],
     ['Robert "Bob"', "Robert"], ["Ana 2", "Ana"], ["Ana2", "Ana"], ["Ana - open house", "Ana"],
     ["Ana from gym", "Ana"], ["Ana Realtor", "Ana"], ["Ana plumber", "Ana"], ["Ana HOT", "Ana"],

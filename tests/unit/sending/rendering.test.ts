@@ -42,6 +42,10 @@ describe("rendering", () => {
     ["Your team ({Company}) is in", "Your team is in"],
     ["You (and {Company}) are in", "You (and) are in"],
     ["Hi\u00a0{First Name}\u00a0!", "Hi!"],
+    ["Hi {First Name}—see you", "Hi—see you"],
+    ["{First Name}—see you", "see you"],
+    ["Lunch at {Company}'s office", "Lunch at office"],
+    ["¿{First Name}, vienes?", "¿vienes?"],
     ["Hi {First Name} :)", "Hi :)"],
     ["Rates at {Company} .5% lower", "Rates at .5% lower"],
     ["{First Name}，你好", "你好"],
@@ -91,7 +95,15 @@ describe("near misses", () => {
       ...["{{First Name}}", "{FirstName}", "{first_name}", "[First Name]", "{ First Name }"],
       ...["{{ contact.first_name }}", "<first name>", "<<FirstName>>", "(First Name)", "{Name}"],
       ...["{First Name", "First Name}", "{First Name]", "{First Name}}", "{Frist Name}", "[name]"],
-      ...["*|FNAME|*", "%FIRSTNAME%", "${firstName}", "$first_name", "FIRST_NAME", "｛First Name｝"]
+      ...[
+        "*|FNAME|*",
+        "%FIRSTNAME%",
+        "${firstName}",
+        "$first_name",
+        "FIRST_NAME",
+        "｛First Name｝"
+      ],
+      ...["@FirstName", "【First Name】", "[First\u200b Name]"]
     ],
     "{Last Name}": ["{LastName}", "[last-name]", "{Surname}", "{Last Nme}", "{last}"],
     "{Company}": ["{Company Name}", "[Company]", "{{company}}", "{Compnay}", "{Organization}"]
@@ -107,12 +119,22 @@ describe("near misses", () => {
 
   test.each([
     "Hi {First Name}{Last Name} ({Company}) [{company}] #{Company}",
+    "Write to ana@firstname.example",
     "Reply with your first name and company",
     "Come (first) or [last], 10% off and 20% more <3 [photo]"
   ])("%j has none", (body) => {
     expect(nearMissesIn(body)).toEqual([]);
     expect(fixNearMisses(body)).toBe(body);
   });
+
+  test.each(["[Your Name]", "[Full Name]", "[Property Address]", "[insert price]"])(
+    "the unfilled blank %s is flagged with no fix",
+    (blank) => {
+      expect(placeholderProblem(`Hi, this is ${blank}`)).toEqual({
+        message: `${blank} isn't a placeholder, and will go out as written.`
+      });
+    }
+  );
 
   test("several are fixed at once, and other braces are flagged with no fix", () => {
     expect(fixNearMisses("[First Name] of {{Company}}")).toBe("{First Name} of {Company}");
