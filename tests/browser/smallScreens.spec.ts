@@ -1,4 +1,12 @@
-import { aCategory, aContact, aLink, aTemplate, idOf, someTags } from "../support/builders";
+import {
+  aCategory,
+  aContact,
+  aLink,
+  aTemplate,
+  idOf,
+  LONG_AGO,
+  someTags
+} from "../support/builders";
 import { findCutOffs } from "./support/cutOffs";
 import { closeSheet, messageSheet, sendButton } from "./support/sending";
 import { expect, test } from "./support/test";
@@ -12,7 +20,10 @@ const contacts = [ana, aContact("Bo Lund", "+12025550102"), aContact("Cy Okoro",
 const DEEP_TAG = "Clients>Buyers>Eastside>Approved";
 const records = {
   tags: someTags("Clients", "Clients>Buyers", "Clients>Buyers>Eastside", DEEP_TAG, "Closed"),
-  contactTags: contacts.map((person) => aLink(DEEP_TAG, person)),
+  contactTags: [...contacts, aContact("Gone", "+12025550177")].map((person) =>
+    aLink(DEEP_TAG, person)
+  ),
+  doNotText: [{ id: "+12025550188", updatedAt: LONG_AGO, deleted: false }],
   categories: [aCategory("Invitations")],
   templates: [aTemplate("Saturday viewing", "Hi {First Name}", { categoryId: idOf("Invitations") })]
 };
@@ -87,12 +98,19 @@ test("nothing is cut off on a small phone with its text at 200%", async ({ page,
   await phone.tab("Settings").click();
   await expectWhole("Settings");
   await tap(/^Account/);
+  await tap("Set or change password");
+  await expectUsable(/password/i);
+  await tap("Back");
   await tap("Delete account");
   await expectWhole("Delete your account?");
   await close();
   await expectWhole("Account");
   await tap("Back");
   await tap(/^Do not text/);
+  await expectWhole("Do not text");
+  await tap(/^Remove /);
+  await expectWhole(/^Remove|\?$/);
+  await close();
   await expectWhole("Do not text");
   await tap("Back");
   await tap("How-to videos");
@@ -120,6 +138,9 @@ test("nothing is cut off on a small phone with its text at 200%", async ({ page,
   await tick(/^Closed/);
   await expectWhole("Tags for 3 people");
   await tap("Save tags");
+  await tap("Undo recent changes");
+  await expectWhole("Recent changes");
+  await close();
   await tap("Filter by tags");
   await tick(/^Clients/);
   await tick(/^Closed/);
@@ -171,6 +192,11 @@ test("nothing is cut off on a small phone with its text at 200%", async ({ page,
   await tap("Done");
   await tap("History");
   await expectWhole("Send history");
+
+  await page.goto("/not-found-here");
+  await expectWhole("Not found on this phone");
+  await tap(/^This is/);
+  await expectWhole(/^Who is/);
 
   await page.goto("/contact/edit");
   await page.getByLabel("Phone", { exact: true }).fill("+12025550102");

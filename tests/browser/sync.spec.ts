@@ -1,5 +1,6 @@
 import { aContact, aLink, aTag, aTemplate } from "../support/builders";
 import { createAccount, PASSWORD } from "./support/account";
+import { previewFor, sendButton } from "./support/sending";
 import { signInWithPassword } from "./support/signIn";
 import { expect, test } from "./support/test";
 
@@ -51,7 +52,9 @@ test("acceptance 10: sync across devices", async ({ page, phone, newPhone }) => 
   await second.tab("Templates").click();
   await expect(second.button("Use Welcome")).toBeVisible();
   await openAccount(second);
-  await expect(second.page.getByRole("main").getByText("1 tagged person was not found")).toBeVisible();
+  await expect(
+    second.page.getByRole("main").getByText("1 tagged person was not found")
+  ).toBeVisible();
   await expect(second.page.getByText(/^Last synced/)).toBeVisible();
   await second.expectAccessible();
   expect((await phone.serverRecords()).contactTags).toHaveLength(2);
@@ -126,4 +129,63 @@ test("deleting the account removes its data and leaves the contacts", async ({ p
   expect(await phone.addressBook()).toEqual([ana]);
   const login = await page.request.post("/auth/login", { data: { email, password: PASSWORD } });
   expect(login.status()).toBe(401);
+});
+
+test("until a first sync is whole, no screen looks empty and no batch goes out", async ({
+  page,
+  phone,
+  faults
+}) => {
+  faults.allow(/status of 500/);
+  await page.route(/\/sync/, (route) => route.fulfill({ status: 500, json: {} }));
+  const records = { tags: [aTag("Buyers")], contactTags: [aLink("Buyers", ana)] };
+  const note = page.getByRole("heading", { name: "Your account hasn't loaded yet" });
+  await phone.open(`/contacts?tags=${aTag("Buyers").id}`, { contacts: [ana, bob], records });
+  await expect(note).toBeVisible();
+  await expect(page.getByText("Sync failed")).toBeVisible();
+  await expect(page.getByText(/deleted/i)).toHaveCount(0);
+  for (const tab of ["Tags", "Templates"]) {
+    await phone.tab(tab).click();
+    await expect(note).toBeVisible();
+  }
+
+  await page.goto("/contact/1");
+  await phone.button("Add tags").click();
+  await expect(page.getByRole("dialog")).toContainText("tags haven't loaded yet");
+
+  await page.goto("/contacts");
+  await previewFor(phone, "Hi {First Name}");
+  await expect(sendButton(page)).toBeDisabled();
+  await page.unroute(/\/sync/);
+  await phone.foreground();
+  await expect(sendButton(page)).toBeEnabled();
+});
+
+test("nothing is sent through a Leave out until lost links are back", async ({
+  page,
+  phone,
+  faults
+}) => {
+  faults.allow(/ERR_FAILED/);
+  const tags = [aTag("Buyers"), aTag("Closed")];
+  const contactTags = [aLink("Closed", bob)];
+  await phone.open(`/contacts?without=${tags[1].id}`, {
+    contacts: [ana, bob],
+    records: { tags, contactTags }
+  });
+  await expect(page.getByTestId("match-count")).toHaveText(/^1 /);
+  await page.goto("/theme.js");
+  const chunk = `groupTexting/user/${phone.session.user.id}/contactTags/0`;
+  await page.evaluate((key) => localStorage.removeItem(key), chunk);
+  await page.route(/\/sync/, (route) => route.abort());
+
+  await page.goto(`/contacts?without=${tags[1].id}`);
+  await page.getByLabel("Search contacts").fill("555");
+  await previewFor(phone, "Open house on Sunday");
+  await expect(page.getByTestId("preview-card")).toHaveCount(2);
+  await expect(sendButton(page)).toBeDisabled();
+
+  await page.unroute(/\/sync/);
+  await page.reload();
+  await expect(phone.button("Send 1 text")).toBeEnabled();
 });

@@ -20,6 +20,7 @@ import { Page } from "@/components/ui/Page";
 import { SearchField } from "@/components/ui/SearchField";
 import { useFontScale } from "@/components/ui/useFontScale";
 import { SPACE } from "@/constants/tokens";
+import { useMissingKinds } from "@/context/RecordsContext";
 import { useUndoHistory } from "@/context/UndoContext";
 import { useFirstSync } from "@/hooks/account/useSyncDetails";
 import { useAddPeople } from "@/hooks/contacts/useAddPeople";
@@ -54,6 +55,7 @@ function ContactsTab() {
   const picked = useContactSelection(index.directory, positions);
   const { setSelection: setDoNotText } = useDoNotTextActions();
   const firstSync = useFirstSync("contactTags");
+  const tagsAreLoading = useMissingKinds().includes("tags");
   const notFound = useNotFoundNote();
   const { createPath } = useTagChanges();
   const adding = useAddPeople();
@@ -79,6 +81,7 @@ function ContactsTab() {
     index,
     filter,
     matchCount: positions.length,
+    isLoading: tagsAreLoading,
     onChange: results.setFilter,
     createPath
   };
@@ -165,7 +168,7 @@ function ContactsTab() {
         onLongPress={picked.ticks.toggle}
         header={cramped ? controls : undefined}
         empty={
-          firstSync && filter.tagIds.length > 0 ? (
+          firstSync && filter.tagIds.length + filter.withoutIds.length > 0 ? (
             <FirstSyncNote {...firstSync} />
           ) : (
             <NoContacts

@@ -1,6 +1,6 @@
 import { useRouter } from "expo-router";
 import { useState } from "react";
-import { useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { ContactsGate } from "@/components/contacts/ContactsGate";
 import { LimitedAccessNote } from "@/components/contacts/LimitedAccessNote";
 import { PickPeopleSheet } from "@/components/contacts/PickPeopleSheet";
@@ -14,9 +14,11 @@ import { TemplatePickerSheet } from "@/components/templates/TemplatePickerSheet"
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { Heading } from "@/components/ui/Heading";
-import { Column, Row } from "@/components/ui/Layout";
+import { Column, Row, Words } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
 import { useFontScale } from "@/components/ui/useFontScale";
+import { SPACE } from "@/constants/tokens";
+import { useMissingKinds } from "@/context/RecordsContext";
 import { useContactsGate } from "@/hooks/contacts/useContactsGate";
 import { usePickList } from "@/hooks/contacts/usePickList";
 import { useCanText } from "@/hooks/sending/useCanText";
@@ -40,6 +42,7 @@ export default function SendRoute() {
   const offerTemplate = useOfferTemplate();
   const offer = useTemplateOffer(draft);
   const list = usePickList();
+  const tagsAreLoading = useMissingKinds().includes("tags");
   const [picking, setPicking] = useState<"people" | "template">();
   const closePicker = () => setPicking(undefined);
   const isTyping = useKeyboardShown();
@@ -98,13 +101,19 @@ export default function SendRoute() {
         source={draft.source}
         filter={draft.filter}
         audience={audience}
+        tagsAreLoading={tagsAreLoading}
         error={composing.peopleError}
         onSource={composing.setSource}
         onFilter={composing.setFilter}
         onChoosePeople={() => setPicking("people")}
       />
       <Column gap="xs">
-        <Heading>What do you want to say?</Heading>
+        <Row wrap style={styles.heading}>
+          <Words>
+            <Heading>What do you want to say?</Heading>
+          </Words>
+          <ActionButton kind="link" label="Use a template" onPress={() => setPicking("template")} />
+        </Row>
         <MessageField
           hideLabel
           label="Message"
@@ -113,12 +122,11 @@ export default function SendRoute() {
           error={composing.messageError}
           onChangeText={composing.setBody}
         />
-        <Row wrap>
-          <ActionButton kind="link" label="Use a template" onPress={() => setPicking("template")} />
-          {draft.body.trim() !== "" && (
+        {draft.body.trim() !== "" && (
+          <Row>
             <ActionButton kind="link" label="Save as template" onPress={composing.saveAsTemplate} />
-          )}
-        </Row>
+          </Row>
+        )}
       </Column>
 
       {picking === "people" && (
@@ -143,3 +151,6 @@ export default function SendRoute() {
     </Page>
   );
 }
+
+// The link's touch target reaches into the gaps, so the row takes no more room than its heading.
+const styles = StyleSheet.create({ heading: { marginTop: -SPACE.sm, marginBottom: -SPACE.xs } });

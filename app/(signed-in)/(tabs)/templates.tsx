@@ -73,7 +73,7 @@ export default function TemplatesRoute() {
                 onMenu={() => setMenuId(template.id)}
               />
             ) : (
-              <GroupHeading name={group.name} />
+              <GroupHeading name={group.name} isEmpty={group.templates.length === 0} />
             )
           }
         />

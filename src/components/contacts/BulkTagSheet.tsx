@@ -30,6 +30,7 @@ export interface BulkTagging {
   /** Choices from an earlier opening that are not stored yet. */
   initialChanges?: TagChanges;
   draftTags: DraftTags;
+  isLoading: boolean;
   /** Returns why not, if the changes can't be saved. */
   onSave: (changes: TagChanges) => string | undefined;
 }
@@ -43,7 +44,7 @@ interface BulkTagSheetProps extends BulkTagging {
 type Question = { about: "leaving" | "staying" } | { about: "typed"; withTyped: TagChanges };
 
 export function BulkTagSheet(props: BulkTagSheetProps) {
-  const { people, onlyName, draftTags, onClose } = props;
+  const { people, onlyName, draftTags, isLoading, onClose } = props;
   const [initialChanges] = useState(props.initialChanges ?? NO_TAG_CHANGES);
   const [changes, setChanges] = useState(initialChanges);
   /** Search text that no tap has followed. */
@@ -146,7 +147,7 @@ export function BulkTagSheet(props: BulkTagSheetProps) {
   return (
     <TagPickerSheet
       title={`Tags for ${onlyName ?? countPeople(people.length)}`}
-      {...{ tree, choiceFor, error }}
+      {...{ tree, choiceFor, error, isLoading }}
       revealIds={[...holders.keys(), ...changes.add]}
       onType={(text) => {
         setTyped(text);

@@ -21,6 +21,7 @@ interface FilterPickerSheetProps {
   index: TagIndex;
   filter: TagFilter;
   matchCount: number;
+  isLoading: boolean;
   onChange: (filter: TagFilter) => void;
   /** Makes a typed path, and gives the new tag's id. */
   createPath?: (path: TagPath) => string;
@@ -28,7 +29,7 @@ interface FilterPickerSheetProps {
 }
 
 export function FilterPickerSheet(props: FilterPickerSheetProps) {
-  const { index, filter, matchCount, onChange, createPath, onClose } = props;
+  const { index, filter, matchCount, isLoading, onChange, createPath, onClose } = props;
   const { tree } = index;
 
   function choiceFor({ id }: TagNode) {
@@ -55,7 +56,7 @@ export function FilterPickerSheet(props: FilterPickerSheetProps) {
   return (
     <TagPickerSheet
       title="Filter by tags"
-      {...{ tree, choiceFor, onClose }}
+      {...{ tree, choiceFor, isLoading, onClose }}
       revealIds={[...filter.tagIds, ...filter.withoutIds]}
       onCreate={
         createPath && ((path) => onChange(toggleRole(filter, createPath(path), "included")))

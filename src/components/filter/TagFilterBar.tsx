@@ -31,6 +31,8 @@ interface TagFilterBarProps {
   filter: TagFilter;
   /** How many people the screen is about, for the picker, which covers the screen's own count. */
   matchCount: number;
+  /** The account may have tags that are not on this phone yet. */
+  isLoading: boolean;
   onChange: (filter: TagFilter) => void;
   createPath?: (path: TagPath) => string;
   /** Above a list of contacts: its search box, and whom that has found. The count shows too. */
@@ -38,10 +40,12 @@ interface TagFilterBarProps {
 }
 
 export function TagFilterBar(props: TagFilterBarProps) {
-  const { index, matchCount, onChange, createPath, search } = props;
+  const { index, matchCount, isLoading, onChange, createPath, search } = props;
   const { tree } = index;
   const styles = useStyles();
-  const filter = followMerges(tree, props.filter);
+  const lacksTags = missingTagIds(tree, props.filter).length > 0;
+  // A tag that is still on its way has no name to show, and has not been deleted.
+  const filter = lacksTags && isLoading ? NO_FILTER : followMerges(tree, props.filter);
   const [picking, setPicking] = useState(false);
   const hasLargeText = useFontScale() > BAR_TEXT_GROWTH;
   const isOn = !isEmptyFilter(filter);
@@ -107,7 +111,7 @@ export function TagFilterBar(props: TagFilterBarProps) {
           {removeButton}
         </Row>
       )}
-      {missingTagIds(tree, filter).length > 0 && (
+      {lacksTags && !isLoading && (
         <Callout
           urgent
           tone="warning"
@@ -116,7 +120,7 @@ export function TagFilterBar(props: TagFilterBarProps) {
       )}
       {picking && (
         <FilterPickerSheet
-          {...{ index, filter, onChange, createPath, matchCount }}
+          {...{ index, filter, onChange, createPath, matchCount, isLoading }}
           onClose={() => setPicking(false)}
         />
       )}

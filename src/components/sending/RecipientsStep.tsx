@@ -22,6 +22,7 @@ interface RecipientsStepProps {
   source: Draft["source"];
   filter: TagFilter;
   audience: Audience & { index: TagIndex };
+  tagsAreLoading: boolean;
   error?: string;
   onSource: (source: Draft["source"]) => void;
   onFilter: (filter: TagFilter) => void;
@@ -29,7 +30,7 @@ interface RecipientsStepProps {
 }
 
 export function RecipientsStep(props: RecipientsStepProps) {
-  const { source, filter, error } = props;
+  const { source, filter, tagsAreLoading, error } = props;
   const { index, people, lost, isWholeBook } = props.audience;
   const isForNobody = people.length === 0;
 
@@ -42,12 +43,15 @@ export function RecipientsStep(props: RecipientsStepProps) {
           index={index}
           filter={filter}
           matchCount={people.length}
+          isLoading={tagsAreLoading}
           onChange={props.onFilter}
         />
       )}
       {source === "filter" && index.tree.order.length === 0 && (
         <AppText size="secondary" tone="muted">
-          Once you have tags, you can text everyone in one of them.
+          {tagsAreLoading
+            ? "Your account's tags haven't loaded yet."
+            : "Once you have tags, you can text everyone in one of them."}
         </AppText>
       )}
       {isWholeBook && (

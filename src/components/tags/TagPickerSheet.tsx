@@ -17,6 +17,8 @@ import { toggled, useTreeRows } from "./useTreeRows";
 /** A bigger tree starts closed, since scrolling all of it would be slower than opening it. */
 const MOST_TAGS_SHOWN_OPEN = 80;
 
+const STILL_LOADING = "Your account's tags haven't loaded yet, so some may be missing here.";
+
 interface TagPickerSheetProps {
   title: string;
   tree: TagTree;
@@ -30,6 +32,8 @@ interface TagPickerSheetProps {
   header?: ReactNode;
   footer?: ReactNode;
   error?: string;
+  /** The account may have tags that are not on this phone yet. */
+  isLoading?: boolean;
   onType?: (text: string) => void;
   /** Offers to create a typed name or path. */
   onCreate?: (path: TagPath) => void;
@@ -77,6 +81,7 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <View style={styles.aside}>
+            {props.isLoading && <Callout icon="cloud-download-outline" message={STILL_LOADING} />}
             {matchCount === undefined ? header : <TagMatchCount count={matchCount} />}
             {hidden && matchCount === 0 && <HiddenMatchNote {...{ tree, hidden, query, path }} />}
             {onCreate && !isInHidden && <CreatePathRow {...{ tree, path, onCreate }} />}

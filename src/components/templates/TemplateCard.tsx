@@ -51,16 +51,24 @@ export function TemplateSummary({ template }: { template: Template }) {
   );
 }
 
-export function GroupHeading({ name }: { name: string }) {
+export function GroupHeading({ name, isEmpty }: { name: string; isEmpty?: boolean }) {
   return (
-    <Heading size="secondary" tone="muted" style={styles.heading}>
-      {name}
-    </Heading>
+    <Row wrap style={styles.heading}>
+      <Heading size="secondary" tone="muted" style={styles.name}>
+        {name}
+      </Heading>
+      {isEmpty && (
+        <AppText size="caption" tone="muted">
+          Drag a template here
+        </AppText>
+      )}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+  heading: { alignItems: "baseline", paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+  name: { flexShrink: 1 },
   card: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,4 +1,5 @@
 import type { BulkTagging } from "@/components/contacts/BulkTagSheet";
+import { useMissingKinds } from "@/context/RecordsContext";
 import { useTaggingEngine, useTagIndex } from "@/context/TaggingContext";
 import { useUndoableCommit } from "@/context/UndoContext";
 import { useDraftTags } from "@/hooks/tags/useDraftTags";
@@ -49,6 +50,7 @@ export function useBulkTagging(contactIds: readonly string[]): BulkTagging {
     tree: index.tree,
     ...selectionOf(index, contactIds),
     draftTags: useDraftTags(),
+    isLoading: useMissingKinds().includes("tags"),
     onSave: (changes) => saveTags(contactIds, changes)
   };
 }
