@@ -103,3 +103,26 @@ test("Leave out holds for a duplicate, and by number for an entry under another 
   await expect(page.getByText(/1 sent/).first()).toBeVisible();
   expect(await phone.sheets()).toMatchObject([{ numbers: ["+12025550104"] }]);
 });
+
+test("two people who were joined by mistake can be separated", async ({ phone, newPhone }) => {
+  const [cy, zed] = [person("1", "Cy Fox", "+12025550103"), person("2", "Zed Ito", "+12025550109")];
+  await phone.open("/contact/1", { contacts: [cy] });
+  await phone.button("Add tags").click();
+  await phone.page.getByLabel("Search or create a tag").fill("Buyers");
+  await phone.button("Save tags").click();
+  await expect.poll(async () => (await phone.serverRecords()).contactTags).toHaveLength(1);
+
+  const next = await newPhone();
+  await next.open("/contacts", { session: phone.session, contacts: [zed] });
+  await next.button("See who was not found").click();
+  await next.button(/^This is/).click();
+  await next.page.getByRole("dialog").getByText("Zed Ito").click();
+  await next.button("Back").click();
+  await next.setContacts([cy, zed]);
+  await expect(rows(next)).toHaveText([/Cy Fox.*Buyers/, /Zed Ito.*Buyers/]);
+
+  await rows(next).last().click();
+  await next.button("Separate them").click();
+  await next.button("Back").click();
+  await expect(rows(next)).toHaveText([/Cy Fox.*Buyers/, "Zed Ito"]);
+});

@@ -202,3 +202,10 @@ test("nothing is cut off on a small phone with its text at 200%", async ({ page,
   await page.getByLabel("Phone", { exact: true }).fill("+12025550102");
   await expectWhole("New contact");
 });
+
+test("on a short phone, a template can be chosen without scrolling", async ({ page, phone }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await phone.open(`/contacts?tags=${idOf("Clients")}`, { contacts, records });
+  await phone.button("Text filtered").click();
+  await expect(phone.button("Use a template")).toBeInViewport({ ratio: 1 });
+});
