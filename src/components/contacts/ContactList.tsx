@@ -59,6 +59,8 @@ export function ContactList(props: ContactListProps) {
   const [headerHeight, setHeaderHeight] = useState(0);
   const [headerScrolled, setHeaderScrolled] = useState(0);
   const [scrolledSubject, setScrolledSubject] = useState<string>();
+  // VirtualizedList can leave a jump's rows undrawn until it next renders, so each jump renders it.
+  const [jumpedTo, setJumpedTo] = useState<RailStop>();
   const startScrolling = () => setScrolledSubject(subject);
   const shape: ListShape = {
     rowCount: positions.length,
@@ -80,6 +82,7 @@ export function ContactList(props: ContactListProps) {
 
   function jumpTo(stop: RailStop) {
     setScrolledSubject(undefined);
+    setJumpedTo(stop);
     list.current?.scrollToIndex({ index: rowOfStop(positions, stop), animated: false });
   }
 
@@ -122,6 +125,7 @@ export function ContactList(props: ContactListProps) {
       <VirtualizedList<number>
         ref={list}
         data={positions}
+        extraData={jumpedTo}
         getItemCount={countOfRows}
         getItem={rowAt}
         keyExtractor={keyOfRow}
