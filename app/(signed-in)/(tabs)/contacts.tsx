@@ -54,8 +54,9 @@ function ContactsTab() {
   const { index, doNotText, homeCountry, positions, filter, found, isNarrowed } = results;
   const picked = useContactSelection(index.directory, positions);
   const { setSelection: setDoNotText } = useDoNotTextActions();
-  const firstSync = useFirstSync("contactTags");
-  const tagsAreLoading = useMissingKinds().includes("tags");
+  const missing = useMissingKinds();
+  const isFirstSync = missing.includes("contactTags");
+  const tagsAreLoading = missing.includes("tags");
   const notFound = useNotFoundNote();
   const { createPath } = useTagChanges();
   const adding = useAddPeople();
@@ -100,7 +101,7 @@ function ContactsTab() {
           found ? textPeople(contactIdsAt(index.directory, positions), filter) : textFilter(filter)
       };
     }
-    return index.tree.order.length > 0 || firstSync
+    return index.tree.order.length > 0 || isFirstSync
       ? { icon: "tune-variant", label: "Choose who to text", onPress: () => setSheet("filter") }
       : { icon: "tag-outline", label: "Tag your first people", onPress: picked.start };
   }
@@ -168,8 +169,8 @@ function ContactsTab() {
         onLongPress={picked.ticks.toggle}
         header={cramped ? controls : undefined}
         empty={
-          firstSync && filter.tagIds.length + filter.withoutIds.length > 0 ? (
-            <FirstSyncNote {...firstSync} />
+          isFirstSync && filter.tagIds.length + filter.withoutIds.length > 0 ? (
+            <SyncProgress />
           ) : (
             <NoContacts
               hasContacts={hasContacts}
@@ -187,6 +188,12 @@ function ContactsTab() {
       {adding.sheet && <AddPeopleSheet {...adding.sheet} />}
     </Page>
   );
+}
+
+/** A component of its own, so that each downloaded page doesn't draw the list again. */
+function SyncProgress() {
+  const firstSync = useFirstSync("contactTags");
+  return firstSync && <FirstSyncNote {...firstSync} />;
 }
 
 function MainButton(action: ActionButtonProps) {
