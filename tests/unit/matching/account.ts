@@ -9,6 +9,7 @@ import { syncOnce } from "@/services/sync/syncOnce";
 import { openTaggingEngine } from "@/services/tagging/taggingEngine";
 import { aContact, idOf, someTags } from "../../support/builders";
 import { memoryKeyValueStore } from "../../support/memoryKeyValueStore";
+import { commitUndoably } from "../../support/undoable";
 
 export const TAG_NAMES = ["Buyers", "Closed", "Family", "Gym"];
 export const LANDLINE = "+12025550100";
@@ -104,7 +105,10 @@ export async function startApp({ api, userId, disk }, contacts, firstState = {})
     },
     change(ids, { add = [], remove = [] }) {
       const change = { add: add.map(idOf), remove: remove.map(idOf) };
-      const undo = phone.records.commit(phone.engine.linkEdits([ids].flat().map(String), change));
+      const undo = commitUndoably(
+        phone.records,
+        phone.engine.linkEdits([ids].flat().map(String), change)
+      );
       pause();
       return undo;
     },

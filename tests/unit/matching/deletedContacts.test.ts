@@ -1,6 +1,7 @@
 import { describe, expect, test, vi } from "vitest";
 import { deleteTag, mergeTag } from "@/logic/tags/tagRemoval";
 import { aLink, aTag, DAY, idOf } from "../../support/builders";
+import { commitUndoably } from "../../support/undoable";
 import { anAccount, LANDLINE, person, syncInTurn, withFirstTagged } from "./account";
 
 const HERS = "+12025550101";
@@ -132,10 +133,10 @@ describe("while one phone is offline", () => {
     return { account, phone, away, change };
   }
 
-  /** Gives the edits that undo it. */
+  /** Gives its Undo. */
   function changeOn({ records, state }, rule, tag, ...rest) {
     const links = Array.from(records.entries("contactTags").values(), (one) => one.record);
-    const undo = records.commit(rule(state().index.tree, links, idOf(tag), ...rest).edits);
+    const undo = commitUndoably(records, rule(state().index.tree, links, idOf(tag), ...rest).edits);
     vi.advanceTimersByTime(1000);
     return undo;
   }
@@ -158,7 +159,7 @@ describe("while one phone is offline", () => {
     change(mergeTag, idOf("Gym"));
     const undo = changeOn(phone, deleteTag, "Gym", "delete");
     await syncInTurn(phone, away, phone);
-    phone.records.commit(undo);
+    undo();
     await syncInTurn(phone, away);
     expect(away.shown()).toEqual({ 91: ["Gym"], 8: ["Gym"] });
   });

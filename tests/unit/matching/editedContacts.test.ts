@@ -161,7 +161,7 @@ describe("a new name and a new number together", () => {
     const undo = phone.untag(7, "Buyers");
     await phone.editInApp(7, [person(7, "Anna", NEW)]);
     await phone.sync();
-    phone.records.commit(undo);
+    undo();
     expect(phone.shown()).toEqual({ 7: BUYER });
   });
 

@@ -3,6 +3,7 @@ import { asDeleted } from "@/logic/matching/linkEdits";
 import { countMissed } from "@/logic/matching/notFound";
 import { NO_FILTER } from "@/types/tagFilter";
 import { aLink, aTag, idOf } from "../../support/builders";
+import { commitUndoably } from "../../support/undoable";
 import { anAccount, LANDLINE, person, syncInTurn, withFirstTagged } from "./account";
 
 const MOBILE = "+12025550101";
@@ -43,8 +44,8 @@ describe("a new link", () => {
     const next = await account.phoneWith([person(91, "Ana", MOBILE)]);
     const undo = next.tag(91, "Buyers", "Gym");
     next.setContacts([person(91, "Ana", OTHER)]);
-    expect(undo.contactTags).toHaveLength(1);
-    next.records.commit(undo);
+    expect(next.records.queued("contactTags")).toHaveLength(1);
+    undo();
     expect(next.shown()).toEqual({ 91: BUYER });
   });
 
@@ -200,12 +201,15 @@ describe("someone who is not found", () => {
 
   test("can be pointed out, for every phone, and that can be undone", async () => {
     const { account, next } = await withAnaMissing();
-    const undo = next.records.commit(next.engine.joinEdits(next.state().notFound()[0].card, "1"));
+    const undo = commitUndoably(
+      next.records,
+      next.engine.joinEdits(next.state().notFound()[0].card, "1")
+    );
     await next.sync();
     for (const each of [next, await account.phoneWith(elsewhere)]) {
       expect([each.shown(), each.notFound()]).toEqual([{ 1: ["Buyers", "Gym"] }, []]);
     }
-    next.records.commit(undo);
+    undo();
     expect([next.shown(), next.notFound().length]).toEqual([{}, 1]);
   });
 
