@@ -47,7 +47,7 @@ export function useDoNotTextActions() {
   }
 
   return {
-    remove: (listed: string) => void records.commit(removalEdits(list(), listed)),
+    remove: (listed: string) => records.commit(removalEdits(list(), listed)),
     /** Answers with whether they are now as asked. */
     setContact(contact: Contact, on: boolean): boolean {
       const { edits, changed } = plan([contact], on);

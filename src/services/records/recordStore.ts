@@ -6,7 +6,7 @@ import type { Entries, RecordDraft, RecordEdits, RecordEntry } from "@/types/rec
 import type { UnsentSummary } from "@/types/syncStatus";
 import { openRecordTables } from "./recordTables";
 import { downloadAgain, openSyncCursor, type SyncCursor } from "./syncCursor";
-import { indexUnsent, summariseUnsent, type UnsentIndexes } from "./unsentIndex";
+import { indexUnsent, summarizeUnsent, type UnsentIndexes } from "./unsentIndex";
 
 interface RecordChange<Kind extends RecordKind> {
   before: RecordOf<Kind> | undefined;
@@ -27,8 +27,8 @@ export interface RecordStore {
   userId: string;
   entries<Kind extends RecordKind>(kind: Kind): Entries<Kind>;
   live<Kind extends RecordKind>(kind: Kind): RecordOf<Kind>[];
-  /** Stamps and queues the user's edits, and returns the edits that undo them. */
-  commit(edits: RecordEdits): RecordEdits;
+  /** Stamps and queues the user's edits. */
+  commit(edits: RecordEdits): void;
   /** Stores entries exactly as given. For sync only. */
   applyFromSync(updates: EntryUpdates): void;
   subscribe(listener: (event: RecordEvent) => void): () => void;
@@ -82,7 +82,6 @@ export function openRecordStore(
   function stamp<Kind extends RecordKind>(kind: Kind, drafts: readonly RecordDraft<Kind>[]) {
     const time = now();
     const put: RecordEntry<Kind>[] = [];
-    const undo: RecordDraft<Kind>[] = [];
     const lastDrafts = new Map(drafts.map((draft) => [(draft as { id?: string }).id ?? "", draft]));
     for (const [id, draft] of lastDrafts) {
       const before = tables[kind].rows.get(id)?.record;
@@ -92,9 +91,8 @@ export function openRecordStore(
           ? new Date(Date.parse(before.updatedAt) + 1).toISOString()
           : time;
       put.push({ record: { ...draft, userId, updatedAt } as RecordOf<Kind>, pushState: "queued" });
-      undo.push(before ?? { ...draft, deleted: true });
     }
-    return { put, undo };
+    return { put };
   }
 
   return {
@@ -109,7 +107,6 @@ export function openRecordStore(
     commit(edits) {
       const stamped = RECORD_KINDS.map((kind) => [kind, stamp(kind, edits[kind] ?? [])] as const);
       apply(Object.fromEntries(stamped), "local");
-      return Object.fromEntries(stamped.map(([kind, { undo }]) => [kind, undo]));
     },
     applyFromSync: (updates) => apply(updates, "sync"),
     subscribe(listener) {
@@ -121,7 +118,7 @@ export function openRecordStore(
       storage.write("clockOffset", clockOffset);
     },
     queued: (kind) => [...unsent[kind].queued.values()],
-    unsent: () => summariseUnsent(unsent),
+    unsent: () => summarizeUnsent(unsent),
     requeueRefused() {
       for (const kind of RECORD_KINDS) {
         const put = [...unsent[kind].refused.values()].map(({ record }) => ({

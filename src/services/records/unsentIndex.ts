@@ -36,7 +36,7 @@ export function indexUnsent<Kind extends RecordKind>(entries: Iterable<RecordEnt
 
 export type UnsentIndexes = { [Kind in RecordKind]: ReturnType<typeof indexUnsent<Kind>> };
 
-export function summariseUnsent(indexes: UnsentIndexes): UnsentSummary {
+export function summarizeUnsent(indexes: UnsentIndexes): UnsentSummary {
   const summary: UnsentSummary = { queued: 0, refused: 0, firstRefusals: [] };
   for (const kind of RECORD_KINDS) {
     const { queued, refused } = indexes[kind];
