@@ -4,6 +4,7 @@ import type { SendBatch } from "@/types/sendBatch";
 export const DAY_MS = 24 * 60 * 60 * 1000;
 export const REPEAT_MS = 3 * DAY_MS;
 const RECENT_MS = 7 * DAY_MS;
+const ZERO_WIDTH = /[\u200b-\u200f\u2060]/g;
 
 /** One text that a number got, or may have: it is noted before its sheet opens. */
 export interface SentText {
@@ -16,9 +17,14 @@ export interface SentText {
   item: string;
 }
 
-/** Capitals and spacing don't make another message. This is a stored format. */
+/** Capitals, spacing and invisible characters don't make another message. This is a stored format. */
 export function digestText(text: string): string {
-  const plain = text.normalize("NFC").trim().replace(/\s+/g, " ").toLowerCase();
+  const plain = text
+    .replace(ZERO_WIDTH, "")
+    .normalize("NFC")
+    .trim()
+    .replace(/\s+/g, " ")
+    .toLowerCase();
   // The hash mixes wider characters poorly.
   return shortHash(plain.replace(/[^ -~]/g, (wide) => `%${wide.charCodeAt(0).toString(36)};`));
 }

@@ -3,6 +3,7 @@ import { describe, expect, test } from "vitest";
 import { describeSegments, lengthError } from "@/logic/sending/messageLength";
 import { fixNearMisses, nearMissesIn, placeholderProblem } from "@/logic/sending/nearMisses";
 import { renderMessage, unknownBracesIn } from "@/logic/sending/rendering";
+import { digestText } from "@/logic/sending/texted";
 
 describe("rendering", () => {
   test("placeholders ignore case, values are trimmed and unknown braces stay", () => {
@@ -167,4 +168,11 @@ describe("length", () => {
     expect(lengthError("🎉".repeat(1600))).toBeUndefined();
     expect(lengthError("a".repeat(1603))).toContain("Remove 3.");
   });
+});
+
+test("capitals, spacing and invisible characters don't make another message", () => {
+  expect(digestText(" OPEN  house\u200b on\u00a0Sunday\u2060")).toBe(
+    digestText("Open house on Sunday")
+  );
+  expect(digestText("Open house on Monday")).not.toBe(digestText("Open house on Sunday"));
 });
