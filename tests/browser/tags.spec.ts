@@ -156,7 +156,12 @@ test.describe("by touch", () => {
       [mouseOn(page), "Tag 35"]
     ]) {
       const tree = tagTreeOn(page, pointer);
-      await tree.list.evaluate((list) => (list.scrollTop = 1600));
+      // Just after a drop, the app scrolls to the moved tag, which can undo this scroll.
+      await expect(async () => {
+        await tree.list.evaluate((list) => (list.scrollTop = 1600));
+        await page.waitForTimeout(700);
+        expect(await scrollTopOf(tree.list)).toBe(1600);
+      }).toPass();
       await tree.grab(name);
       await tree.dragTo(60);
       await expect.poll(() => scrollTopOf(tree.list)).toBe(0);
