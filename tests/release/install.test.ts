@@ -60,7 +60,9 @@ test.concurrent(
     await second.button("Sign in here").click();
     await second.button("Sign in without it").click();
     await expectSoon(second.button("Save password")).toBeVisible();
-    expect([...phone.faults, ...second.faults]).toEqual([]);
+    // The one refusal is the server asking whether to keep the password.
+    const question = expect.stringMatching(/\/auth\/magic-link\/redeem$/);
+    expect([...phone.faults, ...second.faults]).toEqual([question]);
 
     await job.interrupt();
     expect((await folder.run("git status --porcelain")).stdout).toBe("");
