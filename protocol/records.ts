@@ -95,7 +95,6 @@ export type ContactTag = RecordOf<"contactTags">;
 export type TemplateCategory = RecordOf<"categories">;
 export type Template = RecordOf<"templates">;
 export type Join = RecordOf<"joins">;
-export type DoNotText = RecordOf<"doNotText">;
 
 export function emptyRecordLists(): RecordLists {
   return { doNotText: [], joins: [], tags: [], contactTags: [], categories: [], templates: [] };

@@ -12,8 +12,6 @@ export interface TableLayout<Row> extends ReadOptions {
 export interface ChunkedTable<Row> {
   /** Changes in place. */
   rows: ReadonlyMap<string, Row>;
-  /** Whether a chunk was set aside while opening. */
-  damaged: boolean;
   update(rows: Iterable<Row>, removedKeys?: Iterable<string>): void;
 }
 
@@ -36,7 +34,6 @@ export function openChunkedTable<Row>(
   const chunks = new Map<string, Chunk>();
   // Made at the first edit, since most starts only read.
   let chunkByKey: Map<string, Chunk> | undefined;
-  let damaged = false;
 
   function chunkNamed(name: string): Chunk {
     const chunk = chunks.get(name) ?? { name, keys: [] };
@@ -46,7 +43,6 @@ export function openChunkedTable<Row>(
 
   for (const name of storage.names(prefix)) {
     const stored = storage.read(name, layout.decoder, layout);
-    if (stored === undefined) damaged = true;
     const chunk = chunkNamed(name);
     stored?.forEach((row) => {
       const key = keyOf(row);
@@ -91,5 +87,5 @@ export function openChunkedTable<Row>(
     touched.forEach(save);
   }
 
-  return { rows, damaged, update };
+  return { rows, update };
 }

@@ -1,15 +1,16 @@
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { z } from "zod";
 import { openChunkedTable } from "@/services/storage/chunkedTable";
 import { openScopedStorage } from "@/services/storage/scopedStorage";
 import { memoryKeyValueStore } from "../../support/memoryKeyValueStore";
 
-async function openTable(disk) {
+async function openTable(disk, onDamaged?) {
   const storage = await openScopedStorage(disk, "test");
   const table = openChunkedTable(storage, {
     name: "rows",
     rowsPerChunk: 4,
+    onDamaged,
     keyOf: (row) => String(row.id),
     encode: (rows) => rows,
     decoder: z.array(z.object({ id: z.number(), value: z.number() }))
@@ -67,9 +68,10 @@ describe("a chunked table", () => {
     await table.flush();
     disk.values.set("groupTexting/test/rows/0", stored);
 
-    const reopened = await openTable(disk);
+    const onDamaged = vi.fn();
+    const reopened = await openTable(disk, onDamaged);
 
-    expect(reopened.damaged).toBe(true);
+    expect(onDamaged).toHaveBeenCalledOnce();
     expect([...reopened.rows.keys()]).toEqual(["4", "5", "6", "7", "8", "9", "10", "11"]);
   });
 });
