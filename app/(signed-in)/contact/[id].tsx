@@ -29,7 +29,7 @@ import { useSharedTags } from "@/hooks/contacts/useSharedTags";
 import { useDoNotText, useDoNotTextSwitch } from "@/hooks/sending/useDoNotText";
 import { usePracticeSheet } from "@/hooks/sending/usePracticeSheet";
 import { useGoBack } from "@/hooks/shell/useGoBack";
-import type { Channel } from "@/logic/addressBook/channels";
+import type { Channel } from "@/logic/contacts/channels";
 import { displayName } from "@/logic/contacts/names";
 import type { Contact } from "@/types/contact";
 

@@ -6,7 +6,7 @@ import { Tappable } from "@/components/ui/Tappable";
 import { themedStyles } from "@/components/ui/themedStyles";
 import { useFontScale } from "@/components/ui/useFontScale";
 import { CORNER, SPACE } from "@/constants/tokens";
-import { canUse, CHANNELS, type Channel } from "@/logic/addressBook/channels";
+import { canUse, CHANNELS, type Channel } from "@/logic/contacts/channels";
 import type { Contact } from "@/types/contact";
 
 export const CHANNEL_LOOKS: Record<Channel, { label: string; icon: GlyphName }> = {

@@ -1,5 +1,5 @@
 import { MenuSheet } from "@/components/ui/MenuSheet";
-import type { Channel, Destination } from "@/logic/addressBook/channels";
+import type { Channel, Destination } from "@/logic/contacts/channels";
 import { CHANNEL_LOOKS } from "./ChannelButtons";
 
 const GUESS_NOTE = "The country code is a guess. If it's wrong, add the right one with Edit.";

@@ -8,8 +8,8 @@ import { Column, layout } from "@/components/ui/Layout";
 import { MenuSheet } from "@/components/ui/MenuSheet";
 import { PillButton } from "@/components/ui/Pill";
 import { SPACE } from "@/constants/tokens";
-import { blankRow, type FormRow } from "@/logic/addressBook/contactForm";
-import type { FormErrors } from "@/logic/addressBook/formReading";
+import { blankRow, type FormRow } from "@/logic/contactCard/contactForm";
+import type { FormErrors } from "@/logic/contactCard/formReading";
 import { PHONE_LABELS, phoneLabelText } from "@/logic/numbers/phoneLabels";
 import type { ListField } from "@/types/contactEdit";
 

@@ -7,7 +7,7 @@ import {
   opensWhatsApp,
   type Channel,
   type PhoneSetup
-} from "@/logic/addressBook/channels";
+} from "@/logic/contacts/channels";
 import { dialableNumber } from "@/logic/numbers/dialableNumber";
 import { homeCountryOf } from "@/logic/numbers/homeCountry";
 import {

@@ -7,8 +7,8 @@ import {
   differsFrom,
   formOf,
   type ContactForm
-} from "@/logic/addressBook/contactForm";
-import { isEmptyEdit, readContactForm } from "@/logic/addressBook/formReading";
+} from "@/logic/contactCard/contactForm";
+import { isEmptyEdit, readContactForm } from "@/logic/contactCard/formReading";
 import { contactWithId } from "@/logic/contacts/directory";
 import { isSamePerson } from "@/logic/matching/samePerson";
 import type { SaveFailure } from "@/services/addressBook/contactSaver";

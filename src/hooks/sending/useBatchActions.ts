@@ -2,7 +2,7 @@ import { useRouter } from "expo-router";
 import type { MenuRowProps } from "@/components/ui/MenuRow";
 import { useAddressBook } from "@/context/AddressBookContext";
 import { useComposer } from "@/context/ComposerContext";
-import { BLANK_CONTACT } from "@/logic/addressBook/contactForm";
+import { BLANK_CONTACT } from "@/logic/contactCard/contactForm";
 import { isListed, numbersOf } from "@/logic/sending/doNotText";
 import { EXCERPT_LENGTH } from "@/logic/sending/newBatch";
 import { addresseeOf, earlierChoices, peopleOf } from "@/logic/sending/sendItems";

@@ -1,6 +1,6 @@
-import { BLANK_CONTACT } from "@/logic/addressBook/contactForm";
-import { editedContact } from "@/logic/addressBook/editedContact";
-import { clashWith, findCreated, showsEdit } from "@/logic/addressBook/saveChecks";
+import { BLANK_CONTACT } from "@/logic/contactCard/contactForm";
+import { editedContact } from "@/logic/contactCard/editedContact";
+import { clashWith, findCreated, showsEdit } from "@/logic/contactCard/saveChecks";
 import { contactWithId } from "@/logic/contacts/directory";
 import type { Contact } from "@/types/contact";
 import type { ContactEdit } from "@/types/contactEdit";

@@ -1,7 +1,7 @@
-import { BLANK_CONTACT } from "@/logic/addressBook/contactForm";
-import { editedContact } from "@/logic/addressBook/editedContact";
-import { instagramHandle } from "@/logic/addressBook/instagram";
-import { distinctEmails, distinctPhones } from "@/logic/addressBook/repeats";
+import { BLANK_CONTACT } from "@/logic/contactCard/contactForm";
+import { editedContact } from "@/logic/contactCard/editedContact";
+import { instagramHandle } from "@/logic/contactCard/instagram";
+import { distinctEmails, distinctPhones } from "@/logic/contactCard/repeats";
 import { newId } from "@/services/newId";
 import { showNotice } from "@/services/notices";
 import {

@@ -6,7 +6,7 @@ import {
   NO_MARK,
   UNDATED,
   type FirstSeen
-} from "@/logic/addressBook/firstSeen";
+} from "@/logic/contacts/firstSeen";
 import { openChunkedTable, type TableLayout } from "@/services/storage/chunkedTable";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
 import type { Contact } from "@/types/contact";

@@ -1,11 +1,11 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { contactOnCard } from "@/logic/addressBook/cardReading";
-import { cardPatch } from "@/logic/addressBook/cardWriting";
-import { BLANK_CONTACT, blankRow, differsFrom, formOf } from "@/logic/addressBook/contactForm";
-import { editedContact } from "@/logic/addressBook/editedContact";
-import { readContactForm } from "@/logic/addressBook/formReading";
-import { clashWith } from "@/logic/addressBook/saveChecks";
+import { contactOnCard } from "@/logic/contactCard/cardReading";
+import { cardPatch } from "@/logic/contactCard/cardWriting";
+import { BLANK_CONTACT, blankRow, differsFrom, formOf } from "@/logic/contactCard/contactForm";
+import { editedContact } from "@/logic/contactCard/editedContact";
+import { readContactForm } from "@/logic/contactCard/formReading";
+import { clashWith } from "@/logic/contactCard/saveChecks";
 import { normalizeNumber } from "@/logic/numbers/phoneNumbers";
 import { aContact } from "../../support/builders";
 import { aCard } from "../../support/contactCards";

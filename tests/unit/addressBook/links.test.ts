@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { canUse, CHANNELS, destinationsOf, handOffFor } from "@/logic/addressBook/channels";
+import { canUse, CHANNELS, destinationsOf, handOffFor } from "@/logic/contacts/channels";
 import { aContact } from "../../support/builders";
 
 const aPhone = (country = "US") => ({

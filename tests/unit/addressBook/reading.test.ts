@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { contactOnCard } from "@/logic/addressBook/cardReading";
-import { instagramHandle, instagramProfileUrl } from "@/logic/addressBook/instagram";
+import { contactOnCard } from "@/logic/contactCard/cardReading";
+import { instagramHandle, instagramProfileUrl } from "@/logic/contactCard/instagram";
 import { phoneLabelText } from "@/logic/numbers/phoneLabels";
-import { distinctPhones } from "@/logic/addressBook/repeats";
+import { distinctPhones } from "@/logic/contactCard/repeats";
 import { primaryPhone } from "@/logic/numbers/phoneNumbers";
 import { aCard } from "../../support/contactCards";
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { findCreated, showsEdit, showsName } from "@/logic/addressBook/saveChecks";
+import { findCreated, showsEdit, showsName } from "@/logic/contactCard/saveChecks";
 import { afterRead, buildDirectory } from "@/logic/contacts/directory";
 import { aContact } from "../../support/builders";
 

@@ -4,7 +4,7 @@ import { textableNumbers } from "@/logic/numbers/numberToText";
 import { phoneLabelText } from "@/logic/numbers/phoneLabels";
 import type { Contact } from "@/types/contact";
 import type { PhonePlatform } from "@/types/deviceContacts";
-import { instagramProfileUrl } from "./instagram";
+import { instagramProfileUrl } from "@/logic/contactCard/instagram";
 
 export const CHANNELS = ["text", "call", "video", "email", "whatsApp", "instagram"] as const;
 

@@ -1,3 +1,6 @@
+import { z } from "zod";
+import { boundedName, cleanName } from "@protocol/text";
+import { keysToCall } from "@/logic/numbers/dialableNumber";
 import type { Contact } from "@/types/contact";
 import type { ContactEdit, EntryChange, ListField, TextField } from "@/types/contactEdit";
 import {
@@ -8,7 +11,7 @@ import {
   TEXT_FIELDS,
   type ContactForm
 } from "./contactForm";
-import { FIELD_RULES } from "./fieldRules";
+import { instagramHandle } from "./instagram";
 import { isRepeat } from "./repeats";
 
 /** By field name, or by a row's key. */
@@ -16,6 +19,35 @@ export type FormErrors = Readonly<Record<string, string>>;
 
 type FormReading =
   { ok: true; edit: ContactEdit } | { ok: false; message: string; errors: FormErrors };
+
+const MAX_NAME = 100;
+const MAX_NUMBER = 40;
+const MAX_EMAIL = 254;
+const MIN_DIGITS = 3;
+
+// Numbers and addresses copied from a phone come wrapped in marks that can't be seen.
+const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+const EMAIL = /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;
+
+function pasted(scheme: RegExp) {
+  return z.string().overwrite((text) => cleanName(text.replace(INVISIBLE, "")).replace(scheme, ""));
+}
+
+/** Each takes text that is not blank, and gives it back cleaned. */
+const FIELD_RULES = {
+  firstName: boundedName("A first name", MAX_NAME),
+  lastName: boundedName("A last name", MAX_NAME),
+  company: boundedName("A company", MAX_NAME),
+  instagram: pasted(/^@/)
+    .transform(instagramHandle)
+    .pipe(z.string("Enter a handle such as @lee.park, or paste the link to the profile.")),
+  phones: pasted(/^tel: ?/i)
+    .max(MAX_NUMBER, { error: `A number can have at most ${MAX_NUMBER} characters.`, abort: true })
+    .refine((number) => keysToCall(number).length >= MIN_DIGITS, "Enter one number, in digits."),
+  emails: pasted(/^mailto: ?/i)
+    .max(MAX_EMAIL, { error: `An email can have at most ${MAX_EMAIL} characters.`, abort: true })
+    .regex(EMAIL, "Enter one address, such as lee@example.com.")
+};
 
 const REPEATED = {
   phones: "This contact already has that number.",
