@@ -29,7 +29,7 @@ export default function AppLayout() {
   const takeOver = useOtherWindow();
   if (takeOver) {
     return (
-      <StandInPage
+      <FallbackPage
         icon="tab"
         title="Open in another tab"
         message="Only one tab can be used at a time, so that neither overwrites the other."
@@ -56,7 +56,7 @@ function Screens() {
       <StorageWarnings {...storageWarnings} />
       <Stack screenOptions={stackOptions}>
         <Stack.Screen name="index" />
-        {/* Twice on the stack, it would open the account twice, and one copy would overwrite the other. */}
+        {/* On the stack twice, it would open two copies of the account that overwrite each other. */}
         <Stack.Screen name="(signed-in)" dangerouslySingular={() => "account"} />
       </Stack>
     </ThemedApp>
@@ -75,7 +75,7 @@ function useAppliedScheme(): "light" | "dark" {
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
   return (
-    <StandInPage
+    <FallbackPage
       icon="alert-circle-outline"
       title="Something went wrong"
       message="What you saved is still here, and any texts you were sending are paused."
@@ -84,7 +84,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
   );
 }
 
-interface StandInPageProps {
+interface FallbackPageProps {
   icon: GlyphName;
   title: string;
   message: string;
@@ -92,7 +92,7 @@ interface StandInPageProps {
 }
 
 /** Shown in place of the whole app, so it brings its own theme. */
-function StandInPage({ action, ...explanation }: StandInPageProps) {
+function FallbackPage({ action, ...explanation }: FallbackPageProps) {
   return (
     <ThemedApp scheme={useColorScheme() === "dark" ? "dark" : "light"}>
       <Page list title="Group Texting">

@@ -8,7 +8,7 @@ import { useEndedSession, useSessionStore, useSignInApi } from "@/context/Sessio
 import { useEnterAppOnceSignedIn } from "@/hooks/account/useEnterApp";
 import { useSignInForm } from "@/hooks/account/useSignInForm";
 
-// Leaves the field as the only thing in a browser whose label says "password".
+// In a browser the link has no aria-label, so that only the field is labeled "password".
 const NAMED_BY_ITS_TEXT = Platform.select({ web: { "aria-label": undefined } });
 
 export default function SignInRoute() {

@@ -6,7 +6,7 @@ export const FONT = { regular: "Inter_400Regular", semibold: "Inter_600SemiBold"
 
 export const TEXT_SIZE = { title: 22, body: 17, secondary: 15, pill: 14, caption: 12 } as const;
 
-/** Titles and banners never scroll away, so as in the systems' own bars they grow only this much. */
+/** Titles and banners never scroll away, so a large text setting scales them only this much. */
 export const BAR_TEXT_GROWTH = 1.35;
 
 export const TOUCH_TARGET = 44;

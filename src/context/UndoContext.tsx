@@ -35,11 +35,11 @@ export function UndoProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     if (!offered) return;
-    async function giveRoomBack() {
+    async function hideBar() {
       if (await isScreenReaderOn()) return;
       if (store.getState().offered === offered) store.setState({ offered: undefined });
     }
-    const timer = setTimeout(giveRoomBack, BAR_MS + offered.message.length * BAR_MS_PER_CHARACTER);
+    const timer = setTimeout(hideBar, BAR_MS + offered.message.length * BAR_MS_PER_CHARACTER);
     return () => clearTimeout(timer);
   }, [store, offered]);
 

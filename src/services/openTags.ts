@@ -12,7 +12,7 @@ function createOpenTags(storage: ScopedStorage) {
     openByDefault: true,
     exceptions: []
   });
-  const spotlight = createStore<{ tagId?: string }>(() => ({}));
+  const highlight = createStore<{ tagId?: string }>(() => ({}));
 
   function setOpen(nodes: readonly TagNode[], open: boolean) {
     const { openByDefault, exceptions } = state.getState();
@@ -26,14 +26,14 @@ function createOpenTags(storage: ScopedStorage) {
 
   return {
     state,
-    spotlight,
+    highlight,
     setOpen,
     setAllOpen: (open: boolean) => state.setState({ openByDefault: open, exceptions: [] }),
     /** For a tag that has just been made or changed, with the tree that shows it so. */
     reveal(tree: TagTree, tagId: string) {
       const node = tree.nodes.get(tagId);
       if (node) setOpen(ancestorsOf(tree, node), true);
-      spotlight.setState({ tagId });
+      highlight.setState({ tagId });
     }
   };
 }

@@ -13,7 +13,7 @@ const TABS: readonly CapsuleTab[] = [
   { name: "settings", label: "Settings", icon: "cog-outline" }
 ];
 
-// Anywhere else, Undo would seem to be about what was last done there.
+// Where the Undo bar shows. On any other tab it would seem to undo that tab's last action.
 const TABS_WITH_UNDO = { tags: ["contacts", "tags"], templates: ["templates"] };
 
 export default function FiveTabsLayout() {

@@ -39,7 +39,7 @@ import type { Contact } from "@/types/contact";
 const ROOM_FOR_FIXED_CONTROLS = 640;
 
 export default function ContactsRoute() {
-  // Each tap on the Tags tab brings a new `at`, which leaves the last search and selection behind.
+  // Tapping a tag on the Tags tab sends a new `at`, which clears the search and the selection.
   const { at } = useLocalSearchParams<{ at?: string }>();
   const [visit, setVisit] = useState(at);
   if (at !== undefined && at !== visit) setVisit(at);
@@ -62,7 +62,7 @@ function ContactsTab() {
   const adding = useAddPeople();
   const [sheet, setSheet] = useState<"tags" | "filter">();
   const room = useWindowDimensions().height / useFontScale();
-  // Settled once, or an opening keyboard would move the controls and close their sheet.
+  // Measured once, since the keyboard opening would otherwise move the controls and close a sheet.
   const [cramped] = useState(room < ROOM_FOR_FIXED_CONTROLS);
 
   if (gate) {

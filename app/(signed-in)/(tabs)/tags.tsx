@@ -16,7 +16,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Column, layout, Row } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
 import { SearchField } from "@/components/ui/SearchField";
-import { useSteadyCallback } from "@/components/ui/useSteadyCallback";
+import { useStableCallback } from "@/components/ui/useStableCallback";
 import { SPACE, TOUCH_TARGET } from "@/constants/tokens";
 import { useUndoHistory } from "@/context/UndoContext";
 import { useFirstSync } from "@/hooks/account/useSyncDetails";
@@ -34,8 +34,8 @@ export default function TagsRoute() {
   const menuNode = menuId === undefined ? undefined : tree.nodes.get(menuId);
   const isSearching = matchCount !== undefined;
 
-  const onDrop = useSteadyCallback(commands.drop);
-  const onAction = useSteadyCallback((action: TagRowAction, id: string) => {
+  const onDrop = useStableCallback(commands.drop);
+  const onAction = useStableCallback((action: TagRowAction, id: string) => {
     if (action === "toggle") browser.toggle(tree.nodes.get(id)!);
     else if (action === "openMenu") setMenuId(id);
     else if (action === "showPeople") commands.showPeople(id);
@@ -109,7 +109,7 @@ export default function TagsRoute() {
           {...{ tree, rows, onAction, onDrop }}
           isCovered={commands.dialog !== undefined}
           counts={browser.counts}
-          spotlightId={browser.spotlightId}
+          highlightedId={browser.highlightedId}
         />
       )}
       {menuNode && (

@@ -16,7 +16,7 @@ export async function deleteAccount(db: Database, id: string): Promise<void> {
       .execute();
     await endSessionsOf(trx, id);
     await endProofs(trx, user);
-    // An id is no email address, so nothing can sign in to what is left.
+    // The id replaces the email address, so nobody can sign in while the records are removed.
     await trx
       .updateTable("users")
       .set({ email: id, password_hash: null })

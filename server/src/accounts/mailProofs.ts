@@ -89,13 +89,13 @@ export async function isUnused(db: Database, { token }: MailedSecrets): Promise<
   return (await proof.executeTakeFirst()) !== undefined;
 }
 
-export async function checkProof(
+export async function tryProof(
   db: Database,
   purpose: ProofPurpose,
   proof: MailProof,
   network: Network
 ): Promise<CheckedProof> {
-  if ("code" in proof) return checkCode(db, purpose, proof, network);
+  if ("code" in proof) return tryCode(db, purpose, proof, network);
 
   // A link's token is too long to guess, so it is never limited and always works.
   const found = await db
@@ -109,8 +109,8 @@ export async function checkProof(
   return found;
 }
 
-/** Only wrong codes count. They wear out a mail's code, and leave its link good. */
-async function checkCode(
+/** Only wrong codes count. Too many disable the email's code, but its link still works. */
+async function tryCode(
   db: Database,
   purpose: ProofPurpose,
   { email, code }: { email: string; code: string },
@@ -118,7 +118,12 @@ async function checkCode(
 ) {
   const limits = [networkLimit(network, "wrongGuess"), codeLimit(email)];
   await spendTries(db, limits);
-  const found = await tryCode(db, purpose, (await findUser(db, email))?.id ?? "", code);
+  const found = await matchCodeOrCountMiss(
+    db,
+    purpose,
+    (await findUser(db, email))?.id ?? "",
+    code
+  );
   if (found) {
     await refundTries(db, limits);
     return found;
@@ -134,7 +139,7 @@ async function checkCode(
   );
 }
 
-function tryCode(db: Database, purpose: ProofPurpose, userId: string, code: string) {
+function matchCodeOrCountMiss(db: Database, purpose: ProofPurpose, userId: string, code: string) {
   return db.transaction().execute(async (trx) => {
     await lockUser(trx, userId);
     const found = await trx

@@ -1,7 +1,7 @@
 import type { MailProof, PasswordChoice, SessionReply } from "@protocol/api";
 import type { Database } from "../database/tables";
 import { Refusal } from "../refusal";
-import { checkProof, consumeProof, type CheckedProof } from "./mailProofs";
+import { tryProof, consumeProof, type CheckedProof } from "./mailProofs";
 import { hashPassword } from "./passwords";
 import { replacePassword, tryOwnPassword } from "./passwordSignIn";
 import { startSession } from "./sessions";
@@ -13,8 +13,8 @@ export async function signInByMail(
   choice: PasswordChoice,
   network: Network
 ): Promise<SessionReply> {
-  const checked = await checkProof(db, "link", proof, network);
-  const knownHash = await checkEarlierPassword(db, checked, choice);
+  const checked = await tryProof(db, "link", proof, network);
+  const knownHash = await tryEarlierPassword(db, checked, choice);
   return db.transaction().execute(async (trx) => {
     const user = await consumeProof(trx, checked);
     // Until now, whoever chose the password may not have owned the address.
@@ -26,7 +26,7 @@ export async function signInByMail(
 }
 
 /** Gives the hash of an unproven account's password, if the caller showed that they know it. */
-async function checkEarlierPassword(
+async function tryEarlierPassword(
   db: Database,
   proof: CheckedProof,
   { password, askFirst }: PasswordChoice
@@ -56,7 +56,7 @@ export async function resetPassword(
   password: string,
   network: Network
 ): Promise<SessionReply> {
-  const checked = await checkProof(db, "reset", proof, network);
+  const checked = await tryProof(db, "reset", proof, network);
   const hash = await hashPassword(password);
   return db.transaction().execute(async (trx) => {
     const user = await consumeProof(trx, checked);

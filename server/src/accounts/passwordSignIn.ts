@@ -42,8 +42,8 @@ const usedOn = (network: Network, passwordHash: string): TryCounter => ({
 });
 
 /**
- * Strangers can use up the two shared limits. So neither binds a network where the password has
- * been used, and the address's limit leaves every network one try.
+ * Strangers can use up the two shared limits. So neither applies to a network where the password
+ * has been used, and the address's limit leaves every network one try.
  */
 async function signInLimits(db: Database, email: string, network: Network, hash: string) {
   const own = guesserLimit(email, network.address);
@@ -80,7 +80,7 @@ export function tryOwnPassword(db: Database, user: User, password: string, heldS
 
 const wrongCredentials = () => new Refusal(401, "Wrong email or password");
 
-export async function checkCredentials(
+export async function tryCredentials(
   db: Database,
   { email, password }: Credentials,
   network: Network
@@ -114,7 +114,7 @@ export async function logIn(
   given: Credentials,
   network: Network
 ): Promise<SessionReply> {
-  const user = await checkCredentials(db, given, network);
+  const user = await tryCredentials(db, given, network);
   return db.transaction().execute(async (trx) => {
     // A mailed link may have ended this password while it was being checked.
     const hash = (await lockUser(trx, user.id))?.password_hash;

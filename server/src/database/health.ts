@@ -70,7 +70,7 @@ export function watchHealth(db: Database, { DATABASE_URL, DATA_DIR, TIMEOUT_MS }
     /** Rejects with a refusal that says what is wrong. Callers at the same moment share one check. */
     check: () => (checking ??= checkInTime().finally(() => (checking = undefined))),
 
-    /** Hears of a request's failure, and gives a refusal for it if the disk was the cause. */
+    /** Records a request's failure, and gives a refusal for it if the disk was the cause. */
     noteFailure(error: unknown): Refusal | undefined {
       if (!isDiskFailure(error)) return undefined;
       hasFailedWrite = true;

@@ -19,7 +19,7 @@ export async function openDatabase(settings: Settings): Promise<Database> {
     await migrate(db);
     if (!pool) await sql`commit`.execute(db);
     await ensureEpoch(db);
-    // Only now, since a migration may rightly take long.
+    // The time limit starts after the migrations, which may take long.
     if (pool) closeOverdueConnections(pool, TIMEOUT_MS);
     return db;
   } catch (error) {

@@ -5,7 +5,7 @@ import { join } from "node:path";
 
 const MAX_KEPT_STATEMENTS = 64;
 
-/** The SQLite file's path. Its folder is made, for its owner's eyes only, if it is missing. */
+/** The SQLite file's path. A missing folder is made, readable only by its owner. */
 export function prepareSqliteFile(dataDir: string): string {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   return join(dataDir, "group-texting.sqlite");

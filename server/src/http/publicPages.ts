@@ -2,7 +2,7 @@ import { Hono, type Context } from "hono";
 import { html, raw } from "hono/html";
 import type { ContentfulStatusCode } from "hono/utils/http-status";
 import { deleteAccount } from "../accounts/deleteAccount";
-import { checkCredentials } from "../accounts/passwordSignIn";
+import { tryCredentials } from "../accounts/passwordSignIn";
 import type { Database } from "../database/tables";
 import { Refusal } from "../refusal";
 import type { Settings } from "../settings";
@@ -147,7 +147,7 @@ export function publicPages(db: Database, settings: Settings) {
       try {
         if (!form.understood) throw new Refusal(400, "Check the box to confirm.");
         const credentials = parseInput(credentialsBody, form);
-        const user = await checkCredentials(db, credentials, clientNetwork(c, settings));
+        const user = await tryCredentials(db, credentials, clientNetwork(c, settings));
         await deleteAccount(db, user.id);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;

@@ -4,7 +4,7 @@ import { lockUser } from "../accounts/users";
 import type { Database, Tables } from "../database/tables";
 import { mergePush, type Arrival, type Version } from "./mergePush";
 import { replyJson } from "./replyJson";
-import { screenPush, type RawPush } from "./screenPush";
+import { validatePush, type RawPush } from "./validatePush";
 
 /** Merges a push into the account, all or nothing, and gives the reply as JSON. */
 export async function storePush(
@@ -13,12 +13,12 @@ export async function storePush(
   push: RawPush,
   recordLimit: number
 ): Promise<string> {
-  const { arrivals, refused } = screenPush(push, userId);
+  const { arrivals, refused } = validatePush(push, userId);
   return db.transaction().execute(async (trx) => {
     const user = await lockUser(trx, userId);
     if (!user) throw notSignedIn();
 
-    // Taken under the lock, so an account's receipts become visible in their own order.
+    // Read under the lock, so that an account's pushes commit in the order of their receipts.
     const now = Date.now();
     const receipt = Math.max(now, user.last_receipt + 1);
     const serverTime = new Date(now).toISOString();

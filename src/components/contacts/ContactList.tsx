@@ -6,7 +6,7 @@ import { layout } from "@/components/ui/Layout";
 import { Tappable } from "@/components/ui/Tappable";
 import { Tick } from "@/components/ui/Tick";
 import { useFontScale } from "@/components/ui/useFontScale";
-import { useSteadyCallback } from "@/components/ui/useSteadyCallback";
+import { useStableCallback } from "@/components/ui/useStableCallback";
 import { SPACE, TOUCH_TARGET } from "@/constants/tokens";
 import { numberToTellApart } from "@/logic/contacts/directory";
 import { rowFrame, type ListShape } from "@/logic/contacts/listLayout";
@@ -86,13 +86,13 @@ export function ContactList(props: ContactListProps) {
     list.current?.scrollToIndex({ index: rowOfStop(positions, stop), animated: false });
   }
 
-  const press = useSteadyCallback((row: number) => {
+  const press = useStableCallback((row: number) => {
     const contact = directory.contacts[positions[row] ?? -1];
     if (ticks) ticks.toggle(row);
     else if (contact) onOpen?.(contact);
   });
-  const longPress = useSteadyCallback((row: number) => onLongPress?.(row));
-  const tickUpTo = useSteadyCallback((row: number) => ticks?.tickUpTo(row));
+  const longPress = useStableCallback((row: number) => onLongPress?.(row));
+  const tickUpTo = useStableCallback((row: number) => ticks?.tickUpTo(row));
   const ticksFor = (section: DateSection) => (canTickSection?.(section) ? ticks : undefined);
 
   function renderRow(position: number, row: number) {
@@ -208,7 +208,7 @@ function SectionHeading({ section, height, ticks }: SectionHeadingProps) {
   );
 }
 
-// Not in a browser, where the list's own return to the top would also end the typing.
+// Phones only. In a browser, scrolling each new result to the top would close the keyboard too.
 const PUT_KEYBOARD_AWAY = { keyboardDismissMode: "on-drag" } as const;
 const countOfRows = (positions: readonly number[]) => positions.length;
 const rowAt = (positions: readonly number[], index: number) => positions[index] ?? -1;

@@ -112,7 +112,7 @@ export function ContactRow(props: ContactRowProps) {
           </View>
         </View>
       </Tappable>
-      {/* Beside the control, so that initials are no part of the name it answers to. */}
+      {/* Outside the control, so that the initials aren't part of its spoken name. */}
       <View style={styles.picture}>
         {ticked === undefined ? <Initials contact={contact} /> : <Tick checked={ticked} />}
       </View>

@@ -7,7 +7,7 @@ import {
   type ViewStyle
 } from "react-native";
 import { DOUBLE_TAP_MS, useDoubleTapGuard } from "@/components/ui/doubleTap";
-import { useSteadyCallback } from "@/components/ui/useSteadyCallback";
+import { useStableCallback } from "@/components/ui/useStableCallback";
 import { rowAtPoint, rowFrame, type ListShape } from "@/logic/contacts/listLayout";
 import type { DateSection } from "@/logic/contacts/listOrder";
 import { TICK_LANE_WIDTH } from "./ContactRow";
@@ -46,7 +46,7 @@ const TAP_SLOP = 10;
  * rather than in it, so that the list can't take the drag, nor drop the row on which it began.
  */
 export function TickLane({ shape, top, scrollOffset, scrollTo, ticks, onHeading }: TickLaneProps) {
-  const { view, isWaiting, accepts } = useDoubleTapGuard({ repeatable: true });
+  const { view, isWaiting, takeTap } = useDoubleTapGuard({ repeatable: true });
   const drag = useRef<Drag>(undefined);
   const lastTap = useRef({ spot: "", time: 0 });
   const [isDragging, setIsDragging] = useState(false);
@@ -64,7 +64,7 @@ export function TickLane({ shape, top, scrollOffset, scrollTo, ticks, onHeading 
     now.extendTo(index);
   }
 
-  const scrollNearEdge = useSteadyCallback((elapsed: number) => {
+  const scrollNearEdge = useStableCallback((elapsed: number) => {
     if (!drag.current) return;
     const { y, startY } = drag.current;
     const nearness = (distance: number) => Math.max(0, Math.min(1 - distance / EDGE, 1));
@@ -87,7 +87,7 @@ export function TickLane({ shape, top, scrollOffset, scrollTo, ticks, onHeading 
   }, [isDragging, scrollNearEdge]);
 
   function start(event: GestureResponderEvent) {
-    if (isWaiting || !accepts(event)) return;
+    if (isWaiting || !takeTap(event)) return;
     const { nativeEvent } = event;
     // On Android `locationY` goes wrong once the finger leaves the lane, so it is read only here.
     const y = top + nativeEvent.locationY;

@@ -44,7 +44,7 @@ export function TagFilterBar(props: TagFilterBarProps) {
   const { tree } = index;
   const styles = useStyles();
   const lacksTags = missingTagIds(tree, props.filter).length > 0;
-  // A tag that is still on its way has no name to show, and has not been deleted.
+  // While tags are loading, a missing one has no name yet, so the filter isn't shown.
   const filter = lacksTags && isLoading ? NO_FILTER : followMerges(tree, props.filter);
   const [picking, setPicking] = useState(false);
   const hasLargeText = useFontScale() > BAR_TEXT_GROWTH;

@@ -48,7 +48,7 @@ const useStyles = themedStyles((palette) => ({
     aspectRatio: SHAPE,
     overflow: "hidden",
     borderRadius: CORNER.md,
-    // Thick, or the filmed screen looks like one that can be tapped.
+    // The border is thick, so that nobody takes the video for a screen that can be tapped.
     borderWidth: 4,
     borderColor: palette.outline,
     backgroundColor: palette.outline

@@ -46,7 +46,7 @@ export function TabCapsule({ tabs, activeName, onSelect }: TabCapsuleProps) {
                 <Glyph name={icon} tone={tone} />
                 {waiting ? <Badge aria-hidden size={9} style={styles.dot} /> : null}
               </View>
-              {/* Five labels share one row, so as in the systems' own bars they barely grow. */}
+              {/* Five labels share one row, so they barely grow with large text. */}
               <AppText size="caption" tone={tone} maxFontSizeMultiplier={1.1} style={styles.label}>
                 {label}
               </AppText>

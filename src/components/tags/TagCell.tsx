@@ -8,7 +8,7 @@ import { TagRow, type TagRowProps } from "./TagRow";
 
 interface TagCellProps extends TagRowProps {
   /** "lifted" is the dragged row, and "traveling" a row inside it. */
-  look: "spotlit" | "lifted" | "traveling" | undefined;
+  look: "highlighted" | "lifted" | "traveling" | undefined;
   dropZone: DropSpot["zone"] | undefined;
   isDropRefused: boolean;
   onHeight: (id: string, height: number) => void;
@@ -33,7 +33,7 @@ export const TagCell = memo(function TagCell(props: TagCellProps) {
 });
 
 const useStyles = themedStyles((palette) => ({
-  spotlit: { borderRadius: CORNER.md, backgroundColor: palette.tint },
+  highlighted: { borderRadius: CORNER.md, backgroundColor: palette.tint },
   lifted: { opacity: 0 },
   traveling: { opacity: 0.4 }
 }));

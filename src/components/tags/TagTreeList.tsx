@@ -25,7 +25,7 @@ interface TagTreeListProps {
   rows: TreeRow[];
   counts: ReadonlyMap<string, number> | undefined;
   /** A tag that has just changed: it is tinted and brought into view. */
-  spotlightId: string | undefined;
+  highlightedId: string | undefined;
   /** A dialog is over the list, which then can't scroll and needs no rows drawn ahead. */
   isCovered: boolean;
   /** Must not change between renders, or every row redraws. */
@@ -34,10 +34,10 @@ interface TagTreeListProps {
 }
 
 export function TagTreeList(props: TagTreeListProps) {
-  const { tree, rows, counts, spotlightId, isCovered, onAction, onDrop } = props;
+  const { tree, rows, counts, highlightedId, isCovered, onAction, onDrop } = props;
   const [layouts] = useState(() => trackRowLayouts(TAG_ROW_HEIGHT, ROOM_ABOVE));
   const [lastKeyed, setLastKeyed] = useState(NO_KEYED_ROWS);
-  const keyed = lastKeyed.rows === rows ? lastKeyed : rekey(lastKeyed, rows, spotlightId);
+  const keyed = lastKeyed.rows === rows ? lastKeyed : rekey(lastKeyed, rows, highlightedId);
   if (keyed !== lastKeyed) setLastKeyed(keyed);
   const { listProps, values, landing, holdRowsStill, onPointerCancel } = useTreeDrag(
     tree,
@@ -45,12 +45,12 @@ export function TagTreeList(props: TagTreeListProps) {
     layouts,
     onDrop
   );
-  const { listRef, noteViewable } = useScrollToRow(rows, spotlightId);
+  const { listRef, noteViewable } = useScrollToRow(rows, highlightedId);
   useEdgeScroll(listRef, values, landing !== undefined);
 
   function lookOf(node: TagNode) {
     if (landing) return isWithin(node, landing.node) ? "traveling" : undefined;
-    return node.id === spotlightId ? "spotlit" : undefined;
+    return node.id === highlightedId ? "highlighted" : undefined;
   }
 
   function renderItem({ item, drag, isActive }: RenderItemParams<TreeRow>) {

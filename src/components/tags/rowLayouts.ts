@@ -17,7 +17,7 @@ export function trackRowLayouts(usualHeight: number, firstTop: number) {
     heightOf,
 
     noteHeight(id: string, height: number) {
-      // A hidden tab measures nothing.
+      // Rows in a hidden tab report a height of 0.
       if (height === 0) return;
       if (height !== (heights.get(id) ?? shortest)) known = undefined;
       shortest = Math.min(height, shortest ?? height);

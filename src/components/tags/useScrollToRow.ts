@@ -2,7 +2,7 @@ import { useEffect, useRef } from "react";
 import type { ViewToken } from "react-native";
 import type { FlatList } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
-import { useSteadyCallback } from "@/components/ui/useSteadyCallback";
+import { useStableCallback } from "@/components/ui/useStableCallback";
 import type { TreeRow } from "@/logic/tags/treeRows";
 
 /** Long enough for the list to lay out changed rows, and for the Undo bar to take its room. */
@@ -17,7 +17,7 @@ export function useScrollToRow(rows: readonly TreeRow[], tagId: string | undefin
   const reducesMotion = useReducedMotion();
   const index = tagId === undefined ? -1 : rows.findIndex((row) => row.node.id === tagId);
 
-  const scroll = useSteadyCallback(() => {
+  const scroll = useStableCallback(() => {
     // The first and the last may be only partly in view.
     if (inView.current.slice(1, -1).some((token) => token.index === index)) return;
     const isNear = Math.abs(index - (inView.current[0]?.index ?? 0)) <= FARTHEST_GLIDE;

@@ -4,7 +4,7 @@ import type { DraggableFlatListProps } from "react-native-draggable-flatlist";
 import { State } from "react-native-gesture-handler";
 import { useAnimatedReaction } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { useSteadyCallback } from "@/components/ui/useSteadyCallback";
+import { useStableCallback } from "@/components/ui/useStableCallback";
 import type { KeyedRows } from "@/logic/tags/rowKeys";
 import { landingOf, spotUnder, type DropSpot } from "@/logic/tags/tagDrop";
 import type { Place } from "@/logic/tags/tagRules";
@@ -56,7 +56,7 @@ export function useTreeDrag(
     return landingOf(tree, rows[from]!.node, rows[spot.index]!.node, spot.zone);
   }
 
-  const follow = useSteadyCallback((distance: number) => {
+  const follow = useStableCallback((distance: number) => {
     if (from === undefined) return;
     const spot = spotUnder(rows, layouts.heightOf, from, distance);
     newestSpot.current = spot;
@@ -76,18 +76,18 @@ export function useTreeDrag(
     }
   );
 
-  // The list moves aside only the rows that it takes to be in view.
+  // The list shifts only the rows that it thinks are in view, so this tells it that none are.
   const holdRowsStill = () => values?.viewableIndexMax.set(-1);
 
   function begin(index: number) {
     if (!values) return;
     holdRowsStill();
-    // In a browser the list's own measure of a row is out by however far it was scrolled then.
+    // In a browser the list measures a row wrongly once it has scrolled, so it gets our figures.
     const { offset, length } = layouts.layoutOf(rows, index);
     values.activeCellOffset.set(offset);
     values.activeCellSize.set(length);
     values.touchTranslate.set(0);
-    // With no gap to follow, the place that the tag springs back to stays its own.
+    // The list opens no gap, so the dragged tag springs back to where it started.
     values.spacerIndexAnim.set(-1);
     values.placeholderOffset.set(offset);
     newestSpot.current = undefined;
@@ -101,7 +101,7 @@ export function useTreeDrag(
 
   const listProps = {
     dragItemOverflow: true,
-    // Movement before the gesture starts is lost. On a phone the default lets scrolling win.
+    // A browser starts the drag at once, or its first moves are lost. On a phone, 0 allows scrolling.
     activationDistance: Platform.select({ web: 1, default: 0 }),
     onAnimValInit: (listValues) => setValues((first) => first ?? (listValues as DragValues)),
     // On a phone a dragged cell keeps its last offset until it is laid out, so it gets a new key.

@@ -39,7 +39,7 @@ export function Sheet({ title, onClose, footer, list, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const bottom = footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null;
 
-  // A keyboard that is already up would cover the sheet, which hears only of one that opens later.
+  // KeyboardAvoidingView notices only a keyboard that opens later, so an open one is closed first.
   useLayoutEffect(() => {
     if (Platform.OS !== "web") Keyboard.dismiss();
   }, []);
@@ -84,8 +84,8 @@ export function Sheet({ title, onClose, footer, list, children }: SheetProps) {
 
 /** Not a control: the keyboard and screen readers have Close. */
 function Scrim({ onPress }: { onPress: () => void }) {
-  const { view, accepts } = useDoubleTapGuard();
-  const press = (event: GestureResponderEvent) => accepts(event) && onPress();
+  const { view, takeTap } = useDoubleTapGuard();
+  const press = (event: GestureResponderEvent) => takeTap(event) && onPress();
   const pressing = Platform.select<object>({
     web: { onClick: press },
     default: { onStartShouldSetResponder: () => true, onResponderRelease: press }

@@ -18,7 +18,7 @@ export interface TappableProps extends Omit<PressableProps, "style" | "children"
 /** The base of every control: named, thumb-sized, visibly pressed, and acting once on a double tap. */
 export function Tappable(props: TappableProps) {
   const { label, role = "button", onPress, style, repeatable, disabled, ...rest } = props;
-  const { view, isWaiting, accepts } = useDoubleTapGuard({ disabled: !!disabled, repeatable });
+  const { view, isWaiting, takeTap } = useDoubleTapGuard({ disabled: !!disabled, repeatable });
   // react-native-web presses only buttons with the space bar.
   const spaceBar = Platform.OS === "web" &&
     role !== "button" && {
@@ -36,7 +36,7 @@ export function Tappable(props: TappableProps) {
       aria-label={label}
       disabled={disabled || undefined}
       aria-disabled={isWaiting}
-      onPress={onPress && ((event) => accepts(event) && onPress())}
+      onPress={onPress && ((event) => takeTap(event) && onPress())}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -49,7 +49,7 @@ function isUnder({ x, y }: Tap, view: View | null) {
   return x > box.left - EDGE && x < box.right + EDGE && y > box.top - EDGE && y < box.bottom + EDGE;
 }
 
-function findWaitingControls() {
+function markWaitingControls() {
   if (wait?.frame === undefined) return;
   cancelAnimationFrame(wait.frame);
   wait.frame = undefined;
@@ -61,7 +61,7 @@ function findWaitingControls() {
 }
 
 function lookAgainNextFrame() {
-  if (wait) wait.frame ??= requestAnimationFrame(findWaitingControls);
+  if (wait) wait.frame ??= requestAnimationFrame(markWaitingControls);
 }
 
 function endWait() {
@@ -72,7 +72,6 @@ function endWait() {
 }
 
 function isSecondTap(tap: Tap) {
-  findWaitingControls();
   if (waitingIds.getState().includes(tap.controlId)) return true;
   // A phone takes touches while JavaScript is busy, so one may be handled after the wait is over.
   return (
@@ -84,8 +83,8 @@ function isSecondTap(tap: Tap) {
 }
 
 /**
- * Give `view` to the control, and act on a press only if `accepts` it. A `repeatable` control's
- * own taps start no wait.
+ * Give `view` to the control, and act on a press only if `takeTap` returns true. A `repeatable`
+ * control's own taps start no wait.
  */
 export function useDoubleTapGuard({ disabled = false, repeatable = false } = {}) {
   const id = useId();
@@ -113,12 +112,14 @@ export function useDoubleTapGuard({ disabled = false, repeatable = false } = {})
   return {
     view,
     isWaiting,
-    accepts: (event?: GestureResponderEvent) => accept(readTap(id, event), repeatable)
+    takeTap: (event?: GestureResponderEvent) => takeTap(readTap(id, event), repeatable)
   };
 }
 
-function accept(tap: Tap | undefined, repeatable: boolean): boolean {
+/** Starts the wait that follows a tap. False, with no new wait, for the second tap of a double. */
+function takeTap(tap: Tap | undefined, repeatable: boolean): boolean {
   if (!tap) return true;
+  markWaitingControls();
   if (isSecondTap(tap)) return false;
   endWait();
   lastTap = repeatable ? undefined : tap;

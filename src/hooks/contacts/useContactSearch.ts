@@ -33,6 +33,6 @@ export function useContactSearch(query: string): readonly number[] | undefined {
   const search = searchOf(directory, homeCountry);
 
   useEffect(() => prepareInTurns(search), [search]);
-  // Behind the editor, a query would otherwise make Save wait for a new search.
+  // A hidden screen keeps its old search, so that saving a contact doesn't wait for a new one.
   return useWhileFocused(search).find(query);
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { Platform } from "react-native";
 
-// Once its screens are gone, the router forgets the tab's address.
+// The router forgets the address when its screens unmount, so it is put back before reloading.
 function reopenAt(address: string) {
   history.replaceState(null, "", address);
   location.reload();

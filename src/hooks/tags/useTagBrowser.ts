@@ -7,23 +7,23 @@ import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
 import { countMembers } from "@/logic/filter/tagIndex";
 import type { TagNode } from "@/logic/tags/tagTree";
 import { openTagsOf } from "@/services/openTags";
-import { useKnowsPeople } from "./useKnowsPeople";
+import { useContactsAreRead } from "./useContactsAreRead";
 
-const SPOTLIGHT_MS = 2500;
+const HIGHLIGHT_MS = 2500;
 
 /** What the Tags tab shows: the rows that are open or found, and their counts. */
 export function useTagBrowser() {
   const index = useWhileFocused(useTagIndex());
-  const knowsPeople = useKnowsPeople();
+  const contactsAreRead = useContactsAreRead();
   const openTags = openTagsOf(useAccountStorage());
   const { openByDefault, exceptions } = useStore(openTags.state);
-  const spotlightId = useWhileFocused(useStore(openTags.spotlight, (state) => state.tagId));
+  const highlightedId = useWhileFocused(useStore(openTags.highlight, (state) => state.tagId));
 
   useEffect(() => {
-    if (spotlightId === undefined) return;
-    const timer = setTimeout(() => openTags.spotlight.setState({ tagId: undefined }), SPOTLIGHT_MS);
+    if (highlightedId === undefined) return;
+    const timer = setTimeout(() => openTags.highlight.setState({ tagId: undefined }), HIGHLIGHT_MS);
     return () => clearTimeout(timer);
-  }, [openTags, spotlightId]);
+  }, [openTags, highlightedId]);
 
   const { tree } = index;
   const flipped = new Set(exceptions);
@@ -34,19 +34,19 @@ export function useTagBrowser() {
   });
 
   // A search must not hide the tag that has just been made, renamed or moved.
-  const [checkedId, setCheckedId] = useState(spotlightId);
-  if (spotlightId !== checkedId) {
-    setCheckedId(spotlightId);
-    const isHidden = spotlightId && !browsing.rows.some(({ node }) => node.id === spotlightId);
+  const [checkedId, setCheckedId] = useState(highlightedId);
+  if (highlightedId !== checkedId) {
+    setCheckedId(highlightedId);
+    const isHidden = highlightedId && !browsing.rows.some(({ node }) => node.id === highlightedId);
     if (isHidden) browsing.setQuery("");
   }
 
   return {
     ...browsing,
     tree,
-    spotlightId,
+    highlightedId,
     /** Undefined while contacts can't be read, when a count of 0 would mislead. */
-    counts: knowsPeople ? countMembers(index) : undefined,
+    counts: contactsAreRead ? countMembers(index) : undefined,
     isAnyOpen: tree.roots.some((node) => node.children.length > 0 && isOpen(node)),
     setAllOpen: openTags.setAllOpen
   };

@@ -66,7 +66,7 @@ export function useTagChanges() {
       return undefined;
     },
 
-    /** Stores the number that a tag was shown with, which ends the offer to merge it. */
+    /** Saves the name that the tag is shown with, such as "VIP (2)", so that it stops clashing. */
     keepNumbered({ tag, name }: TagNode) {
       const edits = treeEdits(currentTree(), [{ ...tag, name }]);
       commit(`Kept both. The newer one is named ${quoted(name)}.`, edits);

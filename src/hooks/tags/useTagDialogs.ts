@@ -6,7 +6,7 @@ import type { ChildrenFate } from "@/logic/tags/tagRemoval";
 import type { TagNode } from "@/logic/tags/tagTree";
 import { showNotice } from "@/services/notices";
 import { useDraftTags } from "./useDraftTags";
-import { useKnowsPeople } from "./useKnowsPeople";
+import { useContactsAreRead } from "./useContactsAreRead";
 import { useTagChanges } from "./useTagChanges";
 
 interface Asked {
@@ -18,7 +18,7 @@ interface Asked {
 /** Move to, Merge into and Delete. `onRemoved` runs once the tag has been merged or deleted. */
 export function useTagDialogs(onRemoved?: () => void) {
   const index = useTagIndex();
-  const knowsPeople = useKnowsPeople();
+  const contactsAreRead = useContactsAreRead();
   const notFound = useNotFound();
   const changes = useTagChanges();
   const draftTags = useDraftTags();
@@ -52,12 +52,12 @@ export function useTagDialogs(onRemoved?: () => void) {
     if (kind === "merge") {
       return {
         ...{ kind, draftTags, targetId, ...shared },
-        peopleCount: knowsPeople ? (index.subtrees.get(node.id)?.count ?? 0) : undefined,
+        peopleCount: contactsAreRead ? (index.subtrees.get(node.id)?.count ?? 0) : undefined,
         onMerge: (into, created) => finishRemoval(changes.merge(node.id, into, created))
       };
     }
     const costOf = (children: ChildrenFate) =>
-      knowsPeople ? deletionCost(index, notFound, node, children) : undefined;
+      contactsAreRead ? deletionCost(index, notFound, node, children) : undefined;
     return {
       ...{ kind, ...shared },
       costs: { moveUp: costOf("moveUp"), delete: costOf("delete") },

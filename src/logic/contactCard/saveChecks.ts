@@ -17,7 +17,7 @@ function isStillTheirs(opened: Contact, current: Contact): boolean {
 }
 
 /** Why an edit of `opened` must not be written to what the phone now holds under its id. */
-export function clashWith(
+export function conflictWith(
   current: Contact,
   opened: Contact,
   edit: ContactEdit

@@ -7,7 +7,7 @@ import type { Contact } from "@/types/contact";
 /** When a contact was first seen. It holds short digests, and nothing that can be read back. */
 export interface FirstSeen {
   idMark: string;
-  /** Three characters for the name and two for the first number, for when the id changes hands. */
+  /** Three characters for the name and two for the first number, to notice a reused id. */
   personMark: string;
   time: number;
 }

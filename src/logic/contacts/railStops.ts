@@ -12,7 +12,7 @@ const LATIN = [..."abcdefghijklmnopqrstuvwxyz"];
 // Greek, Cyrillic, Armenian, Hebrew, Arabic, Indic, Thai, Georgian, Korean, kana and Chinese.
 const SCRIPT_STARTS = [..."\u0370\u0400\u0530\u0590\u0600\u0900\u0e00\u10a0\u1100\u3040\u3400"];
 // A lone Greek or Cyrillic "A" would look like the Latin one.
-const EMBLEMS: Record<string, string> = { "\u0370": "Ω", "\u0400": "Я" };
+const SCRIPT_LABELS: Record<string, string> = { "\u0370": "Ω", "\u0400": "Я" };
 const MOST_OTHER_STOPS = 20;
 
 /** A to Z, then each other script with as many letters as its share of the names earns, then #. */
@@ -25,7 +25,8 @@ export function railStops({ contacts }: Directory): RailStop[] {
     const start = startOf(first);
     const size = startOf(SCRIPT_STARTS[script + 1] ?? NO_LETTER) - start;
     const count = size && Math.max(1, Math.floor((MOST_OTHER_STOPS * size) / contacts.length));
-    if (count === 1 && EMBLEMS[first]) return [{ letter: EMBLEMS[first], position: start }];
+    if (count === 1 && SCRIPT_LABELS[first])
+      return [{ letter: SCRIPT_LABELS[first], position: start }];
     const initials = Array.from({ length: count }, (_, step) => {
       const [initial = first] = keyAt(start + Math.floor((size * step) / count));
       return initial;

@@ -17,7 +17,7 @@ export function placeTemplate(
   const group = groupOf(groups, categoryId);
   const others = group?.templates.filter((one) => one.id !== template.id) ?? [];
   const above = others.slice(0, position);
-  // Among the templates of a deleted category, it can hold its place only by joining them.
+  // Dropped among a deleted category's templates, it takes their category id to keep that place.
   const landsIn = others[above.length]?.categoryId ?? group?.categoryId ?? null;
   const isSibling = (one: Template) => one.categoryId === landsIn;
   const placed = placeAmong<RecordDraft<"templates">>(

@@ -37,7 +37,7 @@ export function openAddressBook(
     addedAt: new Map()
   }));
 
-  async function read() {
+  async function load() {
     const before = store.getState();
     try {
       const access = await device.access();
@@ -63,11 +63,11 @@ export function openAddressBook(
     }
   }
 
-  async function readOne(contactId: string) {
+  async function loadOne(contactId: string) {
     const before = store.getState();
-    if (before.status !== "ready" || !canRead(before.access)) return read();
+    if (before.status !== "ready" || !canRead(before.access)) return load();
     const contact = (await device.reread(contactId)).current;
-    if (contact.deviceContactId !== contactId) return read();
+    if (contact.deviceContactId !== contactId) return load();
 
     const directory = withContact(before.directory, contact);
     if (directory === before.directory) return;
@@ -88,7 +88,7 @@ export function openAddressBook(
       waiting = true;
       latest = latest.then(() => {
         waiting = false;
-        return read();
+        return load();
       });
     }
     return latest;
@@ -96,7 +96,7 @@ export function openAddressBook(
 
   /** Reads only the contact that was just saved, or the whole book if that one can't be read. */
   function refreshOne(contactId: string): Promise<void> {
-    return (latest = latest.then(() => readOne(contactId)).catch(read));
+    return (latest = latest.then(() => loadOne(contactId)).catch(load));
   }
 
   return { store, refresh, refreshOne };

@@ -1,6 +1,6 @@
 import { BLANK_CONTACT } from "@/logic/contactCard/contactForm";
 import { editedContact } from "@/logic/contactCard/editedContact";
-import { clashWith, findCreated, showsEdit } from "@/logic/contactCard/saveChecks";
+import { conflictWith, findCreated, showsEdit } from "@/logic/contactCard/saveChecks";
 import { contactWithId } from "@/logic/contacts/directory";
 import type { Contact } from "@/types/contact";
 import type { ContactEdit } from "@/types/contactEdit";
@@ -66,8 +66,8 @@ export function contactSaver(
   async function change(opened: Contact, edit: ContactEdit, around: AroundWrite) {
     const contactId = opened.deviceContactId;
     const { current, apply } = await device.reread(contactId);
-    const message = clashWith(current, opened, edit);
-    if (message) return outdated(message);
+    const message = conflictWith(current, opened, edit);
+    if (message) return refuseAsOutdated(message);
     await around(contactId, () => apply(edit).then(() => refreshOne(contactId)));
     const saved = listed(contactId);
     if (saved && !showsEdit(saved, edit)) {
@@ -84,8 +84,8 @@ export function contactSaver(
   ): Promise<SaveOutcome> {
     const contactId = opened.deviceContactId;
     const { current } = await device.reread(contactId);
-    const message = clashWith(current, opened, edit);
-    if (message) return outdated(message);
+    const message = conflictWith(current, opened, edit);
+    if (message) return refuseAsOutdated(message);
     const before = listed(contactId);
     await around(contactId, () => form.edit(contactId, edit).then(refresh));
     if (!listed(contactId)) return failure(opened);
@@ -93,7 +93,7 @@ export function contactSaver(
     return refusal("Nothing that shows here was changed in the phone's form.");
   }
 
-  async function outdated(message: string): Promise<SaveFailure> {
+  async function refuseAsOutdated(message: string): Promise<SaveFailure> {
     await refresh();
     return { ok: false, message, outdated: true };
   }

@@ -65,7 +65,7 @@ export function openFirstSeenTimes(storage: ScopedStorage) {
   let checked: WeakSet<Contact> | undefined;
 
   /** The first read goes by ids alone, since hashing every name would slow the start. */
-  function checkOnce(contact: Contact): boolean {
+  function claimFirstCheck(contact: Contact): boolean {
     if (!firstRead || (checked ??= new WeakSet(firstRead)).has(contact)) return false;
     checked.add(contact);
     return true;
@@ -77,7 +77,7 @@ export function openFirstSeenTimes(storage: ScopedStorage) {
       const { addedAt, newcomers, updated, oldIdMarks } = findDates(
         table.rows,
         contacts,
-        checkOnce
+        claimFirstCheck
       );
       if (!whole && contacts.length === 0) return addedAt;
 
@@ -87,7 +87,7 @@ export function openFirstSeenTimes(storage: ScopedStorage) {
       const added = newcomers.map((contact) => firstSeenAt(areNew ? now : UNDATED, contact));
       table.update([...updated, ...added], oldIdMarks);
 
-      // A read that holds only newly added people says nothing of contacts still to arrive.
+      // If everyone in this read is new, older contacts may still be arriving from an account.
       if (!scanned && whole && addedAt.size < contacts.length) {
         scanned = true;
         storage.write(SCANNED, true);

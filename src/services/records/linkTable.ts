@@ -37,7 +37,7 @@ export function openLinkTable(
       const emptied: string[] = [];
       const added = new Map<string, LinkGroup>();
 
-      function groupOf(contactKey: string) {
+      function groupToChange(contactKey: string) {
         let group = groups.rows.get(contactKey) ?? added.get(contactKey);
         if (!group) added.set(contactKey, (group = { contactKey, entries: [] }));
         changed.add(group);
@@ -45,11 +45,11 @@ export function openLinkTable(
       }
 
       for (const entry of drop.flatMap((id) => get(id) ?? [])) {
-        const group = groupOf(entry.record.contactKey);
+        const group = groupToChange(entry.record.contactKey);
         group.entries = group.entries.filter((other) => other !== entry);
       }
       for (const entry of put) {
-        const { entries } = groupOf(entry.record.contactKey);
+        const { entries } = groupToChange(entry.record.contactKey);
         const place = entries.findIndex(({ record }) => record.tagId === entry.record.tagId);
         entries[place < 0 ? entries.length : place] = entry;
       }

@@ -85,7 +85,7 @@ export function openRecordStore(
     const lastDrafts = new Map(drafts.map((draft) => [(draft as { id?: string }).id ?? "", draft]));
     for (const [id, draft] of lastDrafts) {
       const before = tables[kind].rows.get(id)?.record;
-      // A reorder barely moves the stamp, so it loses to any real edit made on another phone.
+      // A reorder adds only 1 ms to the time, so it loses to any real edit made on another phone.
       const updatedAt =
         before && (before.updatedAt >= time || isOnlyReordered(before, draft))
           ? new Date(Date.parse(before.updatedAt) + 1).toISOString()

@@ -28,14 +28,14 @@ interface SessionState {
   ended?: { user: Session["user"]; wasDeleted: boolean };
 }
 
-// Says whose the token is. It goes with the app when that is deleted, and the iOS keychain doesn't.
+// Names the token's user. Deleting the app removes this, while iOS keeps the token in its keychain.
 const INSTALL_MARKER = "tokenOwner";
 const markerSchema = z.object({ user: sessionReplySchema.shape.user });
 
 /** This many tokens fit the 2 KB that a keychain item is sure to hold. */
 const MAX_SIGNED_OUT_TOKENS = 40;
 
-async function readStored(storage: ScopedStorage, vault: TokenVault): Promise<SessionState> {
+async function restoreSession(storage: ScopedStorage, vault: TokenVault): Promise<SessionState> {
   const marker = storage.read(INSTALL_MARKER, markerSchema);
   // A keychain that can't be read costs a sign-in, and must not lock the user out of the app.
   const token = await vault.read().catch(() => null);
@@ -62,19 +62,19 @@ export async function openSessionStore({ storage, vault, accounts, address }: Se
   const tokenItem = vault("groupTexting.token");
   /** Tokens that are signed out here and may still be live on the server, separated by spaces. */
   const signedOutItem = vault("groupTexting.signedOutTokens");
-  const stored = await readStored(storage, tokenItem);
+  const stored = await restoreSession(storage, tokenItem);
   const state = createStore<SessionState>(() => stored);
   const inTurn = oneAtATime();
   const inSignOutTurn = oneAtATime();
 
-  /** A client that speaks as `session`, which a 401 then ends, or as nobody. */
+  /** A client with the session's token, if one is given. A 401 then ends that session. */
   const clientFor = (session?: Session) =>
     createApiClient(
       address,
       session && { token: session.token, onExpired: () => void expire(session) }
     );
 
-  /** True only on the API's own word. A 401 can mean a reset password or a restored backup. */
+  /** True only if the API says so. A 401 can also mean a reset password or a restored backup. */
   const wasDeleted = (userId: string) =>
     httpAccountApi(clientFor())
       .wasDeleted(userId)
@@ -127,7 +127,7 @@ export async function openSessionStore({ storage, vault, accounts, address }: Se
       for (const token of await inTurn(readSignedOut)) await endOnServer(token);
     }).catch(() => {});
 
-  /** Call it in turn. If the keychain can't hold the token, the server is told once. */
+  /** Call it inside `inTurn`. If the keychain can't keep the token, there is only one try. */
   async function endOnServerSoon(token: string) {
     await changeSignedOut((tokens) => [...tokens, token]).then(
       () => void finishSignOuts(),
@@ -135,7 +135,7 @@ export async function openSessionStore({ storage, vault, accounts, address }: Se
     );
   }
 
-  /** The signed-in account needs no asking, since its next sync finds out. */
+  /** It skips the signed-in account, whose next sync finds out anyway. */
   async function forgetDeletedAccounts() {
     const { session, ended } = state.getState();
     const ids = new Set(await accounts.ids());
@@ -151,7 +151,7 @@ export async function openSessionStore({ storage, vault, accounts, address }: Se
     clientFor,
     finishSignOuts,
 
-    /** Does what had to wait for the server, or what only the server knows to be due. */
+    /** Finishes sign-outs that were made offline, and clears accounts deleted elsewhere. */
     async catchUp() {
       await Promise.all([finishSignOuts(), forgetDeletedAccounts().catch(() => {})]);
     },

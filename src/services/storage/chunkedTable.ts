@@ -35,7 +35,7 @@ export function openChunkedTable<Row>(
   // Made at the first edit, since most starts only read.
   let chunkByKey: Map<string, Chunk> | undefined;
 
-  function chunkNamed(name: string): Chunk {
+  function openChunk(name: string): Chunk {
     const chunk = chunks.get(name) ?? { name, keys: [] };
     chunks.set(name, chunk);
     return chunk;
@@ -43,7 +43,7 @@ export function openChunkedTable<Row>(
 
   for (const name of storage.names(prefix)) {
     const stored = storage.read(name, layout.decoder, layout);
-    const chunk = chunkNamed(name);
+    const chunk = openChunk(name);
     stored?.forEach((row) => {
       const key = keyOf(row);
       rows.set(key, row);
@@ -66,9 +66,9 @@ export function openChunkedTable<Row>(
   function update(changedRows: Iterable<Row>, removedKeys: Iterable<string> = []) {
     const touched = new Set<Chunk>();
     let firstWithRoom = 0;
-    const chunkWithRoom = () => {
-      while (chunkNamed(prefix + firstWithRoom).keys.length >= rowsPerChunk) firstWithRoom += 1;
-      return chunkNamed(prefix + firstWithRoom);
+    const openChunkWithRoom = () => {
+      while (openChunk(prefix + firstWithRoom).keys.length >= rowsPerChunk) firstWithRoom += 1;
+      return openChunk(prefix + firstWithRoom);
     };
 
     for (const key of removedKeys) {
@@ -78,7 +78,7 @@ export function openChunkedTable<Row>(
     for (const row of changedRows) {
       const key = keyOf(row);
       const known = (chunkByKey ??= indexChunks()).get(key);
-      const chunk = known ?? chunkWithRoom();
+      const chunk = known ?? openChunkWithRoom();
       if (!known || (!rows.has(key) && !chunk.keys.includes(key))) chunk.keys.push(key);
       rows.set(key, row);
       chunkByKey.set(key, chunk);

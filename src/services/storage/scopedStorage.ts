@@ -72,7 +72,7 @@ export async function openScopedStorage(
     listed = new Set(names);
   }
 
-  // A name is listed after its value is stored and unlisted before it goes, so a kill is no damage.
+  // A name is listed only while its value is stored, so a kill never looks like a lost value.
   async function saveValue(name: string) {
     while (!values.has(name) && listed.has(name)) {
       await saveContents([...listed].filter((other) => values.has(other)));

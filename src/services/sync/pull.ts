@@ -75,7 +75,7 @@ function lowerFutureStamps<Kind extends RecordKind>(run: SyncRun, kind: Kind, se
   if (put.length > 0) run.records.applyFromSync({ [kind]: { put } });
 }
 
-/** A phone that had missed a purge holds nothing pushed that a backup taken after it lacks. */
+/** False if the backup has a purge that this phone missed, since the backup is then the newer. */
 async function mayHoldMoreThanBackup(run: SyncRun, since?: string): Promise<boolean> {
   return since === undefined || !(await run.api.pull({ since })).reset;
 }

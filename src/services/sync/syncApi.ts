@@ -1,7 +1,7 @@
 import type { Credentials, PullReply, PushReply, SessionReply } from "@protocol/api";
 import type { RecordLists } from "@protocol/records";
 
-/** One session's line to the server. Every failure is a `RequestFailure`. */
+/** One session's calls to the server. Every failure is a `RequestFailure`. */
 export interface SyncApi {
   login(credentials: Credentials): Promise<SessionReply>;
   pull(position: { since?: string; page?: string }): Promise<PullReply>;

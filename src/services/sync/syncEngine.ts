@@ -10,7 +10,7 @@ import { syncOnce } from "./syncOnce";
 
 const AFTER_EDIT_MS = 500;
 const RETRY_MS = { first: 3_000, longest: 5 * 60_000 };
-/** No answer at all, or a proxy's word that it got none. */
+/** No answer at all, or a proxy saying that the server didn't answer. */
 const UNREACHABLE = [undefined, 502, 504];
 
 interface SyncParts {

@@ -5,7 +5,7 @@ import { cardPatch } from "@/logic/contactCard/cardWriting";
 import { BLANK_CONTACT, blankRow, differsFrom, formOf } from "@/logic/contactCard/contactForm";
 import { editedContact } from "@/logic/contactCard/editedContact";
 import { readContactForm } from "@/logic/contactCard/formReading";
-import { clashWith } from "@/logic/contactCard/saveChecks";
+import { conflictWith } from "@/logic/contactCard/saveChecks";
 import { normalizeNumber } from "@/logic/numbers/phoneNumbers";
 import { aContact } from "../../support/builders";
 import { aCard } from "../../support/contactCards";
@@ -196,12 +196,13 @@ describe("the patch for a card", () => {
 
 describe("a change made outside the app while the editor was open", () => {
   const work = { label: "work", number: "202-555-0150" };
-  const clash = (outside, typed) => clashWith({ ...ANA, ...outside }, ANA, read(ANA, typed).edit);
+  const clash = (outside, typed) =>
+    conflictWith({ ...ANA, ...outside }, ANA, read(ANA, typed).edit);
 
   it("is kept beside an edit of something else", () => {
     const current = { ...ANA, company: "Acme", phones: [...ANA.phones, work] };
     const { edit } = read(ANA, { phones: ["202-555-0177"] });
-    expect(clashWith(current, ANA, edit)).toBeUndefined();
+    expect(conflictWith(current, ANA, edit)).toBeUndefined();
     expect(editedContact(current, edit)).toMatchObject({
       company: "Acme",
       phones: [{ label: "mobile", number: "202-555-0177" }, work]

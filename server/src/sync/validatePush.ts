@@ -7,7 +7,7 @@ import type { Arrival } from "./mergePush";
 
 export type RawPush = Partial<Record<RecordKind, unknown[]>>;
 
-interface ScreenedPush {
+interface ValidatedPush {
   arrivals: Arrival[];
   refused: PushReply["refused"];
 }
@@ -35,24 +35,24 @@ function claimedId(raw: unknown): string {
 }
 
 /** Sorts a push into good records and refused ones, so that one bad record holds up no other. */
-export function screenPush(push: RawPush, userId: string): ScreenedPush {
+export function validatePush(push: RawPush, userId: string): ValidatedPush {
   const total = RECORD_KINDS.reduce((sum, kind) => sum + (push[kind]?.length ?? 0), 0);
   if (total > MAX_RECORDS_PER_PUSH) {
     throw new Refusal(413, `Push at most ${MAX_RECORDS_PER_PUSH} records at a time.`);
   }
 
-  const screened: ScreenedPush = { arrivals: [], refused: [] };
+  const validated: ValidatedPush = { arrivals: [], refused: [] };
   for (const kind of RECORD_KINDS) {
     for (const raw of push[kind] ?? []) {
       const { data, error } = RECORD_SCHEMAS[kind].safeParse(raw);
       if (data && !isOversized(data)) {
         data.userId = userId;
-        screened.arrivals.push({ key: rowKeyOf(userId, kind, data.id), kind, record: data });
+        validated.arrivals.push({ key: rowKeyOf(userId, kind, data.id), kind, record: data });
       } else {
         const message = error?.issues[0]?.message ?? "This record is too large.";
-        screened.refused.push({ kind, id: claimedId(raw), status: error ? 422 : 413, message });
+        validated.refused.push({ kind, id: claimedId(raw), status: error ? 422 : 413, message });
       }
     }
   }
-  return screened;
+  return validated;
 }
