@@ -3,8 +3,8 @@ import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { useFonts } from "expo-font";
 import { router, SplashScreen, Stack, type ErrorBoundaryProps } from "expo-router";
-import { useEffect } from "react";
-import { useColorScheme } from "react-native";
+import { useEffect, useState } from "react";
+import { Platform, useColorScheme } from "react-native";
 import { StorageWarnings } from "@/components/shell/StorageWarnings";
 import { ThemedApp } from "@/components/shell/ThemedApp";
 import { ActionButton, type ActionButtonProps } from "@/components/ui/ActionButton";
@@ -14,7 +14,6 @@ import { Page } from "@/components/ui/Page";
 import { PAPER_THEMES } from "@/constants/paperThemes";
 import { DeviceProvider, useDeviceStorage, usePreference } from "@/context/DeviceContext";
 import { SessionProvider } from "@/context/SessionContext";
-import { useOtherWindow } from "@/hooks/shell/useOtherWindow";
 import { useStackOptions } from "@/hooks/shell/useStackOptions";
 import { useStorageWarnings } from "@/hooks/shell/useStorageWarnings";
 import { applySystemColors } from "@/services/systemColors";
@@ -26,7 +25,7 @@ const FONTS = { Inter_400Regular, Inter_600SemiBold, ...MaterialCommunityIcons.f
 
 export default function AppLayout() {
   const [fontsLoaded, fontError] = useFonts(FONTS);
-  const takeOver = useOtherWindow();
+  const takeOver = useOtherTab();
   if (takeOver) {
     return (
       <FallbackPage
@@ -102,4 +101,33 @@ function FallbackPage({ action, ...explanation }: FallbackPageProps) {
       </Page>
     </ThemedApp>
   );
+}
+
+// The router forgets the address when its screens unmount, so it is put back before reloading.
+function reopenAt(address: string) {
+  history.replaceState(null, "", address);
+  location.reload();
+}
+
+/**
+ * Browser tabs share storage but not memory, so the newest takes over. In an older tab this returns
+ * the function that takes over again, which also runs when the user comes back to that tab.
+ */
+function useOtherTab(): (() => void) | undefined {
+  const [displacedAt, setDisplacedAt] = useState<string>();
+
+  useEffect(() => {
+    if (Platform.OS !== "web") return;
+    if (displacedAt) {
+      const reopen = () => reopenAt(displacedAt);
+      addEventListener("focus", reopen);
+      return () => removeEventListener("focus", reopen);
+    }
+    const tabs = new BroadcastChannel("group-texting");
+    tabs.onmessage = () => setDisplacedAt(location.href);
+    tabs.postMessage("opened");
+    return () => tabs.close();
+  }, [displacedAt]);
+
+  return displacedAt ? () => reopenAt(displacedAt) : undefined;
 }

@@ -1,9 +1,13 @@
 import { useRouter } from "expo-router";
-import { Platform } from "react-native";
+import { Platform, View } from "react-native";
 import { SignInForm } from "@/components/account/SignInForm";
-import { Welcome } from "@/components/account/Welcome";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
+import { Glyph } from "@/components/ui/Glyph";
+import { Row, Words } from "@/components/ui/Layout";
+import { themedStyles } from "@/components/ui/themedStyles";
+import { CORNER, SPACE } from "@/constants/tokens";
 import { useEndedSession, useSessionStore, useSignInApi } from "@/context/SessionContext";
 import { useEnterAppOnceSignedIn } from "@/hooks/account/useEnterApp";
 import { useSignInForm } from "@/hooks/account/useSignInForm";
@@ -60,3 +64,30 @@ export default function SignInRoute() {
     </SignInForm>
   );
 }
+
+function Welcome() {
+  const styles = useStyles();
+  return (
+    <Row wrap gap="md" style={styles.card}>
+      <View style={styles.mark}>
+        <Glyph name="tag-multiple-outline" size={28} tone="onAccent" />
+      </View>
+      <Words>
+        <AppText strong>Group Texting</AppText>
+        <AppText size="secondary" tone="muted">
+          Tag your people, then text each one by name.
+        </AppText>
+      </Words>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    rowGap: SPACE.sm,
+    padding: SPACE.md,
+    borderRadius: CORNER.lg,
+    backgroundColor: palette.tint
+  },
+  mark: { padding: SPACE.sm, borderRadius: CORNER.md, backgroundColor: palette.accent }
+}));

@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import { useState } from "react";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { BoxSwitch } from "@/components/ui/BoxSwitch";
 import { Callout } from "@/components/ui/Callout";
@@ -10,8 +11,9 @@ import { usePreference } from "@/context/DeviceContext";
 import { useLiveRecords } from "@/context/RecordsContext";
 import { useSessionUser } from "@/context/SessionContext";
 import { usePrivacyPolicy } from "@/hooks/account/usePrivacyPolicy";
-import { useFeedback } from "@/hooks/settings/useFeedback";
 import { countOf } from "@/logic/counting";
+import { copyText } from "@/services/clipboard";
+import { composeFeedback, FEEDBACK_ADDRESS } from "@/services/feedback";
 
 const THEME_CHOICES = [
   { value: "light", label: "Light" },
@@ -82,4 +84,15 @@ export default function SettingsRoute() {
       </Column>
     </Page>
   );
+}
+
+function useFeedback() {
+  const [mailIsMissing, setMailIsMissing] = useState(false);
+
+  return {
+    address: FEEDBACK_ADDRESS,
+    mailIsMissing,
+    compose: () => void composeFeedback().catch(() => setMailIsMissing(true)),
+    copyAddress: () => void copyText(FEEDBACK_ADDRESS)
+  };
 }

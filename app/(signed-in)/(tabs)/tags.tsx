@@ -6,14 +6,15 @@ import { AddPeopleSheet } from "@/components/contacts/AddPeopleSheet";
 import { CreatePathRow } from "@/components/tags/CreatePathRow";
 import { TagDialog } from "@/components/tags/TagDialog";
 import { TagMatchCount } from "@/components/tags/TagMatchCount";
-import { TagMenuSheet } from "@/components/tags/TagMenuSheet";
 import type { TagRowAction } from "@/components/tags/TagRow";
 import { TagTreeList } from "@/components/tags/TagTreeList";
 import { UndoButton } from "@/components/tags/UndoButton";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { EmptyState } from "@/components/ui/EmptyState";
+import type { GlyphName } from "@/components/ui/Glyph";
 import { Column, layout, Row } from "@/components/ui/Layout";
+import { MenuSheet } from "@/components/ui/MenuSheet";
 import { Page } from "@/components/ui/Page";
 import { SearchField } from "@/components/ui/SearchField";
 import { useStableCallback } from "@/components/ui/useStableCallback";
@@ -22,8 +23,10 @@ import { useUndoHistory } from "@/context/UndoContext";
 import { useFirstSync } from "@/hooks/account/useSyncDetails";
 import { useTagBrowser } from "@/hooks/tags/useTagBrowser";
 import { useTagCommands } from "@/hooks/tags/useTagCommands";
+import { commandsFor, roomToMove, TAG_COMMANDS, type TagCommand } from "@/logic/tags/tagCommands";
 import { quoted } from "@/logic/tags/tagNames";
 import { readPath, type TagPath } from "@/logic/tags/tagPaths";
+import { tagLabel, type TagNode, type TagTree } from "@/logic/tags/tagTree";
 
 export default function TagsRoute() {
   const { tree, rows, query, matchCount, isAnyOpen, ...browser } = useTagBrowser();
@@ -140,6 +143,35 @@ function ClashNote({ name, shownAs, onMerge, onKeepBoth }: ClashNoteProps) {
       <ActionButton kind="link" label="Keep both" onPress={onKeepBoth} />
     </Callout>
   );
+}
+
+const COMMAND_ICONS: Record<TagCommand, GlyphName> = {
+  text: "message-text-outline",
+  addPeople: "account-plus-outline",
+  addInside: "tag-plus-outline",
+  edit: "pencil-outline",
+  move: "file-tree-outline",
+  up: "arrow-up",
+  down: "arrow-down",
+  merge: "call-merge",
+  delete: "trash-can-outline"
+};
+
+interface TagMenuSheetProps {
+  tree: TagTree;
+  node: TagNode;
+  onCommand: (command: TagCommand, id: string) => void;
+  onClose: () => void;
+}
+
+function TagMenuSheet({ tree, node, onCommand, onClose }: TagMenuSheetProps) {
+  const items = commandsFor(roomToMove(tree, node)).map((command) => ({
+    label: TAG_COMMANDS[command],
+    icon: COMMAND_ICONS[command],
+    danger: command === "delete",
+    onPress: () => onCommand(command, node.id)
+  }));
+  return <MenuSheet title={tagLabel(tree, node.id)} items={items} onClose={onClose} />;
 }
 
 const styles = StyleSheet.create({

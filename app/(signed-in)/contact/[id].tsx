@@ -1,6 +1,7 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
 import { BulkTagSheet } from "@/components/contacts/BulkTagSheet";
 import { ChannelButtons } from "@/components/contacts/ChannelButtons";
 import { ContactFields } from "@/components/contacts/ContactFields";
@@ -20,15 +21,16 @@ import { Column } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
 import { QuestionSheet } from "@/components/ui/QuestionSheet";
 import { useAddressBook } from "@/context/AddressBookContext";
-import { useUndoHistory, useUndoOffer } from "@/context/UndoContext";
+import { useTaggingEngine } from "@/context/TaggingContext";
+import { useUndoableCommit, useUndoHistory, useUndoOffer } from "@/context/UndoContext";
+import { useBulkTagging } from "@/hooks/contacts/useBulkTagging";
+import { useChannels } from "@/hooks/contacts/useChannels";
 import { useContact } from "@/hooks/contacts/useContact";
 import { useContactsGate } from "@/hooks/contacts/useContactsGate";
-import { useContactTags } from "@/hooks/contacts/useContactTags";
-import { useChannels } from "@/hooks/contacts/useChannels";
-import { useSharedTags } from "@/hooks/contacts/useSharedTags";
 import { useDoNotText, useDoNotTextSwitch } from "@/hooks/sending/useDoNotText";
 import { usePracticeSheet } from "@/hooks/sending/usePracticeSheet";
 import { useGoBack } from "@/hooks/shell/useGoBack";
+import { labelsAfter, NO_TAG_CHANGES } from "@/logic/contacts/bulkTagging";
 import type { Channel } from "@/logic/contacts/channels";
 import { displayName } from "@/logic/contacts/names";
 import type { Contact } from "@/types/contact";
@@ -129,6 +131,29 @@ function ContactHeader({ contact }: { contact: Contact }) {
       ) : null}
     </Column>
   );
+}
+
+/** One contact's tags in tree order, and the props of the sheet that changes them. */
+function useContactTags(contactId: string) {
+  const sheet = useBulkTagging([contactId]);
+  return {
+    tags: labelsAfter(sheet.tree, sheet.people[0] ?? [], NO_TAG_CHANGES),
+    sheet,
+    remove: (tagId: string) => void sheet.onSave({ ...NO_TAG_CHANGES, remove: [tagId] })
+  };
+}
+
+/** What to say and offer when this contact and one of another name are taken for one person. */
+function useSharedTags(contactId: string) {
+  const commit = useUndoableCommit();
+  const sharing = useStore(useTaggingEngine().store, (state) => state.findSharing)(contactId);
+  if (!sharing) return undefined;
+
+  const name = displayName(sharing.other);
+  return {
+    message: `This contact and ${name} count as one person, so they have the same tags.`,
+    onSeparate: () => commit(`Separated from ${name}.`, sharing.edits)
+  };
 }
 
 const styles = StyleSheet.create({

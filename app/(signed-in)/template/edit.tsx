@@ -1,17 +1,19 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { MessageField } from "@/components/sending/MessageField";
-import { CategoryChoice } from "@/components/templates/CategoryChoice";
 import { CategoryNameSheet } from "@/components/templates/CategorySheets";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
 import { Field } from "@/components/ui/Field";
-import { OutlinedCard } from "@/components/ui/Layout";
+import { FieldLabel } from "@/components/ui/FieldLabel";
+import { Column, OutlinedCard, Row } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
+import { PillButton } from "@/components/ui/Pill";
 import { UnsavedChangesSheet } from "@/components/ui/UnsavedChangesSheet";
 import { useTemplateEditor } from "@/hooks/templates/useTemplateEditor";
 import { renderMessage } from "@/logic/sending/rendering";
+import { groupOf, type TemplateGroup } from "@/logic/templates/templateGroups";
 import type { Contact } from "@/types/contact";
 
 export default function TemplateEditorRoute() {
@@ -88,5 +90,34 @@ function TemplateSample({ body }: { body: string }) {
       </AppText>
       <AppText tone={text ? "text" : "muted"}>{text || "Your message will show here."}</AppText>
     </OutlinedCard>
+  );
+}
+
+interface CategoryChoiceProps {
+  groups: readonly TemplateGroup[];
+  categoryId: string | null;
+  onChange: (categoryId: string | null) => void;
+  onCreate: () => void;
+}
+
+function CategoryChoice({ groups, categoryId, onChange, onCreate }: CategoryChoiceProps) {
+  const chosen = groupOf(groups, categoryId);
+
+  return (
+    <Column gap="xs">
+      <FieldLabel>Category</FieldLabel>
+      <Row wrap gap="xs" role="radiogroup" aria-label="Category">
+        {groups.map((group) => (
+          <PillButton
+            key={group.categoryId}
+            role="radio"
+            label={group.name}
+            selected={group === chosen}
+            onPress={() => onChange(group.categoryId)}
+          />
+        ))}
+        <PillButton icon="plus" label="New category" onPress={onCreate} />
+      </Row>
+    </Column>
   );
 }

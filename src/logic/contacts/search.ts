@@ -1,7 +1,9 @@
-import { isFamilyNameFirst } from "./names";
+import { getCountryCallingCode, isSupportedCountry } from "libphonenumber-js/max";
 import { foldText } from "@/logic/foldText";
-import { typedFormsIn } from "@/logic/numbers/typedForms";
+import { trunkPrefixOf } from "@/logic/numbers/countries";
+import { digitsOf } from "@/logic/numbers/dialableNumber";
 import type { Contact, Directory } from "@/types/contact";
+import { isFamilyNameFirst } from "./names";
 
 export interface ContactSearch {
   /** Folds the text of up to `count` more people, and says whether any are left. */
@@ -103,4 +105,29 @@ function wordsOf(contact: Contact): string {
 function holdsAsWritten(contact: Contact, text: string): boolean {
   if (contact.phones.some(({ number }) => number.includes(text))) return true;
   return text !== "|" && wordsOf(contact).includes(text);
+}
+
+const INTERNATIONAL = /^\D*(?:\+|00)/;
+
+/**
+ * Gives a number's digits as someone might search for them, with "|" between the forms: a home
+ * number both with its calling code and with its trunk prefix. It parses nothing, which would take
+ * seconds for a large address book.
+ */
+function typedFormsIn(homeCountry: string): (number: string) => string {
+  if (!isSupportedCountry(homeCountry)) return digitsOf;
+  const code: string = getCountryCallingCode(homeCountry);
+  const trunk = trunkPrefixOf(code);
+
+  return (number) => {
+    if (INTERNATIONAL.test(number)) {
+      const written = digitsOf(number.replace("(0)", ""));
+      const digits = written.startsWith("00") ? written.slice(2) : written;
+      if (!digits.startsWith(code) || code.endsWith(trunk)) return written;
+      return `${written}|${trunk}${digits.slice(code.length)}`;
+    }
+    const digits = digitsOf(number);
+    const national = digits.startsWith(trunk) ? digits.slice(trunk.length) : digits;
+    return code.endsWith(trunk) ? code + national : `${code}${national}|${trunk}${national}`;
+  };
 }

@@ -1,10 +1,13 @@
 import { Redirect, useLocalSearchParams, useRouter } from "expo-router";
+import { StyleSheet } from "react-native";
 import { VideoScreen } from "@/components/settings/VideoScreen";
-import { VideoSteps } from "@/components/settings/VideoSteps";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { Heading } from "@/components/ui/Heading";
+import { Column, layout, Row } from "@/components/ui/Layout";
 import { Page } from "@/components/ui/Page";
 import { HOW_TO_VIDEOS } from "@/constants/howToVideos";
-import { VIDEO_FILES } from "@/constants/videoFiles";
+import { SPACE } from "@/constants/tokens";
 import { useGoBack } from "@/hooks/shell/useGoBack";
 
 export default function VideoRoute() {
@@ -17,7 +20,7 @@ export default function VideoRoute() {
 
   return (
     <Page title={video.title} onBack={goBack}>
-      <VideoScreen file={VIDEO_FILES[video.id]} />
+      <VideoScreen id={video.id} />
       <VideoSteps steps={Object.values(video.steps)} />
       {next && (
         <ActionButton
@@ -31,3 +34,26 @@ export default function VideoRoute() {
     </Page>
   );
 }
+
+function VideoSteps({ steps }: { steps: readonly string[] }) {
+  return (
+    <Column>
+      <Heading>Steps</Heading>
+      <Column role="list">
+        {steps.map((step, index) => (
+          <Row key={step} accessible role="listitem" style={styles.step}>
+            <AppText strong tone="accent" style={styles.number}>
+              {index + 1}
+            </AppText>
+            <AppText style={layout.fill}>{step}</AppText>
+          </Row>
+        ))}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { alignItems: "flex-start" },
+  number: { minWidth: SPACE.md }
+});
