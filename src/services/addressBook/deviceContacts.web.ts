@@ -5,10 +5,11 @@ import { distinctEmails, distinctPhones } from "@/logic/contactCard/repeats";
 import { newId } from "@/services/newId";
 import { showNotice } from "@/services/notices";
 import {
+  ADDRESS_BOOK_KEY,
   grantPracticeAccess,
   readPracticeContacts,
   readPracticeDevice,
-  writePracticeContacts
+  writePracticeContact
 } from "@/services/practice/practiceStorage";
 import type { Contact } from "@/types/contact";
 import type { DeviceContacts } from "@/types/deviceContacts";
@@ -33,9 +34,9 @@ function shownOf(stored: Contact): Contact {
   };
 }
 
-function writeContacts(contacts: readonly Contact[]) {
+function writeContact(contact: Contact) {
   if (!canRead(readPracticeDevice().contactsAccess)) throw new Error("Access to contacts is off");
-  writePracticeContacts(contacts);
+  writePracticeContact(contact);
 }
 
 async function grantWithNotice() {
@@ -56,24 +57,22 @@ export const deviceContacts: DeviceContacts = {
 
   async create(edit) {
     const blank = { ...BLANK_CONTACT, deviceContactId: newId() };
-    writeContacts([...readPracticeContacts(), editedContact(blank, edit)]);
+    writeContact(editedContact(blank, edit));
     return blank.deviceContactId;
   },
 
   async reread(contactId) {
-    const everyone = readPracticeContacts();
-    const stored = everyone.find((contact) => contact.deviceContactId === contactId);
+    const stored = readPracticeContacts().find((contact) => contact.deviceContactId === contactId);
     if (!stored) throw new Error("The contact is gone");
     return {
       current: shownOf(stored),
-      apply: async (edit) =>
-        writeContacts(everyone.map((one) => (one === stored ? editedContact(one, edit) : one)))
+      apply: async (edit) => writeContact(editedContact(stored, edit))
     };
   },
 
   watch(onChange) {
     const onStorage = ({ key }: StorageEvent) => {
-      if (key === null || key === "practice.addressBook") onChange();
+      if (key === null || key === ADDRESS_BOOK_KEY) onChange();
     };
     window.addEventListener("storage", onStorage);
     return () => window.removeEventListener("storage", onStorage);
