@@ -21,5 +21,11 @@ export interface Entries<Kind extends RecordKind> {
 
 export interface RecordTable<Kind extends RecordKind> {
   rows: Entries<Kind>;
-  update(put: readonly RecordEntry<Kind>[], drop: readonly string[]): void;
+  /** The entry with this record's id. For a link, this is quicker than taking the id apart. */
+  find(record: RecordDraft<Kind>): RecordEntry<Kind> | undefined;
+  /** Gives the entry that each of `put` replaced, if any. */
+  update(
+    put: readonly RecordEntry<Kind>[],
+    drop: readonly string[]
+  ): (RecordEntry<Kind> | undefined)[];
 }

@@ -19,6 +19,7 @@ export function buildDirectory(unsorted: readonly Contact[]): Directory {
  * that work can be cached by it, and so is the directory if nobody has changed.
  */
 export function afterRead(before: Directory, read: readonly Contact[]): Directory {
+  if (before.contacts.length === 0 && read.length > 0) return buildDirectory(read);
   let changed = before.contacts.length !== read.length;
   const contacts = read.map((contact) => {
     const held = contactWithId(before, contact.deviceContactId);

@@ -56,7 +56,7 @@ export function findDates(
 ) {
   const addedAt = new Map<string, number>();
   const updated: FirstSeen[] = [];
-  const present = new Set<FirstSeen>();
+  const found: FirstSeen[] = [];
   const unknown: Contact[] = [];
 
   for (const contact of contacts) {
@@ -68,13 +68,14 @@ export function findDates(
       unknown.push(contact);
       continue;
     }
-    present.add(stored);
+    found.push(stored);
     if (now && now.personMark !== stored.personMark) updated.push(now);
     if (stored.time !== UNDATED) addedAt.set(id, stored.time);
   }
 
   const absent = new Map<string, FirstSeen>();
   if (unknown.length > 0) {
+    const present = new Set(found);
     known.forEach((stored) => present.has(stored) || absent.set(stored.personMark, stored));
   }
   const newcomers: Contact[] = [];

@@ -1,6 +1,5 @@
 import { SOFT_DELETE_LIFETIME_MS } from "@protocol/limits";
 import { isKeptForGood, type RecordKind, type RecordOf } from "@protocol/records";
-import { groupBy } from "@/logic/groupBy";
 import type { Entries, RecordEntry } from "@/types/recordEdits";
 
 const SLICE_SIZE = 4000;
@@ -36,11 +35,12 @@ export function takenFromServer<Kind extends RecordKind>(
 /** The ids of pushed records that the server no longer has: deleted elsewhere, then purged. */
 export function absentFromServer<Kind extends RecordKind>(
   entries: Entries<Kind>,
-  onServer: ReadonlyMap<string, unknown>
+  onServer: readonly RecordOf<Kind>[]
 ): string[] {
-  return [...entries.values()]
-    .filter(({ record, pushState }) => pushState === "pushed" && !onServer.has(record.id))
-    .map(({ record }) => record.id);
+  const pushed = [...entries.values()].filter(({ pushState }) => pushState === "pushed");
+  if (pushed.length === 0) return [];
+  const present = new Set(onServer.map(({ id }) => id));
+  return pushed.map(({ record }) => record.id).filter((id) => !present.has(id));
 }
 
 export function expiredDeletes(entries: Iterable<RecordEntry<RecordKind>>, now: string): string[] {
@@ -54,11 +54,17 @@ export function expiredDeletes(entries: Iterable<RecordEntry<RecordKind>>, now: 
 /**
  * Slices that each take a moment to store. The screen is drawn again after each, so smaller ones
  * add work. One person's links stay together, or else every slice would rewrite every stored chunk.
+ * Of two records with one id, only the later is kept.
  */
 export function inSlices<Item extends RecordOf<RecordKind>>(records: readonly Item[]): Item[][] {
-  const groups = groupBy(records, (record) => [
-    "contactKey" in record ? record.contactKey : record.id
-  ]);
+  const groups = new Map<string, Item[]>();
+  for (const record of records) {
+    const key = "contactKey" in record ? record.contactKey : record.id;
+    let group = groups.get(key);
+    if (!group) groups.set(key, (group = []));
+    const place = group.findIndex(({ id }) => id === record.id);
+    group[place < 0 ? group.length : place] = record;
+  }
 
   const slices: Item[][] = [];
   for (const group of groups.values()) {

@@ -15,14 +15,18 @@ function remembering(convert: (text: string) => string) {
 /** A UUID's 36 characters as 22, in base 64. Any other text is marked and escaped. */
 export const packId = remembering((id) => {
   if (!UUID.test(id)) return ESCAPED + encodeURIComponent(id);
-  const bytes = id.replace(/-?(\w\w)/g, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
+  const hex = id.replaceAll("-", "");
+  let bytes = "";
+  for (let at = 0; at < 32; at += 2)
+    bytes += String.fromCharCode(parseInt(hex.slice(at, at + 2), 16));
   return btoa(bytes).slice(0, 22);
 });
 
 export const unpackId = remembering((packed) => {
   if (packed.startsWith(ESCAPED)) return decodeURIComponent(packed.slice(1));
   const bytes = atob(`${packed}==`);
-  const hex = Array.from(bytes, (byte) => HEX[byte.charCodeAt(0)]);
-  if (hex.length !== 16) throw new Error("A stored id is cut short");
-  return hex.join("").replace(/(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
+  if (bytes.length !== 16) throw new Error("A stored id is cut short");
+  let hex = "";
+  for (let at = 0; at < 16; at++) hex += HEX[bytes.charCodeAt(at)];
+  return hex.replace(/(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
 });

@@ -18,10 +18,12 @@ export function openLinkTable(
     onDamaged
   });
 
+  const find = ({ tagId, contactKey }: { tagId: string; contactKey: string }) =>
+    groups.rows.get(contactKey)?.entries.find(({ record }) => record.tagId === tagId);
+
   function get(id: string) {
     const colon = id.indexOf(":");
-    const tagId = id.slice(0, colon);
-    return groups.rows.get(id.slice(colon + 1))?.entries.find((one) => one.record.tagId === tagId);
+    return find({ tagId: id.slice(0, colon), contactKey: id.slice(colon + 1) });
   }
 
   function values() {
@@ -32,6 +34,7 @@ export function openLinkTable(
 
   return {
     rows: { get, values },
+    find,
     update(put, drop) {
       const changed = new Set<LinkGroup>();
       const emptied: string[] = [];
@@ -47,16 +50,24 @@ export function openLinkTable(
       for (const entry of drop.flatMap((id) => get(id) ?? [])) {
         const group = groupToChange(entry.record.contactKey);
         group.entries = group.entries.filter((other) => other !== entry);
+        if (group.packed) group.packed.lists.isOutdated = true;
+        group.packed = undefined;
       }
-      for (const entry of put) {
-        const { entries } = groupToChange(entry.record.contactKey);
-        const place = entries.findIndex(({ record }) => record.tagId === entry.record.tagId);
-        entries[place < 0 ? entries.length : place] = entry;
-      }
+      const replaced = put.map((entry) => {
+        const { tagId, contactKey } = entry.record;
+        const group = groupToChange(contactKey);
+        const place = group.entries.findIndex(({ record }) => record.tagId === tagId);
+        if (place < 0) return void group.entries.push(entry);
+        const before = group.entries[place];
+        group.entries[place] = entry;
+        group.packed = undefined;
+        return before;
+      });
       for (const group of changed) {
         if (group.entries.length === 0 && changed.delete(group)) emptied.push(group.contactKey);
       }
       groups.update(changed, emptied);
+      return replaced;
     }
   };
 }

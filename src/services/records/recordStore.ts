@@ -59,13 +59,12 @@ export function openRecordStore(
   function store<Kind extends RecordKind>(kind: Kind, updates: EntryUpdates, into: ChangeLists) {
     const table = tables[kind];
     const { put = [], drop = [] } = updates[kind] ?? {};
-    const note = (id: string, after: RecordOf<Kind> | undefined) => {
-      const before = table.rows.get(id)?.record;
+    const note = (before: RecordOf<Kind> | undefined, after: RecordOf<Kind> | undefined) => {
       if (before !== after) into[kind].push({ before, after });
     };
-    for (const id of drop) note(id, undefined);
-    for (const { record } of put) note(record.id, record);
-    table.update(put, drop);
+    for (const id of drop) note(table.rows.get(id)?.record, undefined);
+    const replaced = table.update(put, drop);
+    put.forEach(({ record }, at) => note(replaced[at]?.record, record));
     unsent[kind].update(put, drop);
   }
 
@@ -82,9 +81,10 @@ export function openRecordStore(
   function stamp<Kind extends RecordKind>(kind: Kind, drafts: readonly RecordDraft<Kind>[]) {
     const time = now();
     const put: RecordEntry<Kind>[] = [];
-    const lastDrafts = new Map(drafts.map((draft) => [(draft as { id?: string }).id ?? "", draft]));
-    for (const [id, draft] of lastDrafts) {
-      const before = tables[kind].rows.get(id)?.record;
+    const lastDrafts = new Map<string | undefined, RecordDraft<Kind>>();
+    for (const draft of drafts) lastDrafts.set((draft as { id?: string }).id, draft);
+    for (const draft of lastDrafts.values()) {
+      const before = tables[kind].find(draft)?.record;
       // A reorder adds only 1 ms to the time, so it loses to any real edit made on another phone.
       const updatedAt =
         before && (before.updatedAt >= time || isOnlyReordered(before, draft))

@@ -58,7 +58,7 @@ export function openRecordTables(
       return { record, pushState: values[0] } as RecordEntry<Kind>;
     }
 
-    return openChunkedTable<RecordEntry<Kind>>(storage, {
+    const table = openChunkedTable<RecordEntry<Kind>>(storage, {
       name,
       rowsPerChunk,
       keyOf: ({ record }) => record.id,
@@ -67,6 +67,16 @@ export function openRecordTables(
       decoder: z.custom<unknown[]>(Array.isArray).transform((rows) => rows.map(readRow)),
       onDamaged: () => onDamaged(name)
     });
+    const find = ({ id }: { id: string }) => table.rows.get(id);
+    return {
+      rows: table.rows,
+      find,
+      update(put: readonly RecordEntry<Kind>[], drop: readonly string[]) {
+        const replaced = put.map(({ record }) => find(record));
+        table.update(put, drop);
+        return replaced;
+      }
+    };
   }
 
   return {

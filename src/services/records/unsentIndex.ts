@@ -15,8 +15,9 @@ export function indexUnsent<Kind extends RecordKind>(entries: Iterable<RecordEnt
   }
 
   function remove(id: string) {
-    queued.delete(id);
-    refused.delete(id);
+    // Even an empty map hashes the id, which adds up over a first sync.
+    if (queued.size > 0) queued.delete(id);
+    if (refused.size > 0) refused.delete(id);
   }
 
   for (const entry of entries) add(entry);

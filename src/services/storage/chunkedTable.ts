@@ -65,10 +65,11 @@ export function openChunkedTable<Row>(
 
   function update(changedRows: Iterable<Row>, removedKeys: Iterable<string> = []) {
     const touched = new Set<Chunk>();
-    let firstWithRoom = 0;
+    let filling: Chunk | undefined;
+    let next = 0;
     const openChunkWithRoom = () => {
-      while (openChunk(prefix + firstWithRoom).keys.length >= rowsPerChunk) firstWithRoom += 1;
-      return openChunk(prefix + firstWithRoom);
+      while (!filling || filling.keys.length >= rowsPerChunk) filling = openChunk(prefix + next++);
+      return filling;
     };
 
     for (const key of removedKeys) {
@@ -81,7 +82,7 @@ export function openChunkedTable<Row>(
       const chunk = known ?? openChunkWithRoom();
       if (!known || (!rows.has(key) && !chunk.keys.includes(key))) chunk.keys.push(key);
       rows.set(key, row);
-      chunkByKey.set(key, chunk);
+      if (!known) chunkByKey.set(key, chunk);
       touched.add(chunk);
     }
     touched.forEach(save);

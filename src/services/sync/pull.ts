@@ -39,13 +39,10 @@ async function download(run: SyncRun, since?: string, epoch?: string): Promise<D
 async function merge<Kind extends RecordKind>(run: SyncRun, kind: Kind, pulled: Download) {
   const entries = run.records.entries(kind);
   // A record that changed while the pages were read comes twice, and the second is the newer.
-  const arrived = new Map<string, RecordOf<Kind>>();
-  for (const page of pulled.pages) {
-    for (const record of page[kind] as RecordOf<Kind>[]) arrived.set(record.id, record);
-  }
+  const arrived = pulled.pages.flatMap((page) => page[kind] as RecordOf<Kind>[]);
   const absent = pulled.isWhole ? absentFromServer(entries, arrived) : [];
 
-  for (const slice of inSlices([...arrived.values()])) {
+  for (const slice of inSlices(arrived)) {
     const put = takenFromServer(entries, slice);
     if (put.length === 0) continue;
     run.records.applyFromSync({ [kind]: { put } });
