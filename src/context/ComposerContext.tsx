@@ -35,10 +35,10 @@ function openComposer(
       clock: Date.now,
       newId
     }),
-    /** A template that waits for the user's leave to replace what they wrote. */
-    offered: createStore<{ template?: Template }>(() => ({})),
+    /** A template that Send must ask about before it replaces what the user wrote. */
+    offeredTemplate: createStore<{ template?: Template }>(() => ({})),
     /** Counts the fresh starts, each of which shows Send from its top. */
-    arrivals: createStore(() => 0)
+    freshStarts: createStore(() => 0)
   };
 }
 

@@ -4,7 +4,7 @@ import { doNotTextList } from "@/logic/sending/doNotText";
 import * as drafts from "@/logic/sending/draft";
 import * as cardRules from "@/logic/sending/previewCards";
 import { leftOutGroups, notesOn, warningGroups } from "@/logic/sending/previewNotes";
-import { obstacleTo } from "@/logic/sending/sendRules";
+import { sendError } from "@/logic/sending/sendRules";
 import { digestText, textedLookup } from "@/logic/sending/texted";
 import { isSameNumber } from "@/logic/numbers/sameNumber";
 import type { Contact } from "@/types/contact";
@@ -64,7 +64,7 @@ export function preview(people: Contact[], stored = aDraft(), world: World = {})
     sent: cardRules.peopleToSend(cards, draft),
     leftOut: leftOutGroups(cards).map((group) => group.label),
     toCheck: warningGroups(cards).map((group) => group.label),
-    obstacle: obstacleTo(draft, included),
+    error: sendError(draft, included),
     notes: (id: string) => notesOn(cardOf(id), facts).map((note) => note.text),
     redraft,
     change,

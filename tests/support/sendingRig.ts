@@ -61,7 +61,7 @@ export function queueOn(phone, storage, records) {
     all: () => batches.history.getState().batches,
     state: () => queue.state.getState(),
     lookup: (message, replaces?) =>
-      textedLookup(batches.textedRecord(), phone.now, message, replaces),
+      textedLookup(batches.loadTextedRecord(), phone.now, message, replaces),
     setListed: (numbers, on = true) => records.commit(doNotTextEdits(list(), numbers, on)),
     /** Sends to everyone, unless `people` says who. `card` changes what Preview made of each. */
     start(message = "Hi {First Name}", options = {}) {

@@ -2,7 +2,7 @@ import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
 import { TabCapsule, type CapsuleTab } from "@/components/shell/TabCapsule";
 import { UndoBar } from "@/components/tags/UndoBar";
 import { useUndoOffer } from "@/context/UndoContext";
-import { useHasWaitingBatch } from "@/hooks/sending/useSends";
+import { useHasWaitingBatch } from "@/hooks/sending/useHistory";
 import { useKeyboardShown } from "@/hooks/shell/useKeyboardShown";
 
 const TABS: readonly CapsuleTab[] = [

@@ -5,9 +5,9 @@ import { useCardList } from "@/components/sending/useCardList";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
-import { queueRoute, useHistory } from "@/hooks/sending/useSends";
+import { queueRoute, useHistory } from "@/hooks/sending/useHistory";
 import { useGoBack } from "@/hooks/shell/useGoBack";
-import { isUnfinished } from "@/logic/sending/batchSummary";
+import { isUnfinished } from "@/logic/sending/history";
 
 export default function SendHistoryRoute() {
   const goBack = useGoBack("/send");

@@ -20,10 +20,14 @@ import { LiveText } from "@/components/ui/LiveText";
 import { Page } from "@/components/ui/Page";
 import { SearchField } from "@/components/ui/SearchField";
 import { SPACE } from "@/constants/tokens";
+import { useAddressBook } from "@/context/AddressBookContext";
 import { useUndoOffer } from "@/context/UndoContext";
+import { useContactSearch } from "@/hooks/contacts/useContactSearch";
 import { useContactsGate } from "@/hooks/contacts/useContactsGate";
-import { useFoundIds, usePreview } from "@/hooks/sending/usePreview";
+import { usePreview } from "@/hooks/sending/usePreview";
 import { useGoBack } from "@/hooks/shell/useGoBack";
+import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
+import { contactsAt } from "@/logic/contacts/listOrder";
 import { countOf, countPeople } from "@/logic/counting";
 import { countHandEdits, editsAreBehind, messageOf } from "@/logic/sending/draft";
 import { BATCH_SIZE } from "@/logic/sending/newBatch";
@@ -85,17 +89,17 @@ export default function PreviewRoute() {
       )}
       <PreviewList
         {...{ cards, facts, actions, foundIds, onCopy }}
-        header={(narrowing) => (
+        header={(showOnly) => (
           <>
             <Notes {...preview} />
             <WhoIsTexted
               {...preview}
-              {...narrowing}
+              {...showOnly}
               mode={draft.mode}
               onOpenNotFound={() => router.push("/not-found-here")}
             />
             <ToCheck
-              {...{ cards, actions, ...narrowing }}
+              {...{ cards, actions, ...showOnly }}
               wording={draft}
               onFixPlaceholders={preview.fixPlaceholders}
             />
@@ -169,24 +173,24 @@ function GroupText({ draft, editGroupText, onCopy }: Preview & { onCopy?: typeof
   );
 }
 
-function Footer({ draft, recipientCount, obstacle, catchUp, send }: Preview) {
-  if (catchUp) {
+function Footer({ draft, recipientCount, error, showNewList, send }: Preview) {
+  if (showNewList) {
     return (
       <>
         <Callout urgent tone="warning" message="The recipients changed while you were looking." />
-        <ActionButton label="Show the new list" onPress={catchUp} />
+        <ActionButton label="Show the new list" onPress={showNewList} />
       </>
     );
   }
   const batches = Math.ceil(recipientCount / BATCH_SIZE);
   return (
     <>
-      {obstacle && (
+      {error && (
         <LiveText urgent size="secondary" tone="danger" style={layout.centeredText}>
-          {obstacle}
+          {error}
         </LiveText>
       )}
-      {!obstacle && batches > 1 && (
+      {!error && batches > 1 && (
         <AppText size="caption" tone="muted" style={layout.centeredText}>
           {`In ${batches} batches of up to ${BATCH_SIZE}. Each waits until you start it.`}
         </AppText>
@@ -195,11 +199,18 @@ function Footer({ draft, recipientCount, obstacle, catchUp, send }: Preview) {
         label={
           draft.mode === "group" ? "Send group text" : `Send ${countOf(recipientCount, "text")}`
         }
-        disabled={obstacle !== undefined}
+        disabled={error !== undefined}
         onPress={send}
       />
     </>
   );
+}
+
+/** The ids of the contacts that a search finds, or undefined for a blank one. */
+function useFoundIds(query: string): ReadonlySet<string> | undefined {
+  const directory = useWhileFocused(useAddressBook((book) => book.directory));
+  const found = useContactSearch(query);
+  return found && new Set(contactsAt(directory, found).map((each) => each.deviceContactId));
 }
 
 const styles = StyleSheet.create({

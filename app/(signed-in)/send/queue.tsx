@@ -1,6 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-import { useState } from "react";
-import { View } from "react-native";
+import { useFocusEffect, useLocalSearchParams, useRouter } from "expo-router";
+import { useCallback, useState } from "react";
+import { AppState, View } from "react-native";
+import { useStore } from "zustand";
 import { BulkTagSheet } from "@/components/contacts/BulkTagSheet";
 import { BatchActions } from "@/components/sending/BatchActions";
 import { PracticeSheet } from "@/components/sending/PracticeSheet";
@@ -16,16 +17,20 @@ import { MenuSheet } from "@/components/ui/MenuSheet";
 import { Page } from "@/components/ui/Page";
 import { QuestionSheet } from "@/components/ui/QuestionSheet";
 import { useAddressBook } from "@/context/AddressBookContext";
+import { useBatches, useComposer } from "@/context/ComposerContext";
 import { useUndoOffer } from "@/context/UndoContext";
 import { useBulkTagging } from "@/hooks/contacts/useBulkTagging";
 import { useBatchActions } from "@/hooks/sending/useBatchActions";
 import { useCanText } from "@/hooks/sending/useCanText";
 import { useDoNotText } from "@/hooks/sending/useDoNotText";
 import { usePracticeSheet } from "@/hooks/sending/usePracticeSheet";
-import { useSendQueue } from "@/hooks/sending/useSendQueue";
 import { useGoBack } from "@/hooks/shell/useGoBack";
 import { countOf } from "@/logic/counting";
+import { waitingSends } from "@/logic/sending/history";
+import { currentPosition } from "@/logic/sending/queue";
 import { copyText } from "@/services/clipboard";
+import { sheetPlatform } from "@/services/messageSheet/messageSheet";
+import type { NumberAnswer, QueuePhase, SheetAnswer } from "@/types/sendBatch";
 
 const TITLES = { draft: "Waiting", sending: "Sending", paused: "Paused", done: "Summary" } as const;
 
@@ -133,4 +138,62 @@ function Queue({ controls, onBack, ...queue }: QueueProps) {
 
 function TagThesePeople({ contactIds, onClose }: { contactIds: string[]; onClose: () => void }) {
   return <BulkTagSheet {...useBulkTagging(contactIds)} onClose={onClose} />;
+}
+
+/** One batch and its controls. It runs only while the screen that calls this is in front. */
+function useSendQueue(id: string) {
+  const router = useRouter();
+  const { batches, queue } = useComposer();
+  const history = useBatches((all) => all);
+  const items = useBatches(() => batches.itemsOf(id));
+  const { awaited, gap, question, problem } = useStore(queue.state);
+
+  useFocusEffect(
+    useCallback(() => {
+      // On iOS the sheets cover Stop, so leaving the app stops too. Android's sheet is another app.
+      const leaving = AppState.addEventListener("change", (state) => {
+        if (state === "background" && sheetPlatform() === "ios") queue.stop(id);
+      });
+      return () => {
+        leaving.remove();
+        queue.stop(id);
+      };
+    }, [queue, id])
+  );
+
+  const batch = history.find((each) => each.id === id);
+  if (!batch) return undefined;
+  const own = <About extends { batchId: string }>(about?: About) =>
+    about?.batchId === id ? about : undefined;
+  const rest = waitingSends(history).find(({ next }) => next.sendId === batch.sendId);
+
+  function phaseOf({ status, sheetOpened }: NonNullable<typeof batch>): QueuePhase {
+    if (status === "paused") return sheetOpened ? "pausedAsking" : "paused";
+    if (status !== "sending") return status;
+    if (sheetOpened) return own(awaited) ? "waiting" : "asking";
+    return own(question) ? "checking" : own(gap) ? "gap" : "waiting";
+  }
+
+  return {
+    batch,
+    items: items ?? [],
+    /** What still waits in this batch's send. */
+    rest,
+    phase: phaseOf(batch),
+    cause: items ? own(problem)?.cause : ("unreadable" as const),
+    question: own(question),
+    waitsForTap: own(gap)?.untilTap ?? false,
+    controls: {
+      onStop: () => queue.stop(id),
+      onResume: () => queue.resume(id),
+      onAnswer: (said: SheetAnswer) => queue.answer(id, currentPosition(batch), said),
+      onAnswerNumber: (said: NumberAnswer) => question && queue.answerNumber(question, said),
+      onRetry: () => void batches.step(id, { type: "retryUnsent" }),
+      onNextBatch() {
+        if (!rest) return;
+        router.setParams({ id: rest.next.id });
+        if (rest.next.status === "draft") queue.resume(rest.next.id);
+      }
+    }
+  };
 }

@@ -8,8 +8,8 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
 import { QuestionSheet } from "@/components/ui/QuestionSheet";
 import { useAddressBook } from "@/context/AddressBookContext";
+import { useMissingKinds } from "@/context/RecordsContext";
 import { useDoNotText, useDoNotTextActions } from "@/hooks/sending/useDoNotText";
-import { useCanStartSend } from "@/hooks/sending/useSends";
 import { useGoBack } from "@/hooks/shell/useGoBack";
 import { listedRows, type ListedRow } from "@/logic/sending/doNotText";
 
@@ -18,7 +18,7 @@ export default function DoNotTextRoute() {
   const list = useCardList();
   const doNotText = useDoNotText();
   const directory = useAddressBook((book) => book.directory);
-  const isSyncing = useCanStartSend() !== undefined;
+  const isSyncing = useMissingKinds().includes("doNotText");
   const { remove } = useDoNotTextActions();
   const rows = useMemo(() => listedRows(doNotText, directory), [doNotText, directory]);
   const [removing, setRemoving] = useState<ListedRow>();

@@ -4,7 +4,8 @@ import { Callout } from "@/components/ui/Callout";
 import { Column } from "@/components/ui/Layout";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { countOf } from "@/logic/counting";
-import { describeBatch, type WaitingSend } from "@/logic/sending/batchSummary";
+import { describeBatch } from "@/logic/sending/batchSummary";
+import type { WaitingSend } from "@/logic/sending/history";
 import type { SendBatch } from "@/types/sendBatch";
 
 interface BatchActionsProps {

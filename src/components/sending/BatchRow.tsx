@@ -4,7 +4,8 @@ import { Column, layout, OutlinedCard, Row } from "@/components/ui/Layout";
 import { Pill } from "@/components/ui/Pill";
 import { Tappable } from "@/components/ui/Tappable";
 import { SPACE } from "@/constants/tokens";
-import { describeBatch, describeResults, isUnfinished } from "@/logic/sending/batchSummary";
+import { describeBatch, describeResults } from "@/logic/sending/batchSummary";
+import { isUnfinished } from "@/logic/sending/history";
 import type { SendBatch } from "@/types/sendBatch";
 
 export function BatchRow({ batch, onOpen }: { batch: SendBatch; onOpen(id: string): void }) {

@@ -23,7 +23,7 @@ interface EditableTextProps {
 export function EditableText(props: EditableTextProps) {
   const { addressee, text, edited, onEdit, onUndo, onCopy } = props;
   const [isEditing, setIsEditing] = useState(false);
-  // A browser would start at the beginning. Let go at once, since a controlled cursor jumps.
+  // Puts the cursor at the end, as a browser wouldn't. It is then cleared, or the cursor would jump.
   const [firstCursor, setFirstCursor] = useState<{ start: number; end: number }>();
   const link = (label: string, spokenLabel: string, onPress: () => void) => (
     <ActionButton kind="link" {...{ label, spokenLabel, onPress }} />

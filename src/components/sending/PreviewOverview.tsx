@@ -16,7 +16,7 @@ import type { PreviewCard } from "@/logic/sending/previewCards";
 import * as notes from "@/logic/sending/previewNotes";
 import type { Wording } from "@/types/draft";
 import { MODE_MEANINGS } from "./ModeChoice";
-import type { CardActions } from "./RecipientCard";
+import type { CardActions } from "./PreviewList";
 
 type Group = notes.CardGroup<string>;
 

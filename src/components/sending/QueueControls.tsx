@@ -4,7 +4,8 @@ import { Row } from "@/components/ui/Layout";
 import { useFontScale } from "@/components/ui/useFontScale";
 import { SPACE } from "@/constants/tokens";
 import { formatNumber } from "@/logic/counting";
-import { countResults, nextBatchLabel, type WaitingSend } from "@/logic/sending/batchSummary";
+import { countResults, nextBatchLabel } from "@/logic/sending/batchSummary";
+import type { WaitingSend } from "@/logic/sending/history";
 import type { NumberQuestion } from "@/logic/sending/gate";
 import type { NumberAnswer, QueuePhase, SendBatch, SheetAnswer } from "@/types/sendBatch";
 

@@ -1,7 +1,8 @@
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { countOf } from "@/logic/counting";
-import { nextBatchLabel, type WaitingSend } from "@/logic/sending/batchSummary";
+import { nextBatchLabel } from "@/logic/sending/batchSummary";
+import type { WaitingSend } from "@/logic/sending/history";
 
 interface WaitingSendNotesProps {
   sends: readonly WaitingSend[];

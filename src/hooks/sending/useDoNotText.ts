@@ -32,25 +32,24 @@ export function useDoNotTextActions() {
   const commitUndoably = useUndoableCommit();
   const list = () => doNotTextList(records.live("doNotText").map(({ id }) => id));
 
-  /** The edits, and the people whom they change. It tells the user of anyone who has to stay. */
+  /** The edits, the people whom they change, and a warning if anyone has to stay on the list. */
   function plan(people: readonly Contact[], on: boolean) {
     if (on) return { edits: doNotTextEdits(list(), numbersOf(people), true), changed: people };
     const { edits, keptFor, staying } = planTakingOff(list(), people, book.getState().directory);
+    const changed = people.filter((each) => !staying.includes(each));
     const [owner] = keptFor;
-    if (owner) {
-      const [who, whose] = [nameOrCount(staying), displayName(owner)];
-      showNotice(
-        `Do not text stays on for ${who}, through a number shared with ${whose}. Take ${whose} off, or remove that number from the contact.`
-      );
-    }
-    return { edits, changed: people.filter((each) => !staying.includes(each)) };
+    if (!owner) return { edits, changed };
+    const [who, whose] = [nameOrCount(staying), displayName(owner)];
+    const warning = `Do not text stays on for ${who}, through a number shared with ${whose}. Take ${whose} off, or remove that number from the contact.`;
+    return { edits, changed, warning };
   }
 
   return {
     remove: (listed: string) => records.commit(removalEdits(list(), listed)),
     /** Answers with whether they are now as asked. */
     setContact(contact: Contact, on: boolean): boolean {
-      const { edits, changed } = plan([contact], on);
+      const { edits, changed, warning } = plan([contact], on);
+      if (warning) showNotice(warning);
       records.commit(edits);
       return changed.length > 0;
     },
@@ -60,7 +59,8 @@ export function useDoNotTextActions() {
       if (people.length === 0) {
         return showNotice("Do not text lists numbers, and there is none here.");
       }
-      const { edits, changed } = plan(people, on);
+      const { edits, changed, warning } = plan(people, on);
+      if (warning) showNotice(warning);
       if (changed.length === 0) return;
       const who = nameOrCount(changed);
       commitUndoably(on ? `Put ${who} on Do not text` : `Took ${who} off Do not text`, edits);

@@ -1,116 +1,54 @@
-import { useIsFocused, useRouter } from "expo-router";
-import { useEffect, useMemo, useState } from "react";
-import type { CardActions } from "@/components/sending/RecipientCard";
-import { useAddressBook, useAddressBookStore } from "@/context/AddressBookContext";
-import { useComposer } from "@/context/ComposerContext";
+import { useRouter } from "expo-router";
+import { useMemo, useState } from "react";
+import { useStore } from "zustand";
+import { useAddressBook } from "@/context/AddressBookContext";
+import { useComposer, useDraft } from "@/context/ComposerContext";
 import { useMissingKinds } from "@/context/RecordsContext";
-import { useNotFoundCount } from "@/context/TaggingContext";
-import { useContactSearch } from "@/hooks/contacts/useContactSearch";
+import { useNotFoundCount, useTaggingEngine } from "@/context/TaggingContext";
 import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
-import { contactWithId } from "@/logic/contacts/directory";
-import { contactsAt } from "@/logic/contacts/listOrder";
 import { countPeople } from "@/logic/counting";
 import { describeFilter } from "@/logic/filter/describeFilter";
-import { areSamePeople } from "@/logic/sending/audience";
+import {
+  areSamePeople,
+  listRecipients,
+  resolveAudience,
+  type Audience,
+  type Recipient
+} from "@/logic/sending/audience";
+import { NOT_SYNCED } from "@/logic/sending/batchSummary";
 import * as drafts from "@/logic/sending/draft";
 import { fixNearMisses } from "@/logic/sending/nearMisses";
 import * as cardRules from "@/logic/sending/previewCards";
-import type { PreviewCard } from "@/logic/sending/previewCards";
+import type { CardFacts } from "@/logic/sending/previewCards";
 import { withoutPlaceholders } from "@/logic/sending/rendering";
-import { missingTagsError, obstacleTo } from "@/logic/sending/sendRules";
+import { missingTagsError, sendError } from "@/logic/sending/sendRules";
+import { textedLookup, type TextedLookup } from "@/logic/sending/texted";
+import { liveTagId, tagLabel } from "@/logic/tags/tagTree";
 import { showNotice } from "@/services/notices";
+import type { TaggingEngine } from "@/services/tagging/taggingEngine";
 import type { Contact } from "@/types/contact";
-import type { CardChange, Draft } from "@/types/draft";
+import type { Draft, Wording } from "@/types/draft";
 import { NO_FILTER } from "@/types/tagFilter";
 import { useCanText } from "./useCanText";
-import { useCards, useDraftAudience, type ShownAudience } from "./useCards";
-import { useDoNotTextActions } from "./useDoNotText";
-import { useCanStartSend, useStartSend, useWaitingSend } from "./useSends";
+import { useCardActions, useContactEditing } from "./useCardActions";
+import { useDoNotText } from "./useDoNotText";
+import { queueRoute, useHistory, useWaitingSend } from "./useHistory";
 
-/**
- * Holds the people on screen still while a sync or the address book changes who matches. The
- * contact whom the user opened from a card is the exception: that change is their own.
- */
-function useSteadyAudience(live: ShownAudience, openedId: string | undefined) {
-  const [shown, setShown] = useState(live);
-  const isBehind = useMemo(
-    () =>
-      shown !== live &&
-      shown.people.length > 0 &&
-      !areSamePeople(shown.people, live.people, openedId),
-    [shown, live, openedId]
-  );
-  if (shown !== live && !isBehind) setShown(live);
-  return {
-    audience: isBehind ? shown : live,
-    catchUp: isBehind ? () => setShown(live) : undefined
-  };
-}
+type Tagging = ReturnType<TaggingEngine["store"]["getState"]>;
 
-/** Opens a contact's editor, and keeps their pick and their card's changes through the edit. */
-function useContactEditing() {
-  const router = useRouter();
-  const update = useComposer().draft.setState;
-  const [opened, setOpened] = useState<Contact>();
-  const addressBook = useAddressBookStore();
-  const isAway = !useIsFocused();
+type ShownAudience = Audience & Pick<Tagging, "index"> & Pick<CardFacts, "leftOutTagOf">;
 
-  useEffect(() => {
-    if (!opened || !isAway) return undefined;
-    let known = opened;
-    return addressBook.subscribe(({ directory }) => {
-      const [before, after] = [known, contactWithId(directory, opened.deviceContactId)];
-      if (!after || after === before) return;
-      known = after;
-      update((draft) => drafts.followEdit(draft, before, after));
-    });
-  }, [opened, isAway, addressBook, update]);
-
-  function openContact(contact: Contact) {
-    setOpened(contact);
-    router.push({ pathname: "/contact/edit", params: { id: contact.deviceContactId } });
-  }
-  return { openedId: opened?.deviceContactId, openContact };
-}
-
-/** What can be done to cards. The functions last, so that a change to one card draws no other. */
-function useCardActions(openContact: (contact: Contact) => void): CardActions {
-  const update = useComposer().draft.setState;
-  const { setSelection } = useDoNotTextActions();
-
-  const change = (
-    cards: readonly PreviewCard[],
-    to: (card: PreviewCard, now: Draft) => CardChange
-  ) =>
-    update((now) =>
-      drafts.changeCards(
-        now,
-        cardRules.changesTo(cards, (card) => to(card, now))
-      )
-    );
-
-  return {
-    leaveOut: (cards) => change(cards, cardRules.leaveOut),
-    putBack: (cards, only) => change(cards, (card) => cardRules.putBack(card, only)),
-    takeLikelyNames: (cards) => change(cards, () => ({ likelyName: true })),
-    chooseNumber: (card, number) => change([card], () => cardRules.chooseNumber(card, number)),
-    editText: (card, text) => change([card], (_, now) => cardRules.editText(card, now.body, text)),
-    undoEdit: (card) => change([card], () => ({ text: undefined, likelyName: undefined })),
-    addToDoNotText: ({ contact }) => setSelection([contact], true),
-    openContact: ({ contact }) => openContact(contact)
-  };
-}
-
+/** The cards that Preview shows, and `send`, which hands exactly those to the queue. */
 export function usePreview() {
+  const router = useRouter();
   const composer = useComposer();
   const update = composer.draft.setState;
   const canText = useCanText();
-  const startSend = useStartSend();
   // The draft is emptied as its send starts, while this screen is still fading away.
   const [sentDraft, setSentDraft] = useState<Draft>();
   const { openedId, openContact } = useContactEditing();
   const { stored, draft, audience: live } = useDraftAudience(sentDraft);
-  const { audience, catchUp } = useSteadyAudience(live, openedId);
+  const { audience, showNewList } = useHeldAudience(live, openedId);
   const { cards, facts } = useCards(audience, draft, draft);
   const { tree } = audience.index;
   const filter = draft.source === "filter" ? draft.filter : undefined;
@@ -118,15 +56,16 @@ export function usePreview() {
   const message = drafts.messageOf(draft);
 
   const included = cardRules.includedCards(cards);
-  const syncObstacle = useCanStartSend();
   const missing = useMissingKinds();
-  const obstacle = syncObstacle ?? missingTagsError(draft, missing) ?? obstacleTo(draft, included);
+  const syncError = missing.includes("doNotText") ? NOT_SYNCED : undefined;
+  const error = syncError ?? missingTagsError(draft, missing) ?? sendError(draft, included);
 
+  /** Stores the send, opens its first sheet, and puts the queue in place of this screen. */
   function send() {
-    if (obstacle || catchUp || composer.draft.getState() !== stored) return;
+    if (error || showNewList || composer.draft.getState() !== stored) return;
     if (!canText) return showNotice("Nothing was sent. Use Copy, then paste into another app.");
     setSentDraft(stored);
-    startSend({
+    const batchId = composer.queue.start({
       message,
       mode: draft.mode,
       templateId: draft.templateId,
@@ -134,8 +73,9 @@ export function usePreview() {
       audience: sentence ?? `${countPeople(cards.length)} you picked`,
       people: cardRules.peopleToSend(cards, draft)
     });
+    if (batchId) router.replace(queueRoute(batchId));
     update(drafts.EMPTY_DRAFT);
-    composer.arrivals.setState((count) => count + 1);
+    composer.freshStarts.setState((count) => count + 1);
   }
 
   return {
@@ -144,8 +84,8 @@ export function usePreview() {
     facts,
     sentence,
     canText,
-    obstacle,
-    catchUp,
+    error,
+    showNewList,
     send,
     recipientCount: included.length,
     isEmpty: cards.length === 0 || draft.body.trim() === "",
@@ -163,9 +103,100 @@ export function usePreview() {
   };
 }
 
-/** The ids of the contacts that a search finds, or undefined for a blank one. */
-export function useFoundIds(query: string): ReadonlySet<string> | undefined {
-  const directory = useWhileFocused(useAddressBook((book) => book.directory));
-  const found = useContactSearch(query);
-  return found && new Set(contactsAt(directory, found).map((each) => each.deviceContactId));
+/** The draft and who it is for, as they last were while this screen was in front. */
+export function useDraftAudience(frozen?: Draft) {
+  const stored = useWhileFocused(useDraft((whole) => frozen ?? whole));
+  const tagging = useWhileFocused(useStore(useTaggingEngine().store));
+  const draft = useMemo(() => drafts.currentDraft(stored), [stored]);
+  return { stored, draft, audience: audienceOf(tagging, draft) };
+}
+
+/** A card for each person. A change to one card repeats none of the look-ups for the others. */
+export function useCards(audience: ShownAudience, draft: Draft, wording: Wording) {
+  const { people, index, leftOutTagOf } = audience;
+  const { mode, body, groupText } = wording;
+  const country = useAddressBook((book) => book.homeCountry);
+  const doNotText = useWhileFocused(useDoNotText());
+  const texted = useWhileFocused(
+    useTextedRecord(drafts.messageOf(wording), draft.replaces ?? undefined)
+  );
+
+  const facts = useMemo(
+    (): CardFacts => ({
+      wording: { mode, body, groupText },
+      doNotText,
+      texted,
+      leftOutTagOf
+    }),
+    [mode, body, groupText, doNotText, texted, leftOutTagOf]
+  );
+  const unchanged = useMemo(
+    () => cardRules.buildCards(recipientsOf(people, country), facts),
+    [people, country, facts]
+  );
+  const cards = useMemo(
+    () => cardRules.applyChanges(unchanged, index.directory, draft.cardChanges, facts),
+    [unchanged, index, draft.cardChanges, facts]
+  );
+  return { cards, facts };
+}
+
+/**
+ * Holds the people on screen still while a sync or the address book changes who matches. The
+ * contact whom the user opened from a card is the exception: that change is their own.
+ */
+function useHeldAudience(live: ShownAudience, openedId: string | undefined) {
+  const [shown, setShown] = useState(live);
+  const isBehind = useMemo(
+    () =>
+      shown !== live &&
+      shown.people.length > 0 &&
+      !areSamePeople(shown.people, live.people, openedId),
+    [shown, live, openedId]
+  );
+  if (shown !== live && !isBehind) setShown(live);
+  return {
+    audience: isBehind ? shown : live,
+    showNewList: isBehind ? () => setShown(live) : undefined
+  };
+}
+
+/** Who has had `message`, and who was texted lately. `replaces` is as in `NewSend`. */
+function useTextedRecord(message: string, replaces?: string): TextedLookup {
+  const { batches } = useComposer();
+  const history = useHistory();
+  const [openedAt] = useState(Date.now);
+  return useMemo(
+    () => textedLookup(batches.loadTextedRecord(history), openedAt, message, replaces),
+    [batches, history, openedAt, message, replaces]
+  );
+}
+
+// Preview opens on the audience that the Send tab has already worked out.
+const audiences = new WeakMap<Tagging, { choice: unknown; audience: ShownAudience }>();
+const recipientLists = new WeakMap<readonly Contact[], { country: string; list: Recipient[] }>();
+
+function audienceOf(tagging: Tagging, draft: Draft): ShownAudience {
+  const choice = draft.source === "picked" ? draft.picks : draft.filter;
+  const known = audiences.get(tagging);
+  if (known?.choice === choice) return known.audience;
+
+  const { index } = tagging;
+  const leftOutTagIdOf = tagging.leftOutBy(drafts.leftOutTagIds(draft));
+  function leftOutTagOf(dialable: string) {
+    const tagId = leftOutTagIdOf(dialable);
+    return tagId && tagLabel(index.tree, liveTagId(index.tree, tagId) ?? tagId);
+  }
+  const audience = { ...resolveAudience(index, draft), index, leftOutTagOf };
+  audiences.set(tagging, { choice, audience });
+  return audience;
+}
+
+function recipientsOf(people: readonly Contact[], country: string): Recipient[] {
+  let known = recipientLists.get(people);
+  if (known?.country !== country) {
+    known = { country, list: listRecipients(people, country) };
+    recipientLists.set(people, known);
+  }
+  return known.list;
 }

@@ -94,27 +94,6 @@ export function describeBatch({ audience, mode, part, parts, createdAt }: SendBa
     .join(" · ");
 }
 
-export function isUnfinished({ status }: QueueState): boolean {
-  return status !== "done";
-}
-
-export interface WaitingSend {
-  /** The batch to go on with. */
-  next: SendBatch;
-  /** How many texts wait, in all of the send's batches. */
-  left: number;
-}
-
-/** The sends that still have texts waiting, in the order of `batches`. */
-export function waitingSends(batches: readonly SendBatch[]): WaitingSend[] {
-  const sends = new Map<string, WaitingSend>();
-  for (const batch of batches.filter(isUnfinished)) {
-    const { next = batch, left = 0 } = sends.get(batch.sendId) ?? {};
-    sends.set(batch.sendId, { next, left: left + countResults(batch, "pending") });
-  }
-  return [...sends.values()];
-}
-
 /** "Send next 200". */
 export function nextBatchLabel(batch: SendBatch): string {
   return `Send next ${formatNumber(countResults(batch, "pending"))}`;

@@ -27,22 +27,22 @@ export function audienceKey({ source, filter }: Pick<Draft, "source" | "filter">
   return included.length > 0 ? included : filter.withoutIds.map((tagId) => `without ${tagId}`);
 }
 
-/** Adding a condition adjusts an audience. Taking away one of its tags makes another. */
+/** It is still the same audience after a tag is added, but not after one is taken away. */
 function isSameAudience(draft: Draft): boolean {
   const key = audienceKey(draft);
   return draft.editedFor.every((part) => key.includes(part));
 }
 
-/** Runs of three letters, which serve in scripts without spaces too. */
-function piecesOf(body: string): Set<string> {
+/** Runs of three letters, which unlike words also work for scripts without spaces. */
+function trigramsOf(body: string): Set<string> {
   const text = withoutPlaceholders(body).toLowerCase();
   return new Set(Array.from({ length: text.length - 2 }, (_, at) => text.slice(at, at + 3)));
 }
 
-/** A corrected or extended message is the same one. A message with half of it gone is another. */
+/** A corrected or extended message counts as the same. One that is over half rewritten doesn't. */
 function isSameMessage(before: string, now: string): boolean {
   if (before === now) return true;
-  const [old, current] = [piecesOf(before), piecesOf(now)];
+  const [old, current] = [trigramsOf(before), trigramsOf(now)];
   const shared = [...old].filter((piece) => current.has(piece)).length;
   return shared * 2 >= Math.min(old.size, current.size);
 }
@@ -85,7 +85,7 @@ export function countEarlierLeaveOuts(draft: Draft): number {
   return [...draft.cardChanges.values()].filter((change) => change.excluded).length;
 }
 
-/** Makes the changes count for the message as it is now. A Put back doesn't pass to another. */
+/** Keeps Preview's changes for the message as it is now. A Put back ends if it was rewritten. */
 export function keepChanges(draft: Draft): Draft {
   const isSame = isSameMessage(draft.editedFrom, draft.body);
   const kept = isSame ? draft : { ...draft, ...dropFromCards(draft, { putBack: undefined }) };
@@ -119,7 +119,7 @@ export function followEdit(draft: Draft, before: Contact, after: Contact): Draft
   const picks = new Map(draft.picks);
   if (picks.delete(from)) picks.set(to, true);
   const { text, excluded, number } = draft.cardChanges.get(from) ?? {};
-  // A Leave out also stays under the old mark, which a duplicate entry still answers to.
+  // A Leave out also stays under the old mark, so that a duplicate of them stays out too.
   const left = excluded ? { text: undefined, number: undefined } : null;
   const moved = (mark: PersonMark) => (mark === to ? { text, excluded, number } : left);
   return { ...draft, picks, cardChanges: withChanges(draft.cardChanges, [from, to], moved) };
@@ -144,7 +144,11 @@ export function adjustPicks(draft: Draft, people: readonly Contact[]): Draft {
 }
 
 /** People who were chosen on another screen. Unless they are the same ones, this starts clean. */
-export function addressPeople(draft: Draft, people: readonly Contact[], filter = NO_FILTER): Draft {
+export function draftForPeople(
+  draft: Draft,
+  people: readonly Contact[],
+  filter = NO_FILTER
+): Draft {
   const picks = picksOf(people);
   const isSame =
     draft.source === "picked" &&
@@ -155,7 +159,7 @@ export function addressPeople(draft: Draft, people: readonly Contact[], filter =
 }
 
 /** A filter that was set on another screen. Unless it has the same tags, this starts clean. */
-export function addressFilter(draft: Draft, filter: TagFilter): Draft {
+export function draftForFilter(draft: Draft, filter: TagFilter): Draft {
   const next: Draft = { ...draft, source: "filter", filter };
   const isSame = isSameAudience(next) && audienceKey(next).length === draft.editedFor.length;
   return isSame ? next : { ...next, ...NO_CHANGES };
@@ -175,7 +179,7 @@ export function draftAgain(draft: Draft, send: EarlierSend) {
   const message =
     body === undefined ? { body: draft.body, templateId: draft.templateId } : { body };
   const changes = [...choices].map(([contact, change]) => [markOf(contact), change] as const);
-  const clean = addressPeople({ ...EMPTY_DRAFT, ...message, mode }, people);
+  const clean = draftForPeople({ ...EMPTY_DRAFT, ...message, mode }, people);
   return { ...changeCards(clean, new Map(changes)), replaces: replaces ?? null };
 }
 
@@ -183,7 +187,7 @@ export function writeBody(draft: Draft, body: string): Draft {
   return { ...draft, body, templateId: body === "" ? null : draft.templateId };
 }
 
-export function adoptTemplate(draft: Draft, { id, body }: Template): Draft {
+export function applyTemplate(draft: Draft, { id, body }: Template): Draft {
   return { ...draft, body, templateId: id };
 }
 
@@ -203,7 +207,7 @@ export function dropHandEdits(draft: Draft): Draft {
 }
 
 /** What using `template` would overwrite, which the user must be asked about first. */
-export function atStakeFor(draft: Draft, template: Template, templates: readonly Template[]) {
+export function lostByUsing(draft: Draft, template: Template, templates: readonly Template[]) {
   const isAsEdited = draft.editedFrom === template.body && draft.body === template.body;
   if (!isAsEdited && countHandEdits(currentDraft(draft)) > 0) return "edits";
   const written = draft.body.trim();
@@ -216,7 +220,7 @@ export function messageOf({ mode, groupText, body }: Pick<Draft, "mode" | "group
   return mode === "group" ? (groupText ?? body.trim()) : body;
 }
 
-/** Corrects those words. It is still the same message, so nothing is asked or dropped. */
+/** Applies a fix to the message. It counts as the same one, so no edit or leave-out is affected. */
 export function correctMessage(draft: Draft, correct: (text: string) => string): Draft {
   const { mode, groupText } = currentDraft(draft);
   if (mode === "group" && groupText !== null) return { ...draft, groupText: correct(groupText) };

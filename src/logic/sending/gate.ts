@@ -73,7 +73,7 @@ export function checkNextSheet(
   return { type: "open", positions, numbers: [...numbers], text };
 }
 
-/** A put back covers the texts that Preview could show, and none that went after it. */
+/** Put back allows for texts sent before Preview. One sent since then still makes a repeat. */
 function alreadyGot(batch: SendBatch, position: number, item: SendItem, texted: TextedRecord) {
   const previewedAt = Date.parse(batch.createdAt);
   const place = placeOf(batch, position);

@@ -12,7 +12,7 @@ function firstResult({ leftOut }: SendItem): ItemStatus {
   return leftOut === "noNumber" ? "noNumber" : "excluded";
 }
 
-/** Fixes the previewed texts and numbers, in batches. The first also lists those left out. */
+/** Freezes the previewed texts and numbers into batches. The first also lists those left out. */
 export function newBatches(
   { mode, templateId, message, audience, people }: NewSend,
   now: string,

@@ -56,24 +56,24 @@ function ownEntry({ contacts, positionOf }: Directory, mark: PersonMark) {
   return { position, likeness: compareWith(mark, contacts[position]) };
 }
 
-function twinsOf(directory: Directory, mark: PersonMark): number[] {
-  const isTwin = (at: number) => compareWith(mark, directory.contacts[at]) === "same";
-  return positionsNamedAs(mark, directory).filter(isTwin);
+function duplicatesOf(directory: Directory, mark: PersonMark): number[] {
+  const isDuplicate = (at: number) => compareWith(mark, directory.contacts[at]) === "same";
+  return positionsNamedAs(mark, directory).filter(isDuplicate);
 }
 
 /** The person's own entry, edited or not, else one just like it. */
 function findMarked(directory: Directory, mark: PersonMark) {
   const own = ownEntry(directory, mark);
   if (own.likeness === "same" || own.likeness === "edited") return own;
-  const [twin] = twinsOf(directory, mark);
-  return twin === undefined ? own : { position: twin, likeness: "same" };
+  const [duplicate] = duplicatesOf(directory, mark);
+  return duplicate === undefined ? own : { position: duplicate, likeness: "same" };
 }
 
 /** Once a mark's entry has been edited or has gone, every entry that is surely that person. */
-export function successorsOf(directory: Directory, mark: PersonMark): number[] {
+export function laterEntriesOf(directory: Directory, mark: PersonMark): number[] {
   const { position, likeness } = ownEntry(directory, mark);
   if (likeness === "same") return [];
-  return twinsOf(directory, mark).concat(likeness === "edited" ? position : []);
+  return duplicatesOf(directory, mark).concat(likeness === "edited" ? position : []);
 }
 
 /**

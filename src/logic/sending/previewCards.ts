@@ -10,7 +10,7 @@ import type { DoNotTextList } from "./doNotText";
 import { messageOf } from "./draft";
 import { textError } from "./messageLength";
 import { nearMissesIn } from "./nearMisses";
-import { locateMarks, markOf, successorsOf } from "./personMarks";
+import { locateMarks, markOf, laterEntriesOf } from "./personMarks";
 import { placeholdersIn, renderMessage, valueFor, withoutPlaceholders } from "./rendering";
 import type { TextedLookup } from "./texted";
 
@@ -20,7 +20,7 @@ export type Warning =
 export interface PreviewCard extends Recipient {
   /** The one that will be texted. */
   number?: RecipientNumber;
-  /** Every reason to leave this person out, the weightiest first, overruled or not. */
+  /** Every reason to leave this person out, the most important first, overruled or not. */
   reasons: readonly LeftOutReason[];
   /** The first of them that the user has not overruled. */
   leftOut?: LeftOutReason;
@@ -99,7 +99,7 @@ function textChecker({ mode, body }: Wording) {
 const hasPlaceholder = (text: string) =>
   placeholdersIn(text).length > 0 || nearMissesIn(text).length > 0;
 
-const firstStanding = (reasons: readonly LeftOutReason[], change: CardChange | undefined) =>
+const firstNotOverruled = (reasons: readonly LeftOutReason[], change: CardChange | undefined) =>
   reasons.find((reason) => !canPutBack(reason) || !change?.putBack?.includes(reason));
 
 export const canPutBack = (reason: LeftOutReason) =>
@@ -129,7 +129,7 @@ function cardMaker({ wording, doNotText, texted, leftOutTagOf }: CardFacts) {
       }
       if (change?.excluded) reasons.push("byHand");
     }
-    const leftOut = firstStanding(reasons, change);
+    const leftOut = firstNotOverruled(reasons, change);
     return {
       contact,
       numbers,
@@ -145,7 +145,7 @@ function cardMaker({ wording, doNotText, texted, leftOutTagOf }: CardFacts) {
   };
 }
 
-/** It goes by the unedited text, so that a card can't be left out while it is being typed in. */
+/** When they got this message. It uses the unedited text, so typing can't leave a card out. */
 export function repeatAt(
   contact: Contact,
   dialable: string,
@@ -177,7 +177,7 @@ export function applyChanges(
   const { found, doubtful } = locateMarks(directory, cardChanges.keys());
   // A Leave out outlasts an edit or a merge of one of the person's duplicate entries.
   for (const [mark, { excluded }] of cardChanges) {
-    if (excluded) for (const position of successorsOf(directory, mark)) found.set(position, mark);
+    if (excluded) for (const position of laterEntriesOf(directory, mark)) found.set(position, mark);
   }
   return leaveOutSharedNumbers(
     cards.map((card) => {
@@ -185,7 +185,7 @@ export function applyChanges(
       const mark = found.get(position);
       if (mark === undefined) return card;
       const change = cardChanges.get(mark);
-      // Someone who may be another person gets nothing that was meant for the first, but stays out.
+      // If this may be someone else, only a Leave out carries over to them.
       return makeCard(card, doubtful.has(position) ? { excluded: change?.excluded } : change, mark);
     })
   );
@@ -209,7 +209,7 @@ function leaveOutSharedNumbers(cards: readonly PreviewCard[]): PreviewCard[] {
     let next = card;
     if (holder && card.leftOut !== "doNotText") {
       const reasons = [...card.reasons, "sameNumber" as const];
-      const leftOut = firstStanding(reasons, card.change);
+      const leftOut = firstNotOverruled(reasons, card.change);
       next = { ...card, reasons, leftOut, sameNumberAs: holder.contact };
     }
     earlier.add(card.number.dialable, next);
@@ -254,7 +254,7 @@ export function editText(card: PreviewCard, body: string, text?: string): CardCh
   return { text: text === renderMessage(body, valuesOf(card, card.change)) ? undefined : text };
 }
 
-/** What was overruled for one number says nothing about another. */
+/** Choosing another number ends any Put back, since that was for the old number. */
 export function chooseNumber(card: PreviewCard, number: RecipientNumber): CardChange {
   return number === card.number ? {} : { number: numberDigest(number), putBack: undefined };
 }

@@ -13,7 +13,7 @@ export function listNames(people: readonly Contact[], most: number): string {
   return people.length > most ? `${names} and ${formatNumber(people.length - most)} more` : names;
 }
 
-interface Wordings {
+interface NoteTexts {
   /** For the top of Preview. */
   counted(count: number): string;
   onCard(card: PreviewCard, facts: CardFacts): string;
@@ -22,7 +22,7 @@ interface Wordings {
 const counted = (words: string) => (count: number) => `${formatNumber(count)} ${words}`;
 const dialableOf = (card: PreviewCard) => card.number?.dialable ?? "";
 
-const REASONS: Record<LeftOutReason, Wordings> = {
+const REASONS: Record<LeftOutReason, NoteTexts> = {
   doNotText: { counted: counted("on Do not text"), onCard: () => "On your Do not text list." },
   leftOutTag: {
     counted: counted("with a number in a left-out tag"),
@@ -57,7 +57,7 @@ const REASONS: Record<LeftOutReason, Wordings> = {
   byHand: { counted: counted("left out by you"), onCard: () => "Left out by you." }
 };
 
-const WARNINGS: Record<Warning, Wordings> = {
+const WARNINGS: Record<Warning, NoteTexts> = {
   unsendable: {
     counted: (count) => `${countOf(count, "text")} too long or empty`,
     onCard: (card, { wording }) => textError(cardText(card, wording)) ?? ""
@@ -118,15 +118,13 @@ export interface CardGroup<Kind> {
 }
 
 function groupsOf<Kind extends string>(
-  wordings: Record<Kind, Wordings>,
+  texts: Record<Kind, NoteTexts>,
   cards: readonly PreviewCard[],
   belongs: (card: PreviewCard, kind: Kind) => boolean
 ): CardGroup<Kind>[] {
-  return (Object.keys(wordings) as Kind[]).flatMap((kind) => {
+  return (Object.keys(texts) as Kind[]).flatMap((kind) => {
     const found = cards.filter((card) => belongs(card, kind));
-    return found.length > 0
-      ? { kind, label: wordings[kind].counted(found.length), cards: found }
-      : [];
+    return found.length > 0 ? { kind, label: texts[kind].counted(found.length), cards: found } : [];
   });
 }
 

@@ -44,7 +44,7 @@ export function missingTagsError(draft: Draft, missing: readonly RecordKind[]) {
 }
 
 /** Why these texts can't be sent yet, in a few words for beside the button. */
-export function obstacleTo(wording: Wording, included: readonly PreviewCard[]): string | undefined {
+export function sendError(wording: Wording, included: readonly PreviewCard[]): string | undefined {
   if (included.length === 0) return "There is nobody left to text.";
   if (limitError(wording.mode, included.length)) return "Choose fewer people first.";
   if (groupHasPlaceholder(wording)) return "Remove the placeholders or switch mode first.";

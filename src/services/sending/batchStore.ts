@@ -1,8 +1,7 @@
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { compareText } from "@/logic/ordering";
-import { isUnfinished } from "@/logic/sending/batchSummary";
-import { batchesToForget } from "@/logic/sending/historyBound";
+import { batchesToForget, isUnfinished } from "@/logic/sending/history";
 import { stepQueue, textedPositions, type QueueEvent } from "@/logic/sending/queue";
 import { digestText, placeOf, sendKey, type TextedRecord } from "@/logic/sending/texted";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
@@ -39,7 +38,7 @@ export function openBatchStore(storage: ScopedStorage, clock: () => number = Dat
   const find = (id: string) => all().find((batch) => batch.id === id);
   const unfinished = (batches: readonly SendBatch[] = all()) =>
     new Set(batches.flatMap((batch) => (isUnfinished(batch) ? sendKey(batch.sendId) : [])));
-  const texted = () =>
+  const openTexted = () =>
     (textedStore ??= openTextedStore(storage, () =>
       all().flatMap((batch) => textsOf(batch, textedPositions(batch), Date.parse(batch.activeAt)))
     ));
@@ -115,10 +114,10 @@ export function openBatchStore(storage: ScopedStorage, clock: () => number = Dat
     );
     const lost = wasTexted.filter((at) => !isTexted.includes(at));
 
-    // In this order, a kill can leave a text on the record that never went, but never the reverse.
-    texted().add(textsOf(after, gained, now), unfinished());
+    // In this order, a kill may record a text that never went, but can't lose one that did.
+    openTexted().add(textsOf(after, gained, now), unfinished());
     storage.write(BATCHES + id, format.encodeBatch(after));
-    texted().remove(textsOf(after, lost, now));
+    openTexted().remove(textsOf(after, lost, now));
     history.setState({ batches: all().map((batch) => (batch === before ? after : batch)) });
     if (after.status === "done") forget(batchesToForget(all(), after, clock()));
     return true;
@@ -131,9 +130,9 @@ export function openBatchStore(storage: ScopedStorage, clock: () => number = Dat
     messageOf,
     step,
     /** It changes only when `history` does, so a screen passes the batches that it has read. */
-    textedRecord: (batches?: readonly SendBatch[]): TextedRecord => ({
-      isEmpty: texted().isEmpty(),
-      textsTo: texted().textsTo,
+    loadTextedRecord: (batches?: readonly SendBatch[]): TextedRecord => ({
+      isEmpty: openTexted().isEmpty(),
+      textsTo: openTexted().textsTo,
       unfinished: unfinished(batches)
     }),
     addSend(parts: readonly { batch: SendBatch; items: readonly SendItem[] }[], message: string) {

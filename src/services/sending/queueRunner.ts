@@ -61,7 +61,7 @@ export function createQueueRunner(ports: QueuePorts) {
       doNotText: isListWhole ? doNotTextList(listed) : undefined,
       directory: isRead ? directory : undefined,
       homeCountry,
-      texted: batches.textedRecord()
+      texted: batches.loadTextedRecord()
     };
   }
 
@@ -194,7 +194,7 @@ export function createQueueRunner(ports: QueuePorts) {
       const parts = newBatches(send, new Date(ports.clock()).toISOString(), ports.newId);
       const firstId = parts[0]?.batch.id;
       if (firstId === undefined) return undefined;
-      // In this order, a kill leaves the changed message in the draft, and nobody waiting for both.
+      // The old texts are withdrawn first, so a kill never leaves someone waiting for both.
       if (send.replaces) withdraw(send);
       batches.addSend(parts, send.message);
       run(firstId);

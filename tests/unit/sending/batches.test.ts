@@ -3,9 +3,9 @@ import {
   describeBatch,
   describeResults,
   explainResult,
-  summaryOrder,
-  waitingSends
+  summaryOrder
 } from "@/logic/sending/batchSummary";
+import { waitingSends } from "@/logic/sending/history";
 import { aContact, DAY } from "../../support/builders";
 import { aPhone, crowd, idle, numberOf, sendingRig } from "../../support/sendingRig";
 

@@ -22,7 +22,7 @@ const audienceIn = (people, draft) =>
   resolveAudience(buildTagIndex(buildTagTree([]), buildDirectory(people), []), draft);
 
 describe("the audience", () => {
-  const picked = drafts.addressPeople(aDraft(), [ana]);
+  const picked = drafts.draftForPeople(aDraft(), [ana]);
   const stranger = aContact("Zed", "202-555-0199", { deviceContactId: "Ana" });
   const moved = { ...ana, deviceContactId: "91" };
 
@@ -41,9 +41,11 @@ describe("the audience", () => {
 
   test("keeps a filter's left-out tags when its people are picked", () => {
     const filter = { ...inTags("buyers"), withoutIds: ["closed"] };
-    expect(drafts.leftOutTagIds(drafts.addressPeople(aDraft(), [ana], filter))).toEqual(["closed"]);
+    expect(drafts.leftOutTagIds(drafts.draftForPeople(aDraft(), [ana], filter))).toEqual([
+      "closed"
+    ]);
     expect(drafts.leftOutTagIds(drafts.adjustPicks(aDraft({ filter }), [ana]))).toEqual(["closed"]);
-    expect(drafts.leftOutTagIds(drafts.addressPeople(aDraft({ filter }), [ana]))).toEqual([]);
+    expect(drafts.leftOutTagIds(drafts.draftForPeople(aDraft({ filter }), [ana]))).toEqual([]);
   });
 
   test("changes to a card follow the person, not the id", () => {
@@ -79,9 +81,9 @@ describe("leave-outs and hand edits", () => {
   const withFields = (shown, fields) => shown.redraft((draft) => ({ ...draft, ...fields }));
 
   test.each([
-    ["another tag from Contacts", (draft) => drafts.addressFilter(draft, inTags("b"))],
-    ["more tags from Contacts", (draft) => drafts.addressFilter(draft, inTags("a", "b"))],
-    ["a selection", (draft) => drafts.addressPeople(draft, [ana, bob, cy])],
+    ["another tag from Contacts", (draft) => drafts.draftForFilter(draft, inTags("b"))],
+    ["more tags from Contacts", (draft) => drafts.draftForFilter(draft, inTags("a", "b"))],
+    ["a selection", (draft) => drafts.draftForPeople(draft, [ana, bob, cy])],
     ["another tag on Send", (draft) => ({ ...draft, filter: inTags("b") })],
     ["a batch's people", (draft) => drafts.draftAgain(draft, { people: [cy], mode: "individual" })]
   ])("don't pass to %s", (_, address) => {
@@ -89,7 +91,7 @@ describe("leave-outs and hand edits", () => {
   });
 
   test.each([
-    ["the same tag from Contacts", (draft) => drafts.addressFilter(draft, inTags("a"))],
+    ["the same tag from Contacts", (draft) => drafts.draftForFilter(draft, inTags("a"))],
     ["one more condition", (draft) => ({ ...draft, filter: inTags("a", "b") })],
     ["ticking people on Send", (draft) => drafts.adjustPicks(draft, [ana, bob, cy])]
   ])("stay through %s", (_, address) => {
@@ -133,12 +135,12 @@ describe("leave-outs and hand edits", () => {
 
   test("a template asks first only when something unsaved would go", () => {
     const templates = [aTemplate("Old", "Saved text"), aTemplate("New", "Other text")];
-    const atStake = (draft) => drafts.atStakeFor(draft, templates[1], templates);
-    expect(atStake(aDraft({ body: " " }))).toBeUndefined();
-    expect(atStake(aDraft({ body: "Saved text" }))).toBeUndefined();
-    expect(atStake(aDraft({ body: "Half writ" }))).toBe("message");
-    expect(atStake(changed.draft)).toBe("edits");
-    expect(atStake({ ...changed.draft, body: "Other text" })).toBe("edits");
+    const lost = (draft) => drafts.lostByUsing(draft, templates[1], templates);
+    expect(lost(aDraft({ body: " " }))).toBeUndefined();
+    expect(lost(aDraft({ body: "Saved text" }))).toBeUndefined();
+    expect(lost(aDraft({ body: "Half writ" }))).toBe("message");
+    expect(lost(changed.draft)).toBe("edits");
+    expect(lost({ ...changed.draft, body: "Other text" })).toBe("edits");
   });
 
   test("a changed message replaces a waiting send only while it is for the same people", () => {
@@ -148,7 +150,7 @@ describe("leave-outs and hand edits", () => {
     expect(preview([ana, bob], draft).texts).toEqual(["Mine", "Yo"]);
     expect(drafts.currentDraft({ ...draft, body: "Quite another" }).replaces).toBe("old");
     expect(drafts.currentDraft({ ...draft, source: "filter" }).replaces).toBeNull();
-    expect(drafts.addressPeople(draft, [cy]).replaces).toBeNull();
+    expect(drafts.draftForPeople(draft, [cy]).replaces).toBeNull();
   });
 });
 
@@ -166,7 +168,7 @@ describe("the stored draft", () => {
   async function halfWritten() {
     const disk = memoryKeyValueStore();
     const { storage, store } = await open(disk);
-    const { draft } = preview(people.slice(0, 3), drafts.addressPeople(aDraft(), people))
+    const { draft } = preview(people.slice(0, 3), drafts.draftForPeople(aDraft(), people))
       .edit("0", "Mine")
       .change("1", (card) => chooseNumber(card, card.numbers[1]))
       .leaveOut("2");

@@ -222,25 +222,23 @@ describe("texts", () => {
   });
 
   test("an empty text can't be sent, whether rendered or edited", () => {
-    expect(preview([ana, bob], aDraft({ body: "{Last Name}!" })).obstacle).toContain(
-      "Bob is empty"
-    );
-    expect(preview([bob]).edit("Bob", " ").obstacle).toContain("Bob is empty");
+    expect(preview([ana, bob], aDraft({ body: "{Last Name}!" })).error).toContain("Bob is empty");
+    expect(preview([bob]).edit("Bob", " ").error).toContain("Bob is empty");
   });
 
   test("a text that a long company makes too long holds up Send until it is dealt with", () => {
     const cy = aContact("Cy", "2025550103", { company: "Cedar and Sons Property Management" });
     const shown = preview([ana, cy], aDraft({ body: `${"a".repeat(1576)}{Company}` }));
-    expect(shown.obstacle).toContain("Cy is too long");
-    expect(shown.leaveOut("Cy").obstacle).toBeUndefined();
-    expect(shown.edit("Cy", "Short").obstacle).toBeUndefined();
+    expect(shown.error).toContain("Cy is too long");
+    expect(shown.leaveOut("Cy").error).toBeUndefined();
+    expect(shown.edit("Cy", "Short").error).toBeUndefined();
   });
 
   test("a group gets its hand edit, and can't be sent a placeholder", () => {
     const shown = preview([ana, bob], aDraft({ mode: "group", body: "Hi {First Name} all" }));
-    expect(shown.obstacle).toContain("placeholders");
+    expect(shown.error).toContain("placeholders");
     expect(shown.redraft((draft) => drafts.editGroupText(draft, "Party at 9"))).toMatchObject({
-      obstacle: undefined,
+      error: undefined,
       sent: [1, 2].map(() => ({ text: "Party at 9", edited: true }))
     });
   });
@@ -253,8 +251,8 @@ describe("limits", () => {
   ])("one past the %s limit of %i is refused until someone is left out", (mode, limit) => {
     const shown = preview(crowd(limit + 1), aDraft({ mode, body: "Hi" }));
     expect(limitError(mode, limit + 1)).toContain("1 too many");
-    expect(shown.obstacle).toBeDefined();
-    expect(shown.leaveOut("P 3").obstacle).toBeUndefined();
+    expect(shown.error).toBeDefined();
+    expect(shown.leaveOut("P 3").error).toBeUndefined();
   });
 
   test("a group is warned about above 10", () => {

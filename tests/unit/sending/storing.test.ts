@@ -66,8 +66,8 @@ describe("history", () => {
     expect(later.all()).toHaveLength(52);
     expect(later.batches.itemsOf(unfinished)).toHaveLength(200);
     expect([...later.disk.values.keys()].filter((key) => key.includes(`/${oldest}/`))).toEqual([]);
-    expect(later.batches.textedRecord().textsTo(numberOf(299))).toHaveLength(1);
-    expect(later.batches.textedRecord().textsTo(numberOf(0)).length).toBeLessThan(7);
+    expect(later.batches.loadTextedRecord().textsTo(numberOf(299))).toHaveLength(1);
+    expect(later.batches.loadTextedRecord().textsTo(numberOf(0)).length).toBeLessThan(7);
     expect(later.lookup("Hi {First Name}").repeatAt(numberOf(0), noText)).toBeDefined();
   });
 

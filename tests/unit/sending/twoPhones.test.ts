@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { waitingSends } from "@/logic/sending/batchSummary";
+import { waitingSends } from "@/logic/sending/history";
 import { carryOverEdits } from "@/logic/sending/doNotText";
 import { currentPosition, sheetPositions } from "@/logic/sending/queue";
 import { memoryKeyValueStore } from "../../support/memoryKeyValueStore";

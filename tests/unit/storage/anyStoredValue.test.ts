@@ -41,7 +41,7 @@ async function useEverything({ user, addressBook }, disk) {
   openDraftStore(storage).setState({ body: "Hello" });
   const batches = openBatchStore(storage);
   for (const { id } of batches.history.getState().batches) batches.itemsOf(id);
-  batches.textedRecord().textsTo("+12025550101");
+  batches.loadTextedRecord().textsTo("+12025550101");
   await storage.flush();
 
   const phone = await startApp({ userId: user.id, disk }, addressBook);
