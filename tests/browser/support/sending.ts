@@ -1,4 +1,17 @@
 import { expect } from "@playwright/test";
+import { aContact } from "../../support/builders";
+
+export const ana = aContact("Ana Diaz", "+12025550101", { company: "Acme" });
+export const bob = aContact("Bob Ek", "+12025550102", { company: "Birch" });
+export const cy = aContact("Cy Fox", "+12025550103", { company: "Cedar" });
+export const dana = aContact("Dana Zed", "+12025550104", { company: "" });
+export const three = [ana, bob, cy];
+
+export const sheetFor = (contact, body, action = "send") => ({
+  numbers: [contact.phones[0].number],
+  body,
+  action
+});
 
 export const messageSheet = (page) => page.getByRole("dialog", { name: "New message" });
 

@@ -18,7 +18,7 @@ export function outlineOf(nodes) {
   return nodes.map(describe).join(", ");
 }
 
-/** The real record store and tag index. Each action answers with its ruling and its `undo`. */
+/** The real record store and tag index. Each action answers with its result and its `undo`. */
 export async function openTagAccount({ tags = [], links = [], contacts = [], phone = undefined }) {
   const storage = phone?.storage ?? (await openScopedStorage(memoryKeyValueStore(), "test"));
   const records = phone?.records ?? openRecordStore(storage, "user");
@@ -35,16 +35,16 @@ export async function openTagAccount({ tags = [], links = [], contacts = [], pho
   const linksInUse = () =>
     Array.from(records.entries("contactTags").values(), ({ record }) => record).filter(isInUse);
 
-  function apply(ruling) {
-    if (!ruling.ok) return ruling;
-    const step = undoStepFor(ruling.edits, records, tree());
-    records.commit(ruling.edits);
+  function apply(result) {
+    if (!result.ok) return result;
+    const step = undoStepFor(result.edits, records, tree());
+    records.commit(result.edits);
     function undo() {
       const { edits, notes } = planUndo(step, records, tree());
       records.commit(edits);
       return notes;
     }
-    return { ...ruling, undo };
+    return { ...result, undo };
   }
 
   return {
