@@ -1,6 +1,7 @@
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { usePalette } from "@/components/ui/themedStyles";
 import { countOf } from "@/logic/counting";
 
 interface FirstSyncNoteProps {
@@ -11,6 +12,7 @@ interface FirstSyncNoteProps {
 
 /** Stands in for an empty list that is still on its way, so that nobody makes the same tags again. */
 export function FirstSyncNote({ downloaded, problem, onRetry }: FirstSyncNoteProps) {
+  const palette = usePalette();
   if (problem) {
     return (
       <EmptyState icon="cloud-off-outline" title="Your account hasn't loaded yet" message={problem}>
@@ -26,7 +28,8 @@ export function FirstSyncNote({ downloaded, problem, onRetry }: FirstSyncNotePro
       title="Loading your account"
       message={`Your tags and templates are on their way.${progress}`}
     >
-      <ActivityIndicator aria-label="Loading" />
+      {/* Not Paper's, which a browser draws again on every frame while the download runs. */}
+      <ActivityIndicator aria-label="Loading" color={palette.accent} />
     </EmptyState>
   );
 }
