@@ -22,6 +22,10 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
 const MAX_LISTS_AND_OBJECTS = 10_000;
 
 function hasTooManyParts(json: string): boolean {
+  // Nearly every body passes this quick count, which takes in the brackets inside strings too.
+  const countOf = (bracket: string) => json.split(bracket, MAX_LISTS_AND_OBJECTS + 2).length - 1;
+  if (countOf("[") + countOf("{") <= MAX_LISTS_AND_OBJECTS) return false;
+
   let count = 0;
   let isInString = false;
   for (let at = 0; at < json.length && count <= MAX_LISTS_AND_OBJECTS; at++) {

@@ -25,9 +25,11 @@ export async function storePush(
     const terms = { serverTime, room: recordLimit - user.record_count };
     const merged = mergePush(arrivals, await readVersions(trx, arrivals), terms);
 
+    // In the order of the indexes and of a pull, so that neither has to jump about.
+    const winners = [...merged.winners].sort(([a], [b]) => (a < b ? -1 : 1));
     await writeRows(
       trx,
-      [...merged.winners].map(([key, { kind, updatedAt, deleted, body }]) => ({
+      winners.map(([key, { kind, updatedAt, deleted, body }]) => ({
         key,
         user_id: userId,
         kind,

@@ -2,6 +2,7 @@ import type { PushReply } from "@protocol/api";
 import { MAX_RECORDS_PER_PUSH } from "@protocol/limits";
 import { RECORD_KINDS, RECORD_SCHEMAS, type RecordKind, type RecordOf } from "@protocol/records";
 import { hash } from "node:crypto";
+import { z } from "zod";
 import { Refusal } from "../refusal";
 import type { Arrival } from "./mergePush";
 
@@ -11,6 +12,11 @@ interface ValidatedPush {
   arrivals: Arrival[];
   refused: PushReply["refused"];
 }
+
+/** The same rules, which Zod has turned into quicker code. */
+const COMPILED_SCHEMAS = Object.fromEntries(
+  RECORD_KINDS.map((kind) => [kind, z.compile(RECORD_SCHEMAS[kind])])
+) as typeof RECORD_SCHEMAS;
 
 // The text limits leave out padding, so this bounds what is really stored.
 const MAX_FIELD_LENGTH = 8000;
@@ -44,7 +50,7 @@ export function validatePush(push: RawPush, userId: string): ValidatedPush {
   const validated: ValidatedPush = { arrivals: [], refused: [] };
   for (const kind of RECORD_KINDS) {
     for (const raw of push[kind] ?? []) {
-      const { data, error } = RECORD_SCHEMAS[kind].safeParse(raw);
+      const { data, error } = COMPILED_SCHEMAS[kind].safeParse(raw);
       if (data && !isOversized(data)) {
         data.userId = userId;
         validated.arrivals.push({ key: rowKeyOf(userId, kind, data.id), kind, record: data });
