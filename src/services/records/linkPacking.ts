@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { contactTagId } from "@protocol/records";
 import type { PushState, RecordEntry } from "@/types/recordEdits";
-import { packId, unpackId } from "./idPacking";
 
 export type LinkEntry = RecordEntry<"contactTags">;
 
@@ -33,6 +32,9 @@ const QUEUED = 2;
 const SOLE = 4;
 const PARKED = 8;
 const LINK = /^(\w+),(-?\w+)(?:,([\da-f])(?:,(\w*),(\w*))?)?$/;
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const ESCAPED = "=";
+const HEX = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, "0"));
 
 /**
  * Links are most of what the app stores, so each text is written once. `links` has a part for each
@@ -47,6 +49,35 @@ export const packedLinksSchema = z.object({
 });
 
 type PackedLinks = z.output<typeof packedLinksSchema>;
+
+/** The same few ids come up thousands of times, and this way they also share one string. */
+function remembering(convert: (text: string) => string) {
+  const known = new Map<string, string>();
+  return (text: string) => {
+    let converted = known.get(text);
+    if (converted === undefined) known.set(text, (converted = convert(text)));
+    return converted;
+  };
+}
+
+/** A UUID's 36 characters as 22, in base 64. Any other text is marked and escaped. */
+const packId = remembering((id) => {
+  if (!UUID.test(id)) return ESCAPED + encodeURIComponent(id);
+  const hex = id.replaceAll("-", "");
+  let bytes = "";
+  for (let at = 0; at < 32; at += 2)
+    bytes += String.fromCharCode(parseInt(hex.slice(at, at + 2), 16));
+  return btoa(bytes).slice(0, 22);
+});
+
+const unpackId = remembering((packed) => {
+  if (packed.startsWith(ESCAPED)) return decodeURIComponent(packed.slice(1));
+  const bytes = atob(`${packed}==`);
+  if (bytes.length !== 16) throw new Error("A stored id is cut short");
+  let hex = "";
+  for (let at = 0; at < 16; at++) hex += HEX[bytes.charCodeAt(at)];
+  return hex.replace(/(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
+});
 
 function placeIn(list: TextList, text: string | null): string {
   if (text === null) return "";
