@@ -6,6 +6,9 @@ const SLICE_SIZE = 4000;
 
 type Fields = Record<string, unknown>;
 
+/** Each person's links under their contact key, or else each record under its id. */
+export type RecordGroups<Kind extends RecordKind> = Map<string, RecordOf<Kind>[]>;
+
 /** A flag that is left out equals one that is false. */
 function changedFields(a: Fields, b: Fields): string[] {
   return Object.keys({ ...a, ...b }).filter((field) => (a[field] ?? false) !== (b[field] ?? false));
@@ -35,12 +38,13 @@ export function takenFromServer<Kind extends RecordKind>(
 /** The ids of pushed records that the server no longer has: deleted elsewhere, then purged. */
 export function absentFromServer<Kind extends RecordKind>(
   entries: Entries<Kind>,
-  onServer: readonly RecordOf<Kind>[]
+  onServer: RecordGroups<Kind>
 ): string[] {
-  const pushed = [...entries.values()].filter(({ pushState }) => pushState === "pushed");
-  if (pushed.length === 0) return [];
-  const present = new Set(onServer.map(({ id }) => id));
-  return pushed.map(({ record }) => record.id).filter((id) => !present.has(id));
+  const isOnServer = (record: RecordOf<Kind>) =>
+    onServer.get(groupKey(record))?.some(({ id }) => id === record.id);
+  return [...entries.values()]
+    .filter(({ record, pushState }) => pushState === "pushed" && !isOnServer(record))
+    .map(({ record }) => record.id);
 }
 
 export function expiredDeletes(entries: Iterable<RecordEntry<RecordKind>>, now: string): string[] {
@@ -51,26 +55,34 @@ export function expiredDeletes(entries: Iterable<RecordEntry<RecordKind>>, now: 
     .map(({ record }) => record.id);
 }
 
-/**
- * Slices that each take a moment to store. The screen is drawn again after each, so smaller ones
- * add work. One person's links stay together, or else every slice would rewrite every stored chunk.
- * Of two records with one id, only the later is kept.
- */
-export function inSlices<Item extends RecordOf<RecordKind>>(records: readonly Item[]): Item[][] {
-  const groups = new Map<string, Item[]>();
+function groupKey(record: RecordOf<RecordKind>): string {
+  return "contactKey" in record ? record.contactKey : record.id;
+}
+
+/** A record that changed while the pages were read comes twice, and the second replaces the first. */
+export function addToGroups<Kind extends RecordKind>(
+  groups: RecordGroups<Kind>,
+  records: readonly RecordOf<Kind>[]
+): void {
   for (const record of records) {
-    const key = "contactKey" in record ? record.contactKey : record.id;
+    const key = groupKey(record);
     let group = groups.get(key);
     if (!group) groups.set(key, (group = []));
     const place = group.findIndex(({ id }) => id === record.id);
     group[place < 0 ? group.length : place] = record;
   }
+}
 
-  const slices: Item[][] = [];
+/**
+ * Slices that each take a moment to store. The screen is drawn again after each, so smaller ones
+ * add work. One person's links stay together, or else every slice would rewrite every stored chunk.
+ */
+export function inSlices<Kind extends RecordKind>(groups: RecordGroups<Kind>): RecordOf<Kind>[][] {
+  const slices: RecordOf<Kind>[][] = [];
   for (const group of groups.values()) {
     const slice = slices.at(-1);
     if (slice && slice.length < SLICE_SIZE) slice.push(...group);
-    else slices.push(group);
+    else slices.push([...group]);
   }
   return slices;
 }

@@ -1,6 +1,12 @@
 import type { PullReply } from "@protocol/api";
-import { RECORD_KINDS, type RecordKind, type RecordOf } from "@protocol/records";
-import { absentFromServer, inSlices, takenFromServer } from "@/logic/sync/merging";
+import { RECORD_KINDS, type RecordKind } from "@protocol/records";
+import {
+  absentFromServer,
+  addToGroups,
+  inSlices,
+  takenFromServer,
+  type RecordGroups
+} from "@/logic/sync/merging";
 import type { RecordStore } from "@/services/records/recordStore";
 import type { SyncApi } from "./syncApi";
 
@@ -15,7 +21,7 @@ export interface SyncRun {
 }
 
 interface Download {
-  pages: PullReply[];
+  arrived: { [Kind in RecordKind]: RecordGroups<Kind> };
   last: PullReply;
   /** Whether the pages hold all that the server has, and not only changes. */
   isWhole: boolean;
@@ -25,21 +31,29 @@ async function download(run: SyncRun, since?: string, epoch?: string): Promise<D
   const first = await run.api.pull({ since });
   if (since !== undefined && first.epoch !== epoch) return download(run);
 
-  const pages = [first];
+  const arrived = Object.fromEntries(
+    RECORD_KINDS.map((kind) => [kind, new Map()])
+  ) as Download["arrived"];
+  const take = (page: PullReply) =>
+    RECORD_KINDS.forEach((kind) => addToGroups<RecordKind>(arrived[kind], page[kind]));
   let last = first;
   while (last.nextPage !== null) {
-    last = await run.api.pull({ since, page: last.nextPage });
+    const page = last;
+    // Each page is sorted into groups while the next is on its way.
+    [last] = await Promise.all([
+      run.api.pull({ since, page: last.nextPage }),
+      run.letScreenDraw().then(() => take(page))
+    ]);
     // A restore or a purge between two pages leaves a gap behind the pages already read.
     if (last.epoch !== first.epoch || (last.reset && !first.reset)) return download(run);
-    pages.push(last);
   }
-  return { pages, last, isWhole: since === undefined || first.reset };
+  take(last);
+  return { arrived, last, isWhole: since === undefined || first.reset };
 }
 
 async function merge<Kind extends RecordKind>(run: SyncRun, kind: Kind, pulled: Download) {
   const entries = run.records.entries(kind);
-  // A record that changed while the pages were read comes twice, and the second is the newer.
-  const arrived = pulled.pages.flatMap((page) => page[kind] as RecordOf<Kind>[]);
+  const arrived = pulled.arrived[kind];
   const absent = pulled.isWhole ? absentFromServer(entries, arrived) : [];
 
   for (const slice of inSlices(arrived)) {
@@ -55,7 +69,12 @@ async function merge<Kind extends RecordKind>(run: SyncRun, kind: Kind, pulled: 
 
 async function queueEverything<Kind extends RecordKind>(run: SyncRun, kind: Kind) {
   const entries = run.records.entries(kind);
-  for (const slice of inSlices(Array.from(entries.values(), (entry) => entry.record))) {
+  const groups: RecordGroups<Kind> = new Map();
+  addToGroups(
+    groups,
+    Array.from(entries.values(), (entry) => entry.record)
+  );
+  for (const slice of inSlices(groups)) {
     const put = slice
       .filter((record) => entries.get(record.id)?.record === record)
       .map((record) => ({ record, pushState: "queued" }));

@@ -115,6 +115,19 @@ test.each(["purge", "restore"])("starts over when a %s lands between two pages",
   expect(phone.tagNames()).toEqual(event === "purge" ? ["Old", "X", "Y"] : ["Old"]);
 });
 
+test("takes only the newer version of a link that changes between two pages", async () => {
+  const ana = aContact("Ana", "+12025550101");
+  const [changed, ...others] = ["A", "B", "C"].map((tag) => aLink(tag, ana));
+  await server.push({ contactTags: [changed, ...others] });
+  const removed = { ...changed, deleted: true, updatedAt: phone.records.now() };
+  watchLine(() => requests.length === 1 && server.push({ contactTags: [removed] }));
+  const arrivals = [];
+  phone.records.subscribe((event) => arrivals.push(...event.contactTags));
+  await phone.sync();
+  expect(arrivals).toHaveLength(3);
+  expect(phone.records.live("contactTags")).toMatchObject(others.map(({ id }) => ({ id })));
+});
+
 test("learns of a deletion that was purged before its page was read", async () => {
   await server.push({ tags: [aTag("Gone")] });
   await phone.sync();
