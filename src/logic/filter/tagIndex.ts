@@ -57,7 +57,7 @@ export function buildTagIndex(
     tagged: emptyPeopleSet(directory)
   };
   tagsByPerson.forEach((tagIds, position) => {
-    tagIds?.forEach((tagId) => directPeople(index, tagId).add(position));
+    tagIds?.forEach((tagId) => ensureDirectPeople(index, tagId).add(position));
   });
   gatherSubtrees(index, tree.order);
   return { ...index, tagged: everyoneTagged(index) };
@@ -130,7 +130,7 @@ function inTreeOrder(a: TagNode, b: TagNode): number {
   return a.index - b.index;
 }
 
-function directPeople(index: TagIndex, tagId: string): PeopleSet {
+function ensureDirectPeople(index: TagIndex, tagId: string): PeopleSet {
   let people = index.peopleByTag.get(tagId);
   if (!people) index.peopleByTag.set(tagId, (people = emptyPeopleSet(index.directory)));
   return people;
@@ -138,7 +138,7 @@ function directPeople(index: TagIndex, tagId: string): PeopleSet {
 
 /** Taking someone out also takes them out of the ancestors, whatever other tags they have. */
 function setMembership(index: TagIndex, position: number, tagId: string, isMember: boolean) {
-  const direct = directPeople(index, tagId);
+  const direct = ensureDirectPeople(index, tagId);
   if (direct.has(position) !== isMember) direct.flip(position);
   for (let node = nodeOf(index.tree, tagId); node; node = nodeOf(index.tree, node.parentId)) {
     const subtree = index.subtrees.get(node.id);
@@ -158,7 +158,7 @@ function addSubtrees(index: TagIndex, people: PeopleSet, nodes: readonly TagNode
 /** `nodes` are in the tree's order, so going backwards meets children before their parents. */
 function gatherSubtrees(index: TagIndex, nodes: readonly TagNode[]) {
   for (const { id, children } of [...nodes].reverse()) {
-    const people = addSubtrees(index, directPeople(index, id).clone(), children);
+    const people = addSubtrees(index, ensureDirectPeople(index, id).clone(), children);
     index.subtrees.set(id, new Subtree(people));
   }
 }

@@ -5,33 +5,34 @@ import { isSameNumber } from "@/logic/numbers/sameNumber";
 export interface Card {
   number: string;
   name: string;
+  /** The contact's id in a link's key. */
+  deviceId?: string;
 }
 
 /** Enough to tell apart the people who share a number, and too little to work out a name from. */
 const NAME_LENGTH = 3;
 const LONGEST_NUMBER = 18;
 const NOT_DIALED = /[^+\d]/g;
+const JOIN = /^([^:|]*):([^:|]+)\|([^:|]*):([^:|]+)/;
 
-export function makeContactKey(deviceId: string, number: string): string {
-  return `${deviceId}|${number}`;
-}
+export const makeContactKey = (deviceId: string, number: string) => `${deviceId}|${number}`;
+export const isUnnamed = (card: Card) => card.name[0] === "#";
+export const isSameCard = (a: Card, b: Card) => a.name === b.name && isAlike(a.number, b.number);
 
-export function makeCard(number: string, digest: string): Card {
-  return { number, name: number === "" ? digest : digest.slice(0, NAME_LENGTH) };
+/** Parked links went with their contact or their tag, and may come back. */
+export const isKept = (link: ContactTag) => !link.deleted || link.parked === true;
+
+export function makeCard(number: string, digest: string, deviceId = "") {
+  return { number, name: number === "" ? digest : digest.slice(0, NAME_LENGTH), deviceId };
 }
 
 export function cardOfLink({ contactKey, nameHint }: Pick<ContactTag, "contactKey" | "nameHint">) {
   const bar = contactKey.lastIndexOf("|");
   const deviceId = bar < 0 ? contactKey : contactKey.slice(0, bar);
   const number = contactKey.slice(deviceId.length + 1).replace(NOT_DIALED, "");
-  if (nameHint !== null) return { deviceId, number, name: makeCard(number, nameHint).name };
-  return { deviceId, number, name: `#${deviceId.slice(-16).replace(/\W/g, "")}` };
+  if (nameHint !== null) return makeCard(number, nameHint, deviceId);
+  return { number, name: `#${deviceId.slice(-16).replace(/\W/g, "")}`, deviceId };
 }
-
-export const isUnnamed = (card: Card) => card.name[0] === "#";
-
-/** Every spelling of a number ends in the same six digits, so cards are filed under those. */
-export const lastDigits = (number: string) => Number(number.slice(-6));
 
 /** Where the names agree, a country code is not compared: a phone may have guessed it wrongly. */
 export function isAlike(a: string, b: string): boolean {
@@ -47,15 +48,10 @@ export function joinId(a: Card, b: Card): string {
 }
 
 export function cardsInJoin(id: string): Card[] {
-  const parts = id.replace("|", ":").split(":");
-  const { 0: number = "", 1: name, 2: otherNumber = "", 3: otherName } = parts;
-  return name && otherName
-    ? [
-        { number, name },
-        { number: otherNumber, name: otherName }
-      ]
-    : [];
+  const parts = JOIN.exec(id);
+  if (!parts) return [];
+  return [
+    { number: parts[1]!, name: parts[2]!, deviceId: undefined },
+    { number: parts[3]!, name: parts[4]!, deviceId: undefined }
+  ];
 }
-
-/** Parked links went with their contact or their tag, and may come back. */
-export const isKept = (link: ContactTag) => !link.deleted || link.parked === true;

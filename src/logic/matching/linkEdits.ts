@@ -1,11 +1,10 @@
-import { contactTagId, type ContactTag, type Join, type Tag } from "@protocol/records";
+import { contactTagId, type ContactTag } from "@protocol/records";
 import { compareText } from "@/logic/ordering";
-import { traceMerges } from "@/logic/tags/tagMerges";
 import { liveTagId, type TagTree } from "@/logic/tags/tagTree";
 import type { Entries, RecordDraft } from "@/types/recordEdits";
-import type { Entry, SyncedCard } from "./cardFile";
 import { cardOfLink, cardsInJoin, makeContactKey, type Card } from "./cards";
 import type { Matcher } from "./matcher";
+import type { Entry } from "./people";
 
 type LinkDraft = RecordDraft<"contactTags">;
 
@@ -14,36 +13,29 @@ export interface TagChange {
   remove?: readonly string[];
 }
 
-export const asDeleted = (link: ContactTag): LinkDraft => ({
-  ...link,
-  deleted: true,
-  parked: undefined
-});
+export const asDeleted = (link: ContactTag) => ({ ...link, deleted: true, parked: undefined });
 
 /** The tag that a link stands for. A parked link counts only while that tag is in the tree. */
-export function tagOfLink(tree: TagTree, link: ContactTag, countParked: boolean) {
-  if (!link.deleted) return (tree.forwards.size > 0 && tree.forwards.get(link.tagId)) || link.tagId;
+export function tagOfLink(tree: TagTree, link: ContactTag, countParked = true) {
+  if (!link.deleted) return tree.forwards.get(link.tagId) ?? link.tagId;
   return countParked && link.parked ? liveTagId(tree, link.tagId) : undefined;
 }
 
-export function tagsOfEntry(tree: TagTree, entry: Entry): string[] {
+export function tagsOfEntry(tree: TagTree, { people }: Entry): string[] {
   const tagIds: string[] = [];
-  for (let next = 0; next < entry.cards.length; next++) {
-    const { links, isSure } = entry.cards[next] as SyncedCard;
+  const hasMerges = tree.forwards.size > 0;
+  for (let next = 0; next < people.length; next++) {
+    const { links, isSure } = people[next]!;
     for (let at = 0; at < links.length; at++) {
-      const tagId = tagOfLink(tree, links[at] as ContactTag, isSure);
+      const link = links[at]!;
+      const tagId = hasMerges || link.deleted ? tagOfLink(tree, link, isSure) : link.tagId;
       if (tagId !== undefined && !tagIds.includes(tagId)) tagIds.push(tagId);
     }
   }
   return tagIds;
 }
 
-function newLink(
-  tagId: string,
-  deviceId: string,
-  card: Card,
-  sole: boolean | undefined
-): LinkDraft {
+function newLink(tagId: string, deviceId: string, card: Card, sole?: boolean): LinkDraft {
   const contactKey = makeContactKey(deviceId, card.number);
   const id = contactTagId(tagId, contactKey);
   return { id, tagId, contactKey, nameHint: card.name, sole: sole || undefined, deleted: false };
@@ -60,78 +52,37 @@ export function planTagging(
   entry: Entry,
   { add = [], remove = [] }: TagChange
 ): LinkDraft[] {
-  const shown = tagsOfEntry(tree, entry);
-  const drafts = (remove.length > 0 ? entry.cards : [])
-    .flatMap((card) => card.links)
-    .filter((link) => {
-      const tagId = tagOfLink(tree, link, true) ?? "";
-      return remove.includes(tagId) && !add.includes(tagId);
-    })
+  const isRemoved = (tagId = "") => remove.includes(tagId) && !add.includes(tagId);
+  const removed = (remove.length > 0 ? entry.people : [])
+    .flatMap((person) => person.links.filter((link) => isRemoved(tagOfLink(tree, link))))
     .map(asDeleted);
 
-  for (const tagId of add.filter((one) => !shown.includes(one))) {
-    const card = matcher.cardOf(entry);
-    const isNamesake = (other: Entry) => matcher.digestOf(other) === entry.digest;
-    const isShared =
-      !matcher.neighborsOfNumber(card.number).entries.every(isNamesake) &&
-      !matcher.entriesWith(card.number).every(isNamesake);
-    const sole = card.number !== "" && !isShared;
-    const link = newLink(tagId, entry.contact.deviceContactId, card, sole);
-    const stored = links.get(link.id)?.record;
-    const isTaken = stored && !entry.cards.some((own) => own.isSure && own.links.includes(stored));
-    drafts.push(isTaken ? underOwnKey(link) : link);
-  }
-  return drafts;
-}
-
-/** Revives parked links, and follows up links made on one phone while another removed their tag. */
-export function planUpkeep(
-  cards: readonly SyncedCard[],
-  tree: TagTree,
-  isTagDeleted: (tagId: string) => boolean
-): LinkDraft[] {
-  const drafts: LinkDraft[] = [];
-  cards.forEach(({ links, isSure }) =>
-    links.forEach((link) => {
-      if (link.deleted) {
-        if (tagOfLink(tree, link, isSure))
-          drafts.push({ ...link, deleted: false, parked: undefined });
-      } else if (!tree.nodes.has(link.tagId) && isTagDeleted(link.tagId)) {
-        const tagId = liveTagId(tree, link.tagId);
-        if (tagId) drafts.push({ ...link, id: contactTagId(tagId, link.contactKey), tagId });
-        drafts.push({ ...link, deleted: true, parked: tagId ? undefined : true });
-      }
-    })
-  );
-  return drafts;
-}
-
-/** Brings back each tag that one phone deleted before another merged a tag into it. */
-export function reviveMergeTargets({ records, forwards }: TagTree): RecordDraft<"tags">[] {
-  const merged = records.filter((tag) => tag.deleted && tag.mergedInto);
-  const stranded = merged.filter(({ id }) => !forwards.has(id));
-  if (stranded.length === 0) return [];
-  const { ends } = traceMerges(new Map(merged.map((tag) => [tag.id, tag])));
-  const isWanted = ({ id, updatedAt }: Tag) =>
-    stranded.some((tag) => ends.get(tag.id) === id && tag.updatedAt > updatedAt);
-  return records
-    .filter((tag) => tag.deleted && !tag.mergedInto && isWanted(tag))
-    .map((tag) => ({ ...tag, deleted: false }));
+  const card = matcher.cardOf(entry);
+  const isNamesake = (other: Entry) => matcher.digestOf(other) === entry.digest;
+  const sole =
+    card.number !== "" &&
+    (matcher.near(card.number).entries.length === 1 ||
+      matcher.entriesWith(card.number).every(isNamesake));
+  const added = add
+    .filter((tagId) => !entry.tagIds?.includes(tagId))
+    .map((tagId) => {
+      const link = newLink(tagId, entry.contact.deviceContactId, card, sole);
+      const stored = links.get(link.id)?.record;
+      const isTaken =
+        stored && !entry.people.some((one) => one.isSure && one.links.includes(stored));
+      return isTaken ? underOwnKey(link) : link;
+    });
+  return removed.length > 0 ? [...removed, ...added] : added;
 }
 
 /** A contact of another name who is joined to this one, and the edit that takes the join back. */
-export function findSharing(matcher: Matcher, contactId: string, liveJoins: () => Join[]) {
-  const entry = matcher.entryWithId(contactId);
-  if (!entry) return undefined;
-  const isOther = (one: Entry) => matcher.digestOf(one) !== matcher.digestOf(entry);
-  const shared = entry.cards.filter((card) => card.isSure && card.shownOn.some(isOther));
-  const other = shared[0]?.shownOn.find(isOther);
-  if (!other) return undefined;
-  const [newest] = liveJoins()
-    .filter(({ id }) => {
-      const [a, b] = cardsInJoin(id);
-      return a && a.name !== b?.name && shared.some((card) => card === matcher.find(a));
-    })
+export function findSharing({ entryWithId, digestOf }: Matcher, contactId: string) {
+  const entry = entryWithId(contactId);
+  const isOther = (one: Entry) => entry && digestOf(one) !== digestOf(entry);
+  const person = entry?.people.find(({ isSure, shownOn }) => isSure && shownOn.some(isOther));
+  const [newest] = (person?.joins ?? [])
+    .filter(({ id }) => new Set(cardsInJoin(id).map(({ name }) => name)).size > 1)
     .sort((a, b) => compareText(b.updatedAt, a.updatedAt));
-  return newest && { other: other.contact, edits: { joins: [{ id: newest.id, deleted: true }] } };
+  const other = person?.shownOn.find(isOther)?.contact;
+  return newest && other && { other, edits: { joins: [{ id: newest.id, deleted: true }] } };
 }

@@ -3,10 +3,10 @@ import { numberMap } from "@/logic/numbers/sameNumber";
 import { compareText } from "@/logic/ordering";
 import { isWithin, liveTagId, type TagTree } from "@/logic/tags/tagTree";
 import type { TagFilter } from "@/types/tagFilter";
-import { personOf, type SyncedCard } from "./cardFile";
 import type { Card } from "./cards";
 import { tagOfLink } from "./linkEdits";
 import type { Matcher } from "./matcher";
+import type { Person } from "./people";
 
 /** Someone who has tags in the account, and no contact on this phone to show them. */
 export interface NotFoundPerson {
@@ -17,37 +17,25 @@ export interface NotFoundPerson {
   links: ContactTag[];
 }
 
-/** A guess shows no parked links, so those are listed for the user to confirm. */
-const isHiddenOn = (card: SyncedCard) => (link: ContactTag) =>
-  card.shownOn.length > 0 ? link.parked : !link.deleted;
-
-export function listNotFound(matcher: Matcher, tree: TagTree, deleted: readonly SyncedCard[]) {
-  const listed = new Set(deleted);
-  const people: NotFoundPerson[] = [];
-  for (const card of matcher.cards.filter(
-    (one) => !one.isSure && one.links.some(isHiddenOn(one))
-  )) {
-    if (listed.has(card)) continue;
-    const person = personOf(card);
-    person.forEach((one) => listed.add(one));
-    const nodeOf = (link: ContactTag) => tree.nodes.get(tagOfLink(tree, link, true) ?? "") ?? [];
-
-    const links = person.flatMap((one) => one.links).filter(isHiddenOn(card));
-    const nodes = [...new Set(links.flatMap(nodeOf))].sort((a, b) => a.index - b.index);
-    if (nodes.length === 0) continue;
-    people.push({
-      card: { number: card.number, name: card.name },
-      numbers: [...new Set(person.map(({ number }) => number).filter(Boolean))],
-      tagIds: nodes.map((node) => node.id),
-      links: links.filter((link) => tagOfLink(tree, link, true))
-    });
-  }
-  return people.sort((a, b) => compareText(a.card.number, b.card.number));
+export function listNotFound({ people }: Matcher, tree: TagTree, deleted: readonly Person[]) {
+  const nodeOf = (link: ContactTag) => tree.nodes.get(tagOfLink(tree, link) ?? "") ?? [];
+  return people
+    .filter((person) => !person.isSure && !deleted.includes(person))
+    .flatMap(({ cards, links: all, shownOn }): NotFoundPerson | [] => {
+      // A guess shows no parked links, so those are listed for the user to confirm.
+      const links = all.filter(
+        (link) => link.deleted === shownOn.length > 0 && tagOfLink(tree, link)
+      );
+      const nodes = [...new Set(links.flatMap(nodeOf))].sort((a, b) => a.index - b.index);
+      if (nodes.length === 0) return [];
+      const numbers = [...new Set(cards.map(({ number }) => number).filter(Boolean))];
+      return { card: cards[0]!, numbers, tagIds: nodes.map(({ id }) => id), links };
+    })
+    .sort((a, b) => compareText(a.card.number, b.card.number));
 }
 
-function isUnder(tree: TagTree, tagId: string | undefined, aboveId: string): boolean {
-  const node = tree.nodes.get(tagId ?? "");
-  const above = tree.nodes.get(liveTagId(tree, aboveId) ?? "");
+function isUnder(tree: TagTree, tagId: string, aboveId: string): boolean {
+  const [node, above] = [tree.nodes.get(tagId), tree.nodes.get(liveTagId(tree, aboveId) ?? "")];
   return node !== undefined && above !== undefined && isWithin(node, above);
 }
 
@@ -69,12 +57,10 @@ export function leftOutByNumber(matcher: Matcher, tree: TagTree, withoutIds: rea
   }
   const numbers = numberMap<string>();
   const asStored = new Map<string, string>();
-  for (const card of reasons.size > 0 ? matcher.cards : []) {
-    const link = card.links.find((one) => reasons.has(tagOfLink(tree, one, true)));
-    const reason = link && reasons.get(tagOfLink(tree, link, true));
+  for (const { cards, links, shownOn } of reasons.size > 0 ? matcher.people : []) {
+    const reason = links.map((link) => reasons.get(tagOfLink(tree, link))).find(Boolean);
     if (!reason) continue;
-    const synced = personOf(card).map(({ number }) => number);
-    for (const number of [...synced, ...card.shownOn.flatMap((entry) => entry.numbers)]) {
+    for (const number of [...cards.map((c) => c.number), ...shownOn.flatMap((e) => e.numbers)]) {
       numbers.add(number, reason);
       asStored.set(number, reason);
     }

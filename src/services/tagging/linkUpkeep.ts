@@ -1,22 +1,26 @@
 import { z } from "zod";
 import type { ContactTag } from "@protocol/records";
-import type { Entry } from "@/logic/matching/cardFile";
+import { cardOfLink } from "@/logic/matching/cards";
 import { shortHash } from "@/logic/matching/digests";
-import { planUpkeep, reviveMergeTargets, underOwnKey } from "@/logic/matching/linkEdits";
-import type { Matcher } from "@/logic/matching/matcher";
+import { tagOfLink, underOwnKey } from "@/logic/matching/linkEdits";
+import type { BookChanges, Matcher } from "@/logic/matching/matcher";
+import type { Entry } from "@/logic/matching/people";
 import {
-  compareWithSeen,
+  areOnePerson,
   findDeleted,
   isWorthKeeping,
   joinsForEdit,
   namingJoins,
-  seenRow,
   withoutId,
-  type SeenEdit
+  type SeenEdit,
+  type SeenRow
 } from "@/logic/matching/seenContacts";
+import { moveLateLink, reviveMergeTargets } from "@/logic/tags/lateChanges";
 import type { TagTree } from "@/logic/tags/tagTree";
-import type { RecordStore } from "@/services/records/recordStore";
+import type { RecordEvent, RecordStore } from "@/services/records/recordStore";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
+import type { ContactsAccess } from "@/types/contact";
+import { followReads } from "./bookReads";
 import type { SeenTable } from "./seenTable";
 
 const CONTACTS_PER_TURN = 400;
@@ -30,8 +34,8 @@ interface UpkeepParts {
   storage: ScopedStorage;
   seen: SeenTable;
   tree(): TagTree;
-  /** How much of the address book the last read holds. */
-  read(): "all" | "some" | "none";
+  /** The access that the last read had, unless it failed or is still going on. */
+  read(): ContactsAccess | undefined;
   onCompared(touched: Entry[]): void;
   onSyncDue(): void;
 }
@@ -39,22 +43,15 @@ interface UpkeepParts {
 /** Everything that matching writes without a tap: joins for edits, and parking and reviving. */
 export function openLinkUpkeep(parts: UpkeepParts) {
   const { matcher, records, storage, seen, tree, read } = parts;
+  const reads = followReads(matcher, seen);
   let editedId = storage.read(EDITING, z.string());
   let isEditing = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
   /** What the latest read changed. Undefined until it has been compared. */
-  let news: { edits: SeenEdit[]; gone: string[] } | undefined;
+  let news: { edits: SeenEdit[]; gone: SeenRow[] } | undefined;
   let mayOweLinks = true;
+  /** Links whose place on the server was taken by someone else's with the same key. */
   let overwritten: ContactTag[] = [];
-
-  function rowOf(entry: Entry): string {
-    const { contact, numbers } = entry;
-    return (entry.seenAs ??= seenRow(
-      shortHash(contact.deviceContactId),
-      matcher.digestOf(entry),
-      numbers.map(matcher.readNumber)
-    ));
-  }
 
   function commitJoins(ids: readonly string[]) {
     // A join that the user took back stays so, unless they make that edit again in the app.
@@ -73,64 +70,67 @@ export function openLinkUpkeep(parts: UpkeepParts) {
 
   /** Writes a join for each edit since the last read, and only then remembers the new read. */
   function compare() {
-    if (news || read() === "none") return;
-    const now = new Map<string, Entry>();
-    matcher.everyone().forEach((entry) => now.set(rowOf(entry), entry));
+    if (news || !read()) return;
+    const { edits, gone, replaced, isNew, remember } = reads.compare(editedId);
     const touched = matcher.checkNames();
-    const { added, edits, gone, replaced, carried } = compareWithSeen(
-      matcher,
-      seen.rows(),
-      now,
-      editedId
-    );
     commitJoins(replaced.flatMap((row) => namingJoins(matcher, row)));
-    const isNew = ([, entry]: SeenEdit) => !seen.rows().has(rowOf(entry));
     commitJoins(edits.flatMap((edit) => joinsForEdit(matcher, edit, isNew(edit))));
-    const kept = [...added, ...carried.map(([row]) => row)];
-    seen.update([...kept, ...replaced.map(withoutId)], [...replaced, ...kept.map(withoutId)]);
+    remember();
     if (!isEditing) endEditing();
-    news = { edits: [...edits, ...carried], gone: read() === "all" && now.size > 0 ? gone : [] };
+    news = { edits, gone: read() === "granted" && matcher.everyone().length > 0 ? gone : [] };
     parts.onCompared(touched);
   }
 
-  /** A tag's deletion that is still to be pushed may yet lose to another phone's later edit. */
-  const owedLinks = () =>
-    planUpkeep(matcher.cards, tree(), (tagId) => {
-      const tag = records.entries("tags").get(tagId);
+  /** Revives parked links, and follows up links made on one phone while another removed their tag. */
+  function owedLinks() {
+    const [current, tags] = [tree(), records.entries("tags")];
+    const isOwed = (link: ContactTag, isSure: boolean) => {
+      if (link.deleted) return tagOfLink(current, link, isSure);
+      const tag = current.nodes.has(link.tagId) ? undefined : tags.get(link.tagId);
+      // A deletion that is still to be pushed may yet lose to another phone's later edit.
       return tag?.pushState === "pushed" && tag.record.deleted;
-    });
+    };
+    return matcher.people
+      .flatMap(({ links, isSure }) => links.filter((link) => isOwed(link, isSure)))
+      .flatMap((link) =>
+        link.deleted ? { ...link, deleted: false, parked: undefined } : moveLateLink(current, link)
+      );
+  }
 
-  function compareInTurns(unread: Entry[], delay = 0) {
+  function compareSoon() {
     clearTimeout(timer);
-    if (unread.length > CONTACTS_PER_TURN) {
-      timer = setTimeout(() => {
-        unread.splice(-CONTACTS_PER_TURN).forEach(rowOf);
-        compareInTurns(unread);
-      }, delay);
-      return;
-    }
-    compare();
-    mayOweLinks = owedLinks().length > 0;
-    if (news?.gone.length || mayOweLinks) parts.onSyncDue();
+    if (!read()) return;
+    if (reads.unreadCount() <= CONTACTS_PER_TURN) compare();
+    timer = setTimeout(function takeTurn() {
+      reads.readSome(CONTACTS_PER_TURN);
+      if (reads.unreadCount() > 0) return void (timer = setTimeout(takeTurn));
+      compare();
+      mayOweLinks = owedLinks().length > 0;
+      if (news?.gone.length || mayOweLinks) parts.onSyncDue();
+    }, AFTER_PAINT_MS);
   }
 
   return {
     compare,
-    compareSoon: () =>
-      compareInTurns(
-        matcher.everyone().filter((entry) => !entry.seenAs),
-        AFTER_PAINT_MS
-      ),
-    forgetRead: () => void (news = undefined),
+    compareSoon,
+    noteRead(changes: BookChanges) {
+      news = undefined;
+      reads.note(changes);
+    },
     stop: () => clearTimeout(timer),
-    /** The cards that the next sync will park. Undefined until the read has been compared. */
-    deletedCards: () => news && findDeleted(matcher, news.gone).flatMap(({ cards }) => cards),
+    /** The people whom the next sync will park. Undefined until the read has been compared. */
+    deletedPeople: () => news && findDeleted(matcher, news.gone).flatMap(({ people }) => people),
 
-    /** `lost` are links whose place on the server was taken by someone else's with the same key. */
-    noteChange(lost: readonly ContactTag[]) {
+    noteChange({ origin, tags, joins, contactTags }: RecordEvent) {
+      if (origin === "local" && tags.length + joins.length === 0) return;
       mayOweLinks = true;
-      overwritten.push(...lost);
-      if (lost.length > 0) parts.onSyncDue();
+      for (const { before, after } of contactTags) {
+        if (!before?.nameHint || before.deleted || !after?.nameHint) continue;
+        if (!areOnePerson(matcher, cardOfLink(before), cardOfLink(after))) overwritten.push(before);
+      }
+      if (overwritten.length > 0) parts.onSyncDue();
+      // A download goes first, since the list is waiting for its tags.
+      if (origin === "sync" && !news) compareSoon();
     },
 
     /** Keeps a contact's tags through an edit that leaves nothing to recognize them by. */
@@ -149,12 +149,12 @@ export function openLinkUpkeep(parts: UpkeepParts) {
     settleBeforePush() {
       const tags = reviveMergeTargets(tree());
       if (tags.length > 0) records.commit({ tags });
-      if (!news && read() !== "none") return;
+      if (!news && read()) return;
       const { edits = [], gone = [] } = news ?? {};
       commitJoins(edits.flatMap((edit) => joinsForEdit(matcher, edit)));
       const deleted = findDeleted(matcher, gone);
       const parked = deleted
-        .flatMap(({ cards }) => cards)
+        .flatMap(({ people }) => people)
         .flatMap(({ links }) => links.filter((link) => !link.deleted));
       commitJoins(deleted.flatMap(({ row }) => namingJoins(matcher, row)));
       const contactTags = [

@@ -1,15 +1,15 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { Join } from "@protocol/records";
+import type { RecordKind } from "@protocol/records";
 import { buildTagIndex, withPeopleTags, withTree, type TagIndex } from "@/logic/filter/tagIndex";
-import type { Entry } from "@/logic/matching/cardFile";
-import { cardOfLink, joinId, type Card } from "@/logic/matching/cards";
+import { joinId, type Card } from "@/logic/matching/cards";
 import { nameDigester } from "@/logic/matching/digests";
 import { findSharing, planTagging, tagsOfEntry, type TagChange } from "@/logic/matching/linkEdits";
 import { createMatcher } from "@/logic/matching/matcher";
 import { leftOutByNumber, listNotFound, type NotFoundPerson } from "@/logic/matching/notFound";
+import type { Entry } from "@/logic/matching/people";
 import { numberReader } from "@/logic/numbers/numberReader";
 import { buildTagTree, liveTagId, type TagTree } from "@/logic/tags/tagTree";
-import type { AddressBookState } from "@/services/addressBook/addressBookStore";
+import { canRead, type AddressBookState } from "@/services/addressBook/addressBookStore";
 import type { RecordEvent, RecordStore } from "@/services/records/recordStore";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
 import type { RecordEdits } from "@/types/recordEdits";
@@ -19,13 +19,6 @@ import { upgradeFromFormat1 } from "./upgradeFromFormat1";
 
 type Book = Pick<AddressBookState, "status" | "access" | "region" | "directory">;
 
-const READ_WITH = {
-  granted: "all",
-  limited: "some",
-  denied: "none",
-  undetermined: "none"
-} as const;
-
 interface TaggingState {
   index: TagIndex;
   /** These are new functions after each change, and do their work only when called. */
@@ -33,8 +26,6 @@ interface TaggingState {
   leftOutBy(withoutIds: readonly string[]): (number: string) => string | undefined;
   findSharing(contactId: string): ReturnType<typeof findSharing>;
 }
-
-const forgetTags = (entry: Entry) => void (entry.tagIds = undefined);
 
 export type TaggingEngine = ReturnType<typeof openTaggingEngine>;
 
@@ -54,109 +45,93 @@ export function openTaggingEngine(
     readNumber: (number) => (reader ??= numberReader(book.region))(number),
     namesSeenWith: seen.namesWith
   });
-  matcher.addLinks(Array.from(records.entries("contactTags").values(), ({ record }) => record));
-  records.live("joins").forEach((join) => matcher.setJoin(join, true));
+  const all = <Kind extends RecordKind>(kind: Kind) =>
+    Array.from(records.entries(kind).values()).map(({ record }) => record);
+  matcher.addLinks(all("contactTags"));
+  records.live("joins").forEach(matcher.addJoin);
   matcher.setContacts(book.directory);
 
   const upkeep = openLinkUpkeep({
     ...{ matcher, records, storage, seen },
     tree: () => currentIndex().tree,
-    read: () => (book.status === "ready" ? READ_WITH[book.access] : "none"),
+    read: () => (book.status === "ready" && canRead(book.access) ? book.access : undefined),
     onCompared: (touched) => publish(touched),
     onSyncDue: () => syncListeners.forEach((listener) => listener())
   });
-  const readTree = () =>
-    buildTagTree(Array.from(records.entries("tags").values(), ({ record }) => record));
-  const store = createStore(() => stateWith(indexEveryone(readTree())));
+  const store = createStore(() => stateWith(indexEveryone(buildTagTree(all("tags")))));
   const currentIndex = (): TagIndex => store.getState().index;
 
   function indexEveryone(tree: TagTree): TagIndex {
-    const tagsByPerson = matcher
-      .everyone()
-      .map((entry) => (entry.tagIds ??= tagsOfEntry(tree, entry)));
-    return buildTagIndex(tree, book.directory, tagsByPerson);
+    const tags = matcher.everyone().map((entry) => (entry.tagIds ??= tagsOfEntry(tree, entry)));
+    return buildTagIndex(tree, book.directory, tags);
   }
 
   function stateWith(index: TagIndex): TaggingState {
-    const deleted = upkeep.deletedCards();
+    const deleted = upkeep.deletedPeople();
     let list: NotFoundPerson[] | undefined;
     return {
       index,
       notFound: () => (list ??= deleted ? listNotFound(matcher, index.tree, deleted) : []),
       leftOutBy: (withoutIds) => leftOutByNumber(matcher, index.tree, withoutIds),
-      findSharing: (contactId) => findSharing(matcher, contactId, () => records.live("joins"))
+      findSharing: (contactId) => findSharing(matcher, contactId)
     };
   }
 
-  function publish(touched: readonly Entry[], index = currentIndex()) {
-    const tags = new Map<number, readonly string[]>();
-    touched.forEach(forgetTags);
-    touched.forEach((entry) => {
-      if (entry.tagIds) return;
-      const position = book.directory.positionOf.get(entry.contact.deviceContactId) ?? -1;
-      if (matcher.everyone()[position] === entry)
-        tags.set(position, (entry.tagIds = tagsOfEntry(index.tree, entry)));
+  /** Updates the index for these entries, or builds it again where that is less work. */
+  function publish(touched: readonly Entry[], tree = currentIndex().tree) {
+    const [last, { directory }] = [currentIndex(), book];
+    touched.forEach((entry) => (entry.tagIds = undefined));
+    const isReordered = last.directory.positionOf !== directory.positionOf;
+    if (isReordered || touched.length > directory.contacts.length) {
+      return store.setState(stateWith(indexEveryone(tree)));
+    }
+    const changes = touched.flatMap((entry) => {
+      const position = directory.positionOf.get(entry.contact.deviceContactId) ?? -1;
+      if (entry.tagIds || matcher.everyone()[position] !== entry) return [];
+      return [[position, (entry.tagIds = tagsOfEntry(tree, entry))] as const];
     });
-    store.setState(stateWith(tags.size > 0 ? withPeopleTags(index, tags) : index));
+    const index = tree === last.tree ? last : withTree(last, tree);
+    const isSame = changes.length === 0 && directory === last.directory;
+    store.setState(stateWith(isSame ? index : withPeopleTags({ ...index, directory }, changes)));
   }
 
-  /** The cards with a link to a tag that has just arrived, gone or been merged. */
-  function cardsOfChangedTags(before: TagTree, after: TagTree) {
-    const ids = [before, after].flatMap(({ nodes, forwards }) => [
-      ...nodes.keys(),
-      ...forwards.keys()
-    ]);
+  /** The people with a link to a tag that has just arrived, gone or been merged. */
+  function peopleOfChangedTags(before: TagTree, after: TagTree) {
+    const ids = [before, after].flatMap((tree) => [...tree.nodes.keys(), ...tree.forwards.keys()]);
     const changed = new Set(ids.filter((id) => liveTagId(before, id) !== liveTagId(after, id)));
     if (changed.size === 0) return [];
-    return matcher.cards.filter(({ links }) => links.some((link) => changed.has(link.tagId)));
+    return matcher.people.filter(({ links }) => links.some((link) => changed.has(link.tagId)));
   }
 
-  function followRecords({ origin, tags, contactTags, joins }: RecordEvent) {
+  function followRecords(event: RecordEvent) {
+    const { tags, contactTags, joins } = event;
     if (tags.length + contactTags.length + joins.length === 0) return;
-    const last = currentIndex();
-    const index = tags.length > 0 ? withTree(last, readTree()) : last;
-    const joined = joins.flatMap(({ before, after }) => {
-      const isLive = after?.deleted === false;
-      const join = (after ?? before) as Join;
-      return isLive === (before?.deleted === false) ? [] : matcher.setJoin(join, isLive);
-    });
+    const last = currentIndex().tree;
+    const tree = tags.length > 0 ? buildTagTree(all("tags")) : last;
+    const joined = joins.flatMap(({ before, after }) => [
+      ...(before?.deleted === false ? matcher.removeJoin(before) : []),
+      ...(after?.deleted === false ? matcher.addJoin(after) : [])
+    ]);
     const changed = [
       ...contactTags.flatMap(({ before }) => (before ? matcher.removeLink(before) : [])),
       ...matcher.addLinks(contactTags.flatMap(({ after }) => after ?? [])),
-      ...(index === last ? [] : cardsOfChangedTags(last.tree, index.tree))
+      ...(tree === last ? [] : peopleOfChangedTags(last, tree))
     ];
-    if (origin === "sync" || tags.length + joins.length > 0) {
-      upkeep.noteChange(
-        contactTags.flatMap(({ before, after }) =>
-          before?.nameHint &&
-          !before.deleted &&
-          after?.nameHint &&
-          !matcher.areOnePerson(cardOfLink(before), cardOfLink(after))
-            ? before
-            : []
-        )
-      );
-    }
-    publish([...matcher.match(changed), ...matcher.matchAround(joined)], index);
+    publish(matcher.match(changed).concat(matcher.matchAround(joined)), tree);
+    upkeep.noteChange(event);
   }
 
   function followBook(next: Book) {
-    const last = book;
     // Who was there until now is what tells an edited contact from a stranger.
     upkeep.compare();
-    upkeep.forgetRead();
-    book = next;
-    if (next.region !== last.region) {
+    if (next.region !== book.region) {
       reader = undefined;
-      matcher.setContacts({ contacts: [], positionOf: new Map() });
+      upkeep.noteRead(matcher.setContacts({ contacts: [], positionOf: new Map() }));
     }
-    const touched = matcher.setContacts(next.directory);
-    const hasSameOrder = next.directory.positionOf === last.directory.positionOf;
-    if (hasSameOrder) publish(touched, { ...currentIndex(), directory: next.directory });
-    else {
-      touched.forEach(forgetTags);
-      store.setState(stateWith(indexEveryone(currentIndex().tree)));
-    }
+    book = next;
+    const changes = matcher.setContacts(next.directory);
+    upkeep.noteRead(changes);
+    publish(changes.touched);
     upkeep.compareSoon();
   }
 
@@ -168,7 +143,7 @@ export function openTaggingEngine(
     /** Call before anything else can change the records. Returns what stops it. */
     start() {
       const stops = [records.subscribe(followRecords), bookStore.subscribe(followBook)];
-      if (upgradeFromFormat1(storage, records, seen)) publish(matcher.match(matcher.cards));
+      if (upgradeFromFormat1(storage, records, seen)) publish(matcher.match(matcher.people));
       if (bookStore.getState() === book) upkeep.compareSoon();
       else followBook(bookStore.getState());
       return () => [...stops, upkeep.stop].forEach((stop) => stop());
