@@ -34,11 +34,14 @@ export function useTagIndex(): TagIndex {
 
 const NOBODY: readonly NotFoundPerson[] = [];
 
-/** Tagged people who have no contact on this phone. Nobody, while either side is still loading. */
-export function useNotFound(): readonly NotFoundPerson[] {
-  const list = useStore(useTaggingEngine().store, (state) => state.notFound);
+/**
+ * Tagged people who have no contact on this phone. Nobody, while either side is still loading or
+ * the list isn't wanted: making it reads every link.
+ */
+export function useNotFound(isWanted = true): readonly NotFoundPerson[] {
+  const list = useStore(useTaggingEngine().store, (state) => isWanted && state.notFound);
   const missing = useMissingKinds();
-  return missing.includes("contactTags") || missing.includes("joins") ? NOBODY : list();
+  return !list || missing.includes("contactTags") || missing.includes("joins") ? NOBODY : list();
 }
 
 /** How many people the filter asks for and can't find on this phone. */

@@ -19,6 +19,7 @@ import { useContactsGate } from "@/hooks/contacts/useContactsGate";
 import { useEditorTags } from "@/hooks/contacts/useEditorTags";
 import { useGoBack } from "@/hooks/shell/useGoBack";
 import { useLeaveGuard } from "@/hooks/shell/useLeaveGuard";
+import { useWhile } from "@/hooks/shell/useWhileFocused";
 import { contactWithId } from "@/logic/contacts/directory";
 import { displayName } from "@/logic/contacts/names";
 import { showNotice } from "@/services/notices";
@@ -55,8 +56,12 @@ interface ContactEditorProps {
 function ContactEditor({ opened, onReopen, onBack }: ContactEditorProps) {
   const router = useRouter();
   const addressBook = useAddressBookStore();
-  const directory = useAddressBook((book) => book.directory);
   const editor = useContactEditor(opened);
+  // Or the form would find its own number in the contact that it has just saved, and warn of it.
+  const directory = useWhile(
+    !editor.busy,
+    useAddressBook((book) => book.directory)
+  );
   const tags = useEditorTags(opened?.deviceContactId);
   const [tagging, setTagging] = useState(false);
   // In a run of new contacts: how many are done, and what became of the last.

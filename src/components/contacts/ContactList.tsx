@@ -12,9 +12,8 @@ import { numberToTellApart } from "@/logic/contacts/directory";
 import { rowFrame, type ListShape } from "@/logic/contacts/listLayout";
 import type { DateSection } from "@/logic/contacts/listOrder";
 import { rowOfStop, type RailStop } from "@/logic/contacts/railStops";
-import { rowTags } from "@/logic/contacts/rowTags";
 import { countPeople } from "@/logic/counting";
-import { tagsOfPerson, type TagIndex } from "@/logic/filter/tagIndex";
+import type { TagIndex } from "@/logic/filter/tagIndex";
 import type { DoNotTextList } from "@/logic/sending/doNotText";
 import type { Contact } from "@/types/contact";
 import { ContactRow, contactRowHeight, TICK_LANE_WIDTH } from "./ContactRow";
@@ -51,7 +50,7 @@ const NO_TAG_IDS: readonly string[] = [];
 /** Rows have one known height, so neither a new result nor a jump costs more in a longer list. */
 export function ContactList(props: ContactListProps) {
   const { index, doNotText, positions, subject, ticks, header, onOpen, onLongPress } = props;
-  const { directory, tree } = index;
+  const { directory } = index;
   const { sections = NO_SECTIONS, wantedTagIds = NO_TAG_IDS, canTickSection } = props;
   const list = useRef<VirtualizedList<number>>(null);
   const offset = useRef(0);
@@ -105,9 +104,8 @@ export function ContactList(props: ContactListProps) {
           <SectionHeading section={section} height={shape.heading} ticks={ticksFor(section)} />
         )}
         <ContactRow
-          {...{ row, contact }}
+          {...{ row, contact, index, position, wantedTagIds }}
           number={numberToTellApart(directory, position, props.homeCountry)}
-          tags={rowTags(tree, tagsOfPerson(index, position), wantedTagIds)}
           doNotText={doNotText.hasContact(contact)}
           ticked={ticks?.isTicked(contact)}
           onPress={press}

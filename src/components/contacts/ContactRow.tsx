@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Glyph } from "@/components/ui/Glyph";
@@ -9,16 +10,20 @@ import { Tick } from "@/components/ui/Tick";
 import { useFontScale } from "@/components/ui/useFontScale";
 import { COLUMN_WIDTH, SPACE } from "@/constants/tokens";
 import { displayName } from "@/logic/contacts/names";
-import { pillsThatFit, type RowTag } from "@/logic/contacts/rowTags";
+import { pillsThatFit, rowTags } from "@/logic/contacts/rowTags";
+import { tagsOfPerson, type TagIndex } from "@/logic/filter/tagIndex";
 import type { Contact } from "@/types/contact";
 import { Initials, INITIALS_SIZE } from "./Initials";
 
 interface ContactRowProps {
   row: number;
   contact: Contact;
+  index: TagIndex;
+  /** The contact's place in the index. */
+  position: number;
+  wantedTagIds: readonly string[];
   /** Shown when someone else has the same name. */
   number?: string;
-  tags: readonly RowTag[];
   doNotText: boolean;
   /** Makes the row a checkbox. */
   ticked?: boolean;
@@ -40,8 +45,11 @@ export function contactRowHeight(fontScale: number): number {
   return Math.ceil(TWO_LINES * Math.max(1, fontScale)) + SPACE.sm;
 }
 
-export function ContactRow(props: ContactRowProps) {
-  const { row, contact, number, tags, doNotText, ticked, onPress, onLongPress } = props;
+/** Its props keep their identity, so a list that scrolls or is measured redraws no row. */
+export const ContactRow = memo(function ContactRow(props: ContactRowProps) {
+  const { row, contact, index, position, wantedTagIds, number, doNotText, ticked } = props;
+  const { onPress, onLongPress, onTickUpTo } = props;
+  const tags = rowTags(index.tree, tagsOfPerson(index, position), wantedTagIds);
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
@@ -65,7 +73,7 @@ export function ContactRow(props: ContactRowProps) {
         role={ticked === undefined ? "button" : "checkbox"}
         aria-checked={ticked}
         accessibilityActions={ticked === undefined ? undefined : RANGE_ACTIONS}
-        onAccessibilityAction={() => props.onTickUpTo(row)}
+        onAccessibilityAction={() => onTickUpTo(row)}
         onPress={() => onPress(row)}
         onLongPress={onLongPress && (() => onLongPress(row))}
         style={[styles.row, { height: contactRowHeight(fontScale) }]}
@@ -118,7 +126,7 @@ export function ContactRow(props: ContactRowProps) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   row: { paddingStart: TICK_LANE_WIDTH },

@@ -1,10 +1,10 @@
-import { StyleSheet } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, StyleSheet } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Column, layout } from "@/components/ui/Layout";
 import { LiveText } from "@/components/ui/LiveText";
+import { usePalette } from "@/components/ui/themedStyles";
 
 export interface ContactsGateProps {
   reason: "loading" | "undetermined" | "denied" | "failed";
@@ -15,11 +15,13 @@ export interface ContactsGateProps {
 
 /** Stands in for a screen's content until the address book can be read. It scrolls by itself. */
 export function ContactsGate({ reason, onAllow, onOpenSettings, onRetry }: ContactsGateProps) {
+  const { accent } = usePalette();
   switch (reason) {
     case "loading":
       return (
         <Column gap="md" style={styles.waiting}>
-          <ActivityIndicator aria-hidden />
+          {/* Paper's spinner takes long to set up, and this one shows at every start. */}
+          <ActivityIndicator aria-hidden color={accent} />
           <LiveText tone="muted">Reading your contacts…</LiveText>
         </Column>
       );

@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from "react";
+import { memo, useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
-import { PillButton } from "@/components/ui/Pill";
+import { PillButton, type PillButtonProps } from "@/components/ui/Pill";
 import { themedStyles } from "@/components/ui/themedStyles";
+import { useStableCallback } from "@/components/ui/useStableCallback";
 import { SPACE } from "@/constants/tokens";
 import { countPeople, formatNumber } from "@/logic/counting";
 import { drillTo, offeredTags, roleOf, withRole } from "@/logic/filter/filterEditing";
@@ -26,6 +27,7 @@ export function FilterPills({ index, filter, onChange, onOpenPicker }: FilterPil
   const { tree } = index;
   const styles = useStyles();
   const strip = useRef<ScrollView>(null);
+  const isScrolled = useRef(false);
   const [tappedHere, setTappedHere] = useState<readonly string[]>([]);
   const offered = offeredTags(tree, filter);
   const { open, up } = offered;
@@ -42,17 +44,17 @@ export function FilterPills({ index, filter, onChange, onOpenPicker }: FilterPil
   const start = [open?.id, ...front].join();
 
   useEffect(() => {
-    strip.current?.scrollTo({ x: 0, animated: false });
+    if (isScrolled.current) strip.current?.scrollTo({ x: 0, animated: false });
   }, [start]);
 
-  function toggle(id: string) {
+  const toggle = useStableCallback((id: string) => {
     const node = tree.nodes.get(id);
     const others = tappedHere.filter((other) => other !== id && active.includes(other));
     setTappedHere(active.includes(id) ? others : [...others, id]);
     if (id === UNTAGGED) onChange({ ...filter, untagged: !filter.untagged });
     else if (node && !active.includes(id)) onChange(drillTo(tree, filter, node));
     else onChange(withRole(filter, id, "unused"));
-  }
+  });
 
   function lookOf(id: string) {
     if (id === UNTAGGED) return { label: "Untagged" };
@@ -71,13 +73,7 @@ export function FilterPills({ index, filter, onChange, onOpenPicker }: FilterPil
   }
 
   const pill = (id: string) => (
-    <PillButton
-      key={id}
-      role="checkbox"
-      {...lookOf(id)}
-      selected={active.includes(id)}
-      onPress={() => toggle(id)}
-    />
+    <TagPill key={id} tagId={id} {...lookOf(id)} selected={active.includes(id)} onToggle={toggle} />
   );
   const more = (key: string, spokenLabel: string) => (
     <PillButton key={key} label="More…" spokenLabel={spokenLabel} onPress={onOpenPicker} />
@@ -88,6 +84,8 @@ export function FilterPills({ index, filter, onChange, onOpenPicker }: FilterPil
       ref={strip}
       horizontal
       showsHorizontalScrollIndicator={false}
+      onScroll={({ nativeEvent }) => void (isScrolled.current = nativeEvent.contentOffset.x !== 0)}
+      scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.strip}
     >
@@ -112,6 +110,13 @@ export function FilterPills({ index, filter, onChange, onOpenPicker }: FilterPil
     </ScrollView>
   );
 }
+
+type TagPillProps = PillButtonProps & { tagId: string; onToggle: (tagId: string) => void };
+
+/** Its props are plain values, so a change of filter redraws only the pills that it alters. */
+const TagPill = memo(function TagPill({ tagId, onToggle, ...pill }: TagPillProps) {
+  return <PillButton role="checkbox" {...pill} onPress={() => onToggle(tagId)} />;
+});
 
 const useStyles = themedStyles((palette) => ({
   strip: { gap: SPACE.xs },

@@ -2,7 +2,6 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { PropsWithChildren } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ThemeProvider as PaperThemeProvider } from "react-native-paper";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { layout } from "@/components/ui/Layout";
@@ -27,11 +26,14 @@ export function ThemedApp({ scheme, children }: PropsWithChildren<{ scheme: "lig
   );
 }
 
-/** Keeps every screen clear of the system bars and the keyboard, in a phone-width column. */
+/**
+ * Keeps every screen clear of the system bars and the keyboard, in a phone-width column. Each list
+ * that can be dragged has its own gesture root, since one here would load Reanimated at every start.
+ */
 function AppFrame({ children }: PropsWithChildren) {
   const styles = useStyles();
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <View style={styles.window}>
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <SafeAreaView style={layout.fill}>
           <BuildLabel />
@@ -41,7 +43,7 @@ function AppFrame({ children }: PropsWithChildren) {
           </View>
         </SafeAreaView>
       </KeyboardAvoidingView>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -1,9 +1,10 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { layout, Words } from "@/components/ui/Layout";
 import { Tappable } from "@/components/ui/Tappable";
 import { Tick } from "@/components/ui/Tick";
 import { SPACE } from "@/constants/tokens";
+import type { TagNode } from "@/logic/tags/tagTree";
 import type { TreeRow } from "@/logic/tags/treeRows";
 import { TagRowText, TreeIndent } from "./TreeRowParts";
 
@@ -24,18 +25,19 @@ interface TagPickerRowProps {
   row: TreeRow;
   /** From `tagLabel`, so that two tags of one name are spoken differently. */
   label: string;
-  choice: TagChoice;
-  onToggle: () => void;
+  choiceFor: (node: TagNode) => TagChoice;
+  onToggle: (node: TagNode) => void;
 }
 
-export function TagPickerRow({ row, label, choice, onToggle }: TagPickerRowProps) {
+export const TagPickerRow = memo(function TagPickerRow(props: TagPickerRowProps) {
+  const { row, label, choiceFor, onToggle } = props;
   const { name, depth, children } = row.node;
-  const { checked, mark, detail, end, onPress } = choice;
+  const { checked, mark, detail, end, onPress } = choiceFor(row.node);
   const spoken = [label, detail, depth > 0 && `level ${depth + 1}`];
 
   return (
     <View style={layout.row}>
-      <TreeIndent name={label} depth={depth} open={row.open} onToggle={onToggle} />
+      <TreeIndent name={label} depth={depth} open={row.open} onToggle={() => onToggle(row.node)} />
       <View style={[layout.fill, layout.row, layout.wrap, styles.controls]}>
         <Words>
           <Tappable
@@ -60,7 +62,7 @@ export function TagPickerRow({ row, label, choice, onToggle }: TagPickerRowProps
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: { justifyContent: "flex-end" },

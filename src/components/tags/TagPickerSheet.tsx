@@ -98,8 +98,8 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
           <TagPickerRow
             row={item}
             label={tagLabel(tree, item.node.id)}
-            choice={choiceFor(item.node)}
-            onToggle={() => toggle(item.node)}
+            choiceFor={choiceFor}
+            onToggle={toggle}
           />
         )}
       />
@@ -121,7 +121,8 @@ interface HiddenMatchNoteProps {
 
 /** Says why a tag that the search would have found or made is not offered. */
 function HiddenMatchNote({ tree, hidden, query, path }: HiddenMatchNoteProps) {
-  const [match = path?.parent] = searchTree(tree, query)?.matches ?? [];
+  const [found] = searchTree(tree, query)?.matches ?? [];
+  const match = found ?? path?.parent;
   const message = match && isWithin(match, hidden) && placeRefusal(tree, hidden.tag, match.id);
   return message ? <Callout urgent message={message} /> : null;
 }

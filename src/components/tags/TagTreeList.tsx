@@ -1,6 +1,7 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { layout } from "@/components/ui/Layout";
 import { SPACE } from "@/constants/tokens";
 import { NO_KEYED_ROWS, rekey } from "@/logic/tags/rowKeys";
@@ -17,6 +18,8 @@ import { useScrollToRow } from "./useScrollToRow";
 import { useTreeDrag } from "./useTreeDrag";
 
 const NEVER = -1;
+/** Longer than `useScrollToRow` waits, so that rows are drawn where the list ends up. */
+const DRAW_AHEAD_AFTER_MS = 300;
 const ROOM_ABOVE = SPACE.xs;
 const NO_BOUNCE = { damping: 40, mass: 0.4, stiffness: 900, overshootClamping: true };
 
@@ -47,6 +50,15 @@ export function TagTreeList(props: TagTreeListProps) {
   );
   const { listRef, noteViewable } = useScrollToRow(rows, highlightedId);
   useEdgeScroll(listRef, values, landing !== undefined);
+
+  // Rows beyond the screen wait until those on it are drawn.
+  const [drawsAhead, setDrawsAhead] = useState(false);
+  if (isCovered && drawsAhead) setDrawsAhead(false);
+  useEffect(() => {
+    if (isCovered) return;
+    const timer = setTimeout(() => setDrawsAhead(true), DRAW_AHEAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [isCovered]);
 
   function lookOf(node: TagNode) {
     if (landing) return isWithin(node, landing.node) ? "traveling" : undefined;
@@ -79,25 +91,27 @@ export function TagTreeList(props: TagTreeListProps) {
 
   return (
     <View style={layout.fill} onPointerCancel={onPointerCancel}>
-      <DraggableFlatList
-        {...listProps}
-        ref={listRef}
-        testID="tag-tree"
-        renderItem={renderItem}
-        renderPlaceholder={({ item }) => <VacatedRow node={item.node} />}
-        onViewableItemsChanged={({ viewableItems }) => {
-          holdRowsStill();
-          noteViewable(viewableItems);
-        }}
-        getItemLayout={(data, index) => layouts.layoutOf(data ?? rows, index)}
-        animationConfig={NO_BOUNCE}
-        autoscrollThreshold={NEVER}
-        initialNumToRender={10}
-        windowSize={isCovered ? 1 : 3}
-        keyboardShouldPersistTaps="handled"
-        containerStyle={styles.container}
-        contentContainerStyle={styles.content}
-      />
+      <GestureHandlerRootView>
+        <DraggableFlatList
+          {...listProps}
+          ref={listRef}
+          testID="tag-tree"
+          renderItem={renderItem}
+          renderPlaceholder={({ item }) => <VacatedRow node={item.node} />}
+          onViewableItemsChanged={({ viewableItems }) => {
+            holdRowsStill();
+            noteViewable(viewableItems);
+          }}
+          getItemLayout={(data, index) => layouts.layoutOf(data ?? rows, index)}
+          animationConfig={NO_BOUNCE}
+          autoscrollThreshold={NEVER}
+          initialNumToRender={10}
+          windowSize={drawsAhead ? 3 : 1}
+          keyboardShouldPersistTaps="handled"
+          containerStyle={styles.container}
+          contentContainerStyle={styles.content}
+        />
+      </GestureHandlerRootView>
       {landing && values && (
         <>
           <LiftedTag node={landing.node} values={values} />

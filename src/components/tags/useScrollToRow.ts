@@ -1,7 +1,7 @@
 import { useEffect, useRef } from "react";
 import type { ViewToken } from "react-native";
 import type { FlatList } from "react-native-gesture-handler";
-import { useReducedMotion } from "react-native-reanimated";
+import { useReducedMotion } from "@/components/ui/useReducedMotion";
 import { useStableCallback } from "@/components/ui/useStableCallback";
 import type { TreeRow } from "@/logic/tags/treeRows";
 

@@ -1,11 +1,11 @@
 import { useRef, useState, type ReactNode } from "react";
 import { Platform, View } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
-import { State } from "react-native-gesture-handler";
-import { useReducedMotion } from "react-native-reanimated";
+import { GestureHandlerRootView, State } from "react-native-gesture-handler";
 import { layout } from "@/components/ui/Layout";
 import type { MenuRowProps } from "@/components/ui/MenuRow";
 import { themedStyles } from "@/components/ui/themedStyles";
+import { useReducedMotion } from "@/components/ui/useReducedMotion";
 import { CORNER, SPACE } from "@/constants/tokens";
 
 interface ReorderListProps<Item> {
@@ -47,27 +47,31 @@ export function ReorderList<Item>({ items, keyOf, renderRow, onMove }: ReorderLi
   }
 
   return (
-    <DraggableFlatList
-      testID="reorder-list"
-      data={rows}
-      keyExtractor={(row) => row.key}
-      activationDistance={ACTIVATION_DISTANCE}
-      animationConfig={{ stiffness, overshootClamping: true }}
-      windowSize={5}
-      containerStyle={layout.fill}
-      contentContainerStyle={styles.list}
-      onAnimValInit={({ panGestureState }) => void (gestureState.current = panGestureState)}
-      onDragBegin={(index) => void (passed.current = [index])}
-      onPlaceholderIndexChange={(index) => passed.current.length > 0 && passed.current.push(index)}
-      onDragEnd={drop}
-      // After a quick grab Android may scroll instead, and the list would hold the row for good.
-      onScrollBeginDrag={endDrag}
-      renderItem={({ item: { item }, drag, isActive }) => (
-        <View testID={isActive ? "lifted-row" : undefined} style={isActive && styles.lifted}>
-          {renderRow(item, drag)}
-        </View>
-      )}
-    />
+    <GestureHandlerRootView>
+      <DraggableFlatList
+        testID="reorder-list"
+        data={rows}
+        keyExtractor={(row) => row.key}
+        activationDistance={ACTIVATION_DISTANCE}
+        animationConfig={{ stiffness, overshootClamping: true }}
+        windowSize={5}
+        containerStyle={layout.fill}
+        contentContainerStyle={styles.list}
+        onAnimValInit={({ panGestureState }) => void (gestureState.current = panGestureState)}
+        onDragBegin={(index) => void (passed.current = [index])}
+        onPlaceholderIndexChange={(index) =>
+          passed.current.length > 0 && passed.current.push(index)
+        }
+        onDragEnd={drop}
+        // After a quick grab Android may scroll instead, and the list would hold the row for good.
+        onScrollBeginDrag={endDrag}
+        renderItem={({ item: { item }, drag, isActive }) => (
+          <View testID={isActive ? "lifted-row" : undefined} style={isActive && styles.lifted}>
+            {renderRow(item, drag)}
+          </View>
+        )}
+      />
+    </GestureHandlerRootView>
   );
 }
 

@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
   caption: sized(TEXT_SIZE.caption)
 });
 
-const useTones = themedStyles((palette) => ({
+export const useTones = themedStyles((palette) => ({
   text: { color: palette.text },
   muted: { color: palette.muted },
   accent: { color: palette.accent },

@@ -1,8 +1,8 @@
 import { createContext, use, useEffect, useRef, useState } from "react";
 import type { ReactNode, RefObject } from "react";
 import { ScrollView, View, type ScrollViewProps } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import { SPACE } from "@/constants/tokens";
+import { useReducedMotion } from "./useReducedMotion";
 
 interface FormErrors {
   /** Scrolls to an error, and remembers it until the function that is returned is called. */

@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import type { Tone } from "./AppText";
-import { usePalette } from "./themedStyles";
+import { StyleSheet, Text } from "react-native";
+import { useTones, type Tone } from "./AppText";
 
 export type GlyphName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -12,5 +12,18 @@ interface GlyphProps {
 
 /** Hidden from screen readers: the control around an icon carries its spoken label. */
 export function Glyph({ name, size = 22, tone = "text" }: GlyphProps) {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
+  // The library's component would check again for the font, which is loaded before any screen.
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.icon, useTones()[tone], { fontSize: size }]}
+    >
+      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: MaterialCommunityIcons.getFontFamily(), userSelect: "none" }
+});

@@ -38,7 +38,7 @@ export function Pill({ label, selected, icon, endIcon, tone = "accent", small }:
   );
 }
 
-type PillButtonProps = PillProps & TappableProps & { spokenLabel?: string };
+export type PillButtonProps = PillProps & TappableProps & { spokenLabel?: string };
 
 /** A button, or a checkbox or radio button when given that role. */
 export function PillButton(props: PillButtonProps) {

@@ -1,19 +1,23 @@
 import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 import type { PaletteTheme } from "@/constants/paperThemes";
-import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "@/constants/tokens";
+import type { Palette } from "@/constants/tokens";
 
 export function usePalette(): Palette {
   return useTheme<PaletteTheme>().palette;
 }
 
-/** Builds a component's styles for both themes once, and returns the hook that picks one. */
+/** Returns the hook for a component's styles, which are built when a theme first needs them. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (palette: Palette) => Styles & StyleSheet.NamedStyles<Styles>
 ): () => Styles {
-  const light = StyleSheet.create<Styles>(build(LIGHT_PALETTE));
-  const dark = StyleSheet.create<Styles>(build(DARK_PALETTE));
+  const built = new Map<Palette, Styles>();
+  function stylesFor(palette: Palette) {
+    let styles = built.get(palette);
+    if (!styles) built.set(palette, (styles = StyleSheet.create<Styles>(build(palette))));
+    return styles;
+  }
   return function useStyles() {
-    return useTheme().dark ? dark : light;
+    return stylesFor(usePalette());
   };
 }

@@ -2,9 +2,9 @@ import { useEffect } from "react";
 import { useAddressBook } from "@/context/AddressBookContext";
 import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
 import { createContactSearch, type ContactSearch } from "@/logic/contacts/search";
+import { whenIdle } from "@/services/whenIdle";
 import type { Directory } from "@/types/contact";
 
-const AFTER_FIRST_PAINT_MS = 300;
 const PEOPLE_PER_TURN = 300;
 
 // One search serves every screen, and goes when its directory does.
@@ -19,20 +19,19 @@ function searchOf(directory: Directory, homeCountry: string): ContactSearch {
 }
 
 /** Returns how to stop. */
-function prepareInTurns(search: ContactSearch) {
-  let timer = setTimeout(function prepareSome() {
-    if (search.prepareMore(PEOPLE_PER_TURN)) timer = setTimeout(prepareSome, 1);
-  }, AFTER_FIRST_PAINT_MS);
-  return () => clearTimeout(timer);
+function prepareInTurns(directory: Directory, homeCountry: string) {
+  let stop = whenIdle(function prepareSome() {
+    if (searchOf(directory, homeCountry).prepareMore(PEOPLE_PER_TURN)) stop = whenIdle(prepareSome);
+  });
+  return () => stop();
 }
 
 /** Positions in A–Z order, or undefined for a blank query. The search is prepared in idle moments. */
 export function useContactSearch(query: string): readonly number[] | undefined {
-  const directory = useAddressBook((book) => book.directory);
-  const homeCountry = useAddressBook((book) => book.homeCountry);
-  const search = searchOf(directory, homeCountry);
-
-  useEffect(() => prepareInTurns(search), [search]);
   // A hidden screen keeps its old search, so that saving a contact doesn't wait for a new one.
-  return useWhileFocused(search).find(query);
+  const directory = useWhileFocused(useAddressBook((book) => book.directory));
+  const homeCountry = useWhileFocused(useAddressBook((book) => book.homeCountry));
+
+  useEffect(() => prepareInTurns(directory, homeCountry), [directory, homeCountry]);
+  return query === "" ? undefined : searchOf(directory, homeCountry).find(query);
 }

@@ -1,9 +1,10 @@
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { useState } from "react";
 import { z } from "zod";
 import { useStore } from "zustand";
 import { useAccountStorage } from "@/context/RecordsContext";
 import { useNotFound } from "@/context/TaggingContext";
+import { useWhileFocused } from "@/hooks/shell/useWhileFocused";
 import { openStoredState } from "@/services/storage/storedState";
 
 /** The note comes back only if more than this go missing, as when an account is switched off. */
@@ -15,7 +16,7 @@ export function useNotFoundNote() {
   const storage = useAccountStorage();
   const [note] = useState(() => openStoredState(storage, "notFoundNote", schema, {}));
   const toldOf = useStore(note, (state) => state.toldOf);
-  const count = useNotFound().length;
+  const count = useWhileFocused(useNotFound(useIsFocused()).length);
   if (count <= (toldOf === undefined ? 0 : toldOf + FEW_MORE)) return undefined;
 
   const onDismiss = () => note.setState({ toldOf: count });

@@ -1,4 +1,4 @@
-import { useReducedMotion } from "react-native-reanimated";
+import { useReducedMotion } from "@/components/ui/useReducedMotion";
 
 /** Each route draws its own header, with `Page`. */
 export function useStackOptions() {

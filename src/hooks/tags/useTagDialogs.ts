@@ -19,10 +19,10 @@ interface Asked {
 export function useTagDialogs(onRemoved?: () => void) {
   const index = useTagIndex();
   const contactsAreRead = useContactsAreRead();
-  const notFound = useNotFound();
   const changes = useTagChanges();
   const draftTags = useDraftTags();
   const [asked, setAsked] = useState<Asked>();
+  const notFound = useNotFound(asked?.kind === "delete");
 
   const { tree } = index;
   const onClose = () => setAsked(undefined);

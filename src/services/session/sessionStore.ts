@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import { sessionReplySchema, type SessionReply } from "@protocol/api";
+import type { SessionReply } from "@protocol/api";
 import type { ScopedStorage } from "@/services/storage/scopedStorage";
 import { httpAccountApi } from "./accountApi";
 import { createApiClient } from "./apiClient";
@@ -30,7 +30,7 @@ interface SessionState {
 
 // Names the token's user. Deleting the app removes this, while iOS keeps the token in its keychain.
 const INSTALL_MARKER = "tokenOwner";
-const markerSchema = z.object({ user: sessionReplySchema.shape.user });
+const markerSchema = z.object({ user: z.object({ id: z.string(), email: z.string() }) });
 
 /** This many tokens fit the 2 KB that a keychain item is sure to hold. */
 const MAX_SIGNED_OUT_TOKENS = 40;
