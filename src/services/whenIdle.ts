@@ -1,5 +1,5 @@
 /** So that a phone that is never idle still gets to it. */
-const LONGEST_WAIT_MS = 500;
+const LONGEST_WAIT_MS = 1000;
 
 /** Runs `work` once nothing is waiting to be drawn. Returns how to call it off. */
 export function whenIdle(work: () => void): () => void {

@@ -1,8 +1,8 @@
 import { useMemo, useRef, useState, type KeyboardEvent } from "react";
-import { Platform, View, type GestureResponderEvent } from "react-native";
+import { Platform, Text, View, type GestureResponderEvent } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { themedStyles } from "@/components/ui/themedStyles";
-import { CORNER, SPACE, TOUCH_TARGET } from "@/constants/tokens";
+import { CORNER, FONT, SPACE, TOUCH_TARGET } from "@/constants/tokens";
 import { railStops, type RailStop } from "@/logic/contacts/railStops";
 import type { Directory } from "@/types/contact";
 
@@ -95,13 +95,9 @@ export function LetterRail({ directory, onJump }: LetterRailProps) {
         style={[styles.rail, { maxHeight: stops.length * SPACE.lg }, held && styles.held]}
       >
         {stops.map((stop, index) => (
-          <View key={stop.letter} style={styles.slot}>
-            {index % shownEvery === 0 && (
-              <AppText strong tone="accent" allowFontScaling={false} style={styles.letter}>
-                {stop.letter}
-              </AppText>
-            )}
-          </View>
+          <Text key={stop.letter} allowFontScaling={false} style={styles.letter}>
+            {index % shownEvery === 0 && stop.letter}
+          </Text>
         ))}
         {held && (
           <View style={[styles.bubble, { top: (current + 0.5) * slotHeight - BUBBLE / 2 }]}>
@@ -120,13 +116,15 @@ const useStyles = themedStyles((palette) => ({
   rail: {
     flex: 1,
     width: WIDTH,
+    alignItems: "center",
+    justifyContent: "space-around",
     borderRadius: CORNER.full,
     touchAction: "none",
     userSelect: "none"
   },
   held: { backgroundColor: palette.tint },
-  slot: { flex: 1, alignItems: "center", justifyContent: "center" },
-  letter: { fontSize: 11, lineHeight: 14, height: 14 },
+  // It takes up no height, so each is at the middle of its stop however short the rail is.
+  letter: { height: 14, marginVertical: -7, fontFamily: FONT.semibold, fontSize: 11, lineHeight: 14, color: palette.accent },
   bubble: {
     position: "absolute",
     end: WIDTH + SPACE.lg,
