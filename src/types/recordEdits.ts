@@ -16,13 +16,13 @@ export interface RecordEntry<Kind extends RecordKind> {
 /** One kind's entries by id, soft deletes included. Changes in place. */
 export interface Entries<Kind extends RecordKind> {
   get(id: string): RecordEntry<Kind> | undefined;
+  /** The entry with this record's id. For a link, this is quicker than taking the id apart. */
+  find(record: RecordDraft<Kind>): RecordEntry<Kind> | undefined;
   values(): Iterable<RecordEntry<Kind>>;
 }
 
 export interface RecordTable<Kind extends RecordKind> {
   rows: Entries<Kind>;
-  /** The entry with this record's id. For a link, this is quicker than taking the id apart. */
-  find(record: RecordDraft<Kind>): RecordEntry<Kind> | undefined;
   /** Gives the entry that each of `put` replaced, if any. */
   update(
     put: readonly RecordEntry<Kind>[],

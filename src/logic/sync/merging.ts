@@ -2,7 +2,7 @@ import { SOFT_DELETE_LIFETIME_MS } from "@protocol/limits";
 import { isKeptForGood, type RecordKind, type RecordOf } from "@protocol/records";
 import type { Entries, RecordEntry } from "@/types/recordEdits";
 
-const SLICE_SIZE = 4000;
+const SLICE_SIZE = 8000;
 
 type Fields = Record<string, unknown>;
 
@@ -27,7 +27,7 @@ export function takenFromServer<Kind extends RecordKind>(
 ): RecordEntry<Kind>[] {
   return arrived
     .filter((record) => {
-      const mine = entries.get(record.id);
+      const mine = entries.find(record);
       return (
         !mine || (mine.pushState === "pushed" && changedFields(record, mine.record).length > 0)
       );

@@ -42,7 +42,7 @@ export function settledByReply<Kind extends RecordKind>(
   const reasons = new Map(refused.map(({ id, message }) => [id, message]));
 
   return sent
-    .filter((record) => entries.get(record.id)?.record === record)
+    .filter((record) => entries.find(record)?.record === record)
     .map((record) => {
       const reason = reasons.get(record.id);
       return reason === undefined

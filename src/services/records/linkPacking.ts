@@ -32,6 +32,7 @@ const QUEUED = 2;
 const SOLE = 4;
 const PARKED = 8;
 const LINK = /^(\w+),(-?\w+)(?:,([\da-f])(?:,(\w*),(\w*))?)?$/;
+const FOUR_DIGITS = 36 ** 4;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const ESCAPED = "=";
 const HEX = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, "0"));
@@ -99,8 +100,17 @@ function textAt(texts: readonly string[], place: string): string {
   return text;
 }
 
+/** In two parts, because small whole numbers turn into text much faster than large ones. */
+function packTime(time: string): string {
+  const ms = Date.parse(time);
+  if (ms < FOUR_DIGITS) return ms.toString(36);
+  return (
+    Math.floor(ms / FOUR_DIGITS).toString(36) + (ms % FOUR_DIGITS).toString(36).padStart(4, "0")
+  );
+}
+
 function packLink({ record, pushState }: LinkEntry, { tags, notes }: TextLists): string {
-  const link = `${placeIn(tags, record.tagId)},${Date.parse(record.updatedAt).toString(36)}`;
+  const link = `${placeIn(tags, record.tagId)},${packTime(record.updatedAt)}`;
   const flags = (
     (record.deleted ? DELETED : 0) |
     (pushState === "queued" ? QUEUED : 0) |

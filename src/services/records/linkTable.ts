@@ -33,8 +33,7 @@ export function openLinkTable(
   }
 
   return {
-    rows: { get, values },
-    find,
+    rows: { get, find, values },
     update(put, drop) {
       const changed = new Set<LinkGroup>();
       const emptied: string[] = [];

@@ -84,7 +84,7 @@ export function openRecordStore(
     const lastDrafts = new Map<string | undefined, RecordDraft<Kind>>();
     for (const draft of drafts) lastDrafts.set((draft as { id?: string }).id, draft);
     for (const draft of lastDrafts.values()) {
-      const before = tables[kind].find(draft)?.record;
+      const before = tables[kind].rows.find(draft)?.record;
       // A reorder adds only 1 ms to the time, so it loses to any real edit made on another phone.
       const updatedAt =
         before && (before.updatedAt >= time || isOnlyReordered(before, draft))

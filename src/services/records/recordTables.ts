@@ -67,10 +67,10 @@ export function openRecordTables(
       decoder: z.custom<unknown[]>(Array.isArray).transform((rows) => rows.map(readRow)),
       onDamaged: () => onDamaged(name)
     });
-    const find = ({ id }: { id: string }) => table.rows.get(id);
+    const get = (id: string) => table.rows.get(id);
+    const find = ({ id }: { id: string }) => get(id);
     return {
-      rows: table.rows,
-      find,
+      rows: { get, find, values: () => table.rows.values() },
       update(put: readonly RecordEntry<Kind>[], drop: readonly string[]) {
         const replaced = put.map(({ record }) => find(record));
         table.update(put, drop);

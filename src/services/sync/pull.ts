@@ -76,7 +76,7 @@ async function queueEverything<Kind extends RecordKind>(run: SyncRun, kind: Kind
   );
   for (const slice of inSlices(groups)) {
     const put = slice
-      .filter((record) => entries.get(record.id)?.record === record)
+      .filter((record) => entries.find(record)?.record === record)
       .map((record) => ({ record, pushState: "queued" }));
     run.records.applyFromSync({ [kind]: { put } });
     await run.letScreenDraw();

@@ -158,18 +158,19 @@ test("keeps a purged record that is edited while the rest are being stored", asy
 test("stores a big first sync in slices, writing each link about once", async () => {
   await openPhone();
   const people = Array.from({ length: 1000 }, (_, n) => aContact(`P${n}`, `+1202555${n}`));
-  for (const tag of "ABCDEF") await server.push({ contactTags: people.map((p) => aLink(tag, p)) });
+  for (const tag of "ABCDEFGHIJ")
+    await server.push({ contactTags: people.map((p) => aLink(tag, p)) });
   const sliceSizes = [];
   phone.records.subscribe((event) => sliceSizes.push(event.contactTags.length));
   const write = vi.spyOn(phone.storage, "write");
   await phone.sync();
 
-  expect(phone.records.live("contactTags")).toHaveLength(6000);
-  expect(Math.max(...sliceSizes)).toBeLessThan(4100);
+  expect(phone.records.live("contactTags")).toHaveLength(10_000);
+  expect(Math.max(...sliceSizes)).toBeLessThan(8100);
   const linksWritten = write.mock.calls.reduce(
     (sum, [, data]) => sum + (data.links?.split(/[ ;]/).length ?? 0),
     0
   );
-  expect(linksWritten).toBeGreaterThanOrEqual(6000);
-  expect(linksWritten).toBeLessThan(6000 * 1.2);
+  expect(linksWritten).toBeGreaterThanOrEqual(10_000);
+  expect(linksWritten).toBeLessThan(10_000 * 1.2);
 });
