@@ -1,7 +1,6 @@
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { usePalette } from "@/components/ui/themedStyles";
 import { countOf } from "@/logic/counting";
 
 interface FirstSyncNoteProps {
@@ -12,7 +11,6 @@ interface FirstSyncNoteProps {
 
 /** Stands in for an empty list that is still on its way, so that nobody makes the same tags again. */
 export function FirstSyncNote({ downloaded, problem, onRetry }: FirstSyncNoteProps) {
-  const palette = usePalette();
   if (problem) {
     return (
       <EmptyState icon="cloud-off-outline" title="Your account hasn't loaded yet" message={problem}>
@@ -28,8 +26,7 @@ export function FirstSyncNote({ downloaded, problem, onRetry }: FirstSyncNotePro
       title="Loading your account"
       message={`Your tags and templates are on their way.${progress}`}
     >
-      {/* Not Paper's, which a browser draws again on every frame while the download runs. */}
-      <ActivityIndicator aria-label="Loading" color={palette.accent} />
+      <ActivityIndicator aria-label="Loading" />
     </EmptyState>
   );
 }
