@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState } from "react";
+import { memo, useDeferredValue, useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { PillButton, type PillButtonProps } from "@/components/ui/Pill";
 import { themedStyles } from "@/components/ui/themedStyles";
@@ -18,6 +18,8 @@ interface FilterPillsProps {
 }
 
 const UNTAGGED = "(untagged)";
+/** After the open tag's own pill, these more than fill the strip. */
+const CHILDREN_IN_VIEW = 4;
 
 /**
  * The way back up, the open tag and its children, then the top level. What was chosen elsewhere
@@ -41,6 +43,8 @@ export function FilterPills({ index, filter, onChange, onOpenPicker }: FilterPil
   const front = active.filter((id) => id !== open?.id && !staysInPlace(id));
   const inside = [...new Set([...front.filter(isChild), ...children])];
   const outside = [...new Set([...front.filter((id) => !isChild(id)), ...topLevel])];
+  // The pills that are out of view don't hold up the new list.
+  const hasJustOpened = useDeferredValue(open?.id) !== open?.id;
   const start = [open?.id, ...front].join();
 
   useEffect(() => {
@@ -101,7 +105,7 @@ export function FilterPills({ index, filter, onChange, onOpenPicker }: FilterPil
           />
         ),
         open && active.includes(open.id) && pill(open.id),
-        ...inside.map(pill),
+        ...(hasJustOpened ? inside.slice(0, CHILDREN_IN_VIEW) : inside).map(pill),
         open && offered.hasMoreChildren && more("inside", `More tags in ${open.name}`),
         open && <View key="divider" style={styles.divider} />,
         ...outside.map(pill),

@@ -12,6 +12,7 @@ import { searchTree } from "@/logic/tags/treeRows";
 import { CreatePathRow } from "./CreatePathRow";
 import { TagMatchCount } from "./TagMatchCount";
 import { TagPickerRow, type TagChoice } from "./TagPickerRow";
+import { useDrawsAhead } from "./useDrawsAhead";
 import { toggled, useTreeRows } from "./useTreeRows";
 
 /** A bigger tree starts closed, since scrolling all of it would be slower than opening it. */
@@ -44,6 +45,7 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
   const { title, tree, choiceFor, onClose, hiddenId, header, footer, error, onCreate } = props;
   const hidden = nodeOf(tree, hiddenId ?? null);
   const [hasScrolled, setHasScrolled] = useState(false);
+  const drawsAhead = useDrawsAhead();
   const [startsOpen] = useState(tree.order.length <= MOST_TAGS_SHOWN_OPEN);
   const [flipped, setFlipped] = useState<ReadonlySet<string>>(() =>
     ancestorIds(tree, startsOpen ? [] : props.revealIds)
@@ -75,7 +77,7 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
         data={rows}
         style={styles.list}
         // Every row drawn ahead slows opening and closing the sheet, so most wait for a scroll.
-        windowSize={hasScrolled ? 5 : 1.5}
+        windowSize={hasScrolled ? 5 : drawsAhead ? 1.5 : 1}
         onScroll={() => setHasScrolled(true)}
         keyExtractor={(row) => row.node.id}
         keyboardShouldPersistTaps="handled"

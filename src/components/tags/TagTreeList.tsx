@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -13,13 +13,12 @@ import { DropCaption, LiftedTag, VacatedRow } from "./DragMarks";
 import { trackRowLayouts } from "./rowLayouts";
 import { TagCell } from "./TagCell";
 import { TAG_ROW_HEIGHT, type TagRowProps } from "./TagRow";
+import { useDrawsAhead } from "./useDrawsAhead";
 import { useEdgeScroll } from "./useEdgeScroll";
 import { useScrollToRow } from "./useScrollToRow";
 import { useTreeDrag } from "./useTreeDrag";
 
 const NEVER = -1;
-/** Longer than `useScrollToRow` waits, so that rows are drawn where the list ends up. */
-const DRAW_AHEAD_AFTER_MS = 300;
 const ROOM_ABOVE = SPACE.xs;
 const NO_BOUNCE = { damping: 40, mass: 0.4, stiffness: 900, overshootClamping: true };
 
@@ -50,15 +49,7 @@ export function TagTreeList(props: TagTreeListProps) {
   );
   const { listRef, noteViewable } = useScrollToRow(rows, highlightedId);
   useEdgeScroll(listRef, values, landing !== undefined);
-
-  // Rows beyond the screen wait until those on it are drawn.
-  const [drawsAhead, setDrawsAhead] = useState(false);
-  if (isCovered && drawsAhead) setDrawsAhead(false);
-  useEffect(() => {
-    if (isCovered) return;
-    const timer = setTimeout(() => setDrawsAhead(true), DRAW_AHEAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [isCovered]);
+  const drawsAhead = useDrawsAhead(isCovered);
 
   function lookOf(node: TagNode) {
     if (landing) return isWithin(node, landing.node) ? "traveling" : undefined;

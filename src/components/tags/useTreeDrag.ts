@@ -108,7 +108,8 @@ export function useTreeDrag(
     data: rows.map((row): ListRow =>
       row.node.id === lastDrag.id ? { ...row, drags: lastDrag.count } : row
     ),
-    keyExtractor: ({ node, drags = 0 }) => `${keys.get(node.id)}:${drags}`,
+    keyExtractor: ({ node, drags }) =>
+      drags ? `${keys.get(node.id)}:${drags}` : keys.get(node.id)!,
     onDragBegin: begin,
     onRelease() {
       const landing = landingAt(newestSpot.current);
