@@ -41,7 +41,7 @@ export function absentFromServer<Kind extends RecordKind>(
   onServer: RecordGroups<Kind>
 ): string[] {
   const isOnServer = (record: RecordOf<Kind>) =>
-    onServer.get(groupKey(record))?.some(({ id }) => id === record.id);
+    onServer.get(keyOfGroup(record))?.some(({ id }) => id === record.id);
   return [...entries.values()]
     .filter(({ record, pushState }) => pushState === "pushed" && !isOnServer(record))
     .map(({ record }) => record.id);
@@ -55,7 +55,7 @@ export function expiredDeletes(entries: Iterable<RecordEntry<RecordKind>>, now: 
     .map(({ record }) => record.id);
 }
 
-function groupKey(record: RecordOf<RecordKind>): string {
+function keyOfGroup(record: RecordOf<RecordKind>): string {
   return "contactKey" in record ? record.contactKey : record.id;
 }
 
@@ -65,7 +65,7 @@ export function addToGroups<Kind extends RecordKind>(
   records: readonly RecordOf<Kind>[]
 ): void {
   for (const record of records) {
-    const key = groupKey(record);
+    const key = keyOfGroup(record);
     let group = groups.get(key);
     if (!group) groups.set(key, (group = []));
     const place = group.findIndex(({ id }) => id === record.id);
