@@ -67,7 +67,7 @@ export function planTagging(
     .filter((tagId) => !entry.tagIds?.includes(tagId))
     .map((tagId) => {
       const link = newLink(tagId, entry.contact.deviceContactId, card, sole);
-      const stored = links.get(link.id)?.record;
+      const stored = links.find(link)?.record;
       const isTaken =
         stored && !entry.people.some((one) => one.isSure && one.links.includes(stored));
       return isTaken ? underOwnKey(link) : link;

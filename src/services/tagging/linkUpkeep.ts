@@ -102,6 +102,9 @@ export function openLinkUpkeep(parts: UpkeepParts) {
     if (!read()) return;
     if (reads.unreadCount() <= CONTACTS_PER_TURN) compare();
     timer = setTimeout(function takeTurn() {
+      // A first read can show no edits, so it lets the first download finish.
+      const isDownloading = records.cursor.getState().missing.includes("contactTags");
+      if (isDownloading && seen.rows().size === 0) return;
       reads.readSome(CONTACTS_PER_TURN);
       if (reads.unreadCount() > 0) return void (timer = setTimeout(takeTurn));
       compare();
@@ -129,8 +132,6 @@ export function openLinkUpkeep(parts: UpkeepParts) {
         if (!areOnePerson(matcher, cardOfLink(before), cardOfLink(after))) overwritten.push(before);
       }
       if (overwritten.length > 0) parts.onSyncDue();
-      // A download goes first, since the list is waiting for its tags.
-      if (origin === "sync" && !news) compareSoon();
     },
 
     /** Keeps a contact's tags through an edit that leaves nothing to recognize them by. */
@@ -149,7 +150,7 @@ export function openLinkUpkeep(parts: UpkeepParts) {
     settleBeforePush() {
       const tags = reviveMergeTargets(tree());
       if (tags.length > 0) records.commit({ tags });
-      if (!news && read()) return;
+      if (!news && read()) return compareSoon();
       const { edits = [], gone = [] } = news ?? {};
       commitJoins(edits.flatMap((edit) => joinsForEdit(matcher, edit)));
       const deleted = findDeleted(matcher, gone);
