@@ -5,11 +5,10 @@ import { distinctEmails, distinctPhones } from "@/logic/contactCard/repeats";
 import { newId } from "@/services/newId";
 import { showNotice } from "@/services/notices";
 import {
-  ADDRESS_BOOK_KEY,
   grantPracticeAccess,
   readPracticeContacts,
   readPracticeDevice,
-  writePracticeContact
+  writePracticeContacts
 } from "@/services/practice/practiceStorage";
 import type { Contact } from "@/types/contact";
 import type { DeviceContacts } from "@/types/deviceContacts";
@@ -34,9 +33,9 @@ function shownOf(stored: Contact): Contact {
   };
 }
 
-function writeContact(contact: Contact) {
+function writeContacts(contacts: readonly Contact[]) {
   if (!canRead(readPracticeDevice().contactsAccess)) throw new Error("Access to contacts is off");
-  writePracticeContact(contact);
+  writePracticeContacts(contacts);
 }
 
 async function grantWithNotice() {
@@ -57,22 +56,24 @@ export const deviceContacts: DeviceContacts = {
 
   async create(edit) {
     const blank = { ...BLANK_CONTACT, deviceContactId: newId() };
-    writeContact(editedContact(blank, edit));
+    writeContacts([...readPracticeContacts(), editedContact(blank, edit)]);
     return blank.deviceContactId;
   },
 
   async reread(contactId) {
-    const stored = readPracticeContacts().find((contact) => contact.deviceContactId === contactId);
+    const everyone = readPracticeContacts();
+    const stored = everyone.find((contact) => contact.deviceContactId === contactId);
     if (!stored) throw new Error("The contact is gone");
     return {
       current: shownOf(stored),
-      apply: async (edit) => writeContact(editedContact(stored, edit))
+      apply: async (edit) =>
+        writeContacts(everyone.map((one) => (one === stored ? editedContact(one, edit) : one)))
     };
   },
 
   watch(onChange) {
     const onStorage = ({ key }: StorageEvent) => {
-      if (key === null || key === ADDRESS_BOOK_KEY) onChange();
+      if (key === null || key === "practice.addressBook") onChange();
     };
     window.addEventListener("storage", onStorage);
     return () => window.removeEventListener("storage", onStorage);

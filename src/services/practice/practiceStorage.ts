@@ -32,32 +32,22 @@ type StoredContact = Omit<Contact, "phones" | "emails"> & Partial<Contact>;
 // Checking every field of a large address book would distort the start-up benchmark.
 const addressBookSchema = z.custom<readonly StoredContact[]>(Array.isArray);
 
-export const ADDRESS_BOOK_KEY = "practice.addressBook";
-
 let lastBook: { text: string | null; contacts: readonly Contact[] } | undefined;
+const storedBook = () => localStorage.getItem("practice.addressBook");
 
 /** A phone reads one contact without reading all, so the text is parsed only when it has changed. */
 export function readPracticeContacts(): readonly Contact[] {
-  const text = localStorage.getItem(ADDRESS_BOOK_KEY);
+  const text = storedBook();
   if (lastBook?.text !== text) {
-    const stored = text === null ? PRACTICE_PEOPLE : addressBookSchema.parse(JSON.parse(text));
-    lastBook = { text, contacts: stored.map(withLists) };
+    const contacts = readPractice("addressBook", addressBookSchema)?.map(withLists);
+    lastBook = { text, contacts: contacts ?? PRACTICE_PEOPLE };
   }
   return lastBook.contacts;
 }
 
-/** Adds or replaces one contact. As on a phone, the others are not spelled out again. */
-export function writePracticeContact(contact: Contact): void {
-  const before = readPracticeContacts();
-  const old = before.find((one) => one.deviceContactId === contact.deviceContactId);
-  const contacts = old ? before.map((one) => (one === old ? contact : one)) : [...before, contact];
-  const place = JSON.stringify(old ?? before.at(-1) ?? contact);
-  // A book from outside may be spaced differently, and is then written whole.
-  const text = lastBook?.text?.includes(place)
-    ? lastBook.text.replace(place, () => (old ? "" : `${place},`) + JSON.stringify(contact))
-    : JSON.stringify(contacts);
-  localStorage.setItem(ADDRESS_BOOK_KEY, text);
-  lastBook = { text, contacts };
+export function writePracticeContacts(contacts: readonly Contact[]): void {
+  writePractice("addressBook", contacts);
+  lastBook = { text: storedBook(), contacts };
 }
 
 /** A missing list counts as empty. */
