@@ -4,27 +4,10 @@ import type { PushState, RecordEntry } from "@/types/recordEdits";
 
 export type LinkEntry = RecordEntry<"contactTags">;
 
-/** A list that only grows, so the place of a text in it stays the same. */
-interface TextList {
-  texts: string[];
-  /** Made at the first edit, since most starts only read. */
-  places?: Map<string, number>;
-}
-
-/** The texts that the links of one stored value refer to by place. */
-interface TextLists {
-  tags: TextList;
-  notes: TextList;
-  /** Set when a link is dropped, so that the next packing leaves its texts out. */
-  isOutdated?: boolean;
-}
-
 /** The links under one contact key. */
 export interface LinkGroup {
   contactKey: string;
   entries: LinkEntry[];
-  /** How the first `count` entries are stored, so that only later ones need packing. */
-  packed?: { text: string; count: number; lists: TextLists };
 }
 
 const DELETED = 1;
@@ -80,18 +63,11 @@ const unpackId = remembering((packed) => {
   return hex.replace(/(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
 });
 
-function placeIn(list: TextList, text: string | null): string {
+function placeIn(places: Map<string, string>, text: string | null): string {
   if (text === null) return "";
-  const places = (list.places ??= placesOf(list.texts));
   let place = places.get(text);
-  if (place === undefined) places.set(text, (place = list.texts.push(text) - 1));
-  return place.toString(36);
-}
-
-function placesOf(texts: readonly string[]): Map<string, number> {
-  const places = new Map<string, number>();
-  texts.forEach((text, place) => places.set(text, place));
-  return places;
+  if (place === undefined) places.set(text, (place = places.size.toString(36)));
+  return place;
 }
 
 function textAt(texts: readonly string[], place: string): string {
@@ -109,39 +85,29 @@ function packTime(time: string): string {
   );
 }
 
-function packLink({ record, pushState }: LinkEntry, { tags, notes }: TextLists): string {
-  const link = `${placeIn(tags, record.tagId)},${packTime(record.updatedAt)}`;
-  const flags = (
-    (record.deleted ? DELETED : 0) |
-    (pushState === "queued" ? QUEUED : 0) |
-    (record.sole ? SOLE : 0) |
-    (record.parked ? PARKED : 0)
-  ).toString(36);
-  const refusal = typeof pushState === "string" ? null : pushState.refused;
-  if (record.nameHint === null && refusal === null)
-    return flags === "0" ? link : `${link},${flags}`;
-  return `${link},${flags},${placeIn(notes, record.nameHint)},${placeIn(notes, refusal)}`;
-}
-
-function packGroup(group: LinkGroup, lists: TextLists): string {
-  const { entries } = group;
-  const kept = group.packed?.lists === lists ? group.packed : undefined;
-  if (kept?.count === entries.length) return kept.text;
-  const parts = entries.slice(kept?.count).map((entry) => packLink(entry, lists));
-  if (kept) parts.unshift(kept.text);
-  group.packed = { text: parts.join(" "), count: entries.length, lists };
-  return group.packed.text;
-}
-
-/** Notes in each group how it was packed. */
 export function packLinks(groups: LinkGroup[]): PackedLinks {
-  const last = groups.find((group) => group.packed)?.packed?.lists;
-  const lists = last && !last.isOutdated ? last : { tags: { texts: [] }, notes: { texts: [] } };
+  const tags = new Map<string, string>();
+  const notes = new Map<string, string>();
+
+  function pack({ record, pushState }: LinkEntry): string {
+    const link = `${placeIn(tags, record.tagId)},${packTime(record.updatedAt)}`;
+    const flags = (
+      (record.deleted ? DELETED : 0) |
+      (pushState === "queued" ? QUEUED : 0) |
+      (record.sole ? SOLE : 0) |
+      (record.parked ? PARKED : 0)
+    ).toString(36);
+    const refusal = typeof pushState === "string" ? null : pushState.refused;
+    if (record.nameHint === null && refusal === null)
+      return flags === "0" ? link : `${link},${flags}`;
+    return `${link},${flags},${placeIn(notes, record.nameHint)},${placeIn(notes, refusal)}`;
+  }
+
   return {
     keys: groups.map((group) => group.contactKey),
-    links: groups.map((group) => packGroup(group, lists)).join(";"),
-    tags: lists.tags.texts.map(packId).join(" "),
-    notes: lists.notes.texts
+    links: groups.map((group) => group.entries.map(pack).join(" ")).join(";"),
+    tags: Array.from(tags.keys(), packId).join(" "),
+    notes: [...notes.keys()]
   };
 }
 
@@ -175,10 +141,8 @@ export function unpackLinks(packed: PackedLinks, userId: string): LinkGroup[] {
     };
   }
 
-  const lists = { tags: { texts: tagIds }, notes: { texts: notes } };
-  return keys.map((contactKey, index) => {
-    const text = links[index] as string;
-    const entries = text.split(" ").map((link) => unpack(link, contactKey));
-    return { contactKey, entries, packed: { text, count: entries.length, lists } };
-  });
+  return keys.map((contactKey, index) => ({
+    contactKey,
+    entries: (links[index] as string).split(" ").map((link) => unpack(link, contactKey))
+  }));
 }

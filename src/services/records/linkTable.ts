@@ -49,8 +49,6 @@ export function openLinkTable(
       for (const entry of drop.flatMap((id) => get(id) ?? [])) {
         const group = groupToChange(entry.record.contactKey);
         group.entries = group.entries.filter((other) => other !== entry);
-        if (group.packed) group.packed.lists.isOutdated = true;
-        group.packed = undefined;
       }
       const replaced = put.map((entry) => {
         const { tagId, contactKey } = entry.record;
@@ -59,7 +57,6 @@ export function openLinkTable(
         if (place < 0) return void group.entries.push(entry);
         const before = group.entries[place];
         group.entries[place] = entry;
-        group.packed = undefined;
         return before;
       });
       for (const group of changed) {
