@@ -110,6 +110,12 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
     return touched;
   }
 
+  /** Links bear only on a guess, so a sure match stands when they change. */
+  function matchRelinked(changed: readonly Person[]): Entry[] {
+    const shown = changed.flatMap(({ isSure, shownOn }) => (isSure ? shownOn : NONE));
+    return shown.concat(match(changed.filter(({ isSure }) => !isSure)));
+  }
+
   /** A guess follows the joins of whoever had the number, so it depends on all their cards. */
   const matchAround = (changed: readonly Person[]) =>
     match(changed.concat(changed.flatMap(({ cards }) => cards).flatMap((c) => nearCard(c).people)));
@@ -138,7 +144,16 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
 
   return {
     ...grouped,
-    ...{ entryWithId, isListed, entriesWith, digestOf, readNumber, match, matchAround },
+    ...{
+      entryWithId,
+      isListed,
+      entriesWith,
+      digestOf,
+      readNumber,
+      match,
+      matchAround,
+      matchRelinked
+    },
     everyone: () => entries,
     /** The digest of a contact that has no name. */
     noName: digestName({ deviceContactId: "", phones: [], emails: [] }),

@@ -117,7 +117,7 @@ export function openTaggingEngine(
       ...matcher.addLinks(contactTags.flatMap(({ after }) => after ?? [])),
       ...(tree === last ? [] : peopleOfChangedTags(last, tree))
     ];
-    publish(matcher.match(changed).concat(matcher.matchAround(joined)), tree);
+    publish(matcher.matchRelinked(changed).concat(matcher.matchAround(joined)), tree);
     upkeep.noteChange(event);
   }
 
