@@ -234,3 +234,11 @@ test("a long address book is compared after the list shows, with the same result
   expect(phone.shown()).toEqual({ c0: ["Gym"] });
   expect(phone.notFound()).toEqual([{ numbers: [LANDLINE], tags: BUYER }]);
 });
+
+test("a long address book on a new phone is remembered once the first download is over", async () => {
+  const crowd = Array.from({ length: 900 }, (_, at) => person(`c${at}`, `P${at}`));
+  const { account } = await withFirstTagged(person(7, "Ana", OLD));
+  const next = await account.phoneWith([person(91, "Ana", OLD), ...crowd]);
+  await next.restart([person(91, "Ana", NEW), ...crowd]);
+  expect(next.shown()).toEqual({ 91: BUYER });
+});
