@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { AppState, Platform } from "react-native";
+import { AccessibilityInfo, AppState, Platform } from "react-native";
 import { aContact } from "../support/builders";
 import { fakeAddressBook } from "./fakes/expo-contacts";
 import { fakeLinks } from "./fakes/expo-linking";
@@ -92,6 +92,15 @@ describe("the contact editor", () => {
     expect(fakeAddressBook.calls).toMatchObject([[isIos ? "create" : "createInForm", lee]]);
     expect(fakeAddressBook.withoutAccount).toEqual([]);
     expect(screen.getByText("@lee")).toBeOnTheScreen();
+  });
+
+  it("doesn't warn that the number it has just saved is already saved", async () => {
+    await typeLee();
+    await press("Save");
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
+      expect.stringContaining("already saved")
+    );
   });
 
   it("keeps what was typed until the phone has it", async () => {
