@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
 import { SearchField } from "@/components/ui/SearchField";
@@ -17,6 +17,9 @@ import { toggled, useTreeRows } from "./useTreeRows";
 
 /** A bigger tree starts closed, since scrolling all of it would be slower than opening it. */
 const MOST_TAGS_SHOWN_OPEN = 80;
+
+/** The least height that the title, the search field and the footer take from the rows. */
+const AROUND_ROWS = 220;
 
 const STILL_LOADING = "Your account's tags haven't loaded yet, so some may be missing here.";
 
@@ -46,6 +49,7 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
   const hidden = nodeOf(tree, hiddenId ?? null);
   const [hasScrolled, setHasScrolled] = useState(false);
   const drawsAhead = useDrawsAhead();
+  const rowsInView = Math.ceil((useWindowDimensions().height - AROUND_ROWS) / SPACE.xxl);
   const [startsOpen] = useState(tree.order.length <= MOST_TAGS_SHOWN_OPEN);
   const [flipped, setFlipped] = useState<ReadonlySet<string>>(() =>
     ancestorIds(tree, startsOpen ? [] : props.revealIds)
@@ -76,6 +80,7 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
         key={matchCount === undefined ? "all" : "found"}
         data={rows}
         style={styles.list}
+        initialNumToRender={Math.max(1, rowsInView)}
         // Every row drawn ahead slows opening and closing the sheet, so most wait for a scroll.
         windowSize={hasScrolled ? 5 : drawsAhead ? 1.5 : 1}
         onScroll={() => setHasScrolled(true)}
