@@ -89,9 +89,9 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
   }
 
   /** Matches these people again, and gives the entries whose tags may have changed. */
-  function match(changed: Iterable<Person>): Entry[] {
+  function match(changed: readonly Person[]): Entry[] {
     const touched: Entry[] = [];
-    new Set(changed).forEach((person) => {
+    changed.forEach((person) => {
       // Indexed loops, because with no JIT an iterator or a callback costs more than the work here.
       for (let at = 0; at < person.shownOn.length; at++) {
         const entry = person.shownOn[at]!;
@@ -113,12 +113,14 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
   /** Links bear only on a guess, so a sure match stands when they change. */
   function matchRelinked(changed: readonly Person[]): Entry[] {
     const shown = changed.flatMap(({ isSure, shownOn }) => (isSure ? shownOn : NONE));
-    return shown.concat(match(changed.filter(({ isSure }) => !isSure)));
+    return shown.concat(match([...new Set(changed.filter(({ isSure }) => !isSure))]));
   }
 
   /** A guess follows the joins of whoever had the number, so it depends on all their cards. */
-  const matchAround = (changed: readonly Person[]) =>
-    match(changed.concat(changed.flatMap(({ cards }) => cards).flatMap((c) => nearCard(c).people)));
+  function matchAround(changed: readonly Person[]): Entry[] {
+    const around = changed.flatMap(({ cards }) => cards).flatMap((card) => nearCard(card).people);
+    return match([...new Set(changed.concat(around))]);
+  }
 
   function readQuickly({ number }: Phone): string {
     const bare = number.replace(PUNCTUATION, "");
@@ -169,7 +171,7 @@ export function createMatcher({ digestName, readNumber, namesSeenWith }: Readers
     setContacts(directory: Directory) {
       const [before, added] = [entries, [] as Entry[]];
       entries = directory.contacts.map((contact) => {
-        let entry = entryWithId(contact.deviceContactId);
+        let entry = before.length > 0 ? entryWithId(contact.deviceContactId) : undefined;
         if (entry?.contact !== contact) added.push((entry = addEntry(contact)));
         return entry;
       });

@@ -29,9 +29,9 @@ export interface Person {
 
 export const NONE: readonly never[] = [];
 
-/** Nearly every list here has one item, and spreading is slow with no JIT. */
+/** Nearly every list here has one item or two, and spreading is slow with no JIT. */
 export const plus = <Item>(list: readonly Item[], item: Item) =>
-  list.length === 0 ? [item] : list.concat([item]);
+  list.length === 0 ? [item] : list.length === 1 ? [list[0]!, item] : [...list, item];
 export const minus = <Item>(list: readonly Item[], item: Item) =>
   list.filter((other) => other !== item);
 
