@@ -35,31 +35,37 @@ export const TagPickerRow = memo(function TagPickerRow(props: TagPickerRowProps)
   const { checked, mark, detail, end, onPress } = choiceFor(row.node);
   const spoken = [label, detail, depth > 0 && `level ${depth + 1}`];
 
+  const choice = (
+    <Tappable
+      role={checked === undefined ? "button" : "checkbox"}
+      label={spoken.filter(Boolean).join(", ")}
+      aria-checked={checked}
+      onPress={onPress}
+      style={[styles.choice, !end && layout.fill]}
+    >
+      <View style={layout.fill}>
+        <TagRowText
+          {...{ name, depth }}
+          childCount={children.length}
+          isContext={row.isContext}
+          details={[detail]}
+        />
+      </View>
+      {mark ?? (checked !== undefined && <Tick checked={checked} />)}
+    </Tappable>
+  );
+
   return (
     <View style={layout.row}>
       <TreeIndent name={label} depth={depth} open={row.open} onToggle={() => onToggle(row.node)} />
-      <View style={[layout.fill, layout.row, layout.wrap, styles.controls]}>
-        <Words>
-          <Tappable
-            role={checked === undefined ? "button" : "checkbox"}
-            label={spoken.filter(Boolean).join(", ")}
-            aria-checked={checked}
-            onPress={onPress}
-            style={styles.choice}
-          >
-            <View style={layout.fill}>
-              <TagRowText
-                {...{ name, depth }}
-                childCount={children.length}
-                isContext={row.isContext}
-                details={[detail]}
-              />
-            </View>
-            {mark ?? (checked !== undefined && <Tick checked={checked} />)}
-          </Tappable>
-        </Words>
-        {end}
-      </View>
+      {end ? (
+        <View style={[layout.fill, layout.row, layout.wrap, styles.controls]}>
+          <Words>{choice}</Words>
+          {end}
+        </View>
+      ) : (
+        choice
+      )}
     </View>
   );
 });
