@@ -124,7 +124,14 @@ const useStyles = themedStyles((palette) => ({
   },
   held: { backgroundColor: palette.tint },
   // It takes up no height, so each is at the middle of its stop however short the rail is.
-  letter: { height: 14, marginVertical: -7, fontFamily: FONT.semibold, fontSize: 11, lineHeight: 14, color: palette.accent },
+  letter: {
+    height: 14,
+    marginVertical: -7,
+    fontFamily: FONT.semibold,
+    fontSize: 11,
+    lineHeight: 14,
+    color: palette.accent
+  },
   bubble: {
     position: "absolute",
     end: WIDTH + SPACE.lg,
