@@ -70,6 +70,16 @@ describe("an edited number", () => {
     expect(phone.shown()).toEqual({ 7: BUYER });
   });
 
+  test.each([
+    ["a read that was cut off", { status: "loading" }, { status: "ready" }],
+    ["a change of region", {}, { region: "GB" }]
+  ])("keeps its tags when it comes with %s", async (_, before, after) => {
+    const { phone } = await withFirstTagged(person(7, "Ana", OLD));
+    phone.setContacts([person(7, "Ana", OLD)], before);
+    phone.setContacts([person(7, "Ana", NEW)], after);
+    expect(phone.shown()).toEqual({ 7: BUYER });
+  });
+
   test("can be swapped with someone else's", async () => {
     const { phone } = await withFirstTagged(person(7, "Ana", OLD), person(8, "Bob", NEW));
     phone.tag(8, "Gym");

@@ -150,6 +150,16 @@ describe("on a new phone", () => {
     expect(await stored()).toEqual(before);
   });
 
+  test("the guess ends for good once a second name has had the number", async () => {
+    const { account } = await withFirstTagged(ana);
+    const bob = person(1, "Bob", MOBILE);
+    const next = await account.phoneWith([bob]);
+    expect(next.shown()).toEqual({ 1: BUYER });
+    next.setContacts([bob, person(2, "Carl", MOBILE)]);
+    next.setContacts([bob]);
+    expect(next.shown()).toEqual({});
+  });
+
   test("untagging deletes the links that either phone made", async () => {
     const account = await anAccount();
     const first = await account.phoneWith([ana]);

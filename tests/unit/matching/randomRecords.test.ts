@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { cardOfLink, joinId } from "@/logic/matching/cards";
+import { cardOfLink, joinId, makeCard } from "@/logic/matching/cards";
 import { nameDigester } from "@/logic/matching/digests";
 import { aLink } from "../../support/builders";
 import { memoryKeyValueStore } from "../../support/memoryKeyValueStore";
@@ -65,4 +65,33 @@ test("links and joins that come and go one by one end as a fresh start would mat
     }
   });
   return fc.assert(run, { seed: 23, numRuns: 60 });
+});
+
+async function withJoins(...pairs) {
+  const phone = await (await anAccount()).phoneWith([person(9, "Dee", NUMBERS[1])]);
+  const digest = (name) => nameDigester(phone.records.userId)(person(0, name));
+  const joins = pairs.map((pair) => {
+    const [a, b] = pair.map(([name, number]) => makeCard(number, digest(name)));
+    return { id: joinId(a, b), deleted: false };
+  });
+  for (const join of joins) phone.records.commit({ joins: [join] });
+  const link = aLink("Buyers", person(1, "Cy", LANDLINE), { nameHint: digest("Cy") });
+  phone.records.commit({ contactTags: [link] });
+  return { phone, joins };
+}
+
+test("taking back the join between two people leaves each their own joins", async () => {
+  const [ana, bob, cy] = ["Ana", "Bob", "Cy"].map((name) => [name, LANDLINE]);
+  const dee = ["Dee", NUMBERS[1]];
+  const { phone, joins } = await withJoins([ana, bob], [cy, dee], [bob, dee]);
+  phone.records.commit({ joins: [{ ...joins[2], deleted: true }] });
+  expect(phone.shown()).toEqual({ 9: ["Buyers"] });
+});
+
+test("a link gives the whole number to a card that a join knew by seven digits", async () => {
+  const { phone } = await withJoins([
+    ["Cy", LANDLINE.slice(-7)],
+    ["Cy", NUMBERS[2]]
+  ]);
+  expect(phone.notFound()[0].numbers.sort()).toEqual([LANDLINE, NUMBERS[2]]);
 });
