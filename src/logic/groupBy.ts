@@ -1,9 +1,9 @@
-/** Files each item under every one of its keys. */
+/** Files each item under every one of its keys, in new groups or in those given. */
 export function groupBy<Item>(
   items: Iterable<Item>,
-  keysOf: (item: Item) => readonly string[]
+  keysOf: (item: Item) => readonly string[],
+  groups = new Map<string, Item[]>()
 ): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
   for (const item of items) {
     for (const key of keysOf(item)) {
       const group = groups.get(key);

@@ -1,6 +1,7 @@
 import { useAccountStorage, useRecordStore } from "@/context/RecordsContext";
 import { useTaggingEngine } from "@/context/TaggingContext";
 import { useUndoableCommit } from "@/context/UndoContext";
+import { isKept } from "@/logic/matching/cards";
 import { quoted } from "@/logic/tags/tagNames";
 import { describeNewPath, type TagPath } from "@/logic/tags/tagPaths";
 import { deleteTag, mergeTag, type ChildrenFate } from "@/logic/tags/tagRemoval";
@@ -8,7 +9,6 @@ import { afterCreating, moveTag, type Place } from "@/logic/tags/tagRules";
 import { tagLabel, treeWith, type TagNode } from "@/logic/tags/tagTree";
 import { describeDeletion, describeMove, tagsInside } from "@/logic/tags/tagWording";
 import { treeEdits, type TagDraft } from "@/logic/tags/treeEdits";
-import { isInUse } from "@/logic/tags/undoRules";
 import { openTagsOf } from "@/services/openTags";
 import { useDraftTags } from "./useDraftTags";
 
@@ -21,8 +21,7 @@ export function useTagChanges() {
   const openTags = openTagsOf(useAccountStorage());
 
   const currentTree = () => engine.store.getState().index.tree;
-  const links = () =>
-    Array.from(records.entries("contactTags").values(), ({ record }) => record).filter(isInUse);
+  const links = () => records.all("contactTags").filter(isKept);
 
   return {
     /** Gives the id of the last level. */

@@ -20,7 +20,8 @@ export const isUnnamed = (card: Card) => card.name[0] === "#";
 export const isSameCard = (a: Card, b: Card) => a.name === b.name && isAlike(a.number, b.number);
 
 /** Parked links went with their contact or their tag, and may come back. */
-export const isKept = (link: ContactTag) => !link.deleted || link.parked === true;
+export const isKept = (record: { deleted: boolean; parked?: boolean }) =>
+  !record.deleted || record.parked === true;
 
 export function makeCard(number: string, digest: string, deviceId = "") {
   return { number, name: number === "" ? digest : digest.slice(0, NAME_LENGTH), deviceId };

@@ -56,6 +56,8 @@ export function planTagging(
   const removed = (remove.length > 0 ? entry.people : [])
     .flatMap((person) => person.links.filter((link) => isRemoved(tagOfLink(tree, link))))
     .map(asDeleted);
+  const lacking = add.filter((tagId) => !entry.tagIds?.includes(tagId));
+  if (lacking.length === 0) return removed;
 
   const card = matcher.cardOf(entry);
   const isNamesake = (other: Entry) => matcher.digestOf(other) === entry.digest;
@@ -63,16 +65,13 @@ export function planTagging(
     card.number !== "" &&
     (matcher.near(card.number).entries.length === 1 ||
       matcher.entriesWith(card.number).every(isNamesake));
-  const added = add
-    .filter((tagId) => !entry.tagIds?.includes(tagId))
-    .map((tagId) => {
-      const link = newLink(tagId, entry.contact.deviceContactId, card, sole);
-      const stored = links.find(link)?.record;
-      const isTaken =
-        stored && !entry.people.some((one) => one.isSure && one.links.includes(stored));
-      return isTaken ? underOwnKey(link) : link;
-    });
-  return removed.length > 0 ? [...removed, ...added] : added;
+  const added = lacking.map((tagId) => {
+    const link = newLink(tagId, entry.contact.deviceContactId, card, sole);
+    const stored = links.find(link)?.record;
+    const isTaken = stored && !entry.people.some((one) => one.isSure && one.links.includes(stored));
+    return isTaken ? underOwnKey(link) : link;
+  });
+  return [...removed, ...added];
 }
 
 /** A contact of another name who is joined to this one, and the edit that takes the join back. */

@@ -23,8 +23,9 @@ export function listNotFound({ people }: Matcher, tree: TagTree, deleted: readon
     .filter((person) => !person.isSure && !deleted.includes(person))
     .flatMap(({ cards, links: all, shownOn }): NotFoundPerson | [] => {
       // A guess shows no parked links, so those are listed for the user to confirm.
+      const isGuessed = shownOn.length > 0;
       const links = all.filter(
-        (link) => link.deleted === shownOn.length > 0 && tagOfLink(tree, link)
+        (link) => (isGuessed ? link.deleted : !link.deleted) && tagOfLink(tree, link)
       );
       const nodes = [...new Set(links.flatMap(nodeOf))].sort((a, b) => a.index - b.index);
       if (nodes.length === 0) return [];

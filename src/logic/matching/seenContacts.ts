@@ -88,8 +88,9 @@ export function compareWithSeen({ noName }: Matcher, reads: Reads) {
 /** The joins that an edit calls for. It has none until the person has a tag, old card or new. */
 export function joinsForEdit(matcher: Matcher, [row, entry]: SeenEdit, isNew = false): string[] {
   // A guess follows the contact it rests on, so their edit is synced too.
-  const guessed = peopleNear(matcher, row)
-    .filter((one) => isNew && !one.isSure && mayBeGuessed(one) && hasNumber(row, one.cards[0]!))
+  const guessed = (isNew ? placesOf(matcher, row) : [])
+    .flatMap(({ people }) => people)
+    .filter((one) => !one.isSure && mayBeGuessed(one) && hasNumber(row, one.cards[0]!))
     .map(({ cards }) => cards[0]!);
   const numbers = [...cardsOfRow(matcher, row), ...guessed].map(({ number }) => number);
   const pairs = numbers.map((number) => [number, matcher.cardOf(entry, number)] as const);
@@ -139,18 +140,21 @@ const hasNumber = (row: SeenRow, { number }: Card) => codesIn(row).includes(numb
 
 const placesOf = ({ near }: Matcher, row: SeenRow) =>
   codesIn(row).length > 0 ? endingsIn(row).map((one) => near(one)) : [near("", nameIn(row))];
-const peopleNear = (matcher: Matcher, row: SeenRow) =>
-  placesOf(matcher, row).flatMap(({ people }) => people);
 
 /** The cards that this contact surely held. A deleted link counts, since it may yet be undone. */
 function cardsOfRow(matcher: Matcher, row: SeenRow): Card[] {
-  return peopleNear(matcher, row).flatMap(({ cards, joins, links, isSure }) =>
-    cards.filter((card) => {
-      const isNear = placesOf(matcher, row).includes(matcher.nearCard(card));
-      if (!isNear || joins.length + links.length === 0) return false;
-      if (isUnnamed(card))
-        return joins.length === 0 && shortHash(card.deviceId ?? "") === idIn(row);
-      return nameIn(row).startsWith(card.name) && (!isSure || !card.number || hasNumber(row, card));
-    })
-  );
+  const places = placesOf(matcher, row);
+  return places
+    .flatMap(({ people }) => people)
+    .flatMap(({ cards, joins, links, isSure }) =>
+      cards.filter((card) => {
+        const isNear = places.includes(matcher.nearCard(card));
+        if (!isNear || joins.length + links.length === 0) return false;
+        if (isUnnamed(card))
+          return joins.length === 0 && shortHash(card.deviceId ?? "") === idIn(row);
+        return (
+          nameIn(row).startsWith(card.name) && (!isSure || !card.number || hasNumber(row, card))
+        );
+      })
+    );
 }

@@ -1,4 +1,5 @@
 import { RECORD_KINDS, type RecordKind, type RecordOf, type Tag } from "@protocol/records";
+import { isKept } from "@/logic/matching/cards";
 import type { Entries, RecordEdits } from "@/types/recordEdits";
 import { claimNumberedName, quoted } from "./tagNames";
 import { childrenOf, liveTagId, tagLabel, treeWith, type TagTree } from "./tagTree";
@@ -90,11 +91,6 @@ function listed<Kind extends RecordKind>(edits: RecordEdits, kind: Kind) {
   return (edits[kind] ?? []) as readonly unknown[] as readonly RecordOf<Kind>[];
 }
 
-/** Also true of a parked link, which can still come back. */
-export function isInUse(record: { deleted: boolean; parked?: boolean }): boolean {
-  return !record.deleted || record.parked === true;
-}
-
 function takeBack<Kind extends RecordKind>(
   kind: Kind,
   step: UndoStep,
@@ -116,7 +112,7 @@ function takeBack<Kind extends RecordKind>(
 
     const restored = { ...current };
     for (const field of undone.flat()) restored[field] = before[field];
-    if (undone.length > 0 && (isInUse(current) || isInUse(restored))) return [restored];
+    if (undone.length > 0 && (isKept(current) || isKept(restored))) return [restored];
     if (changed.length > 0) onKept?.(current);
     return [];
   });

@@ -26,6 +26,8 @@ export type EntryUpdates = {
 export interface RecordStore {
   userId: string;
   entries<Kind extends RecordKind>(kind: Kind): Entries<Kind>;
+  /** Soft deletes included. */
+  all<Kind extends RecordKind>(kind: Kind): RecordOf<Kind>[];
   live<Kind extends RecordKind>(kind: Kind): RecordOf<Kind>[];
   /** Stamps and queues the user's edits. */
   commit(edits: RecordEdits): void;
@@ -55,6 +57,8 @@ export function openRecordStore(
   let clockOffset = storage.read("clockOffset", z.int()) ?? 0;
 
   const now = () => new Date(phoneClock() + clockOffset).toISOString();
+  const all = <Kind extends RecordKind>(kind: Kind) =>
+    Array.from(tables[kind].rows.values()).map(({ record }) => record);
 
   function store<Kind extends RecordKind>(kind: Kind, updates: EntryUpdates, into: ChangeLists) {
     const table = tables[kind];
@@ -100,10 +104,8 @@ export function openRecordStore(
     cursor,
     now,
     entries: (kind) => tables[kind].rows,
-    live: (kind) =>
-      Array.from(tables[kind].rows.values(), (entry) => entry.record).filter(
-        (record) => !record.deleted
-      ),
+    all,
+    live: (kind) => all(kind).filter((record) => !record.deleted),
     commit(edits) {
       const stamped = RECORD_KINDS.map((kind) => [kind, stamp(kind, edits[kind] ?? [])] as const);
       apply(Object.fromEntries(stamped), "local");

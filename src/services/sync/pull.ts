@@ -70,10 +70,7 @@ async function merge<Kind extends RecordKind>(run: SyncRun, kind: Kind, pulled: 
 async function queueEverything<Kind extends RecordKind>(run: SyncRun, kind: Kind) {
   const entries = run.records.entries(kind);
   const groups: RecordGroups<Kind> = new Map();
-  addToGroups(
-    groups,
-    Array.from(entries.values(), (entry) => entry.record)
-  );
+  addToGroups(groups, run.records.all(kind));
   for (const slice of inSlices(groups)) {
     const put = slice
       .filter((record) => entries.find(record)?.record === record)

@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { RecordKind } from "@protocol/records";
 import { buildTagIndex, withPeopleTags, withTree, type TagIndex } from "@/logic/filter/tagIndex";
 import { joinId, type Card } from "@/logic/matching/cards";
 import { nameDigester } from "@/logic/matching/digests";
@@ -45,9 +44,7 @@ export function openTaggingEngine(
     readNumber: (number) => (reader ??= numberReader(book.region))(number),
     namesSeenWith: seen.namesWith
   });
-  const all = <Kind extends RecordKind>(kind: Kind) =>
-    Array.from(records.entries(kind).values()).map(({ record }) => record);
-  matcher.addLinks(all("contactTags"));
+  matcher.addLinks(records.all("contactTags"));
   records.live("joins").forEach(matcher.addJoin);
   matcher.setContacts(book.directory);
 
@@ -58,7 +55,7 @@ export function openTaggingEngine(
     onCompared: (touched) => publish(touched),
     onSyncDue: () => syncListeners.forEach((listener) => listener())
   });
-  const store = createStore(() => stateWith(indexEveryone(buildTagTree(all("tags")))));
+  const store = createStore(() => stateWith(indexEveryone(buildTagTree(records.all("tags")))));
   const currentIndex = (): TagIndex => store.getState().index;
 
   function indexEveryone(tree: TagTree): TagIndex {
@@ -107,7 +104,7 @@ export function openTaggingEngine(
     const { tags, contactTags, joins } = event;
     if (tags.length + contactTags.length + joins.length === 0) return;
     const last = currentIndex().tree;
-    const tree = tags.length > 0 ? buildTagTree(all("tags")) : last;
+    const tree = tags.length > 0 ? buildTagTree(records.all("tags")) : last;
     const joined = joins.flatMap(({ before, after }) => [
       ...(before?.deleted === false ? matcher.removeJoin(before) : []),
       ...(after?.deleted === false ? matcher.addJoin(after) : [])

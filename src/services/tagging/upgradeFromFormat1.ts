@@ -42,19 +42,17 @@ export function upgradeFromFormat1(storage: ScopedStorage, records: RecordStore,
   const memory = new Map(rows.map((row) => [row.slice(0, 12), unpack(row)]));
   const oldestRestorable = Date.parse(records.now()) - SOFT_DELETE_LIFETIME_MS;
 
-  const matched = Array.from(records.entries("contactTags").values()).flatMap(
-    ({ record: link }) => {
-      const card = cardOfLink(link);
-      const idHash = shortHash(card.deviceId);
-      const last = memory.get(idHash + shortHash(`${card.number}|${link.nameHint ?? ""}`));
-      if (!last || (card.number === "" && !last.isNumberless)) return [];
-      const wentWithContact =
-        last.removedAt >= Math.max(oldestRestorable, Date.parse(link.updatedAt)) &&
-        last.removedTags.includes(shortHash(link.tagId));
-      const isSure = link.nameHint !== null || idHash === last.idHash || !last.isShared;
-      return link.deleted && !wentWithContact ? [] : { link, card, last, isSure };
-    }
-  );
+  const matched = records.all("contactTags").flatMap((link) => {
+    const card = cardOfLink(link);
+    const idHash = shortHash(card.deviceId);
+    const last = memory.get(idHash + shortHash(`${card.number}|${link.nameHint ?? ""}`));
+    if (!last || (card.number === "" && !last.isNumberless)) return [];
+    const wentWithContact =
+      last.removedAt >= Math.max(oldestRestorable, Date.parse(link.updatedAt)) &&
+      last.removedTags.includes(shortHash(link.tagId));
+    const isSure = link.nameHint !== null || idHash === last.idHash || !last.isShared;
+    return link.deleted && !wentWithContact ? [] : { link, card, last, isSure };
+  });
 
   const current = groupBy(matched, ({ last }) => (last.hasNewKey ? [] : [last.idHash]));
   const joinIds = matched.flatMap(({ card, last, isSure }) => {

@@ -3,7 +3,8 @@ import { buildDirectory } from "@/logic/contacts/directory";
 import { matchFilter } from "@/logic/filter/matchFilter";
 import { deleteTag, mergeTag } from "@/logic/tags/tagRemoval";
 import { createTag, editTag, moveTag } from "@/logic/tags/tagRules";
-import { isInUse, planUndo, undoStepFor } from "@/logic/tags/undoRules";
+import { isKept } from "@/logic/matching/cards";
+import { planUndo, undoStepFor } from "@/logic/tags/undoRules";
 import { openRecordStore } from "@/services/records/recordStore";
 import { openScopedStorage } from "@/services/storage/scopedStorage";
 import { openTaggingEngine } from "@/services/tagging/taggingEngine";
@@ -32,8 +33,7 @@ export async function openTagAccount({ tags = [], links = [], contacts = [], pho
   const index = () => engine.store.getState().index;
   const tree = () => index().tree;
   const liveLinks = () => records.live("contactTags");
-  const linksInUse = () =>
-    Array.from(records.entries("contactTags").values(), ({ record }) => record).filter(isInUse);
+  const linksInUse = () => records.all("contactTags").filter(isKept);
 
   function apply(result) {
     if (!result.ok) return result;
